@@ -1,0 +1,14 @@
+import { isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-js/min';
+
+/** The number as E.164, reading a national one in the given country; undefined if it cannot be a number. */
+export function readPhone(typed: string, country: string): string | undefined {
+  const read = (text: string): string | undefined => {
+    const phone = parsePhoneNumberFromString(text, isSupportedCountry(country) ? country : undefined);
+    return phone?.isPossible() ? phone.number : undefined;
+  };
+  // People write 00 for "+" even where the country dials out with another prefix.
+  return read(typed) ?? read(typed.replace(/^\s*00/, '+'));
+}
+
+export const formatPhone = (stored: string): string =>
+  parsePhoneNumberFromString(stored)?.formatInternational() ?? stored;

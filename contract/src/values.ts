@@ -1,0 +1,48 @@
+import { z } from 'zod';
+
+// PostgreSQL can store neither a NUL nor half of a surrogate pair.
+const UNSTORABLE = /\0|\p{Surrogate}/u;
+
+export const isStorable = (value: string): boolean => !UNSTORABLE.test(value);
+
+/** Trimmed text that may be empty. */
+export const anyText = (maxLength: number) =>
+  z
+    .string({ error: (issue) => (issue.input === undefined ? 'Required' : 'Must be text') })
+    .trim()
+    .max(maxLength, `Use at most ${maxLength} characters`)
+    .refine(isStorable, 'Contains a character that cannot be stored');
+
+export const requiredText = (maxLength: number) => anyText(maxLength).min(1, 'Required');
+
+/** Text where absent, null and blank all mean none. */
+export const optionalText = (maxLength: number) =>
+  anyText(maxLength)
+    .nullish()
+    .transform((value) => value || null);
+
+export const RecordId = z.string().regex(/^[\w.-]{1,64}$/, 'Use 1–64 letters, digits, "_", "-" or "."');
+
+export const IdParams = z.object({ id: RecordId });
+
+/** An `Idempotency-Key` or a chat `clientId`. */
+export const ClientKey = z.string().regex(/^[\x20-\x7e]{1,255}$/, 'Use 1–255 printable characters');
+
+export const Email = requiredText(254)
+  .toLowerCase()
+  .regex(/^[^\s@<>,;"]+@[^\s@<>,;".]+(\.[^\s@<>,;".]+)+$/, 'Enter an email address like name@example.com');
+
+/** A time in a reply: ISO 8601 in UTC. */
+export const Timestamp = z.string().meta({ format: 'date-time' });
+
+/** A time in a request: ISO 8601 with any offset, read as UTC. */
+export const TimestampInput = z.iso
+  .datetime({ offset: true, error: 'Use an ISO 8601 time with its offset, like 2026-07-01T09:30:00Z' })
+  .transform((value) => new Date(value).toISOString())
+  .refine((value) => value >= '1970' && value < '3000', 'Must lie between the years 1970 and 2999');
+
+/** The version of a record that an edit was based on. */
+export const Version = z.int32().min(1);
+
+export const Reason = requiredText(1000);
+export const OptionalReason = optionalText(1000);

@@ -1,0 +1,69 @@
+import js from '@eslint/js';
+import reactHooks from 'eslint-plugin-react-hooks';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import globals from 'globals';
+import tseslint from 'typescript-eslint';
+
+const TESTS = ['**/*.test.{ts,tsx}', '**/__tests__/**', 'server/test/**', 'app/jest/**', 'e2e/**'];
+
+const notOnHermes = 'Hermes lacks this, though Jest and Chromium have it.';
+const missingOnHermes = [
+  ...['toSorted', 'formatToParts', 'formatRange'].map((property) => ({ property })),
+  { object: 'Object', property: 'groupBy' },
+  { object: 'Map', property: 'groupBy' },
+  { object: 'Array', property: 'fromAsync' },
+  ...['DisplayNames', 'ListFormat', 'Locale', 'PluralRules', 'RelativeTimeFormat', 'Segmenter'].map(
+    (property) => ({ object: 'Intl', property }),
+  ),
+].map((member) => ({ ...member, message: notOnHermes }));
+
+export default defineConfig(
+  globalIgnores(['**/dist/', '**/.expo/', '.cache/', '.data/', 'app/ios/', 'app/android/', 'test-results/']),
+  js.configs.recommended,
+  tseslint.configs.recommended,
+  {
+    languageOptions: { globals: globals.node },
+    rules: {
+      eqeqeq: 'error',
+      'no-nested-ternary': 'error',
+      '@typescript-eslint/no-non-null-assertion': 'error',
+      '@typescript-eslint/no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],
+    },
+  },
+  {
+    files: ['server/src/**/*.ts'],
+    ignores: TESTS,
+    languageOptions: { parserOptions: { projectService: true } },
+    rules: {
+      '@typescript-eslint/no-floating-promises': 'error',
+      'no-restricted-imports': ['error', { patterns: ['@payments-admin/app', '**/app/src/**'] }],
+    },
+  },
+  {
+    files: ['app/**/*.{ts,tsx}', 'contract/**/*.ts'],
+    ignores: TESTS,
+    rules: {
+      'no-restricted-properties': ['error', ...missingOnHermes],
+      'no-restricted-syntax': [
+        'error',
+        { selector: 'Property[key.name=/^(notation|signDisplay)$/]', message: notOnHermes },
+      ],
+      'no-restricted-imports': [
+        'error',
+        {
+          paths: ['lodash', '@expo/vector-icons'].map((name) => ({
+            name,
+            message: 'Import the single function or icon set: Metro bundles the whole barrel.',
+          })),
+          patterns: ['@payments-admin/server', '**/server/src/**'],
+        },
+      ],
+    },
+  },
+  { files: ['app/**/*.{ts,tsx}'], extends: [reactHooks.configs.flat.recommended] },
+  {
+    files: ['app/*.js', 'app/jest/**', 'app/**/__tests__/**'],
+    languageOptions: { globals: globals.jest },
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
+);
