@@ -1,0 +1,32 @@
+import './global.css';
+import '@/locales';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { StatusBar } from 'expo-status-bar';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { ToastHost } from '@/components';
+import { useStartUp } from '@/hooks/useStartUp';
+import { Console } from '@/navigation/Console';
+import { SignInScreen } from '@/screens/sign-in/SignInScreen';
+import { queryClient } from '@/services/query-cache';
+import { useSession } from '@/stores/session';
+import { useAppliedTheme } from '@/theme';
+
+export default function App() {
+  const isReady = useStartUp();
+  const scheme = useAppliedTheme();
+  const token = useSession((state) => state.session?.accessToken);
+  if (!isReady) return null;
+
+  return (
+    <SafeAreaProvider>
+      <KeyboardProvider>
+        <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+        <QueryClientProvider client={queryClient}>
+          {token ? <Console key={token} /> : <SignInScreen />}
+        </QueryClientProvider>
+        <ToastHost />
+      </KeyboardProvider>
+    </SafeAreaProvider>
+  );
+}

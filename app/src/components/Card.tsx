@@ -1,0 +1,44 @@
+import { Children, type ReactNode } from 'react';
+import { View, type ViewProps } from 'react-native';
+import { classes } from '@/lib/classes';
+import { SHADOWS } from '@/theme';
+import { SectionLabel } from './Text';
+
+/** `flush` drops the padding, for rows that reach the edges. */
+export const Card = ({ flush, className, ...props }: Omit<ViewProps, 'style'> & { flush?: boolean }) => (
+  <View
+    style={SHADOWS.card}
+    className={classes(
+      'rounded-2xl border border-line bg-card',
+      flush ? 'overflow-hidden' : 'p-4',
+      className,
+    )}
+    {...props}
+  />
+);
+
+/** A card of `Fact`s, `MenuRow`s or `SwitchRow`s with a hairline between them. */
+export const RowGroup = ({ children }: { children: ReactNode }) => (
+  <Card flush>
+    {Children.map(children, (row) => row && <View className="-mt-px border-t border-line">{row}</View>)}
+  </Card>
+);
+
+/** A section label over its content, with room for a compact button opposite. */
+export const Labelled = ({
+  label,
+  action,
+  children,
+}: {
+  label: string;
+  action?: ReactNode;
+  children: ReactNode;
+}) => (
+  <View className="gap-2">
+    <View className="flex-row items-center justify-between pl-1">
+      <SectionLabel className="shrink">{label}</SectionLabel>
+      {action && <View className="-my-2">{action}</View>}
+    </View>
+    {children}
+  </View>
+);

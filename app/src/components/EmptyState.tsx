@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import type { Tone } from '@/theme';
+import { type IconName, IconTile } from './Icon';
+import { Text } from './Text';
+
+interface EmptyStateProps {
+  icon: IconName;
+  tone?: Tone;
+  title: string;
+  hint?: string;
+  /** A button for what to do next. */
+  action?: ReactNode;
+}
+
+export const EmptyState = ({ icon, tone, title, hint, action }: EmptyStateProps) => (
+  <View className="grow items-center justify-center gap-5 px-6 py-10">
+    <IconTile name={icon} tone={tone} size="large" />
+    <View className="max-w-80 gap-1.5">
+      <Text role="heading" variant="heading" className="text-center">
+        {title}
+      </Text>
+      {hint ? (
+        <Text variant="label" weight="regular" color="muted" className="text-center">
+          {hint}
+        </Text>
+      ) : null}
+    </View>
+    {action}
+  </View>
+);

@@ -1,0 +1,140 @@
+import { type AuditEntry, formatMoney } from '@payments-admin/contract';
+import { t } from 'i18next';
+import { useHistory } from '@/hooks/useHistory';
+import { formatDate, formatDateTime } from '@/lib/dates';
+import { dotted, humanize } from '@/lib/text';
+import { useSignedIn } from '@/stores/session';
+import { Button } from './Button';
+import { Card } from './Card';
+import { EmptyState } from './EmptyState';
+import { QueryView } from './QueryView';
+import { RowsSkeleton } from './Skeleton';
+import { Text } from './Text';
+import { Timeline, type TimelineStep } from './Timeline';
+
+type Look = Pick<TimelineStep, 'icon' | 'tone'>;
+
+const GOOD: Look = { icon: 'checkmark', tone: 'success' };
+const BAD: Look = { icon: 'close', tone: 'danger' };
+const EDIT: Look = { icon: 'pencil', tone: 'neutral' };
+
+const VERBS = {
+  create: { icon: 'add', tone: 'info' },
+  update: EDIT,
+  edit: EDIT,
+  delete: { icon: 'trash-outline', tone: 'danger' },
+  publish: { icon: 'eye-outline', tone: 'success' },
+  unpublish: { icon: 'eye-off-outline', tone: 'warning' },
+  suspend: { icon: 'pause', tone: 'warning' },
+  reinstate: { icon: 'play', tone: 'success' },
+  close: BAD,
+  approve: GOOD,
+  reject: BAD,
+  verify: GOOD,
+  resolve: GOOD,
+  cancel: BAD,
+  retry: { icon: 'refresh', tone: 'info' },
+  dismiss: { icon: 'archive-outline', tone: 'neutral' },
+} satisfies Record<string, Look>;
+
+const isKnownVerb = (verb: string): verb is keyof typeof VERBS => verb in VERBS;
+
+/** `merchant.publish` reads "Published" on the merchant, and `refund.create` "Refund created" on a payment. */
+function headline({ action, targetType }: AuditEntry): Look & { title: string } {
+  const [thing = '', verb = ''] = action.split('.');
+  if (!isKnownVerb(verb)) return { ...EDIT, title: humanize(thing === targetType ? verb : action) };
+  const done = t(`kit.history.verbs.${verb}`);
+  return { ...VERBS[verb], title: thing === targetType ? done : `${humanize(thing)} ${done.toLowerCase()}` };
+}
+
+function formatChanged(field: string, value: unknown, currency: string): string {
+  if (value === null || value === undefined || value === '') return t('kit.none');
+  if (typeof value === 'boolean') return t(value ? 'kit.yes' : 'kit.no');
+  if (typeof value === 'number' && field.endsWith('Minor')) return formatMoney(value, currency);
+  if (typeof value === 'string' && field.endsWith('At')) return formatDate(value);
+  if (typeof value === 'string' && /status$/i.test(field)) return humanize(value);
+  if (Array.isArray(value)) return value.join(', ') || t('kit.none');
+  if (typeof value !== 'object') return String(value);
+  return Object.entries(value)
+    .map(([name, part]) => `${fieldLabel(name)} ${formatChanged(name, part, currency)}`)
+    .join(', ');
+}
+
+const fieldLabel = (field: string): string => humanize(field.replace(/(Minor|Ids?|At)$/, ''));
+
+interface HistoryProps {
+  targetType: string;
+  targetId: string;
+  /** Keeps it on the device for offline use. Never for compliance records. */
+  persist?: boolean;
+  /** Overrides parts of an entry, for actions with wording of their own. */
+  describe?(entry: AuditEntry): Partial<TimelineStep> | undefined;
+  /** Overrides how a changed value reads, as for an id that has a name. */
+  formatValue?(field: string, value: unknown): string | undefined;
+}
+
+/** A record's audit entries, newest first. It goes inside a `ScrollBody`. */
+export function History({ targetType, targetId, persist, describe, formatValue }: HistoryProps) {
+  const history = useHistory(targetType, targetId, persist);
+  const { info } = useSignedIn();
+
+  const toStep = (entry: AuditEntry): TimelineStep => {
+    const { amountMinor, currency: ownCurrency } = entry.details ?? {};
+    const currency = typeof ownCurrency === 'string' ? ownCurrency : info.currency;
+    const show = (field: string, value: unknown): string =>
+      formatValue?.(field, value) ?? formatChanged(field, value, currency);
+    const lines = Object.entries(entry.changes ?? {}).map(([field, { before, after }]) =>
+      t('kit.history.changed', {
+        field: fieldLabel(field),
+        before: show(field, before),
+        after: show(field, after),
+      }),
+    );
+    if (entry.reason) lines.unshift(`“${entry.reason}”`);
+
+    return {
+      key: entry.id,
+      ...headline(entry),
+      value: typeof amountMinor === 'number' ? formatMoney(amountMinor, currency) : undefined,
+      meta: dotted(entry.adminName ?? t('kit.history.operator'), formatDateTime(entry.at)),
+      detail:
+        lines.length > 0 &&
+        lines.map((line) => (
+          <Text key={line} variant="meta" color="neutral">
+            {line}
+          </Text>
+        )),
+      ...describe?.(entry),
+    };
+  };
+
+  return (
+    <QueryView
+      quiet
+      query={history}
+      skeleton={<RowsSkeleton count={2} />}
+      empty={
+        <EmptyState
+          icon="time-outline"
+          tone="neutral"
+          title={t('kit.history.empty')}
+          hint={t('kit.history.emptyHint')}
+        />
+      }
+    >
+      {(entries) => (
+        <Card className="gap-3">
+          <Timeline steps={entries.map(toStep)} />
+          {history.hasMore && (
+            <Button
+              variant="text"
+              label={t('kit.showMore')}
+              busy={history.isLoadingMore}
+              onPress={history.loadMore}
+            />
+          )}
+        </Card>
+      )}
+    </QueryView>
+  );
+}

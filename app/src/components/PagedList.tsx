@@ -1,0 +1,106 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type ReactNode, type Ref, useEffect, useImperativeHandle, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, View } from 'react-native';
+import type { PagedRead } from '@/hooks/usePagedList';
+import { classes } from '@/lib/classes';
+import { useColors } from '@/theme';
+import { QueryView, shownData, StaleBanner, useIsStale } from './QueryView';
+import { ScrollBody, useBottomInset, usePullToRefresh } from './Screen';
+import { RowsSkeleton } from './Skeleton';
+import { SectionLabel } from './Text';
+
+// Lets the last row scroll clear of the floating Add button.
+const END_ROOM = 88;
+const COLUMN = 'w-full max-w-[728px] self-center';
+
+interface PagedListProps<Item> {
+  ref?: Ref<FlashListRef<Item> | null>;
+  list: PagedRead<Item>;
+  /** The item's `id` unless given. */
+  keyOf?(item: Item): string;
+  renderItem(item: Item, index: number): ReactNode;
+  /** A heading, drawn wherever it differs from that of the row above. */
+  groupOf?(item: Item): string;
+  /** Scrolls with the rows, and stays through loading, empty and failed states. */
+  header?: ReactNode;
+  empty: ReactNode;
+}
+
+const idOf = (item: unknown): string => String((item as { id: unknown }).id);
+
+export function PagedList<Item>({
+  ref,
+  list,
+  keyOf = idOf,
+  renderItem,
+  groupOf,
+  header,
+  empty,
+}: PagedListProps<Item>) {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const bottomInset = useBottomInset();
+  const refreshControl = usePullToRefresh(list.refetch);
+  const isStale = useIsStale(list);
+  const items = shownData(list);
+  const rows = useRef<FlashListRef<Item>>(null);
+  useImperativeHandle<FlashListRef<Item> | null, FlashListRef<Item> | null>(ref, () => rows.current);
+
+  useEffect(() => {
+    // The old rows are standing in for a new search or filter, whose results start at the top.
+    if (list.isPlaceholderData) rows.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [list.isPlaceholderData]);
+
+  if (!items?.length) {
+    return (
+      <ScrollBody onRefresh={list.refetch}>
+        {header}
+        <QueryView query={list} skeleton={<RowsSkeleton />}>
+          {() => (list.isPlaceholderData ? <RowsSkeleton /> : empty)}
+        </QueryView>
+      </ScrollBody>
+    );
+  }
+
+  return (
+    <View className="flex-1">
+      {isStale && (
+        <View className="w-full max-w-[760px] self-center px-4 pt-3">
+          <StaleBanner query={list} />
+        </View>
+      )}
+      <FlashList
+        ref={rows}
+        data={items}
+        keyExtractor={keyOf}
+        renderItem={({ item, index }) => {
+          const above = items[index - 1];
+          const group = groupOf?.(item);
+          const startsGroup = group !== undefined && (above === undefined || groupOf?.(above) !== group);
+          return (
+            <View className={classes(COLUMN, 'pb-2')}>
+              {startsGroup && (
+                <SectionLabel className={classes('pb-2 pl-1', index > 0 && 'pt-3')}>{group}</SectionLabel>
+              )}
+              {renderItem(item, index)}
+            </View>
+          );
+        }}
+        ListHeaderComponent={header ? <View className={classes(COLUMN, 'gap-5 pb-4')}>{header}</View> : null}
+        ListFooterComponent={
+          list.isLoadingMore ? (
+            <ActivityIndicator aria-label={t('kit.loading')} color={colors.primary} className="py-4" />
+          ) : null
+        }
+        contentContainerStyle={{ padding: 16, paddingBottom: bottomInset + END_ROOM }}
+        // New rows arrive at the top, and must be seen there.
+        maintainVisibleContentPosition={{ disabled: true }}
+        onEndReached={list.loadMore}
+        onEndReachedThreshold={1}
+        refreshControl={refreshControl}
+        keyboardShouldPersistTaps="handled"
+      />
+    </View>
+  );
+}

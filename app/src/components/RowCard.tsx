@@ -1,0 +1,91 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { classes } from '@/lib/classes';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface RowCardProps {
+  /** An `Avatar` or `IconTile`. */
+  leading?: ReactNode;
+  /** Text, or text with nested `Text` for highlights. */
+  title: ReactNode;
+  /** Opposite the title: an amount or a time. */
+  value?: string;
+  meta?: ReactNode;
+  /** Opposite the metadata: usually a `StatusPill`. */
+  badge?: ReactNode;
+  /** Further lines. */
+  children?: ReactNode;
+  selected?: boolean;
+  unread?: boolean;
+  onPress?(): void;
+  'aria-label'?: string;
+}
+
+export function RowCard({
+  leading,
+  title,
+  value,
+  meta,
+  badge,
+  children,
+  selected,
+  unread,
+  onPress,
+  'aria-label': spokenLabel,
+}: RowCardProps) {
+  const box = classes(
+    'min-h-[60px] flex-row items-center gap-3 overflow-hidden rounded-2xl border bg-card p-3.5',
+    selected ? 'border-primary' : 'border-line',
+  );
+  // With no value, the badge takes the first line and leaves the second to the metadata.
+  const isBadgeOnTop = value === undefined;
+  const content = (
+    <>
+      {selected && <View className="absolute inset-0 bg-primary/5" />}
+      {unread && <View className="absolute bottom-0 left-0 top-0 w-1 bg-primary" />}
+      {leading}
+      <View className="flex-1 gap-1">
+        <View className="flex-row items-center gap-2">
+          <Text
+            variant="strong"
+            weight={unread ? 'extrabold' : 'semibold'}
+            numberOfLines={1}
+            className="flex-1"
+          >
+            {title}
+          </Text>
+          {isBadgeOnTop ? (
+            badge
+          ) : (
+            <Text variant="strong" weight="bold" tabular>
+              {value}
+            </Text>
+          )}
+        </View>
+        {Boolean(meta || (badge && !isBadgeOnTop)) && (
+          <View className="flex-row items-center gap-2">
+            <Text variant="meta" numberOfLines={1} className="flex-1">
+              {meta}
+            </Text>
+            {!isBadgeOnTop && badge}
+          </View>
+        )}
+        {children}
+      </View>
+    </>
+  );
+
+  if (!onPress) return <View className={box}>{content}</View>;
+  return (
+    <Touchable
+      aria-label={spokenLabel}
+      aria-current={selected || undefined}
+      accessibilityState={{ selected }}
+      onPress={() => onPress()}
+      className={box}
+    >
+      {content}
+    </Touchable>
+  );
+}

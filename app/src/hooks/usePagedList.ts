@@ -1,0 +1,81 @@
+import type { Page } from '@payments-admin/contract';
+import { type InfiniteData, keepPreviousData, type QueryKey, useInfiniteQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { STORED_FOR_MS } from '@/services/query-cache';
+
+const STORED_PAGES = 2;
+
+type ItemOf<Reply extends Page<unknown>> = Reply['items'][number];
+
+interface PagedListOptions<Reply extends Page<unknown>> {
+  key: QueryKey;
+  read(cursor: string | undefined, signal: AbortSignal): Promise<Reply>;
+  /** Keeps the first pages on the device for offline use: every item, or those that the function passes. */
+  persist?: boolean | ((item: ItemOf<Reply>) => boolean);
+  /** Shows the last key's rows while a new key loads. On unless turned off. */
+  keepPrevious?: boolean;
+  enabled?: boolean;
+  refetchInterval?: number | false;
+}
+
+/** What `QueryView` needs to tell loading, failed, stale and fresh apart. A TanStack query is one. */
+export interface ReadState<Data> {
+  data: Data | undefined;
+  error: Error | null;
+  dataUpdatedAt: number;
+  isFetching: boolean;
+  isPlaceholderData: boolean;
+  refetch(): Promise<unknown>;
+}
+
+/** `data` is the items of every page loaded so far. */
+export interface PagedRead<Item, Reply = unknown> extends ReadState<Item[]> {
+  /** For what only the first page carries, such as totals. */
+  firstPage: Reply | undefined;
+  hasMore: boolean;
+  isLoadingMore: boolean;
+  loadMore(): void;
+}
+
+export function usePagedList<Reply extends Page<unknown>>({
+  key,
+  read,
+  persist,
+  keepPrevious = true,
+  ...options
+}: PagedListOptions<Reply>): PagedRead<ItemOf<Reply>, Reply> {
+  const trimForStorage = ({ pages, pageParams }: InfiniteData<Reply>): InfiniteData<Reply> => ({
+    pageParams: pageParams.slice(0, STORED_PAGES),
+    pages: pages
+      .slice(0, STORED_PAGES)
+      .map((page) => (typeof persist === 'function' ? { ...page, items: page.items.filter(persist) } : page)),
+  });
+
+  const query = useInfiniteQuery({
+    queryKey: key,
+    queryFn: ({ pageParam, signal }) => read(pageParam ?? undefined, signal),
+    initialPageParam: null as string | null,
+    getNextPageParam: (page: Reply) => page.nextCursor,
+    ...(keepPrevious && { placeholderData: keepPreviousData }),
+    ...(persist && { meta: { persist: trimForStorage }, gcTime: STORED_FOR_MS }),
+    ...options,
+  });
+  const pages = query.data?.pages;
+  const data = useMemo(() => pages?.flatMap((page) => page.items), [pages]);
+  const { error, dataUpdatedAt, isFetching, isPlaceholderData, refetch, hasNextPage } = query;
+
+  return {
+    data,
+    error,
+    dataUpdatedAt,
+    isFetching,
+    isPlaceholderData,
+    refetch,
+    firstPage: pages?.[0],
+    hasMore: hasNextPage,
+    isLoadingMore: query.isFetchingNextPage,
+    loadMore() {
+      if (hasNextPage && !isPlaceholderData && !query.isFetchingNextPage) void query.fetchNextPage();
+    },
+  };
+}

@@ -1,0 +1,4 @@
+export { kit } from './kit';
+export { navigation } from './navigation';
+export { settings } from './settings';
+export { signIn } from './sign-in';

@@ -1,0 +1,22 @@
+export const settings = {
+  title: 'Settings',
+  account: 'Account',
+  appearance: 'Appearance',
+  theme: { label: 'Theme', system: 'System', light: 'Light', dark: 'Dark' },
+  about: 'About',
+  server: 'Server',
+  timeZone: 'Times are shown in',
+  version: 'App version',
+  permissions: {
+    dashboard: 'Dashboard',
+    merchants: 'Merchants',
+    payments_refund: 'Refunds',
+    compliance: 'Compliance',
+    support: 'Support',
+    growth: 'Growth',
+    operations: 'Operations',
+  },
+  signOut: 'Sign out',
+  signOutQuestion: 'Sign out?',
+  signOutHint: 'Everything this device holds for you is removed, unsent messages too.',
+};

@@ -1,0 +1,27 @@
+export const signIn = {
+  title: 'Sign in',
+  hint: 'Use your platform admin account.',
+  email: 'Email',
+  password: 'Password',
+  showPassword: 'Show password',
+  hidePassword: 'Hide password',
+  submit: 'Continue',
+  submitting: 'Checking…',
+  expired: 'Session expired',
+  expiredHint: 'Sign in again to carry on.',
+  refusals: { invalid_credentials: 'Wrong email or password', not_admin: 'No admin access' },
+  code: {
+    title: 'Enter your code',
+    hint: 'Open your authenticator app for the 6-digit code of {{email}}.',
+    back: 'Back to sign-in',
+  },
+  demo: { title: 'Demo accounts', hint: 'Tap one to sign in. Any password works.' },
+  server: {
+    label: 'Server address',
+    current: 'Server: {{address}}',
+    missing: 'Set the server address',
+    hint: 'Your platform’s administrator knows it.',
+    malformed: 'Enter an address like https://admin.example.com',
+    needsHttps: 'The address must start with https://',
+  },
+};

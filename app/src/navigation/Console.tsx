@@ -1,0 +1,34 @@
+import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
+import { useEffect, useMemo, useState } from 'react';
+import { watchConnection } from '@/services/connection';
+import { persistenceFor, queryClient } from '@/services/query-cache';
+import { watchSession } from '@/services/session';
+import { type DeviceSession, SessionContext, useSession } from '@/stores/session';
+import { buildDirectory, DirectoryContext } from './directory';
+import { Navigator } from './Navigator';
+import { registry } from './registry';
+
+function SignedInConsole({ session }: { session: DeviceSession }) {
+  const { accessToken, user } = session;
+  const [persistence] = useState(() => persistenceFor(session));
+  const directory = useMemo(() => buildDirectory(registry, user.permissions), [user.permissions]);
+
+  useEffect(() => watchSession(accessToken), [accessToken]);
+  useEffect(() => watchConnection(), []);
+
+  return (
+    <SessionContext value={session}>
+      <PersistQueryClientProvider client={queryClient} persistOptions={persistence}>
+        <DirectoryContext value={directory}>
+          <Navigator />
+        </DirectoryContext>
+      </PersistQueryClientProvider>
+    </SessionContext>
+  );
+}
+
+/** Everything behind sign-in. It lives exactly as long as one session. */
+export function Console() {
+  const session = useSession((state) => state.session);
+  return session && <SignedInConsole session={session} />;
+}

@@ -1,0 +1,60 @@
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { type ComponentType, type ReactNode, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState, Screen } from '@/components';
+import { useColors, useScheme } from '@/theme';
+import { useDirectory } from './directory';
+import { Frame } from './Frame';
+import { incomingLinks } from './incoming-links';
+import { registry } from './registry';
+import type { Routes, ScreenName } from './types';
+import { navigationRef } from './useLinks';
+
+const Stack = createNativeStackNavigator<Routes>();
+const SCREEN_NAMES = Object.keys(registry) as ScreenName[];
+
+function Guard({ name, children }: { name: ScreenName; children: ReactNode }) {
+  const { t } = useTranslation();
+  if (useDirectory().canOpen(name)) return children;
+  return (
+    <Screen title={t('kit.appName')}>
+      <EmptyState icon="lock-closed-outline" title={t('kit.noAccess')} hint={t('kit.noAccessHint')} />
+    </Screen>
+  );
+}
+
+export function Navigator() {
+  const { t } = useTranslation();
+  const { paths, landing } = useDirectory();
+  const colors = useColors();
+  const base = useScheme() === 'dark' ? DarkTheme : DefaultTheme;
+  const linking = useMemo(
+    () => ({ prefixes: ['payments-admin://'], config: { screens: paths }, ...incomingLinks }),
+    [paths],
+  );
+
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      linking={linking}
+      theme={{ ...base, colors: { ...base.colors, background: colors.page } }}
+      documentTitle={{ formatter: () => t('kit.appName') }}
+    >
+      <Stack.Navigator
+        initialRouteName={landing}
+        screenOptions={({ navigation, route }) => ({
+          headerShown: false,
+          // Switching destination replaces the stack, and should not look like going deeper.
+          animation: navigation.getState().routes[0]?.key === route.key ? 'none' : 'default',
+        })}
+        layout={({ state, children }) => <Frame route={state.routes[state.index]}>{children}</Frame>}
+        screenLayout={({ route, children }) => <Guard name={route.name}>{children}</Guard>}
+      >
+        {SCREEN_NAMES.map((name) => (
+          <Stack.Screen key={name} name={name} component={registry[name].component as ComponentType} />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,74 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon, outlined, Text, Touchable } from '@/components';
+import { haptics } from '@/lib/haptics';
+import { useColors } from '@/theme';
+import { type Destination, useDirectory } from './directory';
+import type { ScreenName } from './types';
+import { switchTo } from './useLinks';
+
+const MORE: Destination = { name: 'More', label: 'navigation.more', icon: 'grid', group: 'main' };
+const PILL = { position: 'absolute', top: 8, left: -26, width: 52, height: 30, borderRadius: 15 } as const;
+
+function Indicator({ centre }: { centre: number }) {
+  const backgroundColor = useColors()['info-wash'];
+  const slide = useAnimatedStyle(
+    () => ({ transform: [{ translateX: withSpring(centre, { duration: 300, dampingRatio: 0.8 }) }] }),
+    [centre],
+  );
+  return <Animated.View style={[PILL, { backgroundColor }, slide]} />;
+}
+
+export function TabBar({ current }: { current: ScreenName }) {
+  const { t } = useTranslation();
+  const { bottom } = useSafeAreaInsets();
+  const [width, setWidth] = useState(0);
+  const tabs = [...useDirectory().tabs, MORE];
+  const activeIndex = tabs.findIndex(({ name }) => name === current || name === MORE.name);
+
+  return (
+    <View className="border-t border-outline bg-card" style={{ paddingBottom: bottom }}>
+      <View
+        role="tablist"
+        aria-label={t('navigation.sections')}
+        className="flex-row"
+        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+      >
+        {width > 0 && <Indicator centre={(width / tabs.length) * (activeIndex + 0.5)} />}
+        {tabs.map(({ name, label, icon, Badge }, index) => {
+          const isActive = index === activeIndex;
+          return (
+            <Touchable
+              key={name}
+              role="tab"
+              aria-label={t(label)}
+              aria-selected={isActive}
+              className="min-h-16 flex-1 items-center gap-0.5 py-2"
+              onPress={() => {
+                haptics.choice();
+                switchTo(name);
+              }}
+            >
+              <View className="h-[30px] w-[52px] items-center justify-center">
+                <Icon name={isActive ? icon : outlined(icon)} size={21} color={isActive ? 'info' : 'muted'} />
+                <View className="absolute -top-1 left-7">{Badge && <Badge />}</View>
+              </View>
+              <Text
+                variant="micro"
+                weight={isActive ? 'bold' : 'medium'}
+                color={isActive ? 'ink' : 'muted'}
+                numberOfLines={1}
+                maxFontSizeMultiplier={1.2}
+              >
+                {t(label)}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}

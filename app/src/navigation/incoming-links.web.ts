@@ -1,0 +1,10 @@
+import type { LinkingOptions } from '@react-navigation/native';
+import { useSession } from '@/stores/session';
+import type { Routes } from './types';
+
+// The address bar holds a link through sign-in. After signing out it must not lead the next admin anywhere.
+useSession.subscribe(({ ending }) => {
+  if (ending === 'signed_out') window.history.replaceState(null, '', '/');
+});
+
+export const incomingLinks: Partial<LinkingOptions<Routes>> = {};

@@ -1,0 +1,9 @@
+import { moreSection } from '@/screens/more/section';
+import { settingsSection } from '@/screens/settings/section';
+import type { Registry } from './types';
+
+/** Within a menu group, entries are listed in this order. */
+export const registry: Registry = {
+  ...moreSection,
+  ...settingsSection,
+};

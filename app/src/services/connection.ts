@@ -1,0 +1,28 @@
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import noop from 'lodash/noop';
+import { AppState } from 'react-native';
+import { pingServer } from '@/api/auth/auth.api';
+import { onNetworkChange } from './network-changes';
+
+const OFFLINE_PING_MS = 3000;
+
+// "Online" means that our server answers, which the API client reports after every call.
+onlineManager.setEventListener(() => noop);
+
+/** Asks the server whenever the network changes, and keeps asking while it is silent. */
+export function watchConnection(): () => void {
+  const ping = (): void => void pingServer().catch(noop);
+  const ticker = setInterval(() => {
+    if (!onlineManager.isOnline() && focusManager.isFocused()) ping();
+  }, OFFLINE_PING_MS);
+  const stopListening = onNetworkChange(ping);
+  const resumes = AppState.addEventListener('change', (state) =>
+    focusManager.setFocused(state !== 'background'),
+  );
+
+  return () => {
+    clearInterval(ticker);
+    stopListening();
+    resumes.remove();
+  };
+}

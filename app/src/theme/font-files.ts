@@ -1,0 +1,16 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import bold from '../../assets/fonts/PlusJakartaSans-Bold.ttf';
+import extrabold from '../../assets/fonts/PlusJakartaSans-ExtraBold.ttf';
+import medium from '../../assets/fonts/PlusJakartaSans-Medium.ttf';
+import regular from '../../assets/fonts/PlusJakartaSans-Regular.ttf';
+import semibold from '../../assets/fonts/PlusJakartaSans-SemiBold.ttf';
+import { FONTS } from './tokens';
+
+export const FONT_FILES = {
+  ...Ionicons.font,
+  [FONTS.regular]: regular,
+  [FONTS.medium]: medium,
+  [FONTS.semibold]: semibold,
+  [FONTS.bold]: bold,
+  [FONTS.extrabold]: extrabold,
+};

@@ -1,0 +1,24 @@
+const mapValues = require('lodash/mapValues');
+const { FONTS, PALETTES } = require('./src/theme/tokens');
+
+const channels = (hex) => [1, 3, 5].map((at) => parseInt(hex.slice(at, at + 2), 16)).join(' ');
+const variables = (palette) =>
+  Object.fromEntries(Object.entries(palette).map(([name, hex]) => [`--${name}`, channels(hex)]));
+
+module.exports = {
+  content: ['./App.tsx', './src/**/*.{ts,tsx}'],
+  presets: [require('nativewind/preset')],
+  darkMode: 'class',
+  // Each weight is its own font file, so `font-bold` picks a family.
+  corePlugins: { fontWeight: false },
+  theme: {
+    colors: {
+      transparent: 'transparent',
+      ...mapValues(PALETTES.light, (_, name) => `rgb(var(--${name}) / <alpha-value>)`),
+    },
+    extend: { fontFamily: mapValues(FONTS, (family) => [family, 'system-ui', 'sans-serif']) },
+  },
+  plugins: [
+    ({ addBase }) => addBase({ ':root': variables(PALETTES.light), '.dark:root': variables(PALETTES.dark) }),
+  ],
+};
