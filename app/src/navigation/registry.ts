@@ -1,9 +1,13 @@
+import { homeSection } from '@/screens/home/section';
+import { merchantsSection } from '@/screens/merchants/section';
 import { moreSection } from '@/screens/more/section';
 import { settingsSection } from '@/screens/settings/section';
 import type { Registry } from './types';
 
 /** Within a menu group, entries are listed in this order. */
 export const registry: Registry = {
+  ...homeSection,
+  ...merchantsSection,
   ...moreSection,
   ...settingsSection,
 };

@@ -1,0 +1,74 @@
+import { Currency, Period } from '@payments-admin/contract';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import {
+  BlocksSkeleton,
+  CurrencyControl,
+  IconButton,
+  PeriodControl,
+  QueryView,
+  Screen,
+  ScrollBody,
+} from '@/components';
+import { useLayout } from '@/hooks/useLayout';
+import { useActionItems, useMetrics } from '@/hooks/useMetrics';
+import { classes } from '@/lib/classes';
+import { formatAsOf } from '@/lib/dates';
+import { readParam } from '@/lib/link-params';
+import { dotted } from '@/lib/text';
+import type { ScreenProps } from '@/navigation/types';
+import { useLinks } from '@/navigation/useLinks';
+import { useSignedIn } from '@/stores/session';
+import { ActionCentre } from './ActionCentre';
+import { InsightLinks } from './InsightLinks';
+import { MetricTiles } from './MetricTiles';
+
+export function HomeScreen({ navigation, route }: ScreenProps<'Home'>) {
+  const { t } = useTranslation();
+  const { isSplit } = useLayout();
+  const { info } = useSignedIn();
+  const { canOpen, open } = useLinks();
+  const period = readParam(Period, route.params?.period) ?? 'today';
+  const currency = readParam(Currency, route.params?.currency) ?? info.currency;
+  const metrics = useMetrics({ period, currency });
+  const actions = useActionItems();
+
+  return (
+    <Screen
+      title={t('home.heading')}
+      subtitle={dotted(
+        info.demo && t('kit.demo'),
+        metrics.dataUpdatedAt
+          ? t('home.updated', { time: formatAsOf(metrics.dataUpdatedAt) })
+          : t('kit.appName'),
+      )}
+      actions={
+        <>
+          <CurrencyControl
+            currencies={metrics.data?.currencies ?? [info.currency]}
+            value={currency}
+            onChange={(chosen) => navigation.setParams({ currency: chosen })}
+          />
+          {canOpen('Merchants') && (
+            <IconButton icon="search-outline" label={t('home.search')} onPress={() => open('Merchants')} />
+          )}
+        </>
+      }
+    >
+      <ScrollBody wide onRefresh={() => Promise.all([metrics.refetch(), actions.refetch()])}>
+        <View className={classes('gap-5', isSplit && 'flex-row items-start')}>
+          <View className={classes('gap-3', isSplit && 'flex-[3]')}>
+            <PeriodControl value={period} onChange={(chosen) => navigation.setParams({ period: chosen })} />
+            <QueryView query={metrics} skeleton={<BlocksSkeleton heights={[196, 92, 92, 72]} />}>
+              {(snapshot) => <MetricTiles snapshot={snapshot} isReloading={metrics.isPlaceholderData} />}
+            </QueryView>
+            <InsightLinks />
+          </View>
+          <View className={classes(isSplit && 'flex-[2]')}>
+            <ActionCentre actions={actions} quiet={metrics.isError} />
+          </View>
+        </View>
+      </ScrollBody>
+    </Screen>
+  );
+}

@@ -1,0 +1,79 @@
+import { type MerchantDetail, type PublishBlocker, publishBlockers } from '@payments-admin/contract';
+import { useTranslation } from 'react-i18next';
+import { Button, ConfirmSheet, MenuRow, ReasonSheet, RowGroup, Sheet, useSheet } from '@/components';
+import { usePublishMerchant } from '@/hooks/useMerchant';
+
+const CONDITIONS: PublishBlocker[] = ['kyc', 'charges', 'standing'];
+
+interface MerchantSheetProps {
+  merchant: MerchantDetail;
+  onClose(): void;
+}
+
+export function PublishSheet({ merchant, onClose }: MerchantSheetProps) {
+  const { t } = useTranslation();
+  const publish = usePublishMerchant(merchant.id);
+  return (
+    <ConfirmSheet
+      title={t('merchants.publish.question', { name: merchant.tradingName })}
+      message={t('merchants.publish.effect')}
+      confirmLabel={t('merchants.publish.action')}
+      savedMessage={t('merchants.publish.done')}
+      onConfirm={() => publish.mutateAsync({ published: true })}
+      onClose={onClose}
+    />
+  );
+}
+
+export function UnpublishSheet({ merchant, onClose }: MerchantSheetProps) {
+  const { t } = useTranslation();
+  const publish = usePublishMerchant(merchant.id);
+  return (
+    <ReasonSheet
+      optional
+      title={t('merchants.unpublish.question', { name: merchant.tradingName })}
+      message={t('merchants.unpublish.effect')}
+      confirmLabel={t('merchants.unpublish.action')}
+      savedMessage={t('merchants.unpublish.done')}
+      onConfirm={(reason) => publish.mutateAsync({ published: false, reason })}
+      onClose={onClose}
+    />
+  );
+}
+
+export function PublishBlockedSheet({ merchant, onClose }: MerchantSheetProps) {
+  const { t } = useTranslation();
+  const sheet = useSheet(onClose);
+  const blockers = publishBlockers(merchant);
+  const kyc = t(`merchants.kyc.${merchant.kycStatus}`);
+
+  return (
+    <Sheet
+      control={sheet}
+      title={t('merchants.publish.blocked')}
+      subtitle={t('merchants.publish.blockedHint')}
+      footer={<Button variant="tonal" label={t('kit.done')} onPress={sheet.close} />}
+    >
+      <RowGroup>
+        {CONDITIONS.map((condition) =>
+          blockers.includes(condition) ? (
+            <MenuRow
+              key={condition}
+              icon="close"
+              tone="danger"
+              title={t(`merchants.publish.conditions.${condition}.unmet`)}
+              hint={t(`merchants.publish.conditions.${condition}.hint`, { kyc })}
+            />
+          ) : (
+            <MenuRow
+              key={condition}
+              icon="checkmark"
+              tone="success"
+              title={t(`merchants.publish.conditions.${condition}.met`)}
+            />
+          ),
+        )}
+      </RowGroup>
+    </Sheet>
+  );
+}

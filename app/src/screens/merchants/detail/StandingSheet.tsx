@@ -1,0 +1,33 @@
+import type { Merchant, StandingChange } from '@payments-admin/contract';
+import { useTranslation } from 'react-i18next';
+import { type IconName, ReasonSheet } from '@/components';
+import { useChangeStanding } from '@/hooks/useMerchant';
+import type { Tone } from '@/theme';
+
+export const STANDING_LOOKS: Record<StandingChange, { icon: IconName; tone: Tone }> = {
+  suspend: { icon: 'pause-circle-outline', tone: 'warning' },
+  reinstate: { icon: 'play-circle-outline', tone: 'success' },
+  close: { icon: 'close-circle-outline', tone: 'danger' },
+};
+
+interface StandingSheetProps {
+  merchant: Merchant;
+  change: StandingChange;
+  onClose(): void;
+}
+
+export function StandingSheet({ merchant, change, onClose }: StandingSheetProps) {
+  const { t } = useTranslation();
+  const changeStanding = useChangeStanding(merchant.id, change);
+  return (
+    <ReasonSheet
+      destructive={change !== 'reinstate'}
+      title={t(`merchants.${change}.question`, { name: merchant.tradingName })}
+      message={t(`merchants.${change}.effect`)}
+      confirmLabel={t(`merchants.${change}.action`)}
+      savedMessage={t(`merchants.${change}.done`)}
+      onConfirm={changeStanding.mutateAsync}
+      onClose={onClose}
+    />
+  );
+}

@@ -1,0 +1,18 @@
+import { ACCESS } from '@payments-admin/contract';
+import type { Section } from '@/navigation/types';
+import { MerchantsScreen } from './MerchantsScreen';
+
+declare module '@/navigation/types' {
+  interface ScreenParams {
+    Merchants: { id?: string; tab?: string; q?: string; status?: string } | undefined;
+  }
+}
+
+export const merchantsSection = {
+  Merchants: {
+    path: 'merchants/:id?',
+    component: MerchantsScreen,
+    audience: ACCESS.merchants,
+    menu: { label: 'merchants.title', icon: 'storefront', group: 'main', tabRank: 2 },
+  },
+} satisfies Section;
