@@ -1,6 +1,7 @@
 import type { ExpoConfig } from 'expo/config';
 import { firebaseFiles } from './firebase-files';
 import { version } from './package.json';
+import { dark, light } from './src/theme/palettes.json';
 
 const APP_ID = process.env.APP_ID ?? 'com.example.paymentsadmin';
 
@@ -15,11 +16,30 @@ const config: ExpoConfig = {
   slug: 'payments-admin',
   scheme: 'payments-admin',
   version,
+  icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
   ios: { bundleIdentifier: APP_ID, supportsTablet: true, googleServicesFile: firebaseFiles?.ios },
-  android: { package: APP_ID, allowBackup: false, googleServicesFile: firebaseFiles?.android },
-  web: { bundler: 'metro', output: 'single' },
+  android: {
+    package: APP_ID,
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon.png',
+      backgroundColor: light['hero-middle'],
+    },
+    googleServicesFile: firebaseFiles?.android,
+  },
+  web: { bundler: 'metro', output: 'single', favicon: './assets/favicon.png' },
   plugins: [
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash.png',
+        imageWidth: 96,
+        backgroundColor: light.page,
+        dark: { backgroundColor: dark.page },
+      },
+    ],
     'expo-font',
     'expo-secure-store',
     '@react-native-community/datetimepicker',

@@ -1,0 +1,52 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { onlineManager } from '@tanstack/react-query';
+import { cleanup, configure, render, screen, waitFor } from '@testing-library/react-native';
+import { queryClient } from '@/services/query-cache';
+import { useSession } from '@/stores/session';
+import { useSettings } from '@/stores/settings';
+import { backendAt } from '../../e2e/support/backend';
+import App from '../App';
+import { keychain, network, openLink, setAppState, setWindow } from './device';
+
+export { ACCOUNTS, daysAgo, DEMO_CODE, uniqueId } from '../../e2e/support/backend';
+export { keychain, network, openLink, setAppState, setWindow };
+
+/** One server, empty at first, serves every test under both presets. */
+export const backend = backendAt(process.env.TEST_SERVER_URL);
+
+configure({ asyncUtilTimeout: 15_000 });
+
+/** Ends the app's process. What it stored on the device stays. */
+function quitApp() {
+  cleanup();
+  useSession.setState(useSession.getInitialState());
+  queryClient.clear();
+  onlineManager.setOnline(true);
+}
+
+/** A cold start, with whatever the device holds. */
+export async function launchApp(path) {
+  quitApp();
+  if (path) openLink(path);
+  render(<App />);
+  await waitFor(() => expect(screen.getAllByRole('heading')).not.toHaveLength(0));
+}
+
+/** Starts the app at a path, already signed in. Gives the API as that same session. */
+export async function openApp(path, account) {
+  const admin = await backend.signIn(account);
+  keychain.set('session', JSON.stringify(admin.session));
+  await launchApp(path);
+  return admin;
+}
+
+beforeEach(async () => {
+  keychain.clear();
+  await AsyncStorage.clear();
+  useSettings.setState({ ...useSettings.getInitialState(), server: backend.url });
+  Object.assign(network, { isOffline: false, losesReply: null });
+  setAppState('active');
+  setWindow(390, 844);
+});
+
+afterEach(quitApp);

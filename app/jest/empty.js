@@ -1,0 +1,1 @@
+// Stands in for global.css, whose styles setup.js injects.

@@ -1,0 +1,25 @@
+const { execFile } = require('node:child_process');
+const { writeFile } = require('node:fs/promises');
+const { join } = require('node:path');
+const { promisify } = require('node:util');
+const { cssToReactNativeRuntimeOptions } = require('nativewind/dist/metro/common');
+const { cssToReactNativeRuntime } = require('react-native-css-interop/css-to-rn');
+const { startServer } = require('../../e2e/support/server');
+
+const APP = join(__dirname, '..');
+
+/** Compiles global.css as Metro does for a phone, so that tests see the real styles. */
+async function compileStyles() {
+  const { stdout } = await promisify(execFile)(
+    process.execPath,
+    [require.resolve('tailwindcss/lib/cli.js'), '--input', 'global.css'],
+    { cwd: APP, env: { ...process.env, NATIVEWIND_OS: 'ios' } },
+  );
+  const styles = cssToReactNativeRuntime(stdout, { ...cssToReactNativeRuntimeOptions, inlineRem: 16 });
+  await writeFile(join(__dirname, 'styles.generated.json'), JSON.stringify(styles));
+}
+
+module.exports = async () => {
+  [globalThis.server] = await Promise.all([startServer(join(APP, '..')), compileStyles()]);
+  process.env.TEST_SERVER_URL = globalThis.server.url;
+};
