@@ -1,0 +1,52 @@
+import type { AdminUser, Audience, AuditEntry, AuditQuery, Page } from '@payments-admin/contract';
+import type { Context } from '../context';
+import type { Changes } from '../db/edits';
+import { matching } from '../db/expressions';
+import { fetchPage } from '../db/paging';
+import type { Tx } from '../db/tables';
+
+export interface AuditNote {
+  /** `<thing>.<verb>`. */
+  action: string;
+  /** The action's `<thing>`, unless given. */
+  targetType?: string;
+  targetId: string;
+  /** Who may read the entry: those who may see its target. */
+  audience: Audience;
+  reason?: string | null;
+  changes?: Changes | null;
+  details?: Record<string, unknown>;
+}
+
+/** Takes the transaction of the change, so that neither exists without the other. */
+export async function writeAudit(
+  { clock }: Pick<Context, 'clock'>,
+  tx: Tx,
+  admin: AdminUser | null,
+  note: AuditNote,
+): Promise<void> {
+  await tx
+    .insertInto('auditEntries')
+    .values({
+      adminId: admin?.id,
+      adminName: admin?.name,
+      action: note.action,
+      targetType: note.targetType ?? note.action.replace(/\..*/, ''),
+      targetId: note.targetId,
+      reason: note.reason,
+      changes: note.changes && JSON.stringify(note.changes),
+      details: note.details && JSON.stringify(note.details),
+      audience: [...note.audience],
+      at: clock.now(),
+    })
+    .execute();
+}
+
+export function listAudit({ db }: Context, reader: AdminUser, query: AuditQuery): Promise<Page<AuditEntry>> {
+  const visible = db
+    .selectFrom('auditEntries')
+    .selectAll()
+    .where(matching({ targetId: query.targetId, targetType: query.targetType }))
+    .where((eb) => eb('audience', '&&', eb.val(reader.permissions)));
+  return fetchPage(visible, { list: 'audit', direction: 'desc', by: { id: 'bigint' } }, query);
+}

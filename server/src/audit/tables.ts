@@ -1,0 +1,13 @@
+import type { AuditEntry, Permission } from '@payments-admin/contract';
+import type { Generated } from 'kysely';
+import type { Json, Time } from '../db/columns';
+
+export interface AuditTables {
+  auditEntries: Omit<AuditEntry, 'id' | 'changes' | 'details' | 'at'> & {
+    id: Generated<number>;
+    changes: Json<AuditEntry['changes']>;
+    details: Json<AuditEntry['details']>;
+    audience: Permission[];
+    at: Time;
+  };
+}

@@ -1,0 +1,35 @@
+import { type AdminUser, STEP_UP_SECONDS } from '@payments-admin/contract';
+import type { Clock, Context } from '../context';
+import { Refusal } from '../refusal';
+import { secondsAfter } from '../time';
+import { hashToken } from './tokens';
+
+/** The admin behind a request, with their session. */
+export interface Actor extends AdminUser {
+  tokenHash: string;
+  expiresAt: string;
+  lastMfaAt: string;
+}
+
+/** Read afresh for each request, so that a change of permissions applies at once. */
+export async function findActor({ db, clock }: Context, accessToken: string): Promise<Actor | undefined> {
+  const found = await db
+    .selectFrom('sessions')
+    .innerJoin('admins', 'admins.id', 'sessions.adminId')
+    .select(['id', 'email', 'name', 'permissions', 'tokenHash', 'expiresAt', 'lastMfaAt'])
+    .where('tokenHash', '=', hashToken(accessToken))
+    .where('expiresAt', '>', clock.now().toISOString())
+    .where('enabled', '=', true)
+    .executeTakeFirst();
+  return found && { ...found, mfaEnabled: true };
+}
+
+export async function signOut({ db }: Context, actor: Actor): Promise<void> {
+  await db.deleteFrom('sessions').where('tokenHash', '=', actor.tokenHash).execute();
+}
+
+export function requireStepUp(actor: Actor, clock: Clock): void {
+  if (clock.now() > secondsAfter(new Date(actor.lastMfaAt), STEP_UP_SECONDS)) {
+    throw new Refusal('step_up_required', 'Enter a code from your authenticator app to continue');
+  }
+}

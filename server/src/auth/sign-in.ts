@@ -1,0 +1,86 @@
+import type { LoginReply, LoginRequest, MfaRequest, Session, StepUpReply } from '@payments-admin/contract';
+import type { Context } from '../context';
+import { Refusal } from '../refusal';
+import { MINUTE, secondsAfter } from '../time';
+import { withRightCode } from './codes';
+import { countPasswordAttempt, forgivePasswordAttempts } from './password-attempts';
+import type { Actor } from './sessions';
+import { hashToken, newToken } from './tokens';
+
+const CHALLENGE_SECONDS = 5 * MINUTE;
+
+const challengeExpired = (): Refusal =>
+  new Refusal('invalid_code', 'This sign-in has expired. Enter your email and password again.');
+
+export async function logIn(
+  context: Context,
+  { email, password }: LoginRequest,
+  address: string,
+): Promise<LoginReply> {
+  const { db, clock, credentials } = context;
+  await countPasswordAttempt(context, email, address);
+
+  const account = await db.selectFrom('admins').selectAll().where('email', '=', email).executeTakeFirst();
+  if (!(await credentials.checkPassword(account, password)) || !account) {
+    throw new Refusal('invalid_credentials', 'Wrong email or password');
+  }
+  await forgivePasswordAttempts(db, email, address);
+  if (!account.enabled) throw new Refusal('not_admin', 'No admin access');
+
+  const challenge = newToken();
+  const expiresAt = secondsAfter(clock.now(), CHALLENGE_SECONDS);
+  await db
+    .insertInto('challenges')
+    .values({ tokenHash: hashToken(challenge), adminId: account.id, address, expiresAt })
+    .execute();
+  return { challenge };
+}
+
+export async function passChallenge(context: Context, { challenge, code }: MfaRequest): Promise<Session> {
+  const { db, clock, settings } = context;
+  const now = clock.now();
+  const open = await db
+    .selectFrom('challenges')
+    .selectAll()
+    .where('tokenHash', '=', hashToken(challenge))
+    .where('expiresAt', '>', now.toISOString())
+    .executeTakeFirst();
+  if (!open) throw challengeExpired();
+
+  return withRightCode(
+    context,
+    { adminId: open.adminId, code },
+    async (tx, { id, email, name, permissions }) => {
+      const spent = await tx
+        .deleteFrom('challenges')
+        .where('tokenHash', '=', open.tokenHash)
+        .executeTakeFirst();
+      if (spent.numDeletedRows === 0n) throw challengeExpired();
+
+      await tx
+        .insertInto('knownAddresses')
+        .values({ email, address: open.address, lastSeenAt: now })
+        .onConflict((conflict) => conflict.columns(['email', 'address']).doUpdateSet({ lastSeenAt: now }))
+        .execute();
+
+      const accessToken = newToken();
+      const times = {
+        expiresAt: secondsAfter(now, settings.sessionTtlSeconds).toISOString(),
+        lastMfaAt: now.toISOString(),
+      };
+      await tx
+        .insertInto('sessions')
+        .values({ tokenHash: hashToken(accessToken), adminId: id, ...times })
+        .execute();
+      return { accessToken, ...times, user: { id, email, name, permissions, mfaEnabled: true } };
+    },
+  );
+}
+
+export function stepUp(context: Context, actor: Actor, code: string): Promise<StepUpReply> {
+  return withRightCode(context, { adminId: actor.id, code }, async (tx) => {
+    const lastMfaAt = context.clock.now().toISOString();
+    await tx.updateTable('sessions').set({ lastMfaAt }).where('tokenHash', '=', actor.tokenHash).execute();
+    return { lastMfaAt };
+  });
+}

@@ -1,0 +1,63 @@
+import { Currency } from '@payments-admin/contract';
+import { IANAZone } from 'luxon';
+import { z } from 'zod';
+import { SetupError } from '../refusal';
+import { DAY, HOUR } from '../time';
+
+const required = z.string('is required');
+const secret = required.min(32, 'must have at least 32 characters');
+
+const SECONDS_RULE = 'must be a whole number of seconds, up to 30 days';
+const seconds = z.coerce
+  .number(SECONDS_RULE)
+  .int(SECONDS_RULE)
+  .min(1, SECONDS_RULE)
+  .max(30 * DAY, SECONDS_RULE);
+
+const Shared = z.object({
+  REPORTING_TIME_ZONE: z
+    .string()
+    .refine((zone) => IANAZone.isValidZone(zone), 'must be an IANA time zone, like Europe/London')
+    .default('Europe/London'),
+  REPORTING_CURRENCY: Currency.default('GBP'),
+  LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info']).default('warn'),
+});
+
+export const DemoEnvironment = Shared.extend({
+  INGEST_KEY: z.string().default('demo-ingest-key'),
+  SESSION_TTL_SECONDS: seconds.default(HOUR),
+});
+
+export const AdminEnvironment = Shared.extend({
+  DATABASE_URL: required.regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
+  SECRET_KEY: secret,
+});
+
+export const LiveEnvironment = AdminEnvironment.extend({
+  INGEST_KEY: secret,
+  PLATFORM_URL: required.pipe(z.url({ protocol: /^https?$/, error: 'must be an http or https URL' })),
+  PLATFORM_SECRET: required.refine(
+    (value) => /^whsec_./.test(value) && z.base64().safeParse(value.slice('whsec_'.length)).success,
+    'must be whsec_ followed by base64',
+  ),
+  SESSION_TTL_SECONDS: seconds.default(8 * HOUR),
+});
+
+/** Stops with one line for each setting that is missing or bad. A blank setting counts as missing. */
+export function readEnvironment<Values>(schema: z.ZodType<Values>): Values {
+  const given = Object.entries(process.env).flatMap(([name, value]) =>
+    value?.trim() ? [[name, value.trim()]] : [],
+  );
+  const result = schema.safeParse(Object.fromEntries(given));
+  if (result.success) return result.data;
+  throw new SetupError(
+    result.error.issues.map(({ path, message }) => `${path.join()}: ${message}`).join('\n'),
+  );
+}
+
+export const settingsFrom = (environment: z.infer<typeof DemoEnvironment>) => ({
+  timeZone: environment.REPORTING_TIME_ZONE,
+  currency: environment.REPORTING_CURRENCY,
+  sessionTtlSeconds: environment.SESSION_TTL_SECONDS,
+  ingestKey: environment.INGEST_KEY,
+});

@@ -1,0 +1,39 @@
+import type { z } from 'zod';
+import { liveCredentials, openSecret } from '../auth/credentials';
+import { systemClock } from '../context';
+import type { Connection } from '../db/connection';
+import { connectPostgres } from '../db/postgres';
+import { prepareDatabase } from '../db/prepare';
+import { createLog } from '../log';
+import { signedHttpPlatform } from '../platform/signed-http';
+import { assembleServer } from '../server';
+import { type AdminEnvironment, LiveEnvironment, readEnvironment, settingsFrom } from './environment';
+import { type Address, listenUntilStopped } from './listen';
+
+export async function openLiveDatabase(environment: z.infer<typeof AdminEnvironment>): Promise<Connection> {
+  const connection = await connectPostgres(environment.DATABASE_URL);
+  await prepareDatabase(connection.db, { mode: 'live', currency: environment.REPORTING_CURRENCY });
+  return connection;
+}
+
+export async function serve(address: Address): Promise<void> {
+  const environment = readEnvironment(LiveEnvironment);
+  const connection = await openLiveDatabase(environment);
+
+  // A wrong key would otherwise show only as every sign-in failing.
+  const admins = await connection.db
+    .selectFrom('admins')
+    .select('totpSecret')
+    .where('enabled', '=', true)
+    .execute();
+  for (const { totpSecret } of admins) if (totpSecret) openSecret(environment.SECRET_KEY, totpSecret);
+
+  const server = await assembleServer(connection, {
+    clock: systemClock,
+    settings: { ...settingsFrom(environment), demo: null },
+    credentials: liveCredentials(environment.SECRET_KEY),
+    platform: signedHttpPlatform(environment.PLATFORM_URL, environment.PLATFORM_SECRET),
+    log: createLog(environment.LOG_LEVEL),
+  });
+  console.log(`Listening at ${await listenUntilStopped(server, address)}`);
+}

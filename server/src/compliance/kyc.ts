@@ -1,0 +1,70 @@
+import type { AdminUser, CaseStatus, KycStatus } from '@payments-admin/contract';
+import { sql } from 'kysely';
+import type { Context } from '../context';
+import { isAnyOf } from '../db/expressions';
+import type { Row, Tx } from '../db/tables';
+import { announceMerchant } from '../merchants/changes';
+import { keepUnpublished } from '../merchants/standing';
+
+type KycCase = Pick<Row<'complianceCases'>, 'status' | 'submittedAt' | 'decidedAt' | 'decidedHere'>;
+
+const KYC_STATUS: Record<CaseStatus, KycStatus> = {
+  open: 'submitted',
+  approved: 'approved',
+  rejected: 'rejected',
+};
+
+/** A backfilled rejection is history when the platform has since reported the merchant approved. */
+const isOvertaken = (kycCase: KycCase, merchant: Row<'merchants'>): boolean =>
+  kycCase.status === 'rejected' &&
+  !kycCase.decidedHere &&
+  merchant.reportedKycStatus === 'approved' &&
+  (kycCase.decidedAt ?? kycCase.submittedAt) < (merchant.updatedAt ?? '');
+
+/** Sets each merchant's KYC status from its newest KYC case. A rejection unpublishes. */
+export async function followKycCases(
+  context: Context,
+  tx: Tx,
+  admin: AdminUser | null,
+  merchantIds: string[],
+): Promise<void> {
+  if (merchantIds.length === 0) return;
+  const merchants = await tx
+    .selectFrom('merchants')
+    .selectAll()
+    .where(isAnyOf('id', merchantIds))
+    .orderBy('id')
+    .forNoKeyUpdate()
+    .execute();
+  const newest = await tx
+    .selectFrom('complianceCases')
+    .distinctOn('merchantId')
+    .select(['merchantId', 'status', 'submittedAt', 'decidedAt', 'decidedHere'])
+    .where(isAnyOf('merchantId', merchantIds))
+    .where('kind', '=', 'kyc')
+    .orderBy('merchantId')
+    .orderBy('submittedAt', 'desc')
+    .orderBy('id', 'desc')
+    .execute();
+  const caseOf = new Map(newest.map((kycCase) => [kycCase.merchantId, kycCase]));
+
+  const changed = merchants.flatMap((merchant) => {
+    const kycCase = caseOf.get(merchant.id);
+    if (!kycCase || isOvertaken(kycCase, merchant)) return [];
+    const kycStatus = KYC_STATUS[kycCase.status];
+    return kycStatus === merchant.kycStatus && merchant.kycSetByCase ? [] : { merchant, kycStatus };
+  });
+  await sql`
+    update merchants set kyc_status = changed.kyc_status, kyc_set_by_case = true, version = version + 1
+    from unnest(${changed.map(({ merchant }) => merchant.id)}::text[], ${changed.map(({ kycStatus }) => kycStatus)}::text[])
+      as changed (id, kyc_status)
+    where merchants.id = changed.id`.execute(tx);
+
+  for (const { merchant, kycStatus } of changed) {
+    if (kycStatus === 'rejected')
+      await keepUnpublished(context, tx, admin, merchant, { reason: 'KYC was rejected' });
+    // The platform knows of the cases that it sent, but not that one unpublished the merchant.
+    if (admin || (kycStatus === 'rejected' && merchant.published))
+      await announceMerchant(context, tx, merchant.id);
+  }
+}

@@ -1,0 +1,34 @@
+import type { Kysely, Selectable, Transaction } from 'kysely';
+import type { AuditTables } from '../audit/tables';
+import type { AuthTables } from '../auth/tables';
+import type { BillingTables } from '../billing/tables';
+import type { ComplianceTables } from '../compliance/tables';
+import type { DemoTables } from '../demo/tables';
+import type { DeviceTables } from '../devices/tables';
+import type { MerchantTables } from '../merchants/tables';
+import type { PaymentTables } from '../payments/tables';
+import type { Stamp } from './prepare';
+
+export interface Tables
+  extends
+    AuditTables,
+    AuthTables,
+    BillingTables,
+    ComplianceTables,
+    DemoTables,
+    DeviceTables,
+    MerchantTables,
+    PaymentTables {
+  databaseStamp: Stamp;
+}
+
+export type Db = Kysely<Tables>;
+export type Tx = Transaction<Tables>;
+
+export type TableName = keyof Tables;
+export type Row<Table extends TableName> = Selectable<Tables[Table]>;
+
+/** The tables that have at least these columns. */
+export type TableWith<Columns> = {
+  [Table in TableName]: Tables[Table] extends Columns ? Table : never;
+}[TableName];

@@ -1,0 +1,26 @@
+import { actionRoutes } from '../actions/routes';
+import { metricRoutes } from '../analytics/metric-routes';
+import { auditRoutes } from '../audit/routes';
+import { authRoutes } from '../auth/routes';
+import { planRoutes } from '../billing/plan-routes';
+import { complianceRoutes } from '../compliance/routes';
+import { ingestRoutes } from '../ingest/routes';
+import { merchantRoutes } from '../merchants/routes';
+import { refundRoutes } from '../payments/refund-routes';
+import { transactionRoutes } from '../payments/transaction-routes';
+import { searchRoutes } from '../search/routes';
+import type { Routes } from './routing';
+
+export const ROUTES: Routes[] = [
+  actionRoutes,
+  auditRoutes,
+  authRoutes,
+  complianceRoutes,
+  ingestRoutes,
+  merchantRoutes,
+  metricRoutes,
+  planRoutes,
+  refundRoutes,
+  searchRoutes,
+  transactionRoutes,
+];

@@ -1,0 +1,50 @@
+import rateLimit from '@fastify/rate-limit';
+import Fastify, { type FastifyInstance, LogController } from 'fastify';
+import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { sql } from 'kysely';
+import type { Context } from '../context';
+import { ROUTES } from './all-routes';
+import { sendRefusal } from './errors';
+import { guardRoutes } from './guard';
+import { describeRoutes } from './openapi';
+import type { Api } from './routing';
+import { serveWebApp } from './web-app';
+
+/** An empty parameter is the same as none, and a repeated one is the same as a list. */
+function readQuery(query: string): Record<string, string> {
+  const values = new Map<string, string>();
+  for (const [name, value] of new URLSearchParams(query)) {
+    if (value !== '') values.set(name, values.has(name) ? `${values.get(name)},${value}` : value);
+  }
+  return Object.fromEntries(values);
+}
+
+async function serveApi(api: Api, context: Context): Promise<void> {
+  api.setValidatorCompiler(validatorCompiler);
+  api.setSerializerCompiler(serializerCompiler);
+  guardRoutes(api, context);
+  await api.register(rateLimit, { global: false });
+  await describeRoutes(api);
+  for (const addRoutes of ROUTES) addRoutes(api, context);
+}
+
+/** The whole HTTP interface, not yet listening. */
+export function buildApp(context: Context): FastifyInstance {
+  const app = Fastify({
+    loggerInstance: context.log,
+    // A request's address can hold search text.
+    logController: new LogController({ disableRequestLogging: true }),
+    bodyLimit: 256 * 1024,
+    routerOptions: { querystringParser: readQuery },
+    frameworkErrors: sendRefusal,
+  });
+  app.setErrorHandler(sendRefusal);
+
+  app.get('/healthz', async () => {
+    await sql`select 1`.execute(context.db);
+    return { status: 'ready' };
+  });
+  void app.register((api) => serveApi(api, context), { prefix: '/api' });
+  void app.register(serveWebApp);
+  return app;
+}

@@ -1,0 +1,77 @@
+import { TimestampInput } from '@payments-admin/contract';
+import { sql } from 'kysely';
+import { z } from 'zod';
+import type { Context } from '../context';
+import type { TableWith, Tx } from '../db/tables';
+import { transact } from '../db/transact';
+import { invalidFields } from '../refusal';
+import { MINUTE, secondsAfter } from '../time';
+
+export const IngestRecord = z.object({ updatedAt: TimestampInput });
+export type IngestRecord = z.infer<typeof IngestRecord>;
+
+export interface Resource<Schema extends z.ZodType<IngestRecord> = z.ZodType<IngestRecord>> {
+  /** The last part of its address. */
+  name: string;
+  record: Schema;
+  /** The table that each of these fields refers to by id. A field may hold a list of ids. */
+  references?: Record<string, TableWith<{ id: string }>>;
+  /** Stores the records that are news, and gives their number. */
+  write(tx: Tx, records: z.output<Schema>[], context: Context): Promise<number>;
+}
+
+export const defineResource = <Schema extends z.ZodType<IngestRecord>>(
+  resource: Resource<Schema>,
+): Resource<Schema> => resource;
+
+export const IngestReply = z.object({ written: z.int(), skipped: z.int() });
+export type IngestReply = z.infer<typeof IngestReply>;
+
+export type RecordProblem = [index: number, field: string, problem: string];
+
+/** Refuses the whole batch if there is any problem. */
+export function refuseProblems(problems: RecordProblem[]): void {
+  if (problems.length === 0) return;
+  throw invalidFields(problems.map(([index, field, problem]) => [`records.${index}.${field}`, problem]));
+}
+
+async function unknownReferences(
+  tx: Tx,
+  records: object[],
+  field: string,
+  table: string,
+): Promise<RecordProblem[]> {
+  const idsByRecord = records.map((record) =>
+    [(record as Record<string, string | string[]>)[field] ?? []].flat(),
+  );
+  const { rows } = await sql<{ id: string }>`
+    select id from unnest(${[...new Set(idsByRecord.flat())]}::text[]) as wanted (id)
+    where not exists (select from ${sql.table(table)} known where known.id = wanted.id)`.execute(tx);
+  const unknown = new Set(rows.map(({ id }) => id));
+  return idsByRecord.flatMap((ids, index) =>
+    ids
+      .filter((id) => unknown.has(id))
+      .map((id): RecordProblem => [index, field, `No record has the id ${id}`]),
+  );
+}
+
+/** Stores a batch of parsed records, all or nothing. */
+export function ingest<Schema extends z.ZodType<IngestRecord>>(
+  context: Context,
+  resource: Resource<Schema>,
+  records: z.output<Schema>[],
+): Promise<IngestReply> {
+  const horizon = secondsAfter(context.clock.now(), 5 * MINUTE).toISOString();
+  return transact(context.db, async (tx) => {
+    let problems = records.flatMap(({ updatedAt }, index): RecordProblem[] =>
+      updatedAt > horizon ? [[index, 'updatedAt', 'Is more than five minutes in the future']] : [],
+    );
+    for (const [field, table] of Object.entries(resource.references ?? {})) {
+      problems = problems.concat(await unknownReferences(tx, records, field, table));
+    }
+    refuseProblems(problems);
+
+    const written = records.length === 0 ? 0 : await resource.write(tx, records, context);
+    return { written, skipped: records.length - written };
+  });
+}

@@ -1,0 +1,104 @@
+import { type RawBuilder, sql } from 'kysely';
+import { insertAll } from '../db/bulk';
+import type { Editable, Ingested } from '../db/columns';
+import { changesBetween } from '../db/edits';
+import { isAnyOf } from '../db/expressions';
+import type { Row, TableName, TableWith, Tx } from '../db/tables';
+import type { IngestRecord } from './resource';
+
+type Key<Table extends TableName> = (keyof Row<Table> & string)[];
+type Incoming<Table extends TableName> = Partial<Row<Table>> & IngestRecord;
+
+const keyOf = (key: string[], record: object): string =>
+  key.map((field) => (record as Record<string, unknown>)[field]).join('\0');
+
+export const isNewer = (record: IngestRecord, than: { updatedAt: string | null } | undefined): boolean =>
+  record.updatedAt > (than?.updatedAt ?? '');
+
+/** The last word on each key, in key order, so that concurrent batches take their locks alike. */
+export function latestByKey<Item extends IngestRecord>(
+  records: Item[],
+  key: string[],
+  supersedes: (record: Item, held: Item | undefined) => boolean = isNewer,
+): Item[] {
+  const latest = new Map<string, Item>();
+  for (const record of records) {
+    const id = keyOf(key, record);
+    if (supersedes(record, latest.get(id))) latest.set(id, record);
+  }
+  return [...latest].sort(([a], [b]) => (a < b ? -1 : 1)).map(([, record]) => record);
+}
+
+/**
+ * Stores the rows that are newer than what is stored, or for which `evenIfSameTime` holds between `stored` and
+ * `excluded`. Every row must have the same fields. Returns the rows written.
+ */
+export async function upsertNewer<Table extends TableWith<Ingested>, Item extends Incoming<Table>>(
+  tx: Tx,
+  target: {
+    table: Table;
+    key: Key<Table>;
+    evenIfSameTime?: (stored: RawBuilder<unknown>) => RawBuilder<unknown>;
+  },
+  incoming: Item[],
+): Promise<Item[]> {
+  const rows = latestByKey(incoming, target.key);
+  if (!rows[0]) return [];
+
+  const stored = sql.table(target.table);
+  const key = sql.join(target.key.map((field) => sql.ref(field)));
+  const assignments = Object.keys(rows[0]).map(
+    (field) => sql`${sql.ref(field)} = excluded.${sql.ref(field)}`,
+  );
+  const written = await sql<object>`
+    ${insertAll(target.table, rows)}
+    on conflict (${key}) do update set ${sql.join(assignments)}
+    where excluded.updated_at > coalesce(${stored}.updated_at, '-infinity')
+      or (excluded.updated_at = ${stored}.updated_at and ${target.evenIfSameTime?.(stored) ?? sql`false`})
+    returning ${key}`.execute(tx);
+
+  const writtenKeys = new Set(written.rows.map((row) => keyOf(target.key, row)));
+  return rows.filter((row) => writtenKeys.has(keyOf(target.key, row)));
+}
+
+/**
+ * `upsertNewer` for records that admins edit too. A field that an admin set after the record's `updatedAt` keeps
+ * its value, `toRow` then applies the domain's own rules, and the version rises if anything differs.
+ */
+export async function mergeNewer<
+  Table extends TableWith<Editable>,
+  Item extends IngestRecord,
+  Merged extends Incoming<Table>,
+>(
+  tx: Tx,
+  target: { table: Table; key: Key<Table> },
+  records: Item[],
+  toRow: (record: Item, current: Row<Table> | undefined) => Merged,
+): Promise<Merged[]> {
+  type Stored = Row<Table> & { updatedAt: string | null; version: number; editedAt: Record<string, string> };
+
+  const inBatch = target.key.map((field) =>
+    isAnyOf(
+      field,
+      records.map((record) => keyOf([field], record)),
+    ),
+  );
+  const { rows: locked } = await sql<Stored>`
+    select * from ${sql.table(target.table)} where ${sql.join(inBatch, sql` and `)}
+    order by ${sql.join(target.key.map((field) => sql.ref(field)))} for no key update`.execute(tx);
+  const storedByKey = new Map(locked.map((row) => [keyOf(target.key, row), row]));
+
+  const rows = latestByKey(records, target.key).flatMap((record) => {
+    const current = storedByKey.get(keyOf(target.key, record));
+    if (!current) return { ...toRow(record, undefined), version: 1 };
+    if (!isNewer(record, current)) return [];
+
+    const laterEdits = Object.entries(current.editedAt)
+      .filter(([field, editedAt]) => editedAt > record.updatedAt && field in record)
+      .map(([field]) => [field, current[field as keyof Stored]]);
+    const row = toRow({ ...record, ...Object.fromEntries(laterEdits) }, current);
+    const differs = Object.keys(changesBetween<object>(current, row)).some((field) => field !== 'updatedAt');
+    return { ...row, version: current.version + Number(differs) };
+  });
+  return upsertNewer(tx, target, rows);
+}

@@ -1,0 +1,90 @@
+import {
+  type MerchantDetail,
+  type MerchantEdit,
+  type NewMerchant,
+  PHONE_PROBLEM,
+  readPhone,
+} from '@payments-admin/contract';
+import type { Actor } from '../auth/sessions';
+import type { Context } from '../context';
+import { changesBetween, requireVersion } from '../db/edits';
+import type { Tx } from '../db/tables';
+import { transact } from '../db/transact';
+import { invalidField, Refusal } from '../refusal';
+import { announceMerchant, auditMerchant, saveMerchant } from './changes';
+import { lockMerchant, readMerchant } from './read';
+
+function toE164(phone: string, country: string): string {
+  const number = readPhone(phone, country);
+  if (!number) throw invalidField('phone', PHONE_PROBLEM);
+  return number;
+}
+
+async function requireActivePlan(tx: Tx, planId: string): Promise<void> {
+  const plan = await tx
+    .selectFrom('plans')
+    .select('active')
+    .where('id', '=', planId)
+    .forKeyShare()
+    .executeTakeFirst();
+  if (!plan?.active) throw invalidField('planId', plan ? 'This plan is no longer offered' : 'No such plan');
+}
+
+/** The app chooses the id, so a request that is sent twice makes one merchant. */
+export function createMerchant(
+  context: Context,
+  actor: Actor,
+  id: string,
+  form: NewMerchant,
+): Promise<MerchantDetail> {
+  const values = { ...form, phone: toE164(form.phone, form.country), planId: form.planId ?? null };
+  const now = context.clock.now();
+
+  return transact(context.db, async (tx) => {
+    if (values.planId) await requireActivePlan(tx, values.planId);
+    const created = await tx
+      .insertInto('merchants')
+      .values({
+        id,
+        ...values,
+        status: 'draft',
+        kycStatus: 'not_started',
+        createdAt: now,
+        stepChangedAt: now,
+      })
+      .onConflict((conflict) => conflict.column('id').doNothing())
+      .returning('id')
+      .executeTakeFirst();
+
+    if (!created) {
+      const existing = await readMerchant(tx, id);
+      if (Object.keys(changesBetween(existing, values)).length === 0) return existing;
+      throw new Refusal('conflict', 'A merchant with this ID already exists, with other details');
+    }
+    await auditMerchant(context, tx, actor, { action: 'merchant.create', targetId: id });
+    return announceMerchant(context, tx, id);
+  });
+}
+
+export function editMerchant(
+  context: Context,
+  actor: Actor,
+  id: string,
+  { version, ...values }: MerchantEdit,
+): Promise<MerchantDetail> {
+  return transact(context.db, async (tx) => {
+    const current = await lockMerchant(tx, id);
+    // An ingested number that does not parse may stay as it is.
+    const phone =
+      values.phone === undefined || values.phone === current.phone
+        ? undefined
+        : toE164(values.phone, values.country ?? current.country);
+    if (values.planId && values.planId !== current.planId) await requireActivePlan(tx, values.planId);
+    requireVersion(current, version);
+
+    const changes = await saveMerchant(context, tx, current, { ...values, phone });
+    if (!changes) return readMerchant(tx, id);
+    await auditMerchant(context, tx, actor, { action: 'merchant.update', targetId: id, changes });
+    return announceMerchant(context, tx, id);
+  });
+}

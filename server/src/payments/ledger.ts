@@ -1,0 +1,81 @@
+import type { RefundStatus } from '@payments-admin/contract';
+import { sql } from 'kysely';
+import { insertAll } from '../db/bulk';
+import { isAnyOf } from '../db/expressions';
+import type { Row, Tx } from '../db/tables';
+
+/** Every change to a refund happens under its payment's lock. */
+export const lockPayments = (tx: Tx, ids: string[]): Promise<Row<'transactions'>[]> =>
+  tx
+    .selectFrom('transactions')
+    .selectAll()
+    .where(isAnyOf('id', ids))
+    .orderBy('id')
+    .forNoKeyUpdate()
+    .execute();
+
+/** A pending refund may settle either way. Only ingest can later fail one that succeeded. */
+export function nextRefundStatus(
+  current: RefundStatus,
+  reported: RefundStatus,
+  via: 'reply' | 'ingest',
+): RefundStatus {
+  if (current === 'pending') return reported;
+  return via === 'ingest' && reported === 'failed' ? 'failed' : current;
+}
+
+export interface RefundStep {
+  refund: Pick<Row<'refunds'>, 'id' | 'transactionId' | 'amountMinor' | 'status' | 'reason' | 'detail'>;
+  /** Undefined for a new refund. */
+  previousStatus?: RefundStatus;
+  at: string;
+}
+
+const EVENT_TYPES: Record<RefundStatus, string> = {
+  pending: 'refund_requested',
+  succeeded: 'refund_succeeded',
+  failed: 'refund_failed',
+};
+
+/** Brings timelines and payments' totals up to refunds that were just written. */
+export async function followRefunds(tx: Tx, steps: RefundStep[]): Promise<void> {
+  const moved = steps.filter(({ refund, previousStatus }) => refund.status !== previousStatus);
+  if (moved.length > 0) {
+    const events = moved.map(({ refund, previousStatus, at }) => ({
+      transactionId: refund.transactionId,
+      type: EVENT_TYPES[refund.status],
+      at,
+      detail: refund.detail ?? (previousStatus ? null : refund.reason) ?? '',
+      amountMinor: refund.amountMinor,
+    }));
+    await insertAll('timelineEvents', events).execute(tx);
+
+    // A dismissal was of the earlier trouble, not of this outcome.
+    await tx
+      .updateTable('refunds')
+      .set({ dismissed: false })
+      .where(
+        isAnyOf(
+          'id',
+          moved.map(({ refund }) => refund.id),
+        ),
+      )
+      .where('dismissed', '=', true)
+      .execute();
+  }
+
+  const succeededMinor = sql<number>`(
+    select coalesce(sum(amount_minor), 0) from refunds where transaction_id = transactions.id and status = 'succeeded'
+  )`;
+  await tx
+    .updateTable('transactions')
+    .set({ refundedMinor: succeededMinor })
+    .where(
+      isAnyOf(
+        'id',
+        steps.map(({ refund }) => refund.transactionId),
+      ),
+    )
+    .where('refundedMinor', '<>', succeededMinor)
+    .execute();
+}

@@ -1,0 +1,90 @@
+import {
+  AmountMinor,
+  anyText,
+  Currency,
+  optionalText,
+  PriceMinor,
+  RecordId,
+  requiredText,
+  TimestampInput,
+  TransactionSource,
+} from '@payments-admin/contract';
+import { sql } from 'kysely';
+import { z } from 'zod';
+import { insertAll } from '../db/bulk';
+import { isAnyOf } from '../db/expressions';
+import type { Tx } from '../db/tables';
+import { defineResource, IngestRecord } from '../ingest/resource';
+import { latestByKey, upsertNewer } from '../ingest/upsert';
+import { readCountry } from '../places/countries';
+import { isNewerOrSettles } from './settling';
+
+const TransactionRecord = IngestRecord.extend({
+  id: RecordId,
+  merchantId: RecordId,
+  source: TransactionSource,
+  amountMinor: AmountMinor,
+  currency: Currency,
+  status: z.enum(['pending', 'succeeded', 'failed']),
+  country: optionalText(100),
+  region: optionalText(100),
+  isvFeeMinor: PriceMinor.nullable().default(null),
+  createdAt: TimestampInput,
+  events: z
+    .array(z.object({ type: requiredText(100), at: TimestampInput, detail: anyText(1000).default('') }))
+    .max(100)
+    .nullish(),
+});
+type TransactionRecord = z.infer<typeof TransactionRecord>;
+
+async function toRows(tx: Tx, records: TransactionRecord[]) {
+  const merchants = await tx
+    .selectFrom('merchants')
+    .select(['id', 'country', 'region'])
+    .where(
+      isAnyOf(
+        'id',
+        records.map(({ merchantId }) => merchantId),
+      ),
+    )
+    .execute();
+  const homes = new Map(merchants.map((merchant) => [merchant.id, merchant]));
+
+  return records.map(({ status, events: _, ...record }) => {
+    const country = readCountry(record.country ?? '') ?? null;
+    const home = homes.get(record.merchantId);
+    const region = record.region ?? (home?.country === country ? home.region : null);
+    return { ...record, outcome: status, country, region };
+  });
+}
+
+/** Events only accumulate, so the platform may send all of them each time, or only the new ones. */
+async function addEvents(tx: Tx, records: TransactionRecord[]): Promise<void> {
+  const events = records.flatMap(({ id, events }) =>
+    (events ?? []).map((event) => ({ transactionId: id, ...event })),
+  );
+  if (events.length > 0) await sql`${insertAll('timelineEvents', events)} on conflict do nothing`.execute(tx);
+}
+
+export const transactionResource = defineResource({
+  name: 'transactions',
+  record: TransactionRecord,
+  references: { merchantId: 'merchants' },
+  async write(tx, records) {
+    const written = await upsertNewer(
+      tx,
+      {
+        table: 'transactions',
+        key: ['id'],
+        evenIfSameTime: (stored) => sql`${stored}.outcome = 'pending' and excluded.outcome <> 'pending'`,
+      },
+      await toRows(tx, latestByKey(records, ['id'], isNewerOrSettles)),
+    );
+    const writtenIds = new Set(written.map(({ id }) => id));
+    await addEvents(
+      tx,
+      records.filter(({ id }) => writtenIds.has(id)),
+    );
+    return written.length;
+  },
+});

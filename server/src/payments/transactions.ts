@@ -1,0 +1,107 @@
+import {
+  isCaptured,
+  type Page,
+  RecordId,
+  refundableMinor,
+  type TimelineEvent,
+  type Transaction,
+  type TransactionDetail,
+  type TransactionQuery,
+  UNKNOWN_PLACE,
+} from '@payments-admin/contract';
+import { type RawBuilder, sql } from 'kysely';
+import { localDay, periodWindow } from '../analytics/periods';
+import type { Context } from '../context';
+import { isAnyOf, matching } from '../db/expressions';
+import { fetchPage } from '../db/paging';
+import type { Db } from '../db/tables';
+import { readCountry } from '../places/countries';
+import { notFound } from '../refusal';
+import { refundsOf } from './refund-read';
+
+const selectTransactions = (db: Db) =>
+  db
+    .selectFrom('transactions')
+    .innerJoin('merchants', 'merchants.id', 'transactions.merchantId')
+    .selectAll('transactions')
+    .select('merchants.tradingName as merchantName');
+
+const inPlaces = (column: string, places: string[]): RawBuilder<boolean> =>
+  sql`(${isAnyOf(column, places)} or (${places.includes(UNKNOWN_PLACE)} and ${sql.ref(column)} is null))`;
+
+export function listTransactions(
+  { db, clock, settings }: Context,
+  query: TransactionQuery,
+): Promise<Page<Transaction>> {
+  let found = selectTransactions(db).where(
+    matching({
+      // Text that cannot be an id matches nothing.
+      'transactions.id': query.q ? (RecordId.safeParse(query.q).data ?? []) : undefined,
+      'transactions.status': query.status,
+      source: query.source,
+      merchantId: query.merchantId,
+      currency: query.currency,
+    }),
+  );
+
+  if (query.country) {
+    found = found.where(
+      inPlaces(
+        'transactions.country',
+        query.country.map((name) => readCountry(name) ?? name),
+      ),
+    );
+  }
+  if (query.region) found = found.where(inPlaces('transactions.region', [query.region]));
+
+  const period = query.period && periodWindow(query.period, clock.now(), settings.timeZone);
+  const firstDay = query.firstDay ? localDay(query.firstDay, settings.timeZone) : undefined;
+  const lastDay = query.lastDay ? localDay(query.lastDay, settings.timeZone) : undefined;
+  for (const from of [query.from, period?.from, firstDay?.from]) {
+    if (from) found = found.where('transactions.createdAt', '>=', sql<string>`${from}`);
+  }
+  for (const to of [query.to, period?.to, lastDay?.to]) {
+    if (to) found = found.where('transactions.createdAt', '<', sql<string>`${to}`);
+  }
+
+  return fetchPage(
+    found,
+    {
+      list: 'transactions',
+      direction: 'desc',
+      by: { 'transactions.createdAt': 'timestamptz', 'transactions.id': 'text' },
+    },
+    query,
+  );
+}
+
+async function timelineOf(db: Db, payment: Transaction): Promise<TimelineEvent[]> {
+  const events = await db
+    .selectFrom('timelineEvents')
+    .selectAll()
+    .where('transactionId', '=', payment.id)
+    .orderBy('at')
+    .orderBy('id')
+    .execute();
+  if (events.some(({ type }) => type === 'created')) return events;
+  const { id: transactionId, createdAt: at, amountMinor } = payment;
+  return [{ transactionId, type: 'created', at, detail: '', amountMinor }, ...events];
+}
+
+export function readTransaction(db: Db, id: string): Promise<TransactionDetail> {
+  // One snapshot, so that the balance always agrees with the refunds shown.
+  return db
+    .transaction()
+    .setIsolationLevel('repeatable read')
+    .execute(async (tx) => {
+      const payment = await selectTransactions(tx).where('transactions.id', '=', id).executeTakeFirst();
+      if (!payment) throw notFound('transaction');
+      const refunds = await refundsOf(tx, id);
+      return {
+        ...payment,
+        refundableMinor: isCaptured(payment.status) ? refundableMinor(payment.amountMinor, refunds) : 0,
+        refunds,
+        timeline: await timelineOf(tx, payment),
+      };
+    });
+}

@@ -1,0 +1,44 @@
+import type { FastifyInstance } from 'fastify';
+import { forgetExpired } from './auth/housekeeping';
+import type { Context } from './context';
+import type { Connection } from './db/connection';
+import { buildApp } from './http/app';
+import { JOBS } from './jobs/all';
+import { openJobQueue } from './jobs/queue';
+import { repeat, type Stop } from './repeat';
+
+/** The parts that differ between demo, live and tests. */
+export type Surroundings = Omit<Context, 'db' | 'listen' | 'jobs'>;
+
+export interface Server {
+  app: FastifyInstance;
+  context: Context;
+  /** Runs `task` now and then after every pause, until the server closes. */
+  every(name: string, pauseMs: number, task: () => Promise<unknown>): void;
+  /** Lets requests and jobs finish, then closes the database. */
+  close(): Promise<void>;
+}
+
+/** Puts a server together on a prepared database. It neither listens nor works in the background yet. */
+export async function assembleServer(connection: Connection, surroundings: Surroundings): Promise<Server> {
+  const jobs = await openJobQueue(connection, JOBS, surroundings.log);
+  const context: Context = { ...surroundings, db: connection.db, listen: connection.listen, jobs };
+  const app = buildApp(context);
+  const stops: Stop[] = [];
+
+  return {
+    app,
+    context,
+    every: (name, pauseMs, task) => void stops.push(repeat(name, pauseMs, context.log, task)),
+    async close() {
+      await Promise.all([app.close(), ...stops.map((stop) => stop())]);
+      await jobs.close();
+      await connection.close();
+    },
+  };
+}
+
+export function startBackgroundWork({ context, every }: Server): void {
+  every('jobs', 500, () => context.jobs.startDue(context));
+  every('housekeeping', 3_600_000, () => forgetExpired(context));
+}
