@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { onlineManager } from '@tanstack/react-query';
-import { cleanup, configure, render, screen, waitFor } from '@testing-library/react-native';
+import { onlineManager, timeoutManager } from '@tanstack/react-query';
+import { cleanupAsync, configure, render, screen, waitFor } from '@testing-library/react-native';
 import { queryClient } from '@/services/query-cache';
 import { useSession } from '@/stores/session';
 import { useSettings } from '@/stores/settings';
@@ -14,11 +14,19 @@ export { keychain, network, openLink, setAppState, setWindow };
 /** One server, empty at first, serves every test under both presets. */
 export const backend = backendAt(process.env.TEST_SERVER_URL);
 
+// The cache's timers run for up to a day, and would hold Jest open as long.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
+  setInterval: (callback, delay) => setInterval(callback, delay).unref(),
+  clearTimeout: (timer) => clearTimeout(timer),
+  clearInterval: (timer) => clearInterval(timer),
+});
+
 configure({ asyncUtilTimeout: 15_000 });
 
 /** Ends the app's process. What it stored on the device stays. */
-function quitApp() {
-  cleanup();
+async function quitApp() {
+  await cleanupAsync();
   useSession.setState(useSession.getInitialState());
   queryClient.clear();
   onlineManager.setOnline(true);
@@ -26,7 +34,7 @@ function quitApp() {
 
 /** A cold start, with whatever the device holds. */
 export async function launchApp(path) {
-  quitApp();
+  await quitApp();
   if (path) openLink(path);
   render(<App />);
   await waitFor(() => expect(screen.getAllByRole('heading')).not.toHaveLength(0));
@@ -41,6 +49,8 @@ export async function openApp(path, account) {
 }
 
 beforeEach(async () => {
+  // Replies come from a real server at any moment, so no `act` could enclose them all.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   keychain.clear();
   await AsyncStorage.clear();
   useSettings.setState({ ...useSettings.getInitialState(), server: backend.url });

@@ -5,7 +5,7 @@ import { type Tone, TONE_CLASSES } from '@/theme';
 import { Text } from './Text';
 
 // Red is left out: it would read as a warning.
-const TINTS: Tone[] = ['info', 'success', 'warning', 'neutral'];
+const TINTS: Tone[] = ['info', 'success', 'warning'];
 
 const monogram = (name: string): string =>
   name

@@ -3,6 +3,7 @@ export const home = {
   heading: 'Command centre',
   updated: 'Updated {{time}}',
   search: 'Search merchants',
+  overview: 'Overview',
   revenue: 'Revenue',
   volume: 'Volume',
   refunded: 'Refunded',
@@ -11,6 +12,7 @@ export const home = {
   activeMerchants: 'Active merchants',
   mrr: 'Monthly recurring revenue',
   devicesOnline: 'Devices online',
+  previous: 'vs {{value}}',
   comparedWith: {
     today: 'vs {{amount}} by this time yesterday',
     '7d': 'vs {{amount}} in the 7 days before',

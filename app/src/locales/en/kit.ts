@@ -40,7 +40,7 @@ export const kit = {
   noAccess: 'No access',
   noAccessHint: 'Your account lacks the permission for this. An administrator can grant it.',
   offline: 'Offline',
-  offlineAsOf: 'Offline. Showing data as of {{time}}. Changes are paused.',
+  offlineAsOf: 'Offline and read-only. Data as of {{time}}.',
   staleAsOf: 'Couldn’t refresh. Showing data as of {{time}}.',
   offlineWrite: 'You’re offline, so changes can’t be saved.',
   discard: { question: 'Discard what you typed?', keep: 'Keep editing', confirm: 'Discard' },

@@ -40,7 +40,7 @@ export const merchants = {
     listing: 'Listing',
   },
   form: {
-    addHint: 'It starts as a draft, and can be published once KYC is approved.',
+    addHint: 'It starts as a draft.',
     editTitle: 'Edit merchant',
     added: 'Merchant added',
     planPrice: { month: '{{price}} a month', year: '{{price}} a year' },

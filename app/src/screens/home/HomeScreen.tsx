@@ -5,10 +5,12 @@ import {
   BlocksSkeleton,
   CurrencyControl,
   IconButton,
+  Labelled,
   PeriodControl,
   QueryView,
   Screen,
   ScrollBody,
+  useIsStale,
 } from '@/components';
 import { useLayout } from '@/hooks/useLayout';
 import { useActionItems, useMetrics } from '@/hooks/useMetrics';
@@ -31,6 +33,7 @@ export function HomeScreen({ navigation, route }: ScreenProps<'Home'>) {
   const period = readParam(Period, route.params?.period) ?? 'today';
   const currency = readParam(Currency, route.params?.currency) ?? info.currency;
   const metrics = useMetrics({ period, currency });
+  const areMetricsStale = useIsStale(metrics);
   const actions = useActionItems();
 
   return (
@@ -43,29 +46,33 @@ export function HomeScreen({ navigation, route }: ScreenProps<'Home'>) {
           : t('kit.appName'),
       )}
       actions={
-        <>
-          <CurrencyControl
-            currencies={metrics.data?.currencies ?? [info.currency]}
-            value={currency}
-            onChange={(chosen) => navigation.setParams({ currency: chosen })}
-          />
-          {canOpen('Merchants') && (
-            <IconButton icon="search-outline" label={t('home.search')} onPress={() => open('Merchants')} />
-          )}
-        </>
+        canOpen('Merchants') && (
+          <IconButton icon="search-outline" label={t('home.search')} onPress={() => open('Merchants')} />
+        )
       }
     >
       <ScrollBody wide onRefresh={() => Promise.all([metrics.refetch(), actions.refetch()])}>
         <View className={classes('gap-5', isSplit && 'flex-row items-start')}>
           <View className={classes('gap-3', isSplit && 'flex-[3]')}>
-            <PeriodControl value={period} onChange={(chosen) => navigation.setParams({ period: chosen })} />
-            <QueryView query={metrics} skeleton={<BlocksSkeleton heights={[196, 92, 92, 72]} />}>
+            <Labelled
+              label={t('home.overview')}
+              action={
+                <CurrencyControl
+                  currencies={metrics.data?.currencies ?? [info.currency]}
+                  value={currency}
+                  onChange={(chosen) => navigation.setParams({ currency: chosen })}
+                />
+              }
+            >
+              <PeriodControl value={period} onChange={(chosen) => navigation.setParams({ period: chosen })} />
+            </Labelled>
+            <QueryView query={metrics} skeleton={<BlocksSkeleton heights={[196, 102, 78, 78]} />}>
               {(snapshot) => <MetricTiles snapshot={snapshot} isReloading={metrics.isPlaceholderData} />}
             </QueryView>
             <InsightLinks />
           </View>
           <View className={classes(isSplit && 'flex-[2]')}>
-            <ActionCentre actions={actions} quiet={metrics.isError} />
+            <ActionCentre actions={actions} quiet={areMetricsStale} />
           </View>
         </View>
       </ScrollBody>

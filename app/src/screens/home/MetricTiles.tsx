@@ -8,31 +8,34 @@ import { classes } from '@/lib/classes';
 import { formatCount, formatPercent } from '@/lib/numbers';
 import { dotted } from '@/lib/text';
 
-function Tile({
-  icon,
-  label,
-  value,
-  change,
-}: {
+interface TileProps {
   icon: IconName;
   label: string;
   value: string;
+  /** How it compares with the previous period, where there is one. */
   change?: ReactNode;
-}) {
+  previous?: string;
+}
+
+function Tile({ icon, label, value, change, previous }: TileProps) {
+  const { t } = useTranslation();
   return (
-    <Card flush accessible role="group" className="min-w-[150px] grow basis-[40%] gap-1.5 p-3.5">
+    <Card flush accessible role="group" className="min-w-[140px] grow basis-[40%] gap-1 px-3.5 py-3">
       <View className="flex-row items-center gap-1.5">
         <Icon name={icon} size={15} color="primary" />
         <Text variant="meta" className="shrink">
           {label}
         </Text>
       </View>
-      <View className="flex-row flex-wrap items-center justify-between gap-x-1">
-        <Text variant="title" tabular>
-          {value}
-        </Text>
-        {change}
-      </View>
+      <Text variant="title" tabular>
+        {value}
+      </Text>
+      {previous !== undefined && (
+        <View className="flex-row flex-wrap items-center gap-x-1.5">
+          {change}
+          <Text variant="caption">{t('home.previous', { value: previous })}</Text>
+        </View>
+      )}
     </Card>
   );
 }
@@ -76,12 +79,14 @@ export function MetricTiles({ snapshot, isReloading }: { snapshot: MetricSnapsho
           icon="card-outline"
           label={t('home.transactions')}
           value={formatCount(snapshot.txCount)}
+          previous={formatCount(previous.txCount)}
           change={<ChangePill change={percentChange(snapshot.txCount, previous.txCount)} />}
         />
         <Tile
           icon="checkmark-circle-outline"
           label={t('home.successRate')}
           value={formatPercent(successRate)}
+          previous={previous.successRate === null ? undefined : formatPercent(previous.successRate)}
           change={<ChangePill unit="points" change={rateChange} />}
         />
         <Tile

@@ -63,7 +63,7 @@ export function MerchantList({ navigation, route }: ScreenProps<'Merchants'>) {
             leading={<Avatar name={merchant.tradingName} />}
             title={merchant.tradingName}
             badge={<MerchantStatusPill status={merchant.status} />}
-            meta={dotted(countryName(merchant.country), merchant.planName, merchant.legalName)}
+            meta={dotted(countryName(merchant.country), merchant.planName)}
             selected={merchant.id === selectedId}
             onPress={() => select(merchant.id)}
           />

@@ -1,0 +1,25 @@
+import { serializeCache } from './query-cache';
+
+const query = (name, dataUpdatedAt, data, persist = true) => ({
+  queryKey: [name],
+  meta: { persist },
+  state: { data, dataUpdatedAt, status: 'error', error: new Error('Offline') },
+});
+
+const stored = (...queries) => JSON.parse(serializeCache({ clientState: { queries } })).clientState.queries;
+
+test('keeps the newest queries that fit', () => {
+  const large = 'x'.repeat(250_000);
+  const kept = stored(
+    query('old', 1, large),
+    query('new', 3, large),
+    query('middle', 2, large),
+    query('small', 0, 'x'),
+  );
+  expect(kept.map(({ queryKey }) => queryKey[0])).toEqual(['new', 'middle', 'small']);
+});
+
+test('stores what a query allows of its data, without its last failure', () => {
+  const [{ state }] = stored(query('actions', 1, ['aml', 'leads'], (queues) => queues.slice(1)));
+  expect(state).toMatchObject({ data: ['leads'], status: 'success', error: null });
+});

@@ -1,0 +1,76 @@
+import { daysAgo, expect, test } from './support/test';
+
+const tile = (page, label) => page.getByRole('group').filter({ hasText: label });
+
+test.describe('on a database of its own', () => {
+  test.use({ database: 'empty' });
+
+  test('Acceptance 2: choosing 30 days reloads every tile with 30-day values', async ({
+    page,
+    backend,
+    openApp,
+  }) => {
+    const [busy, quiet] = [await backend.addMerchant(), await backend.addMerchant()];
+    await backend.addTransaction({ merchantId: busy.id, amountMinor: 1250 });
+    await backend.addTransaction({ merchantId: quiet.id, amountMinor: 120_000, createdAt: daysAgo(10) });
+    await backend.addTransaction({ merchantId: quiet.id, status: 'failed', createdAt: daysAgo(12) });
+    await backend.addTransaction({ merchantId: quiet.id, amountMinor: 60_625, createdAt: daysAgo(40) });
+    await backend.addTransaction({
+      merchantId: busy.id,
+      amountMinor: 700,
+      currency: 'JPY',
+      createdAt: daysAgo(3),
+    });
+
+    await openApp('/');
+    await expect(page.getByText('£12.50').first()).toBeVisible();
+    await expect(tile(page, 'Success rate')).toContainText('100.0%');
+    await expect(tile(page, 'Active merchants')).toContainText('1');
+
+    await page.getByRole('radio', { name: '30 days' }).click();
+    await expect(page.getByText('Revenue · 30 days')).toBeVisible();
+    await expect(page.getByText('£1,212.50').first()).toBeVisible();
+    await expect(page.getByText('vs £606.25 in the 30 days before')).toBeVisible();
+    await expect(tile(page, 'Transactions').getByText('2', { exact: true })).toBeVisible();
+    await expect(tile(page, 'Transactions').getByLabel('Up 100.0%')).toBeVisible();
+    await expect(tile(page, 'Success rate')).toContainText('66.7%');
+    await expect(tile(page, 'Active merchants')).toContainText('2');
+
+    await page.getByRole('button', { name: 'GBP' }).click();
+    await page.getByRole('radio', { name: 'JPY' }).click();
+    await expect(page.getByText('¥700').first()).toBeVisible();
+    await expect(page).toHaveURL(/period=30d&currency=JPY/);
+  });
+});
+
+test('Home refreshes itself every 30 seconds', async ({ page, backend, openApp }) => {
+  const merchant = await backend.addMerchant();
+  await page.clock.install();
+  await openApp('/home?currency=KWD');
+  await expect(page.getByText('Revenue · Today')).toBeVisible();
+
+  await backend.addTransaction({ merchantId: merchant.id, amountMinor: 1005, currency: 'KWD' });
+  await page.clock.fastForward(30_000);
+  await expect(page.getByText('KWD 1.005').first()).toBeVisible();
+});
+
+test('offline, Home shows its last figures with their time, and recovers with no tap', async ({
+  page,
+  context,
+  openApp,
+}) => {
+  await openApp('/home');
+  await expect(page.getByText('Revenue · Today')).toBeVisible();
+
+  await context.setOffline(true);
+  await expect(page.getByText(/Offline.*as of \d\d:\d\d/)).toBeVisible();
+  await expect(page.getByText('Revenue · Today')).toBeVisible();
+
+  await page.getByRole('radio', { name: '12 months' }).click();
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+  await expect(page.getByText(/^Revenue/)).toBeHidden();
+
+  await context.setOffline(false);
+  await expect(page.getByText('Revenue · 12 months')).toBeVisible();
+  await expect(page.getByText(/as of/)).toBeHidden();
+});
