@@ -33,9 +33,12 @@ async function listen(config: pg.ClientConfig, channel: string, listener: Listen
 
 export async function connectPostgres(url: string): Promise<Connection> {
   const config = { connectionString: url, connectionTimeoutMillis: 10_000, keepAlive: true };
-  const { db, pool } = openPool({ ...config, max: 16 });
-  // Compiling a query costs more than any of ours takes to run.
-  pool.on('connect', (client) => void client.query('set jit = off').catch(() => undefined));
+  const { db, pool } = openPool({
+    ...config,
+    max: 16,
+    // Compiling a query costs more than any of ours takes to run.
+    onConnect: (client) => client.query('set jit = off'),
+  });
 
   await pool.query('select 1').catch(async (error: Error & { code?: string }) => {
     await pool.end();
