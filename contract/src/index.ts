@@ -4,6 +4,8 @@ export * from './auth';
 export * from './billing';
 export * from './compliance';
 export * from './countries';
+export * from './earnings';
+export * from './geo';
 export * from './lists';
 export * from './merchants';
 export * from './metrics';
