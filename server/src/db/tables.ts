@@ -6,6 +6,7 @@ import type { ComplianceTables } from '../compliance/tables';
 import type { DemoTables } from '../demo/tables';
 import type { DeviceTables } from '../devices/tables';
 import type { MerchantTables } from '../merchants/tables';
+import type { NotificationTables } from '../notifications/tables';
 import type { PaymentTables } from '../payments/tables';
 import type { Stamp } from './prepare';
 
@@ -18,6 +19,7 @@ export interface Tables
     DemoTables,
     DeviceTables,
     MerchantTables,
+    NotificationTables,
     PaymentTables {
   databaseStamp: Stamp;
 }

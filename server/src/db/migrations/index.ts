@@ -2,6 +2,7 @@ import admins from './010-admins';
 import merchants from './020-merchants';
 import payments from './030-payments';
 import compliance from './040-compliance';
+import inbox from './080-inbox';
 
 /** Run in the order of their names, in SQL that PostgreSQL 15 has. A released one is never changed. */
 export const MIGRATIONS: Record<string, string> = {
@@ -9,4 +10,5 @@ export const MIGRATIONS: Record<string, string> = {
   '020-merchants': merchants,
   '030-payments': payments,
   '040-compliance': compliance,
+  '080-inbox': inbox,
 };

@@ -1,0 +1,16 @@
+import type { Permission } from '@payments-admin/contract';
+import type { Generated } from 'kysely';
+import type { Time } from '../db/columns';
+
+export interface NotificationTables {
+  notifications: {
+    id: Generated<number>;
+    eventKey: string;
+    title: string;
+    body: string;
+    targetRoute: string;
+    audience: Permission[];
+    createdAt: Time;
+  };
+  notificationReads: { adminId: string; notificationId: number };
+}
