@@ -17,6 +17,8 @@ export interface Settings {
   currency: string;
   sessionTtlSeconds: number;
   ingestKey: string;
+  /** Addresses and ranges whose `X-Forwarded-For` is believed. */
+  trustedProxies?: string[];
   /** What the sign-in screen shows of a demo. */
   demo: ServerInfo['demo'];
 }

@@ -14,6 +14,8 @@ const seconds = z.coerce
   .min(1, SECONDS_RULE)
   .max(30 * DAY, SECONDS_RULE);
 
+const Networks = z.array(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]));
+
 const Shared = z.object({
   REPORTING_TIME_ZONE: z
     .string()
@@ -41,6 +43,14 @@ export const LiveEnvironment = AdminEnvironment.extend({
     'must be whsec_ followed by base64',
   ),
   SESSION_TTL_SECONDS: seconds.default(8 * HOUR),
+  TRUST_PROXY: z
+    .string()
+    .transform((list) => list.split(/[\s,]+/))
+    .refine(
+      (list) => Networks.safeParse(list).success,
+      'must list addresses or ranges, like 127.0.0.1,10.0.0.0/8',
+    )
+    .optional(),
 });
 
 /** Stops with one line for each setting that is missing or bad. A blank setting counts as missing. */

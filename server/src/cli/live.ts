@@ -30,7 +30,7 @@ export async function serve(address: Address): Promise<void> {
 
   const server = await assembleServer(connection, {
     clock: systemClock,
-    settings: { ...settingsFrom(environment), demo: null },
+    settings: { ...settingsFrom(environment), trustedProxies: environment.TRUST_PROXY, demo: null },
     credentials: liveCredentials(environment.SECRET_KEY),
     platform: signedHttpPlatform(environment.PLATFORM_URL, environment.PLATFORM_SECRET),
     log: createLog(environment.LOG_LEVEL),

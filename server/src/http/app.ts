@@ -6,8 +6,10 @@ import type { Context } from '../context';
 import { ROUTES } from './all-routes';
 import { sendRefusal } from './errors';
 import { guardRoutes } from './guard';
+import { readJsonBodies } from './json-body';
 import { describeRoutes } from './openapi';
 import type { Api } from './routing';
+import { addSecurityHeaders } from './security-headers';
 import { serveWebApp } from './web-app';
 
 /** An empty parameter is the same as none, and a repeated one is the same as a list. */
@@ -22,6 +24,7 @@ function readQuery(query: string): Record<string, string> {
 async function serveApi(api: Api, context: Context): Promise<void> {
   api.setValidatorCompiler(validatorCompiler);
   api.setSerializerCompiler(serializerCompiler);
+  readJsonBodies(api);
   guardRoutes(api, context);
   await api.register(rateLimit, { global: false });
   await describeRoutes(api);
@@ -34,11 +37,14 @@ export function buildApp(context: Context): FastifyInstance {
     loggerInstance: context.log,
     // A request's address can hold search text.
     logController: new LogController({ disableRequestLogging: true }),
+    trustProxy: context.settings.trustedProxies ?? false,
+    requestTimeout: 120_000,
     bodyLimit: 256 * 1024,
     routerOptions: { querystringParser: readQuery },
     frameworkErrors: sendRefusal,
   });
   app.setErrorHandler(sendRefusal);
+  addSecurityHeaders(app);
 
   app.get('/healthz', async () => {
     await sql`select 1`.execute(context.db);

@@ -5,6 +5,7 @@ import fastifyStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
 import { notFound } from '../refusal';
 
+// The installed bundle lies as deep in the package as this file does.
 const WEB_BUILD = fileURLToPath(new URL('../../../app/dist/web', import.meta.url));
 
 // The build puts a hash of the content in these files' names.

@@ -1,19 +1,34 @@
-import type { FastifyRequest } from 'fastify';
+import type { FastifySchemaCompiler } from 'fastify';
 import { z } from 'zod';
 import type { Routes } from '../http/routing';
-import { Refusal } from '../refusal';
+import { invalidField, invalidFields } from '../refusal';
 import { RESOURCES } from './all';
-import { ingest, IngestReply } from './resource';
+import { ingest, IngestReply, type Resource } from './resource';
 
-const MAX_RECORDS = 5000;
 const MAX_BYTES = 20 * 1024 * 1024;
+const MAX_PROBLEMS = 10_000;
 
-async function refuseLongBatch({ body }: FastifyRequest): Promise<void> {
-  const records = (body as { records?: unknown } | null | undefined)?.records;
-  if (Array.isArray(records) && records.length > MAX_RECORDS) {
-    throw new Refusal('too_large', `Send at most ${MAX_RECORDS} records at a time`);
-  }
-}
+const Batch = z.object({ records: z.array(z.unknown()) });
+
+/** Parses record by record, so that a batch of rubbish is given up before its problems fill the memory. */
+const batchValidator =
+  ({ record }: Resource): FastifySchemaCompiler<unknown> =>
+  () =>
+  (body: unknown) => {
+    const batch = Batch.safeParse(body);
+    if (!batch.success) return { error: invalidField('records', 'Send { "records": [...] }') };
+
+    const records = [];
+    const problems: [string, string][] = [];
+    for (const [index, sent] of batch.data.records.entries()) {
+      const { data, error } = record.safeParse(sent);
+      records.push(data);
+      for (const { path, message } of error?.issues ?? [])
+        problems.push([['records', index, ...path].join('.'), message]);
+      if (problems.length >= MAX_PROBLEMS) break;
+    }
+    return problems.length > 0 ? { error: invalidFields(problems) } : { value: { records } };
+  };
 
 export const ingestRoutes: Routes = (api, context) => {
   for (const resource of RESOURCES) {
@@ -22,7 +37,7 @@ export const ingestRoutes: Routes = (api, context) => {
       {
         config: { access: 'platform' },
         bodyLimit: MAX_BYTES,
-        preValidation: refuseLongBatch,
+        validatorCompiler: batchValidator(resource),
         schema: { body: z.object({ records: z.array(resource.record) }), response: { 200: IngestReply } },
       },
       ({ body }) => ingest(context, resource, body.records),
