@@ -14,6 +14,7 @@ export * from './periods';
 export * from './permissions';
 export * from './phones';
 export * from './rates';
+export * from './records';
 export * from './refunds';
 export * from './refusals';
 export * from './transactions';

@@ -1,5 +1,11 @@
-import { listAllPlans } from '@/api/plans/plans.api';
+import { listAll, type RecordReader } from '@/api/records/records.api';
+import { useSubscriptionService } from '@/services/subscriptions';
 import { useRead } from './useRead';
 
-/** For pickers and filters, inactive plans included. */
-export const useAllPlans = () => useRead({ key: ['all-plans'], read: listAllPlans, persist: true });
+const useAll = <Item>(source: RecordReader<Item>) =>
+  useRead({ key: [`all-${source.name}`], read: (signal) => listAll(source, signal), persist: true });
+
+/** For pickers and filters, inactive ones included. */
+export const useAllPlans = () => useAll(useSubscriptionService().plans);
+export const useAllAddOns = () => useAll(useSubscriptionService().addOns);
+export const useAllCoupons = () => useAll(useSubscriptionService().coupons);

@@ -1,5 +1,10 @@
 import {
   AmountMinor,
+  type Coupon,
+  COUPON_CODE_TAKEN,
+  CouponCode,
+  ONE_DISCOUNT_RULE,
+  PercentOff,
   PlanInterval,
   PriceMinor,
   RecordId,
@@ -10,6 +15,10 @@ import {
 import { z } from 'zod';
 import { defineResource, IngestRecord } from '../ingest/resource';
 import { mergeNewer } from '../ingest/upsert';
+import { keepingUnique, mergeKept } from '../records/ingest';
+import { ADD_ONS } from './add-on-routes';
+import { COUPONS } from './coupon-routes';
+import { PLANS } from './plan-routes';
 
 const PricedRecord = IngestRecord.extend({ id: RecordId, name: requiredText(100), priceMinor: PriceMinor });
 
@@ -18,32 +27,40 @@ const asSent = <Item>(record: Item): Item => record;
 export const planResource = defineResource({
   name: 'plans',
   record: PricedRecord.extend({ interval: PlanInterval, active: z.boolean() }),
-  write: async (tx, records) =>
-    (await mergeNewer(tx, { table: 'plans', key: ['id'] }, records, asSent)).length,
+  write: async (tx, records) => (await mergeKept(tx, PLANS, records)).length,
 });
 
 export const addOnResource = defineResource({
   name: 'add-ons',
   record: PricedRecord.extend({ active: z.boolean().default(true) }),
-  write: async (tx, records) =>
-    (await mergeNewer(tx, { table: 'addOns', key: ['id'] }, records, asSent)).length,
+  write: async (tx, records) => (await mergeKept(tx, ADD_ONS, records)).length,
 });
+
+type Discount = Pick<Coupon, 'percentOff' | 'amountOffMinor'>;
+
+/** An admin's later percentage must not be joined by an older record's amount, or the other way round. */
+const keepOneDiscount = <Item extends Discount>(merged: Item, current: Discount | undefined): Item =>
+  current && (merged.percentOff === null) === (merged.amountOffMinor === null)
+    ? { ...merged, percentOff: current.percentOff, amountOffMinor: current.amountOffMinor }
+    : merged;
 
 export const couponResource = defineResource({
   name: 'coupons',
   record: IngestRecord.extend({
     id: RecordId,
-    code: requiredText(64),
-    percentOff: z.int().min(1).max(100).nullable().default(null),
+    code: CouponCode,
+    percentOff: PercentOff.nullable().default(null),
     amountOffMinor: AmountMinor.nullable().default(null),
     expiresAt: TimestampInput.nullable().default(null),
     active: z.boolean().default(true),
   }).refine(({ percentOff, amountOffMinor }) => (percentOff === null) !== (amountOffMinor === null), {
     path: ['percentOff'],
-    error: 'Give a percentage or an amount, not both',
+    error: ONE_DISCOUNT_RULE,
   }),
-  write: async (tx, records) =>
-    (await mergeNewer(tx, { table: 'coupons', key: ['id'] }, records, asSent)).length,
+  write: (tx, records) =>
+    keepingUnique(tx, { table: 'coupons', field: 'code', problem: COUPON_CODE_TAKEN }, records, () =>
+      mergeKept(tx, COUPONS, records, keepOneDiscount),
+    ),
 });
 
 export const subscriptionResource = defineResource({

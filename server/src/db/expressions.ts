@@ -23,3 +23,13 @@ export async function countRows<From, Alias extends keyof From>(
 ): Promise<number> {
   return (await query.select(countAll).$castTo<{ count: number }>().executeTakeFirstOrThrow()).count;
 }
+
+/** True where every word of `q` is in one of the columns, in any case. */
+export function containing(q: string | undefined, ...columns: string[]): Expression<boolean> {
+  const conditions = (q?.match(/\S+/g) ?? []).map((word) => {
+    const pattern = `%${word.replace(/[\\%_]/g, '\\$&')}%`;
+    const inColumns = columns.map((column) => sql`${sql.ref(column)} ilike ${pattern}`);
+    return sql`(${sql.join(inColumns, sql` or `)})`;
+  });
+  return sql<boolean>`(${sql.join([sql`true`, ...conditions], sql` and `)})`;
+}

@@ -3,6 +3,7 @@ import merchants from './020-merchants';
 import payments from './030-payments';
 import compliance from './040-compliance';
 import inbox from './080-inbox';
+import growth from './090-growth';
 
 /** Run in the order of their names, in SQL that PostgreSQL 15 has. A released one is never changed. */
 export const MIGRATIONS: Record<string, string> = {
@@ -11,4 +12,5 @@ export const MIGRATIONS: Record<string, string> = {
   '030-payments': payments,
   '040-compliance': compliance,
   '080-inbox': inbox,
+  '090-growth': growth,
 };

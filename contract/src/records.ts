@@ -1,0 +1,22 @@
+import { z } from 'zod';
+import { PageQuery } from './lists';
+import { anyText, RecordId, requiredText, Version } from './values';
+
+/** What every record that staff keep has. */
+export const KeptRecord = z.object({ id: z.string(), version: z.int() });
+export type KeptRecord = z.infer<typeof KeptRecord>;
+
+export const RecordName = requiredText(100);
+
+/** The body of a `POST`. With an `id` of the caller's choosing, a repeat makes no second record. */
+export const creationOf = <Shape extends z.ZodRawShape>(fields: z.ZodObject<Shape>) =>
+  fields.extend({ id: RecordId.optional() });
+
+/** The body of a `PATCH`: the fields to change and, to refuse a stale edit, the version that it was based on. */
+export const editOf = <Shape extends z.ZodRawShape>(fields: z.ZodObject<Shape>) =>
+  fields.partial().extend({ version: Version.optional() });
+
+export const SearchQuery = PageQuery.extend({ q: anyText(200).optional() });
+
+/** A filter that is `true` or `false`. */
+export const YesOrNo = z.stringbool({ error: 'Use true or false' }).optional();

@@ -1,0 +1,23 @@
+import type { Audience } from '@payments-admin/contract';
+import type { SelectQueryBuilder } from 'kysely';
+import type { Editable } from '../db/columns';
+import type { Db, TableWith } from '../db/tables';
+
+export type KeptTable = TableWith<Editable & { id: string }>;
+
+/** What the shared reads and writes need to know about one kind of record. */
+export interface RecordKind<Table extends KeptTable, Item> {
+  table: Table;
+  /** Names it in ids, audit entries and commands, as in `add_on.update`. */
+  thing: string;
+  audience: Audience;
+  /** The records as replies show them. */
+  // eslint-disable-next-line @typescript-eslint/no-explicit-any -- each kind joins other tables
+  select(db: Db): SelectQueryBuilder<any, any, Item>;
+  /** Sends `<thing>.updated` and `<thing>.deleted` to the platform. */
+  tellsPlatform?: boolean;
+  /** By constraint name, the field to blame and the message when a write breaks it. */
+  constraints?: Record<string, [field: string, problem: string]>;
+}
+
+export const nounOf = ({ thing }: { thing: string }): string => thing.replaceAll('_', ' ');
