@@ -14,6 +14,8 @@ module.exports = {
   theme: {
     colors: {
       transparent: 'transparent',
+      // Tailwind's reset gives empty inputs this grey, whose stock value has too little contrast.
+      gray: { 400: 'rgb(var(--muted))' },
       ...mapValues(PALETTES.light, (_, name) => `rgb(var(--${name}) / <alpha-value>)`),
     },
     extend: { fontFamily: mapValues(FONTS, (family) => [family, 'system-ui', 'sans-serif']) },

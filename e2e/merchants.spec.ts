@@ -89,7 +89,7 @@ test('a stale edit is refused, keeps what was typed, and then loses neither chan
   await button(page, 'Edit').click();
   await field(page, 'Trading name').fill('Harbour Bakery');
 
-  await button(page, 'Close').click();
+  await button(page, 'Cancel').click();
   await button(page, 'Keep editing').click();
 
   const { version } = await admin.get(`/merchants/${id}`);

@@ -8,7 +8,7 @@ import { Banner } from '../Banner';
 import { Button, OfflineNote } from '../Button';
 import { type Form, showRefusal } from '../forms/form';
 import { showToast } from '../Toast';
-import { ButtonRow, Sheet, useSheet } from './Sheet';
+import { ButtonRow, CancelButton, Sheet, useSheet } from './Sheet';
 import { StepUp } from './StepUp';
 
 export interface FormSheetProps<Values extends FieldValues, Output> {
@@ -88,13 +88,7 @@ export function FormSheet<Values extends FieldValues, Output>({
       {problem && <Banner tone="danger" message={problem} />}
       {!local && <OfflineNote />}
       <ButtonRow>
-        <Button
-          variant="outlined"
-          label={t('kit.cancel')}
-          disabled={isSubmitting}
-          onPress={sheet.close}
-          className="flex-1"
-        />
+        <CancelButton />
         <Button
           writes={!local}
           variant={destructive ? 'danger' : 'filled'}

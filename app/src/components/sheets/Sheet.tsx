@@ -1,4 +1,5 @@
-import { type ReactNode, useState } from 'react';
+import noop from 'lodash/noop';
+import { createContext, type ReactNode, useContext, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Platform, ScrollView, useWindowDimensions, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -56,6 +57,21 @@ export interface SheetProps {
 export const ButtonRow = ({ children }: { children: ReactNode }) => (
   <View className="flex-row gap-3">{children}</View>
 );
+
+const DismissContext = createContext<() => void>(noop);
+
+/** For a sheet's footer. Like the close button, it asks before typed text is lost. */
+export function CancelButton() {
+  const { t } = useTranslation();
+  return (
+    <Button
+      variant="outlined"
+      label={t('kit.cancel')}
+      onPress={useContext(DismissContext)}
+      className="flex-1"
+    />
+  );
+}
 
 function DiscardQuestion({ onKeep, onDiscard }: { onKeep(): void; onDiscard(): void }) {
   const { t } = useTranslation();
@@ -160,7 +176,11 @@ export function Sheet({ control, title, subtitle, children, footer, dirty, busy,
               {children}
             </ScrollView>
           )}
-          {shownFooter && <View className="gap-3 border-t border-line px-5 py-3">{shownFooter}</View>}
+          {shownFooter && (
+            <View className="gap-3 border-t border-line px-5 py-3">
+              <DismissContext value={dismiss}>{shownFooter}</DismissContext>
+            </View>
+          )}
         </View>
       </KeyboardAvoidingView>
     </Modal>
