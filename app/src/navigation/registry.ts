@@ -1,6 +1,7 @@
 import { homeSection } from '@/screens/home/section';
 import { merchantsSection } from '@/screens/merchants/section';
 import { moreSection } from '@/screens/more/section';
+import { paymentsSection } from '@/screens/payments/section';
 import { settingsSection } from '@/screens/settings/section';
 import type { Registry } from './types';
 
@@ -8,6 +9,7 @@ import type { Registry } from './types';
 export const registry: Registry = {
   ...homeSection,
   ...merchantsSection,
+  ...paymentsSection,
   ...moreSection,
   ...settingsSection,
 };

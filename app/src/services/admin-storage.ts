@@ -6,6 +6,8 @@ export type Shelf = 'cache' | 'unsent';
 
 export interface AdminStorage {
   getItem(key: string): Promise<string | null>;
+  /** The values of every key that starts this way. */
+  getItemsUnder(keyStart: string): Promise<string[]>;
   setItem(key: string, value: string): Promise<void>;
   removeItem(key: string): Promise<void>;
 }
@@ -18,6 +20,11 @@ export function adminStorage(shelf: Shelf, session: DeviceSession): AdminStorage
   return {
     getItem: (key) => AsyncStorage.getItem(prefix + key),
     removeItem: (key) => AsyncStorage.removeItem(prefix + key),
+    async getItemsUnder(keyStart) {
+      const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix + keyStart));
+      const values = await Promise.all(keys.map((key) => AsyncStorage.getItem(key)));
+      return values.filter((value) => value !== null);
+    },
     async setItem(key, value) {
       if (useSession.getState().session?.accessToken !== session.accessToken) return;
       await AsyncStorage.setItem(prefix + key, value);

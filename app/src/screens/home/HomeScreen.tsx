@@ -21,6 +21,7 @@ import { dotted } from '@/lib/text';
 import type { ScreenProps } from '@/navigation/types';
 import { useLinks } from '@/navigation/useLinks';
 import { useSignedIn } from '@/stores/session';
+import { UnsettledRefunds } from '../payments/refund/UnsettledRefunds';
 import { ActionCentre } from './ActionCentre';
 import { InsightLinks } from './InsightLinks';
 import { MetricTiles } from './MetricTiles';
@@ -52,6 +53,7 @@ export function HomeScreen({ navigation, route }: ScreenProps<'Home'>) {
       }
     >
       <ScrollBody wide onRefresh={() => Promise.all([metrics.refetch(), actions.refetch()])}>
+        <UnsettledRefunds />
         <View className={classes('gap-5', isSplit && 'flex-row items-start')}>
           <View className={classes('gap-3', isSplit && 'flex-[3]')}>
             <Labelled

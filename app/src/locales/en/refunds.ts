@@ -1,0 +1,55 @@
+export const refunds = {
+  title: 'Refunds',
+  refund: 'Refund',
+  refundAmount: 'Refund {{amount}}',
+  sending: 'Refunding…',
+  amount: 'Amount',
+  amountHint: 'Up to {{amount}} can be refunded.',
+  elsewhere: 'Made outside the console',
+  status: { pending: 'Pending', succeeded: 'Succeeded', failed: 'Failed' },
+  sendAgain: 'Send again',
+  discard: 'Don’t send',
+  review: 'Review',
+  outcome: {
+    sending: { title: 'Sending the refund', hint: 'This takes a few seconds.' },
+    checking: {
+      title: 'Checking whether this refund went through',
+      hint: 'No answer came back. Don’t refund it another way: the app finds out once the server answers.',
+    },
+    missing: {
+      title: 'This refund was not made',
+      hint: 'The server has no record of it, so no money has moved. Sending it again cannot refund twice.',
+    },
+    pending: {
+      title: 'Refund pending',
+      hint: 'The platform has not confirmed it yet. The amount is held and the server keeps asking.',
+    },
+    succeeded: { title: 'Refund went through', hint: 'The money is on its way back to the customer.' },
+    failed: {
+      title: 'Refund declined',
+      hint: 'No money has moved. It waits in Failed refunds, where it can be retried.',
+    },
+  },
+  queue: {
+    title: 'Failed refunds',
+    empty: 'No refunds need attention',
+    emptyHint: 'Refunds that fail, stall or exceed their payment are listed here.',
+    trouble: { failed: 'Failed', stuck: 'Stalled', refused: 'Refused', over_refunded: 'Over-refunded' },
+    explanation: {
+      failed: 'The platform declined it, so no money has moved.',
+      stuck: 'Pending for over a day. The server keeps asking; check with the platform.',
+      refused: 'The platform refused the request. It stays pending; check with the platform.',
+      over_refunded: 'This payment’s refunds add up to more than was paid.',
+    },
+    open: 'Payment',
+    retryTitle: 'Retry refund',
+    retryEffect: 'This makes a new refund of {{amount}}. The failed one leaves the queue.',
+    dismiss: 'Dismiss',
+    dismissQuestion: 'Dismiss this refund?',
+    dismissEffect: 'It leaves the queue, and no money moves.',
+    dismissPendingEffect:
+      'It leaves the queue but is not cancelled: it may still go through, and returns if it fails.',
+    dismissed: 'Dismissed',
+    actionOn: '{{action}}: {{amount}}, {{merchant}}',
+  },
+};

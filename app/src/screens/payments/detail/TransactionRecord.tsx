@@ -1,0 +1,110 @@
+import { countryName, formatMoney, type Refund, type TransactionDetail } from '@payments-admin/contract';
+import sumBy from 'lodash/sumBy';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Banner, Fact, Hero, History, Labelled, RowCard, RowGroup, Text } from '@/components';
+import { formatDateTime } from '@/lib/dates';
+import { dotted } from '@/lib/text';
+import { useLinks } from '@/navigation/useLinks';
+import { RefundPill, TransactionPill } from '../PaymentPills';
+import { PaymentTimeline } from './PaymentTimeline';
+
+function Balance({ payment }: { payment: TransactionDetail }) {
+  const { t } = useTranslation();
+  const pendingMinor = sumBy(payment.refunds, ({ status, amountMinor }) =>
+    status === 'pending' ? amountMinor : 0,
+  );
+  const figure = (label: string, minor: number) => (
+    <View accessible className="gap-0.5">
+      <Text variant="caption" color="on-hero-muted">
+        {label}
+      </Text>
+      <Text variant="strong" weight="bold" color="on-hero" tabular>
+        {formatMoney(minor, payment.currency)}
+      </Text>
+    </View>
+  );
+
+  return (
+    <View className="flex-row flex-wrap gap-x-8 gap-y-2 border-t border-on-hero/20 pt-3">
+      {figure(t('payments.refunded'), payment.refundedMinor)}
+      {pendingMinor > 0 && figure(t('payments.pendingRefunds'), pendingMinor)}
+      {figure(t('payments.refundable'), payment.refundableMinor)}
+    </View>
+  );
+}
+
+function RefundRow({ refund }: { refund: Refund }) {
+  const { t } = useTranslation();
+  return (
+    <RowCard
+      title={refund.adminName ?? t('refunds.elsewhere')}
+      value={formatMoney(refund.amountMinor, refund.currency)}
+      meta={formatDateTime(refund.createdAt)}
+      badge={<RefundPill status={refund.status} />}
+    >
+      {refund.reason ? (
+        <Text variant="meta" color="neutral">
+          “{refund.reason}”
+        </Text>
+      ) : null}
+      {refund.detail ? <Text variant="meta">{refund.detail}</Text> : null}
+    </RowCard>
+  );
+}
+
+export function TransactionRecord({ payment }: { payment: TransactionDetail }) {
+  const { t } = useTranslation();
+  const { linkTo } = useLinks();
+  const { id, currency, country, region, refunds, isvFeeMinor } = payment;
+  const excessMinor = payment.refundedMinor - payment.amountMinor;
+
+  return (
+    <>
+      <Hero
+        label={t(`payments.source.${payment.source}`)}
+        badge={<TransactionPill status={payment.status} />}
+        figure={formatMoney(payment.amountMinor, currency)}
+        caption={formatDateTime(payment.createdAt)}
+      >
+        {refunds.length > 0 && <Balance payment={payment} />}
+      </Hero>
+      {excessMinor > 0 && (
+        <Banner
+          tone="warning"
+          message={t('payments.overRefunded', { amount: formatMoney(excessMinor, currency) })}
+        />
+      )}
+      <Labelled label={t('payments.details')}>
+        <RowGroup>
+          <Fact
+            label={t('kit.merchant')}
+            value={payment.merchantName}
+            onPress={linkTo(`/merchants/${payment.merchantId}`)}
+          />
+          <Fact label={t('payments.place')} value={dotted(region, country && countryName(country)) || null} />
+          <Fact
+            label={t('payments.isvFee')}
+            value={isvFeeMinor === null ? null : formatMoney(isvFeeMinor, currency)}
+          />
+          <Fact copyable label={t('payments.search')} value={id} />
+        </RowGroup>
+      </Labelled>
+      <Labelled label={t('payments.timeline')}>
+        <PaymentTimeline events={payment.timeline} currency={currency} />
+      </Labelled>
+      {refunds.length > 0 && (
+        <Labelled label={t('refunds.title')}>
+          {refunds.map((refund) => (
+            <RefundRow key={refund.id} refund={refund} />
+          ))}
+        </Labelled>
+      )}
+      {refunds.length > 0 && (
+        <Labelled label={t('kit.history.title')}>
+          <History persist targetType="transaction" targetId={id} />
+        </Labelled>
+      )}
+    </>
+  );
+}

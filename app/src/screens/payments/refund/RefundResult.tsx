@@ -1,0 +1,52 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, ActivityIndicator, Platform, View } from 'react-native';
+import { Banner, IconTile, Text } from '@/components';
+import { haptics } from '@/lib/haptics';
+import { useColors } from '@/theme';
+import { OUTCOME_LOOKS, type OutcomeName } from './outcomes';
+
+interface RefundResultProps {
+  name: OutcomeName;
+  amount: string;
+  /** The platform's explanation. */
+  detail: string | null | undefined;
+}
+
+export function RefundResult({ name, amount, detail }: RefundResultProps) {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const { icon, tone } = OUTCOME_LOOKS[name];
+  const title = t(`refunds.outcome.${name}.title`);
+
+  useEffect(() => {
+    if (name === 'succeeded') haptics.success();
+    if (name === 'failed') haptics.failure();
+    // iOS has no live regions.
+    if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(title);
+  }, [name, title]);
+
+  return (
+    <>
+      <View role="status" aria-live="polite" className="items-center gap-1.5 py-2">
+        <View className="mb-2 h-20 justify-center">
+          {icon ? (
+            <IconTile name={icon} tone={tone} size="large" />
+          ) : (
+            <ActivityIndicator aria-hidden size="large" color={colors.primary} />
+          )}
+        </View>
+        <Text variant="figure" tabular numberOfLines={1} adjustsFontSizeToFit>
+          {amount}
+        </Text>
+        <Text role="heading" variant="heading" className="text-center">
+          {title}
+        </Text>
+        <Text variant="meta" className="max-w-80 text-center">
+          {t(`refunds.outcome.${name}.hint`)}
+        </Text>
+      </View>
+      {detail ? <Banner tone={tone} message={detail} /> : null}
+    </>
+  );
+}

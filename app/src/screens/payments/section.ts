@@ -1,0 +1,27 @@
+import { ACCESS } from '@payments-admin/contract';
+import type { Section } from '@/navigation/types';
+import type { FilterParams } from './list/filters';
+import { RefundQueueScreen } from './queue/RefundQueueScreen';
+import { TransactionsScreen } from './TransactionsScreen';
+
+declare module '@/navigation/types' {
+  interface ScreenParams {
+    Transactions: (FilterParams & { id?: string }) | undefined;
+    FailedRefunds: undefined;
+  }
+}
+
+export const paymentsSection = {
+  Transactions: {
+    path: 'transactions/:id?',
+    component: TransactionsScreen,
+    audience: ACCESS.readTransactions,
+    menu: { label: 'payments.tab', icon: 'card', group: 'main', tabRank: 3 },
+  },
+  FailedRefunds: {
+    path: 'failed-refunds',
+    component: RefundQueueScreen,
+    audience: ACCESS.refund,
+    menu: { label: 'refunds.queue.title', icon: 'arrow-undo', group: 'queues' },
+  },
+} satisfies Section;
