@@ -4,7 +4,14 @@ import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
 import tseslint from 'typescript-eslint';
 
-const TESTS = ['**/*.test.{ts,tsx}', '**/__tests__/**', 'server/test/**', 'app/jest/**', 'e2e/**'];
+const TESTS = [
+  '**/*.test.{ts,tsx}',
+  '**/__tests__/**',
+  'server/test/**',
+  'app/jest/**',
+  'e2e/**',
+  'faults/**',
+];
 
 const notOnHermes = 'Hermes lacks this, though Jest and Chromium have it.';
 const missingOnHermes = [
