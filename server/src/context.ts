@@ -4,6 +4,7 @@ import type { Credentials } from './auth/credentials';
 import type { Connection } from './db/connection';
 import type { Db } from './db/tables';
 import type { JobQueue } from './jobs/queue';
+import type { Mailer } from './mail/mailer';
 import type { Platform } from './platform/platform';
 
 export interface Clock {
@@ -31,6 +32,8 @@ export interface Context {
   settings: Settings;
   credentials: Credentials;
   platform: Platform;
+  /** Null where no mail server is set up. */
+  mailer: Mailer | null;
   jobs: JobQueue;
   log: FastifyBaseLogger;
 }

@@ -2,6 +2,8 @@ import type { FastifyInstance } from 'fastify';
 import { forgetExpired } from './auth/housekeeping';
 import type { Context } from './context';
 import type { Connection } from './db/connection';
+import { checkHealth } from './health/checks';
+import { watchPlatform } from './health/watched-platform';
 import { buildApp } from './http/app';
 import { JOBS } from './jobs/all';
 import { openJobQueue } from './jobs/queue';
@@ -22,7 +24,9 @@ export interface Server {
 /** Puts a server together on a prepared database. It neither listens nor works in the background yet. */
 export async function assembleServer(connection: Connection, surroundings: Surroundings): Promise<Server> {
   const jobs = await openJobQueue(connection, JOBS, surroundings.log);
-  const context: Context = { ...surroundings, db: connection.db, listen: connection.listen, jobs };
+  const { db, listen } = connection;
+  const platform = watchPlatform(surroundings.platform, { ...surroundings, db });
+  const context: Context = { ...surroundings, db, listen, platform, jobs };
   const app = buildApp(context);
   const stops: Stop[] = [];
 
@@ -40,5 +44,6 @@ export async function assembleServer(connection: Connection, surroundings: Surro
 
 export function startBackgroundWork({ context, every }: Server): void {
   every('jobs', 500, () => context.jobs.startDue(context));
+  every('health checks', 60_000, () => checkHealth(context));
   every('housekeeping', 3_600_000, () => forgetExpired(context));
 }

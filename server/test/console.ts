@@ -52,6 +52,7 @@ export async function startConsole({ settings, databaseUrl, ...surroundings } = 
     },
     credentials: demoCredentials,
     platform: signedHttpPlatform(platform.url, platform.secret),
+    mailer: null,
     log: createLog(process.env.LOG_LEVEL ?? 'error'),
     ...surroundings,
   });

@@ -53,3 +53,10 @@ export const aCase = record('case', {
   score: 50,
   submittedAt: minutesAgo(60),
 });
+
+export const aSubscription = (fields) => ({
+  status: 'active',
+  renewsAt: daysAgo(-10),
+  updatedAt: minutesAgo(60),
+  ...fields,
+});

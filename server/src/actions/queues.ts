@@ -8,11 +8,13 @@ import {
 import { countHighRiskAml, countOtherOpenCases } from '../compliance/cases';
 import type { Context } from '../context';
 import { countTroubledRefunds } from '../payments/refund-queue';
+import { countFailedMemberships } from '../subscriptions/failed-memberships';
 
 const COUNTERS: Partial<Record<ActionQueue, (context: Context) => Promise<number>>> = {
   aml_high_risk: ({ db }) => countHighRiskAml(db),
   failed_refunds: countTroubledRefunds,
   compliance: ({ db }) => countOtherOpenCases(db),
+  failed_memberships: countFailedMemberships,
 };
 
 /** The queues that this admin may work and that hold something, most urgent first. */

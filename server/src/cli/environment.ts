@@ -1,4 +1,4 @@
-import { Currency } from '@payments-admin/contract';
+import { Currency, Email } from '@payments-admin/contract';
 import { IANAZone } from 'luxon';
 import { z } from 'zod';
 import { SetupError } from '../refusal';
@@ -43,6 +43,14 @@ export const LiveEnvironment = AdminEnvironment.extend({
     'must be whsec_ followed by base64',
   ),
   SESSION_TTL_SECONDS: seconds.default(8 * HOUR),
+  SMTP_URL: z.url({ protocol: /^smtps?$/, hostname: /./, error: 'must be an smtp or smtps URL' }).optional(),
+  MAIL_FROM: z
+    .string()
+    .refine(
+      (sender) => Email.safeParse(/<(.*)>$/.exec(sender)?.[1] ?? sender).success,
+      'must be an address, like Billing <billing@example.com>',
+    )
+    .optional(),
   TRUST_PROXY: z
     .string()
     .transform((list) => list.split(/[\s,]+/))
@@ -51,6 +59,9 @@ export const LiveEnvironment = AdminEnvironment.extend({
       'must list addresses or ranges, like 127.0.0.1,10.0.0.0/8',
     )
     .optional(),
+}).refine(({ SMTP_URL, MAIL_FROM }) => !SMTP_URL || MAIL_FROM, {
+  path: ['MAIL_FROM'],
+  error: 'is required with SMTP_URL',
 });
 
 /** Stops with one line for each setting that is missing or bad. A blank setting counts as missing. */

@@ -5,6 +5,7 @@ import type { Connection } from '../db/connection';
 import { connectPostgres } from '../db/postgres';
 import { prepareDatabase } from '../db/prepare';
 import { createLog } from '../log';
+import { smtpMailer } from '../mail/smtp';
 import { signedHttpPlatform } from '../platform/signed-http';
 import { assembleServer } from '../server';
 import { type AdminEnvironment, LiveEnvironment, readEnvironment, settingsFrom } from './environment';
@@ -28,11 +29,13 @@ export async function serve(address: Address): Promise<void> {
     .execute();
   for (const { totpSecret } of admins) if (totpSecret) openSecret(environment.SECRET_KEY, totpSecret);
 
+  const { SMTP_URL, MAIL_FROM } = environment;
   const server = await assembleServer(connection, {
     clock: systemClock,
     settings: { ...settingsFrom(environment), trustedProxies: environment.TRUST_PROXY, demo: null },
     credentials: liveCredentials(environment.SECRET_KEY),
     platform: signedHttpPlatform(environment.PLATFORM_URL, environment.PLATFORM_SECRET),
+    mailer: SMTP_URL && MAIL_FROM ? smtpMailer(SMTP_URL, MAIL_FROM) : null,
     log: createLog(environment.LOG_LEVEL),
   });
   console.log(`Listening at ${await listenUntilStopped(server, address)}`);

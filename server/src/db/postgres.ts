@@ -23,12 +23,17 @@ async function listen(config: pg.ClientConfig, channel: string, listener: Listen
     await client.query(`listen ${pg.escapeIdentifier(channel)}`);
   }
 
-  await connect();
-  return () => {
+  const stop: Stop = () => {
     stopped = true;
     clearTimeout(retry);
     return client.end();
   };
+  // The caller of a failed start has nothing to stop the retries with.
+  await connect().catch(async (error: unknown) => {
+    await stop();
+    throw error;
+  });
+  return stop;
 }
 
 export async function connectPostgres(url: string): Promise<Connection> {

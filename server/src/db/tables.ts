@@ -5,9 +5,13 @@ import type { BillingTables } from '../billing/tables';
 import type { ComplianceTables } from '../compliance/tables';
 import type { DemoTables } from '../demo/tables';
 import type { DeviceTables } from '../devices/tables';
+import type { HealthTables } from '../health/tables';
+import type { MailTables } from '../mail/tables';
 import type { MerchantTables } from '../merchants/tables';
 import type { NotificationTables } from '../notifications/tables';
+import type { PaymentLinkTables } from '../payment-links/tables';
 import type { PaymentTables } from '../payments/tables';
+import type { ProfileTables } from '../profile/tables';
 import type { Stamp } from './prepare';
 
 export interface Tables
@@ -18,9 +22,13 @@ export interface Tables
     ComplianceTables,
     DemoTables,
     DeviceTables,
+    HealthTables,
+    MailTables,
     MerchantTables,
     NotificationTables,
-    PaymentTables {
+    PaymentLinkTables,
+    PaymentTables,
+    ProfileTables {
   databaseStamp: Stamp;
 }
 

@@ -7,26 +7,36 @@ import { couponRoutes } from '../billing/coupon-routes';
 import { planRoutes } from '../billing/plan-routes';
 import { renewalRoutes } from '../billing/renewal-routes';
 import { complianceRoutes } from '../compliance/routes';
+import { healthRoutes } from '../health/routes';
 import { ingestRoutes } from '../ingest/routes';
+import { mailRoutes } from '../mail/routes';
 import { merchantRoutes } from '../merchants/routes';
+import { paymentLinkRoutes } from '../payment-links/routes';
 import { refundRoutes } from '../payments/refund-routes';
 import { transactionRoutes } from '../payments/transaction-routes';
+import { profileRoutes } from '../profile/routes';
 import { searchRoutes } from '../search/routes';
+import { subscriptionRoutes } from '../subscriptions/routes';
 import type { Routes } from './routing';
 
 export const ROUTES: Routes[] = [
   actionRoutes,
+  addOnRoutes,
   auditRoutes,
   authRoutes,
   complianceRoutes,
+  couponRoutes,
+  healthRoutes,
   ingestRoutes,
+  mailRoutes,
   merchantRoutes,
   metricRoutes,
+  paymentLinkRoutes,
   planRoutes,
-  addOnRoutes,
-  couponRoutes,
-  renewalRoutes,
+  profileRoutes,
   refundRoutes,
+  renewalRoutes,
   searchRoutes,
+  subscriptionRoutes,
   transactionRoutes,
 ];

@@ -13,6 +13,8 @@ const WHO_GETS_IN = [
   [/ \/(auth\/|audit$|actions$)/, ANY_ADMIN],
   [/^GET \/metrics$/, ['dashboard']],
   [/ \/merchants(\/|$)/, ['merchants']],
+  [/^GET \/failed-memberships$/, ['merchants']],
+  [/^GET \/health$/, ['dashboard']],
   [/^GET \/merchant-options$/, ['merchants', 'payments.refund', 'growth', 'operations']],
   [/^GET \/(plans|add-ons|coupons)/, ['merchants', 'growth']],
   [/ \/(plans|add-ons|coupons|renewals|agreements|leads|royalties)/, ['growth']],

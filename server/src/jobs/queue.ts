@@ -1,4 +1,4 @@
-import { CompiledQuery } from 'kysely';
+import { CompiledQuery, sql } from 'kysely';
 import PgBoss from 'pg-boss';
 import type { Context } from '../context';
 import type { Connection } from '../db/connection';
@@ -16,6 +16,8 @@ export interface JobQueue {
   enqueue<Data>(db: Db, job: Job<Data>, data: Data, delaySeconds?: number): Promise<void>;
   /** Starts the jobs that are due, as far as there is room, and gives their promises. */
   startDue(context: Context): Promise<Promise<void>[]>;
+  /** How long the oldest job that is due has waited to be started. */
+  longestWaitSeconds(): Promise<number>;
   /** Waits for the jobs that are running. */
   close(): Promise<void>;
 }
@@ -103,6 +105,13 @@ export async function openJobQueue(
         running.add(finished);
         return finished;
       });
+    },
+
+    async longestWaitSeconds() {
+      const { rows } = await sql<{ seconds: number | null }>`
+        select extract(epoch from now() - min(start_after)) as seconds
+        from pgboss.job where name = ${QUEUE} and state < 'active'`.execute(connection.db);
+      return Math.max(0, rows[0]?.seconds ?? 0);
     },
 
     async close() {

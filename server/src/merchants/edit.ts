@@ -8,9 +8,10 @@ import {
 import type { Actor } from '../auth/sessions';
 import type { Context } from '../context';
 import { changesBetween, requireVersion } from '../db/edits';
-import type { Tx } from '../db/tables';
 import { transact } from '../db/transact';
 import { invalidField, Refusal } from '../refusal';
+import { followMerchantPlan } from '../subscriptions/change';
+import { requireActivePlan } from '../subscriptions/offers';
 import { announceMerchant, auditMerchant, saveMerchant } from './changes';
 import { lockMerchant, readMerchant } from './read';
 
@@ -18,16 +19,6 @@ function toE164(phone: string, country: string): string {
   const number = readPhone(phone, country);
   if (!number) throw invalidField('phone', PHONE_PROBLEM);
   return number;
-}
-
-async function requireActivePlan(tx: Tx, planId: string): Promise<void> {
-  const plan = await tx
-    .selectFrom('plans')
-    .select('active')
-    .where('id', '=', planId)
-    .forKeyShare()
-    .executeTakeFirst();
-  if (!plan?.active) throw invalidField('planId', plan ? 'This plan is no longer offered' : 'No such plan');
 }
 
 /** The app chooses the id, so a request that is sent twice makes one merchant. */
@@ -85,6 +76,7 @@ export function editMerchant(
     const changes = await saveMerchant(context, tx, current, { ...values, phone });
     if (!changes) return readMerchant(tx, id);
     await auditMerchant(context, tx, actor, { action: 'merchant.update', targetId: id, changes });
+    if (changes.planId && values.planId) await followMerchantPlan(context, tx, actor, id, values.planId);
     return announceMerchant(context, tx, id);
   });
 }

@@ -10,15 +10,21 @@ import {
   StandingRequest,
 } from '@payments-admin/contract';
 import { z } from 'zod';
+import type { Db } from '../db/tables';
 import { recordExists, type Routes } from '../http/routing';
 import { invalidField } from '../refusal';
 import { createMerchant, editMerchant } from './edit';
 import { readMerchant } from './read';
 import { changeStanding, setPublished } from './standing';
 
+/** The options of a route under `/merchants/:id`. */
+export const partOfMerchant = (db: Db) => ({
+  config: { access: ACCESS.merchants },
+  preValidation: recordExists(db, 'merchants', 'merchant'),
+});
+
 export const merchantRoutes: Routes = (api, context) => {
-  const config = { access: ACCESS.merchants };
-  const preValidation = recordExists(context.db, 'merchants', 'merchant');
+  const { config, preValidation } = partOfMerchant(context.db);
   const oneMerchant = { params: IdParams, response: { 200: MerchantDetail } };
 
   api.get('/merchants/:id', { config, schema: oneMerchant }, ({ params }) =>

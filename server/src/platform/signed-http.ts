@@ -1,5 +1,11 @@
 import { Webhook } from 'standardwebhooks';
-import { type Command, type Platform, PlatformStatusError, RefundAnswer } from './platform';
+import {
+  type Command,
+  PaymentLinkAnswer,
+  type Platform,
+  PlatformStatusError,
+  RefundAnswer,
+} from './platform';
 
 const TIMEOUT_MS = 5000;
 
@@ -35,6 +41,11 @@ export function signedHttpPlatform(url: string, secret: string): Platform {
         data: { id, transactionId, amountMinor, currency },
       });
       return RefundAnswer.parse(JSON.parse(reply));
+    },
+    async createPaymentLink({ id, merchantId, amountMinor, currency, description }) {
+      const data = { id, merchantId, amountMinor, currency, description };
+      const reply = await post({ id, type: 'payment_link.create', data });
+      return PaymentLinkAnswer.parse(JSON.parse(reply)).url;
     },
     async announce(command) {
       await post(command);

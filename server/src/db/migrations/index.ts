@@ -2,6 +2,7 @@ import admins from './010-admins';
 import merchants from './020-merchants';
 import payments from './030-payments';
 import compliance from './040-compliance';
+import profile from './070-profile';
 import inbox from './080-inbox';
 import growth from './090-growth';
 
@@ -11,6 +12,7 @@ export const MIGRATIONS: Record<string, string> = {
   '020-merchants': merchants,
   '030-payments': payments,
   '040-compliance': compliance,
+  '070-profile': profile,
   '080-inbox': inbox,
   '090-growth': growth,
 };
