@@ -42,6 +42,12 @@ export const CaseDocument = z.object({
 });
 export type CaseDocument = z.infer<typeof CaseDocument>;
 
+/** The page that draws a document. It says `ready`, is sent `{ name, contentType, base64 }` as JSON, and answers. */
+export const VIEWER_PATH = '/document-viewer/';
+
+export const ViewerOutcome = z.enum(['shown', 'unreadable', 'locked', 'unavailable']);
+export type ViewerOutcome = z.infer<typeof ViewerOutcome>;
+
 export const CaseDetail = ComplianceCase.extend({
   reasons: z.array(z.string()),
   documents: z.array(CaseDocument),

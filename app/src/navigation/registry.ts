@@ -1,3 +1,4 @@
+import { complianceSection } from '@/screens/compliance/section';
 import { homeSection } from '@/screens/home/section';
 import { merchantsSection } from '@/screens/merchants/section';
 import { moreSection } from '@/screens/more/section';
@@ -10,6 +11,7 @@ export const registry: Registry = {
   ...homeSection,
   ...merchantsSection,
   ...paymentsSection,
+  ...complianceSection,
   ...moreSection,
   ...settingsSection,
 };

@@ -2,6 +2,7 @@ import rateLimit from '@fastify/rate-limit';
 import Fastify, { type FastifyInstance, LogController } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import { sql } from 'kysely';
+import { serveDocumentViewer } from '../compliance/viewer';
 import type { Context } from '../context';
 import { ROUTES } from './all-routes';
 import { sendRefusal } from './errors';
@@ -51,6 +52,7 @@ export function buildApp(context: Context): FastifyInstance {
     return { status: 'ready' };
   });
   void app.register((api) => serveApi(api, context), { prefix: '/api' });
+  void app.register(serveDocumentViewer);
   void app.register(serveWebApp);
   return app;
 }

@@ -1,3 +1,4 @@
+export { compliance } from './compliance';
 export { home } from './home';
 export { kit } from './kit';
 export { merchants } from './merchants';

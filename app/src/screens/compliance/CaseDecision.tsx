@@ -1,0 +1,107 @@
+import {
+  type CaseDetail,
+  type CaseKind,
+  DecisionRequest,
+  MIN_REJECTION_REASON,
+} from '@payments-admin/contract';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { isRefusal } from '@/api/refusal';
+import { ActionBar, Button, FormSheet, Text, TextField, useSchemaForm } from '@/components';
+import { useDecideCase } from '@/hooks/useCompliance';
+import { dotted } from '@/lib/text';
+
+type Decision = DecisionRequest['decision'];
+
+const labelOf = (decision: Decision, kind: CaseKind) =>
+  `compliance.${decision}.${kind === 'aml' ? 'aml' : 'action'}` as const;
+
+function effectOf(decision: Decision, kind: CaseKind) {
+  if (kind === 'kyc') return `compliance.effect.${decision}Kyc` as const;
+  return kind === 'aml' ? 'compliance.effect.aml' : 'compliance.effect.other';
+}
+
+interface DecisionSheetProps {
+  record: CaseDetail;
+  decision: Decision;
+  draft: string;
+  /** The evidence changed, so the officer must leave the sheet to look again. */
+  onOvertaken(reason: string): void;
+  onClose(): void;
+}
+
+function DecisionSheet({ record, decision, draft, onOvertaken, onClose }: DecisionSheetProps) {
+  const { t } = useTranslation();
+  const decide = useDecideCase(record.id);
+  // The form holds the version that was on screen when it opened, whatever is reread behind it.
+  const form = useSchemaForm(DecisionRequest, { decision, reason: draft, version: record.version });
+  const isRejection = decision === 'reject';
+
+  const submit = (request: DecisionRequest) =>
+    decide.mutateAsync(request, {
+      onError: (error) => isRefusal(error, 'conflict') && onOvertaken(request.reason ?? ''),
+    });
+
+  return (
+    <FormSheet
+      requireValid
+      form={form}
+      destructive={isRejection}
+      title={t(`compliance.${decision}.question`)}
+      subtitle={dotted(t(`compliance.kind.${record.kind}`), record.merchantName)}
+      submitLabel={t(labelOf(decision, record.kind))}
+      savedMessage={t(`compliance.${decision}.done`)}
+      onSubmit={submit}
+      onClose={onClose}
+    >
+      <Text color="neutral">{t(effectOf(decision, record.kind))}</Text>
+      <TextField
+        multiline
+        control={form.control}
+        name="reason"
+        label={t('kit.reason')}
+        optional={!isRejection}
+        hint={
+          isRejection ? t('compliance.rejectionHint', { least: MIN_REJECTION_REASON }) : t('kit.reasonHint')
+        }
+      />
+    </FormSheet>
+  );
+}
+
+export function CaseDecision({ record }: { record: CaseDetail }) {
+  const { t } = useTranslation();
+  const [decision, setDecision] = useState<Decision>();
+  const [drafts, setDrafts] = useState({ approve: '', reject: '' });
+
+  return (
+    <>
+      {record.status === 'open' && (
+        <ActionBar>
+          <Button
+            writes
+            variant="dangerTonal"
+            label={t(labelOf('reject', record.kind))}
+            onPress={() => setDecision('reject')}
+            className="flex-1"
+          />
+          <Button
+            writes
+            label={t(labelOf('approve', record.kind))}
+            onPress={() => setDecision('approve')}
+            className="flex-1"
+          />
+        </ActionBar>
+      )}
+      {decision && (
+        <DecisionSheet
+          record={record}
+          decision={decision}
+          draft={drafts[decision]}
+          onOvertaken={(reason) => setDrafts({ ...drafts, [decision]: reason })}
+          onClose={() => setDecision(undefined)}
+        />
+      )}
+    </>
+  );
+}

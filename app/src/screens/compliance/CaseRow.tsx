@@ -1,0 +1,61 @@
+import type { CaseStatus, ComplianceCase, RiskTier } from '@payments-admin/contract';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { RowCard, StatusPill, Text } from '@/components';
+import { classes } from '@/lib/classes';
+import { formatDate } from '@/lib/dates';
+import { type Tone, TONE_CLASSES } from '@/theme';
+
+const TIER_TONES: Record<RiskTier, Tone> = { low: 'neutral', medium: 'warning', high: 'danger' };
+const STATUS_TONES: Record<CaseStatus, Tone> = { open: 'info', approved: 'success', rejected: 'danger' };
+
+export function TierPill({ tier }: { tier: RiskTier }) {
+  const { t } = useTranslation();
+  return <StatusPill tone={TIER_TONES[tier]} label={t(`compliance.tier.${tier}`)} />;
+}
+
+export function CaseStatusPill({ status }: { status: CaseStatus }) {
+  const { t } = useTranslation();
+  return <StatusPill tone={STATUS_TONES[status]} label={t(`compliance.status.${status}`)} />;
+}
+
+function ScoreTile({ score, riskTier }: ComplianceCase) {
+  const { t } = useTranslation();
+  const tone = TIER_TONES[riskTier];
+  return (
+    <View
+      className={classes(
+        'min-h-11 min-w-11 items-center justify-center rounded-xl px-1.5 py-1',
+        TONE_CLASSES[tone].wash,
+      )}
+    >
+      <Text variant="micro" weight="medium" color={tone}>
+        {t('compliance.score')}
+      </Text>
+      <Text variant="strong" weight="bold" color={tone} tabular>
+        {score}
+      </Text>
+    </View>
+  );
+}
+
+interface CaseRowProps {
+  item: ComplianceCase;
+  title: string;
+  /** Shows the status in place of the tier. */
+  byStatus: boolean;
+  selected?: boolean;
+  onPress(): void;
+}
+
+export function CaseRow({ item, byStatus, ...row }: CaseRowProps) {
+  const { t } = useTranslation();
+  return (
+    <RowCard
+      leading={<ScoreTile {...item} />}
+      badge={byStatus ? <CaseStatusPill status={item.status} /> : <TierPill tier={item.riskTier} />}
+      meta={t('compliance.submitted', { date: formatDate(item.submittedAt) })}
+      {...row}
+    />
+  );
+}

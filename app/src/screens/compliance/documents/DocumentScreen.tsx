@@ -1,0 +1,56 @@
+import type { CaseDetail, CaseDocument } from '@payments-admin/contract';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { BlocksSkeleton, EmptyState, QueryView, Screen, shownData, useBottomInset } from '@/components';
+import { useCase, useDocument } from '@/hooks/useCompliance';
+import { dotted } from '@/lib/text';
+import type { ScreenProps } from '@/navigation/types';
+import { describeDocument } from './describe';
+import { DocumentViewer } from './DocumentViewer';
+
+const PAGE_SKELETON = (
+  <View className="w-full max-w-[900px] self-center p-3">
+    <BlocksSkeleton heights={[480]} />
+  </View>
+);
+
+function DocumentBytes({ record, document }: { record: CaseDetail; document: CaseDocument }) {
+  const bytes = useDocument(record, document.id);
+  return (
+    <QueryView quiet query={bytes} skeleton={PAGE_SKELETON}>
+      {(base64) => <DocumentViewer key={record.version} document={document} base64={base64} />}
+    </QueryView>
+  );
+}
+
+export function DocumentScreen({ route: { params } }: ScreenProps<'CaseDocument'>) {
+  const { t } = useTranslation();
+  const query = useCase(params.id);
+  const bottomInset = useBottomInset();
+  const record = shownData(query);
+  const document = record?.documents.find(({ id }) => id === params.documentId);
+
+  return (
+    <Screen
+      title={document?.name ?? t('compliance.documents.document')}
+      subtitle={dotted(record?.merchantName, document && describeDocument(document))}
+    >
+      <View className="flex-1" style={{ paddingBottom: bottomInset }}>
+        <QueryView quiet query={query} skeleton={PAGE_SKELETON}>
+          {(loaded) =>
+            document ? (
+              <DocumentBytes record={loaded} document={document} />
+            ) : (
+              <EmptyState
+                icon="help-outline"
+                tone="neutral"
+                title={t('kit.notFound')}
+                hint={t('compliance.documents.gone')}
+              />
+            )
+          }
+        </QueryView>
+      </View>
+    </Screen>
+  );
+}

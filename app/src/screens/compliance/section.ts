@@ -1,0 +1,26 @@
+import { ACCESS } from '@payments-admin/contract';
+import type { Section } from '@/navigation/types';
+import { ComplianceScreen } from './ComplianceScreen';
+import { DocumentScreen } from './documents/DocumentScreen';
+
+declare module '@/navigation/types' {
+  interface ScreenParams {
+    Compliance: { id?: string; kind?: string; show?: string } | undefined;
+    CaseDocument: { id: string; documentId: string };
+  }
+}
+
+export const complianceSection = {
+  Compliance: {
+    path: 'compliance/:id?',
+    component: ComplianceScreen,
+    audience: ACCESS.compliance,
+    menu: { label: 'compliance.title', icon: 'shield-checkmark', group: 'main', tabRank: 4 },
+  },
+  CaseDocument: {
+    path: 'compliance/:id/documents/:documentId',
+    component: DocumentScreen,
+    audience: ACCESS.compliance,
+    parent: 'Compliance',
+  },
+} satisfies Section;
