@@ -55,6 +55,8 @@ export function backendAt(url) {
     const as = (method) => (path, body, headers) => call(method, path, { token: accessToken, body, headers });
     return {
       session: { accessToken, expiresAt, user, server: url, info: await call('GET', '/info') },
+      /** Moves the session's last MFA five minutes into the past. */
+      ageMfa: () => as('POST')('/auth/stepup', { code: DEMO_CODE }, { 'x-test-minutes-ago': '5' }),
       get: as('GET'),
       post: as('POST'),
       put: as('PUT'),

@@ -27,7 +27,8 @@ export async function startServer(root, { sample = false, env = {} } = {}) {
   const url = `http://127.0.0.1:${port}`;
   const data = await mkdtemp(join(tmpdir(), 'payments-admin-'));
   const flags = ['--port', String(port), '--data', data, ...(sample ? [] : ['--empty'])];
-  const child = spawn(process.execPath, ['--import', 'tsx', 'server/src/cli/main.ts', 'demo', ...flags], {
+  const preloads = ['--import', 'tsx', '--import', './e2e/support/clock.js'];
+  const child = spawn(process.execPath, [...preloads, 'server/src/cli/main.ts', 'demo', ...flags], {
     cwd: root,
     env: { ...process.env, ...env },
     stdio: ['ignore', 'ignore', 'inherit'],

@@ -22,6 +22,7 @@ const CONTENT_POLICY = [
   "script-src 'self'",
   "style-src 'self'",
   "connect-src 'self'",
+  "font-src 'self'",
   'img-src blob:',
   "base-uri 'none'",
   "form-action 'none'",

@@ -1,0 +1,144 @@
+import { PDFDocument, PDFName, PDFString } from 'pdf-lib';
+import { ACCOUNTS, DEMO_CODE, expect, test as base } from './support/test';
+
+const test = base.extend({
+  /** Opens a new merchant's case as the compliance officer. */
+  openCase: ({ backend, openApp }, use) =>
+    use(async (fields) => {
+      const merchant = await backend.addMerchant({ status: 'registered', kycStatus: 'submitted' });
+      const record = await backend.addCase({ merchantId: merchant.id, ...fields });
+      const officer = await openApp(`/compliance/${record.id}`, ACCOUNTS.compliance);
+      return { merchant, record, officer, reread: () => officer.get(`/compliance/${record.id}`) };
+    }),
+});
+
+const button = (scope, name) => scope.getByRole('button', { name, exact: true });
+const sheet = (page) => page.getByRole('dialog');
+const reasonField = (page) => sheet(page).getByRole('textbox', { name: 'Reason' });
+
+test('Acceptance 7: five minutes after the last MFA, approving a KYC case asks for a code before it saves', async ({
+  page,
+  openCase,
+}) => {
+  const { officer, reread } = await openCase({ kind: 'kyc' });
+  await officer.ageMfa();
+  await button(page, 'Approve').click();
+  await button(sheet(page), 'Approve').click();
+
+  await expect(sheet(page)).toContainText('Confirm it’s you');
+  expect((await reread()).status).toBe('open');
+
+  await page.getByLabel('6-digit code').fill(DEMO_CODE);
+  await expect(page.getByText(`Approved by ${officer.session.user.name}`)).toBeVisible();
+  expect(await reread()).toMatchObject({ status: 'approved', merchant: { kycStatus: 'approved' } });
+});
+
+test('Acceptance 8: rejecting an AML case cannot be saved without a reason', async ({ page, openCase }) => {
+  const { reread } = await openCase({
+    kind: 'aml',
+    riskTier: 'high',
+    score: 91,
+    reasons: ['Structured deposits'],
+  });
+  await expect(page.getByText('Structured deposits')).toBeVisible();
+  await button(page, 'Reject: concern confirmed').click();
+
+  const save = button(sheet(page), 'Reject: concern confirmed');
+  await expect(save).toBeDisabled();
+  for (const weak of [' '.repeat(10), 'Too short']) {
+    await reasonField(page).fill('Funds of unknown origin');
+    await expect(save).toBeEnabled();
+    await reasonField(page).fill(weak);
+    await expect(save).toBeDisabled();
+  }
+  await reasonField(page).fill('Funds of unknown origin');
+  await save.click();
+  await expect(sheet(page)).toBeHidden();
+  expect(await reread()).toMatchObject({ status: 'rejected', decisionReason: 'Funds of unknown origin' });
+});
+
+test('a decision waits for evidence that changed, and yields to a colleague’s', async ({
+  page,
+  backend,
+  openCase,
+}) => {
+  const { record, reread } = await openCase({ kind: 'charity' });
+  await button(page, 'Reject').click();
+  await reasonField(page).fill('Not on the register');
+  await backend.ingest('compliance-cases', { ...record, reasons: ['Register entry found'] });
+  await button(sheet(page), 'Reject').click();
+  await expect(sheet(page)).toContainText('The evidence changed');
+  await expect(page.getByText('Register entry found')).toBeAttached();
+  expect((await reread()).status).toBe('open');
+
+  await button(page, 'Cancel').click();
+  await button(page, 'Discard').click();
+  await expect(sheet(page)).toBeHidden();
+  await button(page, 'Reject').click();
+  await expect(reasonField(page)).toHaveValue('Not on the register');
+
+  const colleague = await backend.signIn();
+  await colleague.post(`/compliance/${record.id}/decision`, { decision: 'approve' });
+  await button(sheet(page), 'Reject').click();
+  await expect(sheet(page)).toContainText(`Already approved by ${colleague.session.user.name}`);
+});
+
+const ALARM = "console.log('a document ran script')";
+
+const file = (name, contentType, content) => ({
+  id: name,
+  name,
+  contentType,
+  contentBase64: Buffer.from(content).toString('base64'),
+});
+
+async function statement() {
+  const pdf = await PDFDocument.create();
+  for (let number = 1; number <= 12; number++)
+    pdf.addPage().drawText(`Statement page ${number}`, { x: 50, y: 750 });
+  pdf.catalog.set(PDFName.of('OpenAction'), pdf.context.obj({ S: 'JavaScript', JS: PDFString.of(ALARM) }));
+  return pdf.save();
+}
+
+test('documents are drawn, and one that is not what it claims gives a message and runs nothing', async ({
+  page,
+  openCase,
+}) => {
+  const logged = [];
+  page.on('console', (message) => logged.push(message.text()));
+  await openCase({
+    documents: [
+      file('statement.pdf', 'application/pdf', await statement()),
+      file('passport.png', 'image/png', await page.screenshot()),
+      file('page.pdf', 'application/pdf', `<html><script>${ALARM}</script></html>`),
+      file('drawing.png', 'image/png', `<svg xmlns="http://www.w3.org/2000/svg" onload="${ALARM}"/>`),
+    ],
+  });
+  const viewer = page.frameLocator('iframe');
+  const view = async (name, check) => {
+    await page.getByRole('button', { name }).click();
+    await check();
+    await button(page, 'Back').click();
+  };
+
+  await view('statement.pdf', async () => {
+    const first = viewer.locator('canvas').first();
+    await expect(first).toHaveText('Statement page 1');
+    const hasInk = (canvas) =>
+      canvas.getContext('2d').getImageData(0, 0, canvas.width, canvas.height).data.includes(0);
+    expect(await first.evaluate(hasInk)).toBe(true);
+    expect(await first.evaluate(() => window.origin)).toBe('null');
+    await viewer.locator('main > div').nth(11).scrollIntoViewIfNeeded();
+    await expect(viewer.locator('canvas').last()).toHaveText('Statement page 12');
+    expect(await viewer.locator('canvas').count()).toBeLessThan(6);
+  });
+  await view('passport.png', () => expect(viewer.getByRole('img', { name: 'passport.png' })).toBeVisible());
+  await view('page.pdf', () =>
+    expect(page.getByText('is not the PDF file that it claims to be')).toBeVisible(),
+  );
+  await view('drawing.png', () =>
+    expect(page.getByText('is not the PNG file that it claims to be')).toBeVisible(),
+  );
+
+  expect(logged.filter((line) => /ran script|Content Security Policy/.test(line))).toEqual([]);
+});
