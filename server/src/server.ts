@@ -7,6 +7,7 @@ import { watchPlatform } from './health/watched-platform';
 import { buildApp } from './http/app';
 import { JOBS } from './jobs/all';
 import { openJobQueue } from './jobs/queue';
+import { forgetOldNotifications } from './notifications/read';
 import { repeat, type Stop } from './repeat';
 
 /** The parts that differ between demo, live and tests. */
@@ -46,4 +47,5 @@ export function startBackgroundWork({ context, every }: Server): void {
   every('jobs', 500, () => context.jobs.startDue(context));
   every('health checks', 60_000, () => checkHealth(context));
   every('housekeeping', 3_600_000, () => forgetExpired(context));
+  every('old notifications', 3_600_000, () => forgetOldNotifications(context));
 }

@@ -60,3 +60,4 @@ export const aSubscription = (fields) => ({
   updatedAt: minutesAgo(60),
   ...fields,
 });
+export const aMessage = record('msg', { body: 'Our terminal is offline', sentAt: minutesAgo(10) });

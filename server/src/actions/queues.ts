@@ -7,6 +7,7 @@ import {
 } from '@payments-admin/contract';
 import { countHighRiskAml, countOtherOpenCases } from '../compliance/cases';
 import type { Context } from '../context';
+import { countUnreadConversations } from '../inbox/conversations';
 import { countTroubledRefunds } from '../payments/refund-queue';
 import { countFailedMemberships } from '../subscriptions/failed-memberships';
 
@@ -15,6 +16,7 @@ const COUNTERS: Partial<Record<ActionQueue, (context: Context) => Promise<number
   failed_refunds: countTroubledRefunds,
   compliance: ({ db }) => countOtherOpenCases(db),
   failed_memberships: countFailedMemberships,
+  unread_chats: ({ db }) => countUnreadConversations(db),
 };
 
 /** The queues that this admin may work and that hold something, most urgent first. */

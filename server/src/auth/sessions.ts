@@ -1,5 +1,6 @@
 import { type AdminUser, STEP_UP_SECONDS } from '@payments-admin/contract';
 import type { Clock, Context } from '../context';
+import { matching } from '../db/expressions';
 import { Refusal } from '../refusal';
 import { secondsAfter } from '../time';
 import { hashToken } from './tokens';
@@ -12,17 +13,20 @@ export interface Actor extends AdminUser {
 }
 
 /** Read afresh for each request, so that a change of permissions applies at once. */
-export async function findActor({ db, clock }: Context, accessToken: string): Promise<Actor | undefined> {
+export async function findActors({ db, clock }: Context, tokenHashes: string[]): Promise<Actor[]> {
   const found = await db
     .selectFrom('sessions')
     .innerJoin('admins', 'admins.id', 'sessions.adminId')
     .select(['id', 'email', 'name', 'permissions', 'tokenHash', 'expiresAt', 'lastMfaAt'])
-    .where('tokenHash', '=', hashToken(accessToken))
+    .where(matching({ tokenHash: tokenHashes }))
     .where('expiresAt', '>', clock.now().toISOString())
     .where('enabled', '=', true)
-    .executeTakeFirst();
-  return found && { ...found, mfaEnabled: true };
+    .execute();
+  return found.map((actor) => ({ ...actor, mfaEnabled: true }));
 }
+
+export const findActor = async (context: Context, accessToken: string): Promise<Actor | undefined> =>
+  (await findActors(context, [hashToken(accessToken)]))[0];
 
 export async function signOut({ db }: Context, actor: Actor): Promise<void> {
   await db.deleteFrom('sessions').where('tokenHash', '=', actor.tokenHash).execute();

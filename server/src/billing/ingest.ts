@@ -15,14 +15,13 @@ import {
 import { z } from 'zod';
 import { defineResource, IngestRecord } from '../ingest/resource';
 import { mergeNewer } from '../ingest/upsert';
+import { type FailedMembership, notifyOfFailedMemberships } from '../notifications/merchant-events';
 import { keepingUnique, mergeKept } from '../records/ingest';
 import { ADD_ONS } from './add-on-routes';
 import { COUPONS } from './coupon-routes';
 import { PLANS } from './plan-routes';
 
 const PricedRecord = IngestRecord.extend({ id: RecordId, name: requiredText(100), priceMinor: PriceMinor });
-
-const asSent = <Item>(record: Item): Item => record;
 
 export const planResource = defineResource({
   name: 'plans',
@@ -74,6 +73,22 @@ export const subscriptionResource = defineResource({
     couponId: RecordId.nullable().default(null),
   }),
   references: { merchantId: 'merchants', planId: 'plans', addOnIds: 'addOns', couponId: 'coupons' },
-  write: async (tx, records) =>
-    (await mergeNewer(tx, { table: 'subscriptions', key: ['merchantId'] }, records, asSent)).length,
+  async write(tx, records, context) {
+    const failures: FailedMembership[] = [];
+    const written = await mergeNewer(
+      tx,
+      { table: 'subscriptions', key: ['merchantId'] },
+      records,
+      (record, current) => {
+        const { merchantId, status, renewsAt, updatedAt } = record;
+        if (status === 'failed' && current?.status !== 'failed') {
+          // One that had failed before we first heard of it did so when it was due.
+          failures.push({ merchantId, at: !current && renewsAt < updatedAt ? renewsAt : updatedAt });
+        }
+        return record;
+      },
+    );
+    await notifyOfFailedMemberships(context, tx, failures);
+    return written.length;
+  },
 });

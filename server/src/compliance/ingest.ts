@@ -16,6 +16,7 @@ import { z } from 'zod';
 import type { Row, Tx } from '../db/tables';
 import { defineResource, IngestRecord } from '../ingest/resource';
 import { mergeNewer } from '../ingest/upsert';
+import { notifyOfRiskyCases, type RiskyCase } from '../notifications/merchant-events';
 import { followKycCases } from './kyc';
 
 const DocumentRecord = z
@@ -90,7 +91,20 @@ export const caseResource = defineResource({
   record: CaseRecord,
   references: { merchantId: 'merchants' },
   async write(tx, records, context) {
-    const written = await mergeNewer(tx, { table: 'complianceCases', key: ['id'] }, records, toCaseRow);
+    const risky: RiskyCase[] = [];
+    const written = await mergeNewer(
+      tx,
+      { table: 'complianceCases', key: ['id'] },
+      records,
+      (record, current) => {
+        const row = toCaseRow(record, current);
+        if (row.status === 'open' && row.riskTier === 'high' && current?.riskTier !== 'high') {
+          risky.push({ ...row, at: current ? row.updatedAt : row.submittedAt });
+        }
+        return row;
+      },
+    );
+    await notifyOfRiskyCases(context, tx, risky);
 
     const inUse = new Set(written.flatMap(({ documents }) => documents.map(({ sha256 }) => sha256)));
     await storeContents(

@@ -7,6 +7,7 @@ import type { DemoTables } from '../demo/tables';
 import type { DeviceTables } from '../devices/tables';
 import type { HealthTables } from '../health/tables';
 import type { MailTables } from '../mail/tables';
+import type { InboxTables } from '../inbox/tables';
 import type { MerchantTables } from '../merchants/tables';
 import type { NotificationTables } from '../notifications/tables';
 import type { PaymentLinkTables } from '../payment-links/tables';
@@ -24,6 +25,7 @@ export interface Tables
     DeviceTables,
     HealthTables,
     MailTables,
+    InboxTables,
     MerchantTables,
     NotificationTables,
     PaymentLinkTables,

@@ -8,9 +8,12 @@ import { planRoutes } from '../billing/plan-routes';
 import { renewalRoutes } from '../billing/renewal-routes';
 import { complianceRoutes } from '../compliance/routes';
 import { healthRoutes } from '../health/routes';
+import { inboxRoutes } from '../inbox/routes';
 import { ingestRoutes } from '../ingest/routes';
+import { liveRoutes } from '../live/routes';
 import { mailRoutes } from '../mail/routes';
 import { merchantRoutes } from '../merchants/routes';
+import { notificationRoutes } from '../notifications/routes';
 import { paymentLinkRoutes } from '../payment-links/routes';
 import { refundRoutes } from '../payments/refund-routes';
 import { transactionRoutes } from '../payments/transaction-routes';
@@ -27,10 +30,13 @@ export const ROUTES: Routes[] = [
   complianceRoutes,
   couponRoutes,
   healthRoutes,
+  inboxRoutes,
   ingestRoutes,
+  liveRoutes,
   mailRoutes,
   merchantRoutes,
   metricRoutes,
+  notificationRoutes,
   paymentLinkRoutes,
   planRoutes,
   profileRoutes,

@@ -4,6 +4,7 @@ import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod
 import { sql } from 'kysely';
 import { serveDocumentViewer } from '../compliance/viewer';
 import type { Context } from '../context';
+import { acceptSockets } from '../live/routes';
 import { ROUTES } from './all-routes';
 import { sendRefusal } from './errors';
 import { guardRoutes } from './guard';
@@ -45,6 +46,7 @@ export function buildApp(context: Context): FastifyInstance {
     frameworkErrors: sendRefusal,
   });
   app.setErrorHandler(sendRefusal);
+  acceptSockets(app);
   addSecurityHeaders(app);
 
   app.get('/healthz', async () => {

@@ -7,7 +7,7 @@ const DATABASE_AWAY_CODE = /^(08|57P|53300|ECONN|EPIPE|ETIMEDOUT|EHOST|ENOTFOUND
 const DATABASE_AWAY_MESSAGE =
   /^(Connection terminated|timeout exceeded when trying to connect)|not queryable$/;
 
-function asRefusal(error: FastifyError): Refusal {
+export function asRefusal(error: FastifyError): Refusal {
   if (error instanceof Refusal) return error;
 
   if (error.validation) {

@@ -2,6 +2,7 @@ import { addOnResource, couponResource, planResource, subscriptionResource } fro
 import { caseResource } from '../compliance/ingest';
 import { deviceResource } from '../devices/ingest';
 import { healthReportResource } from '../health/ingest';
+import { messageResource } from '../inbox/ingest';
 import { merchantResource, paymentSetupResource } from '../merchants/ingest';
 import { refundResource } from '../payments/refund-ingest';
 import { transactionResource } from '../payments/transaction-ingest';
@@ -18,6 +19,7 @@ export const RESOURCES: Resource[] = [
   feeResource,
   healthReportResource,
   merchantResource,
+  messageResource,
   paymentSetupResource,
   planResource,
   refundResource,

@@ -4,7 +4,11 @@ import type { Tx } from '../db/tables';
 export const LIVE_CHANNEL = 'live';
 
 /** Holds ids only: each instance reads the record, and decides who may hear of it. */
-export type Announcement = { type: 'notification.new'; id: number };
+export interface Announcement {
+  type: 'message.new' | 'message.read' | 'notification.new';
+  /** The message's, the conversation's or the notification's. */
+  id: string;
+}
 
 /** Tells every instance, in this order, once the transaction commits. */
 export async function announce(tx: Tx, announcements: Announcement[]): Promise<void> {

@@ -1,6 +1,7 @@
 import type { Audience } from '@payments-admin/contract';
 import type { Context } from '../context';
 import type { Tx } from '../db/tables';
+import { newId } from '../ids';
 import { announce } from '../live/announce';
 import { DAY, secondsBefore } from '../time';
 
@@ -36,6 +37,7 @@ export async function notify(
   const now = clock.now();
   const rows = recentEvents(now, events).map(({ key, at, audience, ...text }) => ({
     ...text,
+    id: newId('ntf'),
     eventKey: key,
     audience: [...audience],
     createdAt: new Date(Math.min(Date.parse(at), now.getTime())),

@@ -1,10 +1,9 @@
 import type { Permission } from '@payments-admin/contract';
-import type { Generated } from 'kysely';
 import type { Time } from '../db/columns';
 
 export interface NotificationTables {
   notifications: {
-    id: Generated<number>;
+    id: string;
     eventKey: string;
     title: string;
     body: string;
@@ -12,5 +11,5 @@ export interface NotificationTables {
     audience: Permission[];
     createdAt: Time;
   };
-  notificationReads: { adminId: string; notificationId: number };
+  notificationReads: { adminId: string; notificationId: string };
 }

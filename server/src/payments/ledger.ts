@@ -1,8 +1,10 @@
 import type { RefundStatus } from '@payments-admin/contract';
 import { sql } from 'kysely';
+import type { Context } from '../context';
 import { insertAll } from '../db/bulk';
 import { isAnyOf } from '../db/expressions';
 import type { Row, Tx } from '../db/tables';
+import { notifyOfFailedRefunds } from '../notifications/merchant-events';
 
 /** Every change to a refund happens under its payment's lock. */
 export const lockPayments = (tx: Tx, ids: string[]): Promise<Row<'transactions'>[]> =>
@@ -38,7 +40,7 @@ const EVENT_TYPES: Record<RefundStatus, string> = {
 };
 
 /** Brings timelines and payments' totals up to refunds that were just written. */
-export async function followRefunds(tx: Tx, steps: RefundStep[]): Promise<void> {
+export async function followRefunds(context: Context, tx: Tx, steps: RefundStep[]): Promise<void> {
   const moved = steps.filter(({ refund, previousStatus }) => refund.status !== previousStatus);
   if (moved.length > 0) {
     const events = moved.map(({ refund, previousStatus, at }) => ({
@@ -49,6 +51,8 @@ export async function followRefunds(tx: Tx, steps: RefundStep[]): Promise<void> 
       amountMinor: refund.amountMinor,
     }));
     await insertAll('timelineEvents', events).execute(tx);
+    const failed = moved.flatMap(({ refund, at }) => (refund.status === 'failed' ? { ...refund, at } : []));
+    await notifyOfFailedRefunds(context, tx, failed);
 
     // A dismissal was of the earlier trouble, not of this outcome.
     await tx

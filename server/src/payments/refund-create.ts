@@ -90,7 +90,7 @@ async function recordPending(
     })
     .execute();
   const refund = await readRefund(tx, id);
-  await followRefunds(tx, [{ refund, at: refund.createdAt }]);
+  await followRefunds(context, tx, [{ refund, at: refund.createdAt }]);
   await writeAudit(context, tx, actor, {
     action: order.retryOf ? 'refund.retry' : 'refund.create',
     targetType: 'transaction',

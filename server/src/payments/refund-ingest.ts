@@ -48,7 +48,7 @@ export const refundResource = defineResource({
   name: 'refunds',
   record: RefundRecord,
   references: { transactionId: 'transactions' },
-  async write(tx, records) {
+  async write(tx, records, context) {
     await lockPayments(
       tx,
       records.map(({ transactionId }) => transactionId),
@@ -78,6 +78,7 @@ export const refundResource = defineResource({
       ),
     );
     await followRefunds(
+      context,
       tx,
       written.map((refund) => {
         const previousStatus = stored.get(refund.id)?.status;

@@ -6,12 +6,8 @@ import { PlatformStatusError, type RefundAnswer } from '../platform/platform';
 import { followRefunds, lockPayments, nextRefundStatus } from './ledger';
 import { readRefund } from './refund-read';
 
-function recordAnswer(
-  { db, clock }: Context,
-  { id, transactionId }: Refund,
-  answer: RefundAnswer,
-): Promise<void> {
-  return transact(db, async (tx) => {
+function recordAnswer(context: Context, { id, transactionId }: Refund, answer: RefundAnswer): Promise<void> {
+  return transact(context.db, async (tx) => {
     await lockPayments(tx, [transactionId]);
     const current = await readRefund(tx, id);
     const status = nextRefundStatus(current.status, answer.status, 'reply');
@@ -20,7 +16,9 @@ function recordAnswer(
     const outcome = { status, detail: answer.detail ?? null };
     await tx.updateTable('refunds').set(outcome).where('id', '=', id).execute();
     const refund = { ...current, ...outcome };
-    await followRefunds(tx, [{ refund, previousStatus: current.status, at: clock.now().toISOString() }]);
+    await followRefunds(context, tx, [
+      { refund, previousStatus: current.status, at: context.clock.now().toISOString() },
+    ]);
   });
 }
 

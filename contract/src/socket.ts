@@ -1,0 +1,31 @@
+import { z } from 'zod';
+import { type Message, MessageBody } from './inbox';
+import type { AdminNotification } from './notifications';
+import type { RefusalCode } from './refusals';
+import { ClientKey, RecordId } from './values';
+
+/** The close code for a bad token or a session that has ended. */
+export const SOCKET_SESSION_ENDED = 4401;
+
+export const AuthFrame = z.object({ type: z.literal('auth'), accessToken: z.string() });
+
+export const SendFrame = z.object({
+  type: z.literal('send'),
+  conversationId: RecordId,
+  body: MessageBody,
+  clientId: ClientKey,
+});
+export type SendFrame = z.infer<typeof SendFrame>;
+
+export type ClientFrame = z.infer<typeof AuthFrame> | SendFrame | { type: 'ping' };
+
+export type ServerFrame =
+  | { type: 'ready' }
+  | { type: 'pong' }
+  | { type: 'ack'; clientId: string; id: string }
+  | { type: 'error'; clientId: string | null; code: RefusalCode; message: string }
+  | { type: 'message.new'; message: Message }
+  | { type: 'message.read'; conversationId: string }
+  | { type: 'notification.new'; notification: AdminNotification }
+  /** Events may have been lost, so read everything again. */
+  | { type: 'resync' };
