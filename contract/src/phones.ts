@@ -12,3 +12,9 @@ export function readPhone(typed: string, country: string): string | undefined {
 
 export const formatPhone = (stored: string): string =>
   parsePhoneNumberFromString(stored)?.formatInternational() ?? stored;
+
+/** A stored number as it is written at home, with and without the trunk prefix. */
+export function nationalForms(stored: string): string[] {
+  const phone = parsePhoneNumberFromString(stored);
+  return phone ? [phone.formatNational(), phone.nationalNumber] : [];
+}

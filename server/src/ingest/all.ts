@@ -4,6 +4,7 @@ import { deviceResource } from '../devices/ingest';
 import { healthReportResource } from '../health/ingest';
 import { messageResource } from '../inbox/ingest';
 import { merchantResource, paymentSetupResource } from '../merchants/ingest';
+import { teamMemberResource } from '../merchants/team-ingest';
 import { refundResource } from '../payments/refund-ingest';
 import { transactionResource } from '../payments/transaction-ingest';
 import { bankAccountResource, featureResource, feeResource } from '../profile/ingest';
@@ -24,5 +25,6 @@ export const RESOURCES: Resource[] = [
   planResource,
   refundResource,
   subscriptionResource,
+  teamMemberResource,
   transactionResource,
 ];

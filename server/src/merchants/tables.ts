@@ -20,4 +20,7 @@ interface MerchantColumns
 export interface MerchantTables {
   merchants: MerchantColumns;
   paymentSetups: PaymentSetup & Ingested;
+  teamMembers: { id: string; merchantId: string; name: string; email: string; role: string };
+  /** Outlives a removed member, so that a late record cannot bring them back. */
+  teamMemberReports: { id: string } & Ingested;
 }

@@ -3,6 +3,7 @@ import merchants from './020-merchants';
 import payments from './030-payments';
 import compliance from './040-compliance';
 import profile from './070-profile';
+import search from './050-search';
 import inbox from './080-inbox';
 import growth from './090-growth';
 
@@ -13,6 +14,7 @@ export const MIGRATIONS: Record<string, string> = {
   '030-payments': payments,
   '040-compliance': compliance,
   '070-profile': profile,
+  '050-search': search,
   '080-inbox': inbox,
   '090-growth': growth,
 };

@@ -1,0 +1,95 @@
+import { nationalForms } from './phones';
+import type { MatchField } from './search';
+import { digitsOf, foldHandle } from './search-query';
+import { foldText, otherForm, titleOf, wordsOf } from './search-text';
+
+/** What a merchant can be found by. The app's cache holds only some of it. */
+export interface Searchable {
+  id: string;
+  tradingName: string;
+  legalName?: string;
+  email?: string;
+  phone?: string | null;
+  processorAccountId?: string | null;
+  team?: { name: string; email: string }[];
+}
+
+/** A merchant as lists of folded words. Each list has a space before and after every word. */
+export interface SearchDocument {
+  /** The words of both names. */
+  names: string;
+  /** Neighbouring words of a name, run together. */
+  runs: string;
+  /** Each whole name as one word. */
+  titles: string;
+  /** The words of the team's names. */
+  people: string;
+  ids: string;
+  /** Email addresses, their domains and the processor account ID. */
+  contacts: string;
+  /** The phone number's digits, in its international and national forms. */
+  phones: string;
+}
+export type SearchList = keyof SearchDocument;
+
+export interface FieldValue {
+  field: MatchField;
+  text: string;
+}
+
+/** In the order in which they are given as the reason for a match. */
+export function fieldsOf(merchant: Searchable): FieldValue[] {
+  const own = (['tradingName', 'legalName', 'id', 'email', 'processorAccountId', 'phone'] as const).flatMap(
+    (field) => (merchant[field] ? { field, text: merchant[field] } : []),
+  );
+  const team = (merchant.team ?? []).flatMap(({ name, email }): FieldValue[] => [
+    { field: 'teamMemberName', text: name },
+    { field: 'teamMemberEmail', text: email },
+  ]);
+  return [...own, ...team];
+}
+
+const MAX_RUN_WORDS = 4;
+
+function listsOf({ field, text }: FieldValue): Partial<Record<SearchList, string[]>> {
+  switch (field) {
+    case 'tradingName':
+    case 'legalName': {
+      const words = wordsOf(text);
+      return {
+        names: [...words, ...words.flatMap((word) => otherForm(word) ?? [])],
+        runs: words.slice(0, -1).map((_, start) => words.slice(start, start + MAX_RUN_WORDS).join('')),
+        titles: [titleOf(words)],
+      };
+    }
+    case 'teamMemberName':
+      return { people: wordsOf(text) };
+    case 'id':
+      return { ids: [foldHandle(text)] };
+    case 'processorAccountId':
+      return { contacts: [foldHandle(text)] };
+    case 'email':
+    case 'teamMemberEmail': {
+      const address = foldHandle(text);
+      return { contacts: [address, address.slice(address.indexOf('@') + 1)] };
+    }
+    case 'phone':
+      return { phones: [foldText(text), ...nationalForms(text)].map(digitsOf) };
+  }
+}
+
+export function documentOf(fields: FieldValue[]): SearchDocument {
+  const document = { names: ' ', runs: ' ', titles: ' ', people: ' ', ids: ' ', contacts: ' ', phones: ' ' };
+  const seen = new Set<string>();
+  for (const field of fields) {
+    for (const [list, words] of Object.entries(listsOf(field))) {
+      for (const word of words) {
+        if (word !== '' && !seen.has(`${list} ${word}`)) document[list as SearchList] += `${word} `;
+        seen.add(`${list} ${word}`);
+      }
+    }
+  }
+  return document;
+}
+
+export const wordsIn = (list: string): string[] => list.split(' ').filter(Boolean);
