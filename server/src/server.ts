@@ -1,4 +1,5 @@
 import type { FastifyInstance } from 'fastify';
+import { alignTrailingStarts } from './analytics/rollup-upkeep';
 import { forgetExpired } from './auth/housekeeping';
 import type { Context } from './context';
 import type { Connection } from './db/connection';
@@ -46,6 +47,7 @@ export async function assembleServer(connection: Connection, surroundings: Surro
 export function startBackgroundWork({ context, every }: Server): void {
   every('jobs', 500, () => context.jobs.startDue(context));
   every('health checks', 60_000, () => checkHealth(context));
+  every('rollups', 60_000, () => alignTrailingStarts(context));
   every('housekeeping', 3_600_000, () => forgetExpired(context));
   every('old notifications', 3_600_000, () => forgetOldNotifications(context));
 }

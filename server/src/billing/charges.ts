@@ -15,15 +15,9 @@ export const chargeMinor = sql<number>`(
 )`;
 
 export async function monthlyRecurringMinor(db: Db): Promise<number> {
-  // Few subscriptions differ in price, so each kind is priced once.
-  const kinds = db
-    .selectFrom('subscriptions')
-    .select(['planId', 'addOnIds', 'couponId', sql<number>`count(*)`.as('holders')])
-    .where('status', 'in', ['active', 'past_due'])
-    .groupBy(['planId', 'addOnIds', 'couponId']);
   const renewalsPerYear = sql`case plans."interval" when 'month' then 12 else 1 end`;
   const { yearlyMinor } = await db
-    .selectFrom(kinds.as('subscriptions'))
+    .selectFrom('subscriptionKinds as subscriptions')
     .innerJoin('plans', 'plans.id', 'subscriptions.planId')
     .leftJoin('coupons', 'coupons.id', 'subscriptions.couponId')
     .select(

@@ -3,11 +3,8 @@ import type { Row, TableName } from './tables';
 
 const snakeCase = (name: string): string => name.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
 
-/**
- * An `insert` of any number of rows as one JSON parameter, to which `on conflict` may be added. The first row
- * names the columns.
- */
-export function insertAll<Table extends TableName>(
+/** Any number of a table's rows as one JSON parameter, to select from. The first row names the columns. */
+export function recordSet<Table extends TableName>(
   table: Table,
   rows: readonly Partial<Row<Table>>[],
 ): RawBuilder<unknown> {
@@ -17,8 +14,14 @@ export function insertAll<Table extends TableName>(
   const json = JSON.stringify(
     rows.map((row) => Object.fromEntries(fields.map(([field, column]) => [column, row[field]]))),
   );
-  const columns = sql.join(fields.map(([, column]) => sql.id(column)));
-  return sql`
-    insert into ${sql.table(table)} (${columns})
-    select ${columns} from json_populate_recordset(null::${sql.table(table)}, ${json}::json)`;
+  return sql`json_populate_recordset(null::${sql.table(table)}, ${json}::json)`;
+}
+
+/** An `insert` of a `recordSet`, to which `on conflict` may be added. */
+export function insertAll<Table extends TableName>(
+  table: Table,
+  rows: readonly Partial<Row<Table>>[],
+): RawBuilder<unknown> {
+  const columns = sql.join(Object.keys(rows[0] ?? {}).map((field) => sql.id(snakeCase(field))));
+  return sql`insert into ${sql.table(table)} (${columns}) select ${columns} from ${recordSet(table, rows)}`;
 }

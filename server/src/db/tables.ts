@@ -1,4 +1,5 @@
 import type { Kysely, Selectable, Transaction } from 'kysely';
+import type { RollupTables } from '../analytics/rollup-tables';
 import type { AuditTables } from '../audit/tables';
 import type { AuthTables } from '../auth/tables';
 import type { BillingTables } from '../billing/tables';
@@ -30,7 +31,8 @@ export interface Tables
     NotificationTables,
     PaymentLinkTables,
     PaymentTables,
-    ProfileTables {
+    ProfileTables,
+    RollupTables {
   databaseStamp: Stamp;
 }
 

@@ -15,6 +15,7 @@ import type { Row } from '../db/tables';
 import { defineResource, IngestRecord } from '../ingest/resource';
 import { mergeNewer, upsertNewer } from '../ingest/upsert';
 import { CountryInput } from '../places/countries';
+import { readRegion } from '../places/regions';
 
 const MerchantRecord = IngestRecord.extend({
   id: RecordId,
@@ -48,7 +49,10 @@ function toMerchantRow(record: MerchantRecord, current: Row<'merchants'> | undef
     status,
     published: mayBePublished && (record.published ?? current?.published ?? false),
     phone: phone && (readPhone(phone, record.country) ?? phone),
-    region: sentOrKept(record.region, current?.country === record.country ? current.region : null),
+    region: readRegion(
+      record.country,
+      sentOrKept(record.region, current?.country === record.country ? current.region : null),
+    ),
     planId: sentOrKept(record.planId, current?.planId),
     kycStatus: current?.kycSetByCase ? current.kycStatus : record.kycStatus,
     reportedKycStatus: record.kycStatus,

@@ -1,6 +1,7 @@
 import type { RefundStatus } from '@payments-admin/contract';
 import { sql } from 'kysely';
 import type { Context } from '../context';
+import { followPayments } from '../analytics/rollup-upkeep';
 import { insertAll } from '../db/bulk';
 import { isAnyOf } from '../db/expressions';
 import type { Row, Tx } from '../db/tables';
@@ -39,7 +40,7 @@ const EVENT_TYPES: Record<RefundStatus, string> = {
   failed: 'refund_failed',
 };
 
-/** Brings timelines and payments' totals up to refunds that were just written. */
+/** Brings timelines, payments' totals and the rollups up to refunds that were just written. */
 export async function followRefunds(context: Context, tx: Tx, steps: RefundStep[]): Promise<void> {
   const moved = steps.filter(({ refund, previousStatus }) => refund.status !== previousStatus);
   if (moved.length > 0) {
@@ -71,15 +72,18 @@ export async function followRefunds(context: Context, tx: Tx, steps: RefundStep[
   const succeededMinor = sql<number>`(
     select coalesce(sum(amount_minor), 0) from refunds where transaction_id = transactions.id and status = 'succeeded'
   )`;
-  await tx
+  const ids = steps.map(({ refund }) => refund.transactionId);
+  const before = await lockPayments(tx, ids);
+  const changed = await tx
     .updateTable('transactions')
     .set({ refundedMinor: succeededMinor })
-    .where(
-      isAnyOf(
-        'id',
-        steps.map(({ refund }) => refund.transactionId),
-      ),
-    )
+    .where(isAnyOf('id', ids))
     .where('refundedMinor', '<>', succeededMinor)
+    .returning('id')
     .execute();
+  await followPayments(
+    tx,
+    changed.map(({ id }) => id),
+    before,
+  );
 }

@@ -11,12 +11,15 @@ import {
 } from '@payments-admin/contract';
 import { sql } from 'kysely';
 import { z } from 'zod';
+import { followPayments } from '../analytics/rollup-upkeep';
 import { insertAll } from '../db/bulk';
 import { isAnyOf } from '../db/expressions';
 import type { Tx } from '../db/tables';
 import { defineResource, IngestRecord } from '../ingest/resource';
 import { latestByKey, upsertNewer } from '../ingest/upsert';
 import { readCountry } from '../places/countries';
+import { readRegion } from '../places/regions';
+import { lockPayments } from './ledger';
 import { isNewerOrSettles } from './settling';
 
 const TransactionRecord = IngestRecord.extend({
@@ -53,7 +56,7 @@ async function toRows(tx: Tx, records: TransactionRecord[]) {
   return records.map(({ status, events: _, ...record }) => {
     const country = readCountry(record.country ?? '') ?? null;
     const home = homes.get(record.merchantId);
-    const region = record.region ?? (home?.country === country ? home.region : null);
+    const region = readRegion(country, record.region) ?? (home?.country === country ? home.region : null);
     return { ...record, outcome: status, country, region };
   });
 }
@@ -71,20 +74,33 @@ export const transactionResource = defineResource({
   record: TransactionRecord,
   references: { merchantId: 'merchants' },
   async write(tx, records) {
-    const written = await upsertNewer(
+    const rows = await toRows(tx, latestByKey(records, ['id'], isNewerOrSettles));
+    // New payments go in first. Every other then exists, and can be locked and read before it is replaced.
+    const added = await sql<{
+      id: string;
+    }>`${insertAll('transactions', rows)} on conflict do nothing returning id`.execute(tx);
+    const written = new Set(added.rows.map(({ id }) => id));
+    const resent = rows.filter(({ id }) => !written.has(id));
+    const before = await lockPayments(
+      tx,
+      resent.map(({ id }) => id),
+    );
+    const replaced = await upsertNewer(
       tx,
       {
         table: 'transactions',
         key: ['id'],
         evenIfSameTime: (stored) => sql`${stored}.outcome = 'pending' and excluded.outcome <> 'pending'`,
       },
-      await toRows(tx, latestByKey(records, ['id'], isNewerOrSettles)),
+      resent,
     );
-    const writtenIds = new Set(written.map(({ id }) => id));
+    for (const { id } of replaced) written.add(id);
+
     await addEvents(
       tx,
-      records.filter(({ id }) => writtenIds.has(id)),
+      records.filter(({ id }) => written.has(id)),
     );
-    return written.length;
+    await followPayments(tx, [...written], before);
+    return written.size;
   },
 });

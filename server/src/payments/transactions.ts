@@ -7,15 +7,14 @@ import {
   type Transaction,
   type TransactionDetail,
   type TransactionQuery,
-  UNKNOWN_PLACE,
 } from '@payments-admin/contract';
-import { type RawBuilder, sql } from 'kysely';
+import { sql } from 'kysely';
 import { localDay, periodWindow } from '../analytics/periods';
 import type { Context } from '../context';
-import { isAnyOf, matching } from '../db/expressions';
+import { matching } from '../db/expressions';
 import { fetchPage } from '../db/paging';
 import type { Db } from '../db/tables';
-import { readCountry } from '../places/countries';
+import { inPlace } from '../places/filter';
 import { notFound } from '../refusal';
 import { refundsOf } from './refund-read';
 
@@ -25,9 +24,6 @@ const selectTransactions = (db: Db) =>
     .innerJoin('merchants', 'merchants.id', 'transactions.merchantId')
     .selectAll('transactions')
     .select('merchants.tradingName as merchantName');
-
-const inPlaces = (column: string, places: string[]): RawBuilder<boolean> =>
-  sql`(${isAnyOf(column, places)} or (${places.includes(UNKNOWN_PLACE)} and ${sql.ref(column)} is null))`;
 
 export function listTransactions(
   { db, clock, settings }: Context,
@@ -44,15 +40,7 @@ export function listTransactions(
     }),
   );
 
-  if (query.country) {
-    found = found.where(
-      inPlaces(
-        'transactions.country',
-        query.country.map((name) => readCountry(name) ?? name),
-      ),
-    );
-  }
-  if (query.region) found = found.where(inPlaces('transactions.region', [query.region]));
+  found = found.where(inPlace(query, 'transactions'));
 
   const period = query.period && periodWindow(query.period, clock.now(), settings.timeZone);
   const firstDay = query.firstDay ? localDay(query.firstDay, settings.timeZone) : undefined;

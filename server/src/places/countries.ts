@@ -1,13 +1,7 @@
 import { COUNTRY_NAMES } from '@payments-admin/contract';
 import isoCountries from 'i18n-iso-countries';
 import { z } from 'zod';
-
-const spellingKey = (name: string): string =>
-  name
-    .normalize('NFKD')
-    .toLowerCase()
-    .replaceAll('&', 'and')
-    .replace(/^\s*the\s+|[^\p{L}\p{N}]/gu, '');
+import { isPlaceholder, spellingKey } from './spelling';
 
 const cldrNames = new Intl.DisplayNames('en', { type: 'region' });
 
@@ -24,7 +18,8 @@ const CODE_BY_SPELLING = new Map(
 );
 
 /** The alpha-2 code of a country given by its alpha-2 or alpha-3 code or its English name. */
-export const readCountry = (text: string): string | undefined => CODE_BY_SPELLING.get(spellingKey(text));
+export const readCountry = (text: string): string | undefined =>
+  isPlaceholder(text) ? undefined : CODE_BY_SPELLING.get(spellingKey(text));
 
 export const CountryInput = z
   .string()

@@ -4,6 +4,7 @@ import payments from './030-payments';
 import compliance from './040-compliance';
 import profile from './070-profile';
 import search from './050-search';
+import rollups from './060-rollups';
 import inbox from './080-inbox';
 import growth from './090-growth';
 
@@ -15,6 +16,7 @@ export const MIGRATIONS: Record<string, string> = {
   '040-compliance': compliance,
   '070-profile': profile,
   '050-search': search,
+  '060-rollups': rollups,
   '080-inbox': inbox,
   '090-growth': growth,
 };

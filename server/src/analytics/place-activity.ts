@@ -1,0 +1,90 @@
+import { type Activity, TransactionSource } from '@payments-admin/contract';
+import { sql } from 'kysely';
+import type { Context } from '../context';
+import type { Db } from '../db/tables';
+import { coverWindow } from './buckets';
+import { type CellFilter, inCells } from './cell-filter';
+import { columnList, eachFigure, type Figure, hasActivity, paymentFigures, summed } from './figures';
+import type { PeriodWindow, Window } from './periods';
+import type { Cell } from './rollup-tables';
+
+export const NO_ACTIVITY: Activity = { volumeMinor: 0, txCount: 0, failedCount: 0, refundedMinor: 0 };
+export const ACTIVITY = Object.keys(NO_ACTIVITY) as (keyof Activity)[];
+
+interface Question<By, Wanted> {
+  windows: Window[];
+  now: Date;
+  filter: CellFilter;
+  by: By[];
+  figures: Wanted[];
+}
+
+/** The figures of each window, split by some columns. `slot` is the window's index; empty groups are left out. */
+export async function sumWindows<By extends keyof Cell, Wanted extends Figure>(
+  db: Db,
+  { windows, now, filter, by, figures }: Question<By, Wanted>,
+): Promise<({ slot: number } & Pick<Cell, By> & Record<Wanted, number>)[]> {
+  const pieces = windows.flatMap((window, slot) =>
+    coverWindow(window, now).map((piece) => ({ ...piece, slot })),
+  );
+  const asRows = (chosen: typeof pieces) => sql`unnest(
+    ${chosen.map(({ slot }) => slot)}::int[], ${chosen.map(({ sign }) => sign)}::int[],
+    ${chosen.map(({ grain }) => grain)}::text[],
+    ${chosen.map(({ from }) => new Date(from).toISOString())}::timestamptz[],
+    ${chosen.map(({ to }) => new Date(to).toISOString())}::timestamptz[]
+  ) as piece (slot, sign, grain, since, until)`;
+
+  const source =
+    filter.source ?? (by.some((column) => column === 'source') ? TransactionSource.options : undefined);
+  const groups = columnList(['slot', ...by]);
+  const read = [...new Set<Figure>([...figures, 'txCount', 'failedCount'])];
+  // `offset 0` makes each piece an index look-up of its own, whatever the planner guesses of their sizes.
+  const { rows } = await sql<{ slot: number } & Pick<Cell, By> & Record<Wanted, number>>`
+    select ${groups}, ${summed(figures)} from (
+      select ${groups}, ${eachFigure(read, (column) => sql`sign * ${column}`)}
+      from ${asRows(pieces.filter(({ grain }) => grain))}, lateral (
+        select * from place_rollups
+        where bucket = since and grain = piece.grain and ${inCells({ ...filter, source })}
+          ${source ? sql`` : sql`and source is null`}
+        offset 0
+      ) as rollups
+      union all
+      select ${groups}, ${paymentFigures(read, sql`sign`)}
+      from ${asRows(pieces.filter(({ grain }) => !grain))}, lateral (
+        select * from transactions where created_at >= since and created_at < until and ${inCells(filter)}
+        offset 0
+      ) as payments
+    ) as parts group by ${groups} having ${hasActivity}`.execute(db);
+  return rows;
+}
+
+/** Each group's activity in a period beside the previous one, largest volume first. */
+export async function compareActivity<By extends keyof Cell>(
+  db: Db,
+  window: PeriodWindow,
+  filter: CellFilter,
+  by: By[],
+): Promise<(Pick<Cell, By> & Activity & { previous: Activity })[]> {
+  const windows = [window, window.previous];
+  const sums = await sumWindows(db, { windows, now: window.to, filter, by, figures: ACTIVITY });
+
+  const groups = new Map<string, Pick<Cell, By> & Activity & { previous: Activity }>();
+  for (const sum of sums) {
+    const key = by.map((column) => sum[column]).join('\0');
+    const { volumeMinor, txCount, failedCount, refundedMinor } = sum;
+    const activity = { volumeMinor, txCount, failedCount, refundedMinor };
+    const group = groups.get(key) ?? { ...sum, ...NO_ACTIVITY, previous: NO_ACTIVITY };
+    groups.set(key, Object.assign(group, sum.slot === 0 ? activity : { previous: activity }));
+  }
+  return [...groups]
+    .sort(([keyA, a], [keyB, b]) => b.volumeMinor - a.volumeMinor || (keyA < keyB ? -1 : 1))
+    .map(([, group]) => group);
+}
+
+/** The reporting currency, then every other that has had a captured or failed payment. */
+export async function currenciesInUse({ db, settings }: Context): Promise<string[]> {
+  const { rows } = await sql<{ currency: string }>`
+    select currency from place_rollups where bucket = 'epoch' and grain = 'ever' and source is null
+    group by currency having ${hasActivity} order by currency`.execute(db);
+  return [...new Set([settings.currency, ...rows.map(({ currency }) => currency)])];
+}

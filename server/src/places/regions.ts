@@ -1,0 +1,32 @@
+import { iso31662 } from 'iso-3166';
+import { isPlaceholder, spellingKey } from './spelling';
+
+/** ISO's names of each country's subdivisions, by the key of every spelling that is accepted. */
+const REGIONS = new Map<string, Map<string, string>>();
+
+// Codes go in first, so that where a code spells another region's name, the name wins.
+const SPELLINGS: ((code: string, name: string) => string)[] = [
+  (code) => code.slice('GB-'.length),
+  (code) => code,
+  (_, name) => name.replace(/^(.+), (.+)$/, '$2 $1'),
+  (_, name) => name,
+];
+for (const spell of SPELLINGS) {
+  for (const { code, name } of iso31662) {
+    const country = code.slice(0, 2);
+    const regions = REGIONS.get(country) ?? new Map<string, string>();
+    REGIONS.set(country, regions.set(spellingKey(spell(code, name)), name));
+  }
+}
+
+/** A listed region's ISO 3166-2 name, an unlisted one's own text, or null for none. */
+export function readRegion(country: string | null, text: string | null | undefined): string | null {
+  if (!text || isPlaceholder(text)) return null;
+  return REGIONS.get(country ?? '')?.get(spellingKey(text)) ?? text.trim().normalize().replace(/\s+/g, ' ');
+}
+
+/** What the text would be stored as in each of the countries, or in any country. */
+export const regionReadings = (
+  text: string,
+  countries: (string | null)[] = [null, ...REGIONS.keys()],
+): (string | null)[] => [...new Set(countries.map((country) => readRegion(country, text)))];
