@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { PageQuery } from './lists';
+import { groupThousands } from './money';
 import { anyText, RecordId, requiredText, Version } from './values';
 
 /** What every record that staff keep has. */
@@ -20,3 +21,8 @@ export const SearchQuery = PageQuery.extend({ q: anyText(200).optional() });
 
 /** A filter that is `true` or `false`. */
 export const YesOrNo = z.stringbool({ error: 'Use true or false' }).optional();
+
+export function wholeNumber(min: number, max: number) {
+  const rule = `Use a whole number from ${groupThousands(min)} to ${groupThousands(max)}`;
+  return z.int(rule).min(min, rule).max(max, rule);
+}

@@ -7,8 +7,11 @@ import {
 } from '@payments-admin/contract';
 import { countHighRiskAml, countOtherOpenCases } from '../compliance/cases';
 import type { Context } from '../context';
+import { countNewLeads } from '../growth/leads';
 import { countUnreadConversations } from '../inbox/conversations';
+import { countPendingFundraisers } from '../operations/fundraising';
 import { countTroubledRefunds } from '../payments/refund-queue';
+import { countOpenFlags } from '../referrals/fraud-flags';
 import { countFailedMemberships } from '../subscriptions/failed-memberships';
 
 const COUNTERS: Partial<Record<ActionQueue, (context: Context) => Promise<number>>> = {
@@ -17,6 +20,9 @@ const COUNTERS: Partial<Record<ActionQueue, (context: Context) => Promise<number
   compliance: ({ db }) => countOtherOpenCases(db),
   failed_memberships: countFailedMemberships,
   unread_chats: ({ db }) => countUnreadConversations(db),
+  fraud_flags: countOpenFlags,
+  fundraising: countPendingFundraisers,
+  leads: countNewLeads,
 };
 
 /** The queues that this admin may work and that hold something, most urgent first. */

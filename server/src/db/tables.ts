@@ -6,14 +6,17 @@ import type { BillingTables } from '../billing/tables';
 import type { ComplianceTables } from '../compliance/tables';
 import type { DemoTables } from '../demo/tables';
 import type { DeviceTables } from '../devices/tables';
+import type { GrowthTables } from '../growth/tables';
 import type { HealthTables } from '../health/tables';
-import type { MailTables } from '../mail/tables';
 import type { InboxTables } from '../inbox/tables';
+import type { MailTables } from '../mail/tables';
 import type { MerchantTables } from '../merchants/tables';
 import type { NotificationTables } from '../notifications/tables';
+import type { OperationsTables } from '../operations/tables';
 import type { PaymentLinkTables } from '../payment-links/tables';
 import type { PaymentTables } from '../payments/tables';
 import type { ProfileTables } from '../profile/tables';
+import type { ReferralTables } from '../referrals/tables';
 import type { Stamp } from './prepare';
 
 export interface Tables
@@ -27,6 +30,9 @@ export interface Tables
     HealthTables,
     MailTables,
     InboxTables,
+    GrowthTables,
+    OperationsTables,
+    ReferralTables,
     MerchantTables,
     NotificationTables,
     PaymentLinkTables,

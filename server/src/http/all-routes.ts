@@ -7,6 +7,10 @@ import { couponRoutes } from '../billing/coupon-routes';
 import { planRoutes } from '../billing/plan-routes';
 import { renewalRoutes } from '../billing/renewal-routes';
 import { complianceRoutes } from '../compliance/routes';
+import { deviceRoutes } from '../devices/routes';
+import { agreementRoutes } from '../growth/agreements';
+import { leadRoutes } from '../growth/leads';
+import { royaltyRoutes } from '../growth/royalties';
 import { healthRoutes } from '../health/routes';
 import { inboxRoutes } from '../inbox/routes';
 import { ingestRoutes } from '../ingest/routes';
@@ -14,10 +18,19 @@ import { liveRoutes } from '../live/routes';
 import { mailRoutes } from '../mail/routes';
 import { merchantRoutes } from '../merchants/routes';
 import { notificationRoutes } from '../notifications/routes';
+import { fundraisingRoutes } from '../operations/fundraising';
+import { installationRoutes } from '../operations/installations';
+import { productRoutes } from '../operations/products';
+import { releaseRoutes } from '../operations/releases';
+import { technicianRoutes } from '../operations/technicians';
 import { paymentLinkRoutes } from '../payment-links/routes';
 import { refundRoutes } from '../payments/refund-routes';
 import { transactionRoutes } from '../payments/transaction-routes';
 import { profileRoutes } from '../profile/routes';
+import { fraudFlagRoutes } from '../referrals/fraud-flags';
+import { partnerRoutes } from '../referrals/partners';
+import { payoutRoutes } from '../referrals/payouts';
+import { programmeRoutes } from '../referrals/programme';
 import { searchRoutes } from '../search/routes';
 import { subscriptionRoutes } from '../subscriptions/routes';
 import type { Routes } from './routing';
@@ -25,24 +38,37 @@ import type { Routes } from './routing';
 export const ROUTES: Routes[] = [
   actionRoutes,
   addOnRoutes,
+  agreementRoutes,
   auditRoutes,
   authRoutes,
   complianceRoutes,
   couponRoutes,
+  deviceRoutes,
+  fraudFlagRoutes,
+  fundraisingRoutes,
   healthRoutes,
   inboxRoutes,
   ingestRoutes,
+  installationRoutes,
+  leadRoutes,
   liveRoutes,
   mailRoutes,
   merchantRoutes,
   metricRoutes,
   notificationRoutes,
+  partnerRoutes,
   paymentLinkRoutes,
+  payoutRoutes,
   planRoutes,
+  productRoutes,
   profileRoutes,
+  programmeRoutes,
   refundRoutes,
+  releaseRoutes,
   renewalRoutes,
+  royaltyRoutes,
   searchRoutes,
   subscriptionRoutes,
+  technicianRoutes,
   transactionRoutes,
 ];

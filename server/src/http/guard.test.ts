@@ -21,7 +21,7 @@ const WHO_GETS_IN = [
   [/^GET \/(plans|add-ons|coupons)/, ['merchants', 'growth']],
   [/ \/(plans|add-ons|coupons|renewals|agreements|leads|royalties)/, ['growth']],
   [/ \/(partners|payouts|campaigns|tiers|referral-rules|fraud-flags)/, ['growth']],
-  [/ \/(products|devices|installations|technicians|fundraising|releases)/, ['operations']],
+  [/ \/(products|devices|device-counts|installations|technicians|fundraising|releases)/, ['operations']],
   [/^GET \/transactions/, ['merchants', 'payments.refund']],
   [/refunds/, ['payments.refund']],
   [/ \/compliance/, ['compliance']],

@@ -7,13 +7,25 @@ import type { KeptTable } from './kind';
 
 type Sent<Table extends KeptTable> = Partial<Row<Table>> & IngestRecord & { id: string };
 
+/** An optional time: as sent, or as stored, or else when the platform first wrote the record. */
+export const firstKnownAt = <Field extends string>(
+  field: Field,
+  record: IngestRecord & { [Name in NoInfer<Field>]?: string },
+  current: Record<NoInfer<Field>, string> | undefined,
+): string => record[field] ?? current?.[field] ?? record.updatedAt;
+
 /** `mergeNewer` by id. A record from before an admin deleted it stays deleted. */
-export async function mergeKept<Table extends KeptTable, Item extends Sent<Table>>(
+export async function mergeKept<
+  Table extends KeptTable,
+  Item extends Sent<Table>,
+  Merged extends Sent<Table> = Item,
+>(
   tx: Tx,
   { table, thing }: { table: Table; thing: string },
   records: Item[],
-  toRow: (record: Item, current: Row<Table> | undefined) => Item = (record) => record,
-): Promise<Item[]> {
+  toRow: (record: Item, current: Row<Table> | undefined) => Merged = (record) =>
+    record as Sent<Table> as Merged,
+): Promise<Merged[]> {
   const deletions = await tx
     .selectFrom('auditEntries')
     .select(['targetId', 'at'])

@@ -13,7 +13,9 @@ export interface RecordKind<Table extends KeptTable, Item> {
   audience: Audience;
   /** The records as replies show them. */
   // eslint-disable-next-line @typescript-eslint/no-explicit-any -- each kind joins other tables
-  select(db: Db): SelectQueryBuilder<any, any, Item>;
+  select(db: Db, now: Date): SelectQueryBuilder<any, any, Item>;
+  /** What replies call the count of its edits, where `version` means something else. */
+  versionField?: 'revision';
   /** Sends `<thing>.updated` and `<thing>.deleted` to the platform. */
   tellsPlatform?: boolean;
   /** By constraint name, the field to blame and the message when a write breaks it. */

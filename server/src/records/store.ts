@@ -12,14 +12,15 @@ import { tellPlatform } from '../platform/commands';
 import { invalidField, notFound, Refusal } from '../refusal';
 import { type KeptTable, nounOf, type RecordKind } from './kind';
 
-type Note = { verb: string } & Pick<AuditNote, 'reason' | 'details'>;
+/** `changes` are worked out unless given: null suits a decision, whose verb and reason say it all. */
+type Note = { verb: string } & Pick<AuditNote, 'reason' | 'details' | 'changes'>;
 
 /** A record as History tells it: parameters one by one, and names in place of ids. */
-function asTold(item: object): Record<string, unknown> {
+function asTold(item: object, versionField: string): Record<string, unknown> {
   const { params, ...fields } = item as { params?: object };
   return Object.fromEntries(
     Object.entries({ ...fields, ...params }).filter(
-      ([field, value]) => !field.endsWith('Id') && !(field === 'version' && typeof value === 'number'),
+      ([field]) => !field.endsWith('Id') && field !== versionField,
     ),
   );
 }
@@ -43,11 +44,11 @@ export function recordStore<Table extends KeptTable, Item extends object>(
 ) {
   type Values = Partial<Row<Table>>;
   type Check = (tx: Tx, current: Row<Table>) => Promise<void> | void;
-  const { table, thing, audience } = kind;
+  const { table, thing, audience, versionField = 'version' } = kind;
 
   async function read(id: string, db: Db = context.db): Promise<Item> {
     const item = await kind
-      .select(db)
+      .select(db, context.clock.now())
       .where(sql.ref(`${table}.id`), '=', id)
       .executeTakeFirst();
     if (!item) throw notFound(nounOf(kind));
@@ -75,7 +76,7 @@ export function recordStore<Table extends KeptTable, Item extends object>(
     actor: Actor,
     id: string,
     item: Item,
-    { verb, ...note }: Note & Pick<AuditNote, 'changes'>,
+    { verb, ...note }: Note,
   ): Promise<Item> {
     await writeAudit(context, tx, actor, { ...note, action: `${thing}.${verb}`, targetId: id, audience });
     if (kind.tellsPlatform)
@@ -98,16 +99,15 @@ export function recordStore<Table extends KeptTable, Item extends object>(
       if (!(await saveEdit(tx, { table, key, current, values, at: context.clock.now() }))) return before;
       const after = await read(id, tx);
       return record(tx, actor, id, after, {
+        changes: changesBetween(asTold(before, versionField), asTold(after, versionField)),
         ...note,
-        changes: changesBetween(asTold(before), asTold(after)),
       });
     });
 
   return {
-    kind,
     read,
     change,
-    all: () => kind.select(context.db),
+    all: () => kind.select(context.db, context.clock.now()),
 
     /** `check` sees the new row already in place, and is skipped for a repeat. */
     create: (actor: Actor, { id = newId(thing), ...values }: Values & { id?: string }, check?: Check) =>
@@ -116,7 +116,12 @@ export function recordStore<Table extends KeptTable, Item extends object>(
         const { rows } = await sql<Row<Table>>`${insert} on conflict (id) do nothing returning *`.execute(tx);
         const item = await read(id, tx);
         if (!rows[0]) {
-          if (Object.keys(changesBetween<object>(item, values)).length === 0) return item;
+          if (
+            Object.keys(changesBetween<object>(await lock(tx, id), values)).every(
+              (field) => field === 'createdAt',
+            )
+          )
+            return item;
           throw new Refusal('conflict', `This ${nounOf(kind)} was already saved, with other details`);
         }
         await check?.(tx, rows[0]);
@@ -137,8 +142,8 @@ export function recordStore<Table extends KeptTable, Item extends object>(
         const item = await read(id, tx);
         await sql`delete from ${sql.table(table)} where id = ${id}`.execute(tx);
         // A deletion is the record's last version, so that the platform can drop a late edit.
-        const gone = { ...item, version: (current as { version: number }).version + 1 };
-        return record(tx, actor, id, gone, { verb: 'delete', details: asTold(item) });
+        const gone = { ...item, [versionField]: (current as { version: number }).version + 1 };
+        return record(tx, actor, id, gone, { verb: 'delete', details: asTold(item, versionField) });
       }),
   };
 }

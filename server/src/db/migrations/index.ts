@@ -7,6 +7,7 @@ import search from './050-search';
 import rollups from './060-rollups';
 import inbox from './080-inbox';
 import growth from './090-growth';
+import operations from './095-operations';
 
 /** Run in the order of their names, in SQL that PostgreSQL 15 has. A released one is never changed. */
 export const MIGRATIONS: Record<string, string> = {
@@ -19,4 +20,5 @@ export const MIGRATIONS: Record<string, string> = {
   '060-rollups': rollups,
   '080-inbox': inbox,
   '090-growth': growth,
+  '095-operations': operations,
 };
