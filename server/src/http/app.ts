@@ -33,6 +33,15 @@ async function serveApi(api: Api, context: Context): Promise<void> {
   for (const addRoutes of ROUTES) addRoutes(api, context);
 }
 
+/** A connection that was busy when closing began would otherwise be kept alive, and hold up the exit. */
+function hangUpWhenClosing(app: FastifyInstance): void {
+  let isClosing = false;
+  app.addHook('preClose', async () => void (isClosing = true));
+  app.addHook('onSend', async (_request, reply) => {
+    if (isClosing) void reply.header('connection', 'close');
+  });
+}
+
 /** The whole HTTP interface, not yet listening. */
 export function buildApp(context: Context): FastifyInstance {
   const app = Fastify({
@@ -48,6 +57,7 @@ export function buildApp(context: Context): FastifyInstance {
   app.setErrorHandler(sendRefusal);
   acceptSockets(app);
   addSecurityHeaders(app);
+  hangUpWhenClosing(app);
 
   app.get('/healthz', async () => {
     await sql`select 1`.execute(context.db);
