@@ -4,7 +4,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { ToastHost } from '@/components';
+import { Concealed, CrashBoundary, ToastHost } from '@/components';
 import { useStartUp } from '@/hooks/useStartUp';
 import { Console } from '@/navigation/Console';
 import { SignInScreen } from '@/screens/sign-in/SignInScreen';
@@ -22,10 +22,14 @@ export default function App() {
     <SafeAreaProvider>
       <KeyboardProvider>
         <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
-        <QueryClientProvider client={queryClient}>
-          {token ? <Console key={token} /> : <SignInScreen />}
-        </QueryClientProvider>
-        <ToastHost />
+        <Concealed>
+          <CrashBoundary>
+            <QueryClientProvider client={queryClient}>
+              {token ? <Console key={token} /> : <SignInScreen />}
+            </QueryClientProvider>
+          </CrashBoundary>
+          <ToastHost />
+        </Concealed>
       </KeyboardProvider>
     </SafeAreaProvider>
   );

@@ -22,6 +22,8 @@ const config: ExpoConfig = {
   android: {
     package: APP_ID,
     allowBackup: false,
+    // expo-screen-capture asks for these to detect screenshots, which the app does not do.
+    blockedPermissions: ['android.permission.READ_EXTERNAL_STORAGE', 'android.permission.READ_MEDIA_IMAGES'],
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/adaptive-icon.png',
@@ -30,6 +32,7 @@ const config: ExpoConfig = {
     googleServicesFile: firebaseFiles?.android,
   },
   web: { bundler: 'metro', output: 'single', favicon: './assets/favicon.png' },
+  extra: { hasFirebase: firebaseFiles !== undefined },
   plugins: [
     [
       'expo-splash-screen',

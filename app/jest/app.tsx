@@ -1,15 +1,16 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager, timeoutManager } from '@tanstack/react-query';
-import { cleanupAsync, configure, render, screen, waitFor } from '@testing-library/react-native';
+import { cleanupAsync, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { queryClient } from '@/services/query-cache';
+import { useLock } from '@/stores/lock';
 import { useSession } from '@/stores/session';
 import { useSettings } from '@/stores/settings';
-import { backendAt } from '../../e2e/support/backend';
+import { backendAt, DEMO_CODE } from '../../e2e/support/backend';
 import App from '../App';
-import { keychain, network, openLink, setAppState, setWindow } from './device';
+import { biometrics, dropSockets, keychain, network, openLink, setAppState, setWindow } from './device';
 
 export { ACCOUNTS, daysAgo, DEMO_CODE, uniqueId } from '../../e2e/support/backend';
-export { keychain, network, openLink, setAppState, setWindow };
+export { biometrics, dropSockets, keychain, network, openLink, setAppState, setWindow };
 
 /** One server, empty at first, serves every test under both presets. */
 export const backend = backendAt(process.env.TEST_SERVER_URL);
@@ -28,6 +29,7 @@ configure({ asyncUtilTimeout: 15_000 });
 async function quitApp() {
   await cleanupAsync();
   useSession.setState(useSession.getInitialState());
+  useLock.setState(useLock.getInitialState());
   queryClient.clear();
   onlineManager.setOnline(true);
 }
@@ -48,13 +50,27 @@ export async function openApp(path, account) {
   return admin;
 }
 
+/** Goes through the sign-in screen. */
+export async function signInAs(email) {
+  fireEvent.changeText(await screen.findByLabelText('Email'), email);
+  fireEvent.changeText(screen.getByLabelText('Password'), 'any password');
+  fireEvent.press(screen.getByRole('button', { name: 'Continue' }));
+  fireEvent.changeText(await screen.findByLabelText('6-digit code'), DEMO_CODE);
+  await waitFor(() => expect(screen.queryByLabelText('6-digit code')).toBeNull());
+}
+
+/** Every key and value in the device's unencrypted storage. */
+export const storedText = async () =>
+  (await AsyncStorage.multiGet(await AsyncStorage.getAllKeys())).flat().join('\n');
+
 beforeEach(async () => {
   // Replies come from a real server at any moment, so no `act` could enclose them all.
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   keychain.clear();
   await AsyncStorage.clear();
   useSettings.setState({ ...useSettings.getInitialState(), server: backend.url });
-  Object.assign(network, { isOffline: false, losesReply: null });
+  Object.assign(network, { isOffline: false, losesReply: null, losesFrame: null });
+  Object.assign(biometrics, { hasHardware: true, isEnrolled: true, prompts: [] });
   setAppState('active');
   setWindow(390, 844);
 });

@@ -15,8 +15,8 @@ function fakeEvents(module) {
 const emitLinking = fakeEvents(Linking);
 const emitAppState = fakeEvents(AppState);
 
-/** Set `isOffline`, or `losesReply` to a test of a request's axios config. */
-const network = { isOffline: false, losesReply: null };
+/** Set `isOffline`, `losesReply` to a test of a request's axios config, or `losesFrame` to one of a frame. */
+const network = { isOffline: false, losesReply: null, losesFrame: null };
 const send = axios.getAdapter('http');
 
 axios.defaults.adapter = async (config) => {
@@ -27,7 +27,38 @@ axios.defaults.adapter = async (config) => {
   return reply;
 };
 
+const sockets = new Set();
+
+globalThis.WebSocket = class extends require('ws') {
+  constructor(url) {
+    super(url);
+    sockets.add(this);
+    this.once('close', () => sockets.delete(this));
+  }
+
+  send(frame) {
+    if (network.isOffline) this.terminate();
+    else super.send(frame);
+  }
+
+  emit(type, ...details) {
+    if (type === 'message' && (network.isOffline || network.losesFrame?.(JSON.parse(details[0]))))
+      return false;
+    return super.emit(type, ...details);
+  }
+};
+
+/** Each prompt stays open until the test calls `answer`, with nothing to pass or with an error's name. */
+const biometrics = {
+  hasHardware: true,
+  isEnrolled: true,
+  prompts: [],
+  answer: (error) => biometrics.prompts.shift()(error ? { success: false, error } : { success: true }),
+};
+
 module.exports = {
+  biometrics,
+  dropSockets: () => sockets.forEach((socket) => socket.terminate()),
   keychain: new Map(),
   network,
   openLink: (path) => emitLinking('url', { url: `payments-admin:/${path}` }),

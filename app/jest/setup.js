@@ -25,6 +25,15 @@ jest.mock('expo-secure-store', () => {
     deleteItemAsync: async (key) => void keychain.delete(key),
   };
 });
+jest.mock('expo-local-authentication', () => {
+  const { biometrics } = require('./device');
+  return {
+    hasHardwareAsync: async () => biometrics.hasHardware,
+    isEnrolledAsync: async () => biometrics.isEnrolled,
+    authenticateAsync: () => new Promise((resolve) => biometrics.prompts.push(resolve)),
+  };
+});
+jest.mock('expo-screen-capture', () => ({ preventScreenCaptureAsync: jest.fn(async () => undefined) }));
 // Nothing is laid out under Jest, and a list draws only the rows that fit.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   const measuring = (height) => () => ({ x: 0, y: 0, width: 390, height });
@@ -41,7 +50,6 @@ Object.defineProperty(require('react-native'), 'InteractionManager', {
   value: require('react-native/Libraries/Interaction/InteractionManager').default,
 });
 
-globalThis.WebSocket = require('ws');
 require('./device');
 require('react-native-reanimated').setUpTests();
 

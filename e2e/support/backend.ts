@@ -95,6 +95,13 @@ export function backendAt(url) {
         createdAt: daysAgo(0),
         ...fields,
       }),
+    addMessage: (fields) =>
+      add('messages', {
+        id: uniqueId('msg'),
+        body: 'Our terminal is offline',
+        sentAt: daysAgo(0),
+        ...fields,
+      }),
     addCase: (fields) =>
       add('compliance-cases', {
         id: uniqueId('case'),

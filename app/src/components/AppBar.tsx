@@ -8,6 +8,7 @@ import { useDirectory } from '@/navigation/directory';
 import type { ScreenName } from '@/navigation/types';
 import { switchTo } from '@/navigation/useLinks';
 import { IconButton } from './IconButton';
+import { NotificationBell } from './NotificationBell';
 import { Text } from './Text';
 
 /** Lets a pane say what Back does in it; null means that it has no Back. */
@@ -42,6 +43,8 @@ export function AppBar({ title, subtitle, actions, onBack, toolbar }: AppBarProp
   const { top } = useSafeAreaInsets();
   const usualBack = useBack();
   const back = onBack ?? usualBack;
+  const isDetailPane = useContext(BackContext) !== undefined;
+  const isLanding = useRoute().name === useDirectory().landing;
 
   return (
     <View className="border-b border-outline bg-card" style={{ paddingTop: top }}>
@@ -58,6 +61,7 @@ export function AppBar({ title, subtitle, actions, onBack, toolbar }: AppBarProp
           ) : null}
         </View>
         {actions}
+        {isLanding && !isDetailPane && <NotificationBell />}
       </View>
       {toolbar}
     </View>

@@ -15,12 +15,14 @@ export function controlBox({ isFocused, isInvalid }: { isFocused?: boolean; isIn
 export interface InputProps extends TextInputProps {
   ref?: Ref<TextInput>;
   isInvalid?: boolean;
+  /** With `multiline`: starts one line high, not four. */
+  grows?: boolean;
   leading?: ReactNode;
   trailing?: ReactNode;
 }
 
 /** The bordered text box inside every field. */
-export function Input({ isInvalid, leading, trailing, onFocus, onBlur, ...props }: InputProps) {
+export function Input({ isInvalid, grows, leading, trailing, onFocus, onBlur, ...props }: InputProps) {
   const colors = useColors();
   const scheme = useScheme();
   const [isFocused, setFocused] = useState(false);
@@ -37,7 +39,9 @@ export function Input({ isInvalid, leading, trailing, onFocus, onBlur, ...props 
         textAlignVertical={props.multiline ? 'top' : 'center'}
         className={classes(
           'min-w-0 flex-1 px-4 py-3 font-medium text-[15px] text-ink web:outline-none',
-          props.multiline ? 'max-h-40 min-h-24' : 'min-h-12',
+          props.multiline && 'max-h-40',
+          props.multiline && !grows ? 'min-h-24' : 'min-h-12',
+          grows && 'web:[field-sizing:content]',
         )}
         onFocus={(event) => {
           setFocused(true);

@@ -44,12 +44,16 @@ export function usePagedList<Reply extends Page<unknown>>({
   keepPrevious = true,
   ...options
 }: PagedListOptions<Reply>): PagedRead<ItemOf<Reply>, Reply> {
-  const trimForStorage = ({ pages, pageParams }: InfiniteData<Reply>): InfiniteData<Reply> => ({
-    pageParams: pageParams.slice(0, STORED_PAGES),
-    pages: pages
-      .slice(0, STORED_PAGES)
-      .map((page) => (typeof persist === 'function' ? { ...page, items: page.items.filter(persist) } : page)),
-  });
+  function trimForStorage({ pages, pageParams }: InfiniteData<Reply>): InfiniteData<Reply> {
+    const kept = pages.slice(0, STORED_PAGES);
+    if (typeof persist !== 'function') return { pages: kept, pageParams: pageParams.slice(0, STORED_PAGES) };
+    // No cursor is kept, since one may point at an item that was left out.
+    const items = kept.flatMap((page) => page.items).filter(persist);
+    return {
+      pages: kept.slice(0, 1).map((page) => ({ ...page, items, nextCursor: null })),
+      pageParams: [null],
+    };
+  }
 
   const query = useInfiniteQuery({
     queryKey: key,

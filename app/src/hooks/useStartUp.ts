@@ -1,6 +1,7 @@
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
-import { useEffect, useState } from 'react';
+import { useEffect, useLayoutEffect, useState } from 'react';
+import { watchLock } from '@/services/lock';
 import { restoreSession } from '@/services/session';
 import { useSettings } from '@/stores/settings';
 import { FONT_FILES } from '@/theme/font-files';
@@ -19,6 +20,9 @@ export function useStartUp(): boolean {
       setRestored(true),
     );
   }, []);
+
+  // Before the first frame, so that a locked session is never seen.
+  useLayoutEffect(() => (isRestored ? watchLock() : undefined), [isRestored]);
 
   useEffect(() => {
     if (isReady) void SplashScreen.hideAsync();

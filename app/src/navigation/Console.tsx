@@ -1,6 +1,9 @@
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { useEffect, useMemo, useState } from 'react';
+import { hideFromAppSwitcher } from '@/services/app-switcher';
 import { watchConnection } from '@/services/connection';
+import { reportCrash } from '@/services/crash-reports';
+import { watchLiveEvents } from '@/services/live';
 import { persistenceFor, queryClient } from '@/services/query-cache';
 import { watchSession } from '@/services/session';
 import { type DeviceSession, SessionContext, useSession } from '@/stores/session';
@@ -10,11 +13,15 @@ import { registry } from './registry';
 
 function SignedInConsole({ session }: { session: DeviceSession }) {
   const { accessToken, user } = session;
+  // A change of name or permissions makes a new `session`, which is no reason to reconnect.
+  const [firstSession] = useState(session);
   const [persistence] = useState(() => persistenceFor(session));
   const directory = useMemo(() => buildDirectory(registry, user.permissions), [user.permissions]);
 
   useEffect(() => watchSession(accessToken), [accessToken]);
   useEffect(() => watchConnection(), []);
+  useEffect(() => watchLiveEvents(firstSession), [firstSession]);
+  useEffect(() => void hideFromAppSwitcher().catch(reportCrash), []);
 
   return (
     <SessionContext value={session}>

@@ -2,14 +2,14 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ComponentType, type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, Screen } from '@/components';
+import { CrashBoundary, EmptyState, Screen } from '@/components';
 import { useColors, useScheme } from '@/theme';
 import { useDirectory } from './directory';
 import { Frame } from './Frame';
 import { incomingLinks } from './incoming-links';
 import { registry } from './registry';
 import type { Routes, ScreenName } from './types';
-import { navigationRef } from './useLinks';
+import { navigationRef, switchTo } from './useLinks';
 
 const Stack = createNativeStackNavigator<Routes>();
 const SCREEN_NAMES = Object.keys(registry) as ScreenName[];
@@ -49,7 +49,11 @@ export function Navigator() {
           animation: navigation.getState().routes[0]?.key === route.key ? 'none' : 'default',
         })}
         layout={({ state, children }) => <Frame route={state.routes[state.index]}>{children}</Frame>}
-        screenLayout={({ route, children }) => <Guard name={route.name}>{children}</Guard>}
+        screenLayout={({ route, children }) => (
+          <CrashBoundary onRecover={() => switchTo(landing)}>
+            <Guard name={route.name}>{children}</Guard>
+          </CrashBoundary>
+        )}
       >
         {SCREEN_NAMES.map((name) => (
           <Stack.Screen key={name} name={name} component={registry[name].component as ComponentType} />

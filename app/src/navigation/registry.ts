@@ -1,7 +1,9 @@
 import { complianceSection } from '@/screens/compliance/section';
 import { homeSection } from '@/screens/home/section';
+import { inboxSection } from '@/screens/inbox/section';
 import { merchantsSection } from '@/screens/merchants/section';
 import { moreSection } from '@/screens/more/section';
+import { notificationsSection } from '@/screens/notifications/section';
 import { paymentsSection } from '@/screens/payments/section';
 import { settingsSection } from '@/screens/settings/section';
 import type { Registry } from './types';
@@ -12,6 +14,8 @@ export const registry: Registry = {
   ...merchantsSection,
   ...paymentsSection,
   ...complianceSection,
+  ...inboxSection,
+  ...notificationsSection,
   ...moreSection,
   ...settingsSection,
 };

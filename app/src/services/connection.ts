@@ -9,13 +9,14 @@ const OFFLINE_PING_MS = 3000;
 // "Online" means that our server answers, which the API client reports after every call.
 onlineManager.setEventListener(() => noop);
 
+export const checkConnection = (): void => void pingServer().catch(noop);
+
 /** Asks the server whenever the network changes, and keeps asking while it is silent. */
 export function watchConnection(): () => void {
-  const ping = (): void => void pingServer().catch(noop);
   const ticker = setInterval(() => {
-    if (!onlineManager.isOnline() && focusManager.isFocused()) ping();
+    if (!onlineManager.isOnline() && focusManager.isFocused()) checkConnection();
   }, OFFLINE_PING_MS);
-  const stopListening = onNetworkChange(ping);
+  const stopListening = onNetworkChange(checkConnection);
   const resumes = AppState.addEventListener('change', (state) =>
     focusManager.setFocused(state !== 'background'),
   );

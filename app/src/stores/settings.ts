@@ -8,12 +8,13 @@ export const THEME_CHOICES = ['system', 'light', 'dark'] as const;
 /** Belongs to the device, so it outlives every session. */
 interface Settings {
   theme: (typeof THEME_CHOICES)[number];
+  usesBiometrics: boolean;
   /** Typed on the sign-in screen, in place of the address that the app was built with. */
   server: string | null;
 }
 
 export const useSettings = create<Settings>()(
-  persist((): Settings => ({ theme: 'system', server: null }), {
+  persist((): Settings => ({ theme: 'system', usesBiometrics: false, server: null }), {
     name: 'settings',
     storage: createJSONStorage(() => AsyncStorage),
     skipHydration: true,

@@ -7,8 +7,10 @@ import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLayout } from '@/hooks/useLayout';
 import { classes } from '@/lib/classes';
+import { useIsLocked } from '@/stores/lock';
 import { useColors } from '@/theme';
 import { Button } from '../Button';
+import { Concealed } from '../Concealed';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
 
@@ -100,10 +102,11 @@ export function Sheet({ control, title, subtitle, children, footer, dirty, busy,
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
   const { isTablet } = useLayout();
+  const isLocked = useIsLocked();
   const [isAsking, setAsking] = useState(false);
 
   const dismiss = (): void => {
-    if (busy) return;
+    if (busy || isLocked) return;
     if (dirty) setAsking(true);
     else control.close();
   };
@@ -134,55 +137,57 @@ export function Sheet({ control, title, subtitle, children, footer, dirty, busy,
       aria-label={Platform.OS === 'web' ? title : undefined}
       style={{ margin: 0 }}
     >
-      <KeyboardAvoidingView
-        behavior="padding"
-        pointerEvents="box-none"
-        style={{ flex: 1, justifyContent: isTablet ? 'center' : 'flex-end', paddingTop: insets.top + 16 }}
-      >
-        <View
-          onAccessibilityEscape={dismiss}
-          className={classes(
-            'w-full shrink self-center overflow-hidden bg-card',
-            isTablet ? 'mb-4 max-w-[520px] rounded-[28px] pt-3' : 'rounded-t-[28px]',
-            tall && 'h-[640px]',
-          )}
-          style={{ paddingBottom: isTablet ? 8 : insets.bottom }}
+      <Concealed>
+        <KeyboardAvoidingView
+          behavior="padding"
+          pointerEvents="box-none"
+          style={{ flex: 1, justifyContent: isTablet ? 'center' : 'flex-end', paddingTop: insets.top + 16 }}
         >
-          {!isTablet && <View className="mt-2.5 h-1 w-10 self-center rounded-full bg-outline" />}
-          <View className="flex-row items-start gap-2 pb-2 pl-5 pr-3 pt-1">
-            <View className="flex-1 gap-0.5 pt-2.5">
-              <Text role="heading" variant="title">
-                {title}
-              </Text>
-              {subtitle ? <Text variant="meta">{subtitle}</Text> : null}
+          <View
+            onAccessibilityEscape={dismiss}
+            className={classes(
+              'w-full shrink self-center overflow-hidden bg-card',
+              isTablet ? 'mb-4 max-w-[520px] rounded-[28px] pt-3' : 'rounded-t-[28px]',
+              tall && 'h-[640px]',
+            )}
+            style={{ paddingBottom: isTablet ? 8 : insets.bottom }}
+          >
+            {!isTablet && <View className="mt-2.5 h-1 w-10 self-center rounded-full bg-outline" />}
+            <View className="flex-row items-start gap-2 pb-2 pl-5 pr-3 pt-1">
+              <View className="flex-1 gap-0.5 pt-2.5">
+                <Text role="heading" variant="title">
+                  {title}
+                </Text>
+                {subtitle ? <Text variant="meta">{subtitle}</Text> : null}
+              </View>
+              <IconButton
+                filled
+                icon="close"
+                size={18}
+                label={t('kit.close')}
+                disabled={busy}
+                onPress={dismiss}
+              />
             </View>
-            <IconButton
-              filled
-              icon="close"
-              size={18}
-              label={t('kit.close')}
-              disabled={busy}
-              onPress={dismiss}
-            />
+            {tall ? (
+              <View className="flex-1">{children}</View>
+            ) : (
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                className="shrink grow-0"
+                contentContainerClassName="gap-4 px-5 pb-4 pt-2"
+              >
+                {children}
+              </ScrollView>
+            )}
+            {shownFooter && (
+              <View className="gap-3 border-t border-line px-5 py-3">
+                <DismissContext value={dismiss}>{shownFooter}</DismissContext>
+              </View>
+            )}
           </View>
-          {tall ? (
-            <View className="flex-1">{children}</View>
-          ) : (
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              className="shrink grow-0"
-              contentContainerClassName="gap-4 px-5 pb-4 pt-2"
-            >
-              {children}
-            </ScrollView>
-          )}
-          {shownFooter && (
-            <View className="gap-3 border-t border-line px-5 py-3">
-              <DismissContext value={dismiss}>{shownFooter}</DismissContext>
-            </View>
-          )}
-        </View>
-      </KeyboardAvoidingView>
+        </KeyboardAvoidingView>
+      </Concealed>
     </Modal>
   );
 }

@@ -1,8 +1,11 @@
 export { compliance } from './compliance';
 export { home } from './home';
+export { inbox } from './inbox';
 export { kit } from './kit';
+export { lock } from './lock';
 export { merchants } from './merchants';
 export { navigation } from './navigation';
+export { notifications } from './notifications';
 export { payments } from './payments';
 export { refunds } from './refunds';
 export { settings } from './settings';

@@ -36,6 +36,11 @@ export const kit = {
   unexpected: 'Something went wrong. Try again.',
   unreachable: 'Can’t reach the server. Check your connection.',
   loadFailed: 'Couldn’t load this',
+  crash: {
+    title: 'Something went wrong',
+    hint: 'This screen couldn’t be shown. What you had saved is safe.',
+    recover: 'Back to the start',
+  },
   notFound: 'Not found',
   noAccess: 'No access',
   noAccessHint: 'Your account lacks the permission for this. An administrator can grant it.',

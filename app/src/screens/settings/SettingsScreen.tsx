@@ -6,16 +6,19 @@ import {
   ConfirmSheet,
   Fact,
   Labelled,
+  MenuRow,
   RowGroup,
   Screen,
   ScrollBody,
   SegmentedControl,
 } from '@/components';
+import { localPush } from '@/services/push';
 import { endSession } from '@/services/session';
 import { useSignedIn } from '@/stores/session';
 import { THEME_CHOICES, useSettings } from '@/stores/settings';
 import { version } from '../../../package.json';
 import { AccountCard } from './AccountCard';
+import { BiometricSetting } from './BiometricSetting';
 
 export function SettingsScreen() {
   const { t } = useTranslation();
@@ -36,6 +39,17 @@ export function SettingsScreen() {
               onChange={(choice) => useSettings.setState({ theme: choice })}
             />
           </Card>
+        </Labelled>
+        <BiometricSetting />
+        <Labelled label={t('notifications.title')}>
+          <RowGroup>
+            <MenuRow
+              icon="notifications-outline"
+              title={t('notifications.sendTest')}
+              hint={t('notifications.sendTestHint')}
+              onPress={localPush.emitTest}
+            />
+          </RowGroup>
         </Labelled>
         <Labelled label={t('settings.about')}>
           <RowGroup>

@@ -1,0 +1,16 @@
+export const lock = {
+  title: 'Console locked',
+  hint: 'Unlock it to carry on where you left off.',
+  unlock: 'Unlock',
+  signInInstead: 'Sign in instead',
+  failed_one: 'Not recognised. One try left.',
+  failed_other: 'Not recognised. {{count}} tries left.',
+  notUnlocked: 'The console wasn’t unlocked',
+  prompt: 'Unlock the console',
+  promptOn: 'Turn on biometric unlock',
+  promptOff: 'Turn off biometric unlock',
+  security: 'Security',
+  setting: 'Biometric unlock',
+  settingHint: 'Locks the app when it starts, and after five minutes away.',
+  unchanged: 'Not confirmed, so nothing was changed',
+};

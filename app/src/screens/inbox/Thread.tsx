@@ -1,0 +1,53 @@
+import { countryName } from '@payments-admin/contract';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { isRefusal } from '@/api/refusal';
+import { IconButton, Screen, useBottomInset } from '@/components';
+import { useConversation, useConversations, useMarkReadInView, useMessages } from '@/hooks/useInbox';
+import { dotted } from '@/lib/text';
+import { CorrespondentSheet } from './CorrespondentSheet';
+import { MessageList } from './MessageList';
+import { SendBox } from './SendBox';
+
+export function Thread({ id }: { id: string }) {
+  const { t } = useTranslation();
+  const bottomInset = useBottomInset();
+  const { data: conversation } = useConversation(id);
+  // Offline, a thread that was never opened is known only from the list.
+  const listed = useConversations().data?.find((row) => row.id === id);
+  const messages = useMessages(id);
+  const [showsMerchant, setShowsMerchant] = useState(false);
+  useMarkReadInView(messages.data && !messages.error ? conversation : undefined);
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      // The keyboard covers the home bar, for which the send box has already left room.
+      keyboardVerticalOffset={-bottomInset}
+      style={{ flex: 1 }}
+    >
+      <Screen
+        title={(conversation ?? listed)?.merchantName ?? t('inbox.conversation')}
+        subtitle={
+          conversation && dotted(conversation.merchant.planName, countryName(conversation.merchant.country))
+        }
+        actions={
+          conversation && (
+            <IconButton
+              icon="information-circle-outline"
+              label={t('inbox.about')}
+              onPress={() => setShowsMerchant(true)}
+            />
+          )
+        }
+      >
+        <MessageList conversationId={id} messages={messages} />
+        {!isRefusal(messages.error, 'not_found', 'no_access') && <SendBox conversationId={id} />}
+        {showsMerchant && conversation && (
+          <CorrespondentSheet conversation={conversation} onClose={() => setShowsMerchant(false)} />
+        )}
+      </Screen>
+    </KeyboardAvoidingView>
+  );
+}

@@ -1,0 +1,110 @@
+import type { AdminNotification, Permission } from '@payments-admin/contract';
+import { useTranslation } from 'react-i18next';
+import { messageOf } from '@/api/refusal';
+import {
+  Button,
+  CountBadge,
+  EmptyState,
+  type IconName,
+  IconTile,
+  PagedList,
+  RowCard,
+  Screen,
+  showToast,
+  Text,
+} from '@/components';
+import {
+  useMarkAllNotificationsRead,
+  useMarkNotificationRead,
+  useNotificationFeed,
+  useUnreadNotifications,
+} from '@/hooks/useNotificationFeed';
+import { useOnline } from '@/hooks/useOnline';
+import { formatDay, formatTime } from '@/lib/dates';
+import { dotted } from '@/lib/text';
+import { useLinks } from '@/navigation/useLinks';
+import type { Tone } from '@/theme';
+
+/** By the permission of those whom a notification is for. */
+const TILES: Record<Permission, { name: IconName; tone: Tone }> = {
+  compliance: { name: 'shield-half-outline', tone: 'danger' },
+  'payments.refund': { name: 'return-up-back-outline', tone: 'danger' },
+  merchants: { name: 'card-outline', tone: 'warning' },
+  dashboard: { name: 'pulse-outline', tone: 'danger' },
+  growth: { name: 'person-add-outline', tone: 'success' },
+  support: { name: 'chatbubbles-outline', tone: 'info' },
+  operations: { name: 'construct-outline', tone: 'info' },
+};
+
+export const NotificationsBadge = () => <CountBadge count={useUnreadNotifications()} />;
+
+const showFailure = { onError: (error: Error) => showToast(messageOf(error), 'error') };
+
+function NotificationRow({ notification }: { notification: AdminNotification }) {
+  const { t } = useTranslation();
+  const { id, title, body, read, targetRoute, audience, createdAt } = notification;
+  const isOnline = useOnline();
+  const openTarget = useLinks().linkTo(targetRoute);
+  const markRead = useMarkNotificationRead();
+
+  return (
+    <RowCard
+      leading={<IconTile {...TILES[audience[0] ?? 'dashboard']} />}
+      title={title}
+      badge={
+        <Text variant="caption" tabular>
+          {formatTime(createdAt)}
+        </Text>
+      }
+      unread={!read}
+      aria-label={dotted(!read && t('notifications.unread'), title, body)}
+      onPress={() => {
+        if (!read && isOnline) markRead.mutate(id, showFailure);
+        openTarget?.();
+      }}
+    >
+      <Text variant="meta" numberOfLines={3}>
+        {body}
+      </Text>
+    </RowCard>
+  );
+}
+
+export function NotificationsScreen() {
+  const { t } = useTranslation();
+  const count = useUnreadNotifications();
+  const markAllRead = useMarkAllNotificationsRead();
+
+  return (
+    <Screen
+      title={t('notifications.title')}
+      subtitle={count ? t('inbox.unread', { count }) : undefined}
+      actions={
+        Boolean(count) && (
+          <Button
+            compact
+            writes
+            variant="tonal"
+            label={t('notifications.markAllRead')}
+            busy={markAllRead.isPending}
+            onPress={() => markAllRead.mutate(undefined, showFailure)}
+            className="mr-2"
+          />
+        )
+      }
+    >
+      <PagedList
+        list={useNotificationFeed()}
+        groupOf={({ createdAt }) => formatDay(createdAt)}
+        renderItem={(notification) => <NotificationRow notification={notification} />}
+        empty={
+          <EmptyState
+            icon="notifications-outline"
+            title={t('notifications.empty')}
+            hint={t('notifications.emptyHint')}
+          />
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,16 @@
+import type { Section } from '@/navigation/types';
+import { NotificationsBadge, NotificationsScreen } from './NotificationsScreen';
+
+declare module '@/navigation/types' {
+  interface ScreenParams {
+    Notifications: undefined;
+  }
+}
+
+export const notificationsSection = {
+  Notifications: {
+    path: 'notifications',
+    component: NotificationsScreen,
+    menu: { label: 'notifications.title', icon: 'notifications', group: 'main', Badge: NotificationsBadge },
+  },
+} satisfies Section;

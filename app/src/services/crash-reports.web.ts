@@ -1,0 +1,4 @@
+// Crashlytics has no version for browsers.
+export const reportCrash = (error: unknown): void => console.error(error);
+
+export const startCrashReports = (): void => undefined;

@@ -1,0 +1,90 @@
+import { ACCOUNTS, expect, TABLET, test } from './support/test';
+
+test('Acceptance 10: a message sent offline shows as queued, and is sent on reconnecting', async ({
+  page,
+  context,
+  backend,
+  openApp,
+}) => {
+  const { id } = await backend.addMerchant();
+  const question = await backend.addMessage({ merchantId: id });
+  const agent = await openApp(`/inbox/${id}`, ACCOUNTS.support);
+  const onServer = async () =>
+    (await agent.get(`/conversations/${id}/messages`)).items.map(({ body }) => body);
+  await expect(page.getByText(question.body)).toBeVisible();
+
+  await context.setOffline(true);
+  await expect(page.getByText(/Offline.* as of/)).toBeVisible();
+  await page.getByLabel('Message').fill('We are looking into it');
+  await page.getByRole('button', { name: 'Send' }).click();
+  await expect(page.getByText('Queued', { exact: true })).toBeVisible();
+  await backend.addMessage({ merchantId: id, body: 'Anyone there?' });
+  expect(await onServer()).toEqual(['Anyone there?', question.body]);
+
+  await context.setOffline(false);
+  await expect(page.getByText(/^You .* Sent$/)).toBeVisible();
+  await expect(page.getByText('Anyone there?')).toBeVisible();
+  await expect(page.getByText('Queued', { exact: true })).toBeHidden();
+  expect(await onServer()).toEqual(['We are looking into it', 'Anyone there?', question.body]);
+});
+
+test('a new message shows as unread at once, and its thread pages back', async ({
+  page,
+  backend,
+  openApp,
+}) => {
+  await page.setViewportSize(TABLET);
+  const { id, tradingName } = await backend.addMerchant();
+  await openApp('/inbox', ACCOUNTS.support);
+  await expect(page.getByText('Choose a conversation')).toBeVisible();
+
+  const sentAt = new Date().toISOString();
+  await backend.ingest(
+    'messages',
+    Array.from({ length: 40 }, (_, n) => ({ id: `${id}_${n}`, merchantId: id, body: `Line ${n}`, sentAt })),
+  );
+  await page.getByRole('button', { name: `${tradingName} · 40 unread` }).click();
+  await expect(page.getByRole('button', { name: `${tradingName} · Line 39` })).toBeVisible();
+
+  await page.getByText('Line 37').hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, -600);
+    await expect(page.getByText('Line 0', { exact: true })).toBeInViewport({ timeout: 300 });
+  }).toPass();
+
+  await page.getByLabel('Message').fill('x'.repeat(4002));
+  await expect(page.getByText('2 characters too long')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Send' })).toBeDisabled();
+});
+
+test('a failed refund rings the bell, and its notification opens the payment', async ({
+  page,
+  backend,
+  openApp,
+}) => {
+  const merchant = await backend.addMerchant();
+  const payment = await backend.addTransaction({ merchantId: merchant.id });
+  const admin = await backend.signIn();
+  await admin.post('/notifications/read');
+  await openApp('/home');
+  await expect(page.getByRole('button', { name: 'Notifications', exact: true })).toBeVisible();
+
+  const failed = { transactionId: payment.id, status: 'failed', createdAt: new Date().toISOString() };
+  await backend.ingest(
+    'refunds',
+    [100, 200].map((amountMinor) => ({ id: `${payment.id}_${amountMinor}`, amountMinor, ...failed })),
+  );
+  await page.getByRole('button', { name: 'Notifications, 2 unread' }).click();
+  await page.getByRole('button', { name: `Unread · Refund failed · ${merchant.tradingName}: £1.00` }).click();
+  await expect(page).toHaveURL(`/transactions/${payment.id}`);
+
+  await page.goBack();
+  await expect(page.getByText('1 unread')).toBeVisible();
+  await page.getByRole('button', { name: 'Mark all read' }).click();
+  await expect(page.getByRole('button', { name: /^Unread/ })).toHaveCount(0);
+
+  await page.goto('/settings');
+  await page.getByText('Send a test notification').click();
+  await expect(page.getByText('This is a test notification')).toBeVisible();
+  await expect(page.getByText('Biometric unlock')).toBeHidden();
+});
