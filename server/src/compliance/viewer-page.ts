@@ -22,8 +22,9 @@ div { overflow: hidden; }
 canvas { display: block; width: 100%; }`;
 
 export const VIEWER_SCRIPT = /* js */ `
-// Sharp enough to zoom into, and well within what a phone allows a canvas.
-const PAGE_PIXELS = 4_000_000;
+// Room to zoom in, within what a phone allows a canvas.
+const OVERSAMPLING = 2;
+const MAX_PAGE_PIXELS = 5_000_000;
 
 const main = document.querySelector('main');
 const phone = window.ReactNativeWebView;
@@ -40,7 +41,8 @@ async function showImage({ name, contentType }, bytes) {
 
 async function draw(page, sheet) {
   const { width, height } = page.getViewport({ scale: 1 });
-  const viewport = page.getViewport({ scale: Math.sqrt(PAGE_PIXELS / (width * height)) });
+  const sharp = (sheet.clientWidth * devicePixelRatio * OVERSAMPLING) / width;
+  const viewport = page.getViewport({ scale: Math.min(sharp, Math.sqrt(MAX_PAGE_PIXELS / (width * height))) });
   const canvas = Object.assign(document.createElement('canvas'), { width: viewport.width, height: viewport.height });
   sheet.replaceChildren(canvas);
   await page.render({ canvasContext: canvas.getContext('2d'), viewport }).promise;

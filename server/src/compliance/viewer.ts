@@ -19,7 +19,8 @@ const OWN_FILES = [
 
 const CONTENT_POLICY = [
   "default-src 'none'",
-  "script-src 'self'",
+  // Lets pdf.js decode JPEG 2000 scans with WebAssembly. JavaScript's `eval` stays forbidden.
+  "script-src 'self' 'wasm-unsafe-eval'",
   "style-src 'self'",
   "connect-src 'self'",
   "font-src 'self'",

@@ -38,8 +38,13 @@ function DecisionSheet({ record, decision, draft, onOvertaken, onClose }: Decisi
   const isRejection = decision === 'reject';
 
   const submit = (request: DecisionRequest) =>
-    decide.mutateAsync(request, {
-      onError: (error) => isRefusal(error, 'conflict') && onOvertaken(request.reason ?? ''),
+    decide.mutateAsync(request).catch((error: unknown) => {
+      if (isRefusal(error, 'conflict')) {
+        onOvertaken(request.reason ?? '');
+        // The reason is kept for the next opening, so leaving need not ask about it.
+        form.reset(form.getValues());
+      }
+      throw error;
     });
 
   return (

@@ -6,7 +6,6 @@ import {
   Card,
   Fact,
   Hero,
-  History,
   Icon,
   KycPill,
   Labelled,
@@ -88,12 +87,11 @@ export function CaseRecord({ record }: CaseProps) {
   const { t } = useTranslation();
   const { open } = useLinks();
   const { id, reasons, documents, otherCases } = record;
-  const isDecided = record.status !== 'open';
 
   return (
     <>
       <CaseHero record={record} />
-      {isDecided && <Verdict record={record} />}
+      {record.status !== 'open' && <Verdict record={record} />}
       {reasons.length > 0 && (
         <Labelled label={t('compliance.reasons')}>
           <Card role="list" className="gap-3">
@@ -142,11 +140,7 @@ export function CaseRecord({ record }: CaseProps) {
           />
         ))}
       </Labelled>
-      {isDecided && (
-        <Labelled label={t('kit.history.title')}>
-          <History targetType="case" targetId={id} />
-        </Labelled>
-      )}
+
       <RowGroup>
         <Fact copyable label={t('compliance.caseId')} value={id} />
       </RowGroup>

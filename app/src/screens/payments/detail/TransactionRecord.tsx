@@ -3,6 +3,7 @@ import sumBy from 'lodash/sumBy';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Banner, Fact, Hero, History, Labelled, RowCard, RowGroup, Text } from '@/components';
+import { useHistory } from '@/hooks/useHistory';
 import { formatDateTime } from '@/lib/dates';
 import { dotted } from '@/lib/text';
 import { useLinks } from '@/navigation/useLinks';
@@ -53,6 +54,17 @@ function RefundRow({ refund }: { refund: Refund }) {
   );
 }
 
+/** Most payments were never touched by staff, so it draws nothing until there is an entry. */
+function StaffHistory({ id }: { id: string }) {
+  const { t } = useTranslation();
+  if (!useHistory('transaction', id, true).data?.length) return null;
+  return (
+    <Labelled label={t('kit.history.title')}>
+      <History persist targetType="transaction" targetId={id} />
+    </Labelled>
+  );
+}
+
 export function TransactionRecord({ payment }: { payment: TransactionDetail }) {
   const { t } = useTranslation();
   const { linkTo } = useLinks();
@@ -100,11 +112,7 @@ export function TransactionRecord({ payment }: { payment: TransactionDetail }) {
           ))}
         </Labelled>
       )}
-      {refunds.length > 0 && (
-        <Labelled label={t('kit.history.title')}>
-          <History persist targetType="transaction" targetId={id} />
-        </Labelled>
-      )}
+      {refunds.length > 0 && <StaffHistory id={id} />}
     </>
   );
 }

@@ -1,6 +1,7 @@
 import { countryName, UNKNOWN_PLACE } from '@payments-admin/contract';
 import without from 'lodash/without';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Chip, ChipRow } from '@/components';
 import { useMerchantOptions } from '@/hooks/useMerchantOptions';
 import { formatDate } from '@/lib/dates';
@@ -48,5 +49,12 @@ export function FiltersInForce({ filters, onChange }: FilterProps) {
     chipsFor('source', filters.source, (source) => t(`payments.source.${source}`)),
   ].flat();
 
-  return chips.length > 0 && <ChipRow>{chips}</ChipRow>;
+  // Wrapped, since a filter that has scrolled out of sight would still narrow the list.
+  return (
+    chips.length > 0 && (
+      <View className="px-4 pb-1">
+        <ChipRow wrap>{chips}</ChipRow>
+      </View>
+    )
+  );
 }

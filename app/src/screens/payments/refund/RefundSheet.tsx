@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import { create } from 'zustand';
 import { messageOf } from '@/api/refusal';
-import { Banner, Button, ButtonRow, OfflineNote, Sheet, StepUp, useSheet } from '@/components';
+import { Banner, Button, ButtonRow, CancelButton, OfflineNote, Sheet, StepUp, useSheet } from '@/components';
 import { type RefundDraft, type RefundFlow, useRefundFlow } from '@/hooks/useRefundFlow';
 import { useUnsettledRefunds } from '@/hooks/useUnsettledRefunds';
 import { dotted } from '@/lib/text';
@@ -64,11 +64,11 @@ export function RefundSheet({ transactionId, title, merchantName, drafting, onCl
     close();
   };
 
-  const choice = (decline: string, onDecline: () => void, send: string, onSend: () => void): ReactNode => (
+  const choice = (decline: ReactNode, send: string, onSend: () => void): ReactNode => (
     <>
       <OfflineNote />
       <ButtonRow>
-        <Button variant="outlined" label={decline} onPress={onDecline} className="flex-1" />
+        {decline}
         <Button writes label={send} onPress={onSend} className="flex-1" />
       </ButtonRow>
     </>
@@ -76,14 +76,18 @@ export function RefundSheet({ transactionId, title, merchantName, drafting, onCl
 
   function footer(): ReactNode {
     if (stage === 'drafting' && drafting) {
-      return choice(t('kit.cancel'), close, drafting.label, () => drafting.submit(start));
+      return choice(<CancelButton />, drafting.label, () => drafting.submit(start));
     }
     if (stage === 'needs_code') {
       return <Button variant="outlined" label={t('kit.back')} onPress={drafting ? flow.abandon : discard} />;
     }
     if (stage === 'sending') return <Button busy label={t('refunds.sending')} onPress={close} />;
-    if (outcome === null)
-      return choice(t('refunds.discard'), discard, t('refunds.sendAgain'), flow.sendAgain);
+    if (outcome === null) {
+      const decline = (
+        <Button variant="outlined" label={t('refunds.discard')} onPress={discard} className="flex-1" />
+      );
+      return choice(decline, t('refunds.sendAgain'), flow.sendAgain);
+    }
     return <Button variant={outcome ? 'filled' : 'outlined'} label={t('kit.done')} onPress={close} />;
   }
 

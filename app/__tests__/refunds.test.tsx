@@ -1,0 +1,84 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { ACCOUNTS, backend, DEMO_CODE, keychain, launchApp, network, openApp, openLink } from '../jest/app';
+
+const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
+const press = async (name) => fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
+const storedAttempts = async () =>
+  (await AsyncStorage.getAllKeys()).filter((key) => key.includes('|refund|'));
+
+async function openPayment() {
+  const { id: merchantId } = await backend.addMerchant();
+  const link = `/transactions/${(await backend.addTransaction({ merchantId })).id}`;
+  return { link, admin: await openApp(link) };
+}
+
+async function signIn(email) {
+  await type('Email', email);
+  await type('Password', 'demo');
+  await press('Continue');
+  await type('6-digit code', DEMO_CODE);
+  await waitFor(() => expect(keychain.has('session')).toBe(true));
+}
+
+async function refundWithLostReply() {
+  const opened = await openPayment();
+  await press('Refund');
+  await type('Amount', '20');
+  const send = await screen.findByRole('button', { name: 'Refund £20.00' });
+  network.losesReply = ({ url }) => url.endsWith('/refunds');
+  fireEvent.press(send);
+  await screen.findByText('Checking whether this refund went through');
+  return opened;
+}
+
+async function restartAfterExpiry() {
+  const session = JSON.parse(keychain.get('session'));
+  keychain.set('session', JSON.stringify({ ...session, expiresAt: new Date(0).toISOString() }));
+  await launchApp();
+  network.losesReply = null;
+  await screen.findByText(/Session expired/);
+}
+
+test('checks the amount, asks for a code, and refunds once on a double tap', async () => {
+  const { link, admin } = await openPayment();
+  await admin.ageMfa();
+  await press('Refund');
+  await type('Amount', '50.01');
+  await waitFor(() => expect(screen.queryByRole('button', { name: 'Refund £50.00' })).toBeNull());
+  fireEvent.press(screen.getAllByRole('button', { name: 'Refund' }).at(-1));
+  await screen.findByText(/exceeds refundable 50.00/);
+
+  await type('Amount', '12,50');
+  const send = await screen.findByRole('button', { name: 'Refund £12.50' });
+  fireEvent.press(send);
+  fireEvent.press(send);
+  await type('6-digit code', DEMO_CODE);
+  await screen.findByText('Refund went through');
+
+  expect((await admin.get(link)).refunds).toMatchObject([{ amountMinor: 1250, status: 'succeeded' }]);
+  await waitFor(async () => expect(await storedAttempts()).toEqual([]));
+});
+
+test('an unsettled refund waits out an expiry for the same admin, and shows its outcome', async () => {
+  const { link, admin } = await refundWithLostReply();
+  await restartAfterExpiry();
+  await signIn(ACCOUNTS.admin);
+  await screen.findByText('Refund went through');
+  expect((await admin.get(link)).refunds).toHaveLength(1);
+
+  openLink('/settings');
+  await press('Sign out');
+  await screen.findByText(/Everything this device holds/);
+  expect(await storedAttempts()).toHaveLength(1);
+  fireEvent.press(screen.getAllByRole('button', { name: 'Sign out' }).at(-1));
+  await waitFor(async () => expect(await storedAttempts()).toEqual([]));
+});
+
+test('an unsettled refund is wiped when another admin signs in', async () => {
+  await refundWithLostReply();
+  await restartAfterExpiry();
+  expect(await storedAttempts()).toHaveLength(1);
+  await signIn(ACCOUNTS.compliance);
+  expect(await storedAttempts()).toEqual([]);
+});
