@@ -54,6 +54,10 @@ export type FeatureFlag = z.infer<typeof FeatureFlag>;
 
 export const FeatureSwitch = FeatureFlag.pick({ enabled: true });
 
+/** A merchant's captured payments of the last 30 days, in one currency. */
+export const MerchantVolume = z.object({ currency: z.string(), volumeMinor: z.int(), txCount: z.int() });
+export type MerchantVolume = z.infer<typeof MerchantVolume>;
+
 export const TeamMember = z.object({
   id: z.string(),
   merchantId: z.string(),

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { PlanInterval, SubscriptionStatus } from './billing';
+import { MerchantStatus } from './merchants';
 import { OptionalReason, RecordId, Timestamp, Version } from './values';
 
 export const Subscription = z.object({
@@ -36,6 +37,7 @@ export type MembershipProblem = z.infer<typeof MembershipProblem>;
 export const FailedMembership = z.object({
   merchantId: z.string(),
   merchantName: z.string(),
+  merchantStatus: MerchantStatus,
   email: z.string(),
   problem: MembershipProblem,
   /** When the renewal was due, or the registration last moved. */

@@ -4,10 +4,10 @@ import { useHistory } from '@/hooks/useHistory';
 import { formatDate, formatDateTime } from '@/lib/dates';
 import { dotted, humanize } from '@/lib/text';
 import { useSignedIn } from '@/stores/session';
-import { Button } from './Button';
 import { Card } from './Card';
 import { EmptyState } from './EmptyState';
 import { QueryView } from './QueryView';
+import { ShowMore } from './ShowMore';
 import { RowsSkeleton } from './Skeleton';
 import { Text } from './Text';
 import { Timeline, type TimelineStep } from './Timeline';
@@ -60,7 +60,7 @@ function formatChanged(field: string, value: unknown, currency: string): string 
     .join(', ');
 }
 
-const fieldLabel = (field: string): string => humanize(field.replace(/(Minor|Ids?|At)$/, ''));
+const fieldLabel = (field: string): string => humanize(field.replace(/(Minor|Bps|Ids?|At)$/, ''));
 
 interface HistoryProps {
   targetType: string;
@@ -125,14 +125,7 @@ export function History({ targetType, targetId, persist, describe, formatValue }
       {(entries) => (
         <Card className="gap-3">
           <Timeline steps={entries.map(toStep)} />
-          {history.hasMore && (
-            <Button
-              variant="text"
-              label={t('kit.showMore')}
-              busy={history.isLoadingMore}
-              onPress={history.loadMore}
-            />
-          )}
+          <ShowMore list={history} />
         </Card>
       )}
     </QueryView>

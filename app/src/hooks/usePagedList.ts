@@ -15,7 +15,8 @@ interface PagedListOptions<Reply extends Page<unknown>> {
   /** Shows the last key's rows while a new key loads. On unless turned off. */
   keepPrevious?: boolean;
   enabled?: boolean;
-  refetchInterval?: number | false;
+  /** A function is given the rows loaded so far. */
+  refetchInterval?: number | false | ((items: ItemOf<Reply>[]) => number | false);
 }
 
 /** What `QueryView` needs to tell loading, failed, stale and fresh apart. A TanStack query is one. */
@@ -42,6 +43,7 @@ export function usePagedList<Reply extends Page<unknown>>({
   read,
   persist,
   keepPrevious = true,
+  refetchInterval,
   ...options
 }: PagedListOptions<Reply>): PagedRead<ItemOf<Reply>, Reply> {
   function trimForStorage({ pages, pageParams }: InfiniteData<Reply>): InfiniteData<Reply> {
@@ -60,6 +62,10 @@ export function usePagedList<Reply extends Page<unknown>>({
     queryFn: ({ pageParam, signal }) => read(pageParam ?? undefined, signal),
     initialPageParam: null as string | null,
     getNextPageParam: (page: Reply) => page.nextCursor,
+    refetchInterval:
+      typeof refetchInterval === 'function'
+        ? ({ state }) => refetchInterval(state.data?.pages.flatMap((page) => page.items) ?? [])
+        : refetchInterval,
     ...(keepPrevious && { placeholderData: keepPreviousData }),
     ...(persist && { meta: { persist: trimForStorage }, gcTime: STORED_FOR_MS }),
     ...options,

@@ -1,6 +1,8 @@
 import { complianceSection } from '@/screens/compliance/section';
+import { healthSection } from '@/screens/health/section';
 import { homeSection } from '@/screens/home/section';
 import { inboxSection } from '@/screens/inbox/section';
+import { membershipsSection } from '@/screens/memberships/section';
 import { merchantsSection } from '@/screens/merchants/section';
 import { moreSection } from '@/screens/more/section';
 import { notificationsSection } from '@/screens/notifications/section';
@@ -16,6 +18,8 @@ export const registry: Registry = {
   ...complianceSection,
   ...inboxSection,
   ...notificationsSection,
+  ...membershipsSection,
+  ...healthSection,
   ...moreSection,
   ...settingsSection,
 };

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { refusal, startConsole } from '../../test/console';
-import { minutesAgo } from '../../test/records';
+import { aPayment, daysAgo, minutesAgo } from '../../test/records';
 
 const { db, platform, signIn, ingest, tryIngest, addMerchant, runJobs } = await startConsole();
 const admin = await signIn(['merchants']);
@@ -9,12 +9,29 @@ const updatedAt = minutesAgo(60);
 const historyOf = async (id) => (await admin.read(`/audit?targetId=${id}`)).items;
 const commandsFor = (type, id) => platform.received(type).filter(({ data }) => data.merchantId === id);
 
-test.each(['fees', 'features', 'bank-account', 'subscription', 'mails', 'payment-links'])(
+test.each(['volume', 'fees', 'features', 'team', 'bank-account', 'subscription', 'mails', 'payment-links'])(
   'the %s of an unknown merchant is not found',
   async (part) => {
     expect(await admin.get(`/merchants/nobody/${part}`)).toMatchObject(refusal(404, 'not_found'));
   },
 );
+
+test('recent volume is the merchant’s captured payments of 30 days, by currency', async () => {
+  const [merchantId, other] = [await addMerchant(), await addMerchant()];
+  await ingest(
+    'transactions',
+    aPayment({ merchantId, amountMinor: 1000 }),
+    aPayment({ merchantId, amountMinor: 250, createdAt: daysAgo(29) }),
+    aPayment({ merchantId, amountMinor: 900, currency: 'JPY' }),
+    aPayment({ merchantId, createdAt: daysAgo(30) }),
+    aPayment({ merchantId, status: 'failed', currency: 'EUR' }),
+    aPayment({ merchantId: other }),
+  );
+  expect((await admin.read(`/merchants/${merchantId}/volume`)).items).toEqual([
+    { currency: 'GBP', volumeMinor: 1250, txCount: 2 },
+    { currency: 'JPY', volumeMinor: 900, txCount: 1 },
+  ]);
+});
 
 test('fees are set, edited, audited and sent to the platform, and outlast an older record', async () => {
   const id = await addMerchant();
@@ -68,6 +85,23 @@ test('a feature is switched once, for that merchant alone', async () => {
   expect(await admin.put(`/merchants/${id}/features/unheard_of`, { enabled: true })).toMatchObject(
     refusal(404, 'not_found'),
   );
+});
+
+test('the team is listed by name', async () => {
+  const merchantId = await addMerchant();
+  const member = (name) => ({
+    id: name,
+    merchantId,
+    name,
+    email: `${name}@x.example`,
+    role: 'staff',
+    updatedAt,
+  });
+  await ingest('team-members', member('Zoe'), member('Amir'));
+  expect((await admin.read(`/merchants/${merchantId}/team`)).items).toMatchObject([
+    { name: 'Amir' },
+    { name: 'Zoe' },
+  ]);
 });
 
 const anAccount = (fields) => ({

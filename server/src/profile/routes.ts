@@ -5,18 +5,28 @@ import {
   FeeEdit,
   FeeSchedule,
   IdParams,
+  MerchantVolume,
   pageOf,
+  PageQuery,
   RecordId,
+  TeamMember,
 } from '@payments-admin/contract';
-import { wholeList } from '../db/paging';
+import { fetchPage, wholeList } from '../db/paging';
 import type { Routes } from '../http/routing';
 import { partOfMerchant } from '../merchants/routes';
 import { selectFeatures, switchFeature } from './features';
 import { selectFees, setFees } from './fees';
+import { recentVolume } from './volume';
 
 export const profileRoutes: Routes = (api, context) => {
   const { db } = context;
   const options = partOfMerchant(db);
+
+  api.get(
+    '/merchants/:id/volume',
+    { ...options, schema: { params: IdParams, response: { 200: pageOf(MerchantVolume) } } },
+    async ({ params }) => wholeList(await recentVolume(context, params.id)),
+  );
 
   api.get(
     '/merchants/:id/fees',
@@ -47,6 +57,20 @@ export const profileRoutes: Routes = (api, context) => {
       },
     },
     ({ actor, params, body }) => switchFeature(context, actor, params, body.enabled),
+  );
+
+  api.get(
+    '/merchants/:id/team',
+    {
+      ...options,
+      schema: { params: IdParams, querystring: PageQuery, response: { 200: pageOf(TeamMember) } },
+    },
+    ({ params, query }) =>
+      fetchPage(
+        db.selectFrom('teamMembers').selectAll().where('merchantId', '=', params.id),
+        { list: 'team', direction: 'asc', by: { name: 'text', id: 'text' } },
+        query,
+      ),
   );
 
   api.get(

@@ -34,6 +34,7 @@ export const countFailedMemberships = async (context: Context): Promise<number> 
 const MERCHANT_COLUMNS = [
   'merchants.id as merchantId',
   'tradingName as merchantName',
+  'merchants.status as merchantStatus',
   'email',
   'registrationStep',
   sql<string | null>`(

@@ -1,4 +1,4 @@
-import type { ActionItem, MetricSnapshot, Page, ReportQuery } from '@payments-admin/contract';
+import type { ActionItem, HealthCheck, MetricSnapshot, Page, ReportQuery } from '@payments-admin/contract';
 import { api } from '../client';
 
 export const getMetrics = (report: ReportQuery, signal?: AbortSignal) =>
@@ -6,3 +6,6 @@ export const getMetrics = (report: ReportQuery, signal?: AbortSignal) =>
 
 export const listActionItems = async (signal?: AbortSignal) =>
   (await api.get<Page<ActionItem>>('/actions', {}, signal)).items;
+
+export const listHealthChecks = async (signal?: AbortSignal) =>
+  (await api.get<Page<HealthCheck>>('/health', {}, signal)).items;

@@ -1,12 +1,15 @@
 export { compliance } from './compliance';
+export { health } from './health';
 export { home } from './home';
 export { inbox } from './inbox';
 export { kit } from './kit';
 export { lock } from './lock';
+export { memberships } from './memberships';
 export { merchants } from './merchants';
 export { navigation } from './navigation';
 export { notifications } from './notifications';
 export { payments } from './payments';
+export { profile } from './profile';
 export { refunds } from './refunds';
 export { settings } from './settings';
 export { signIn } from './sign-in';

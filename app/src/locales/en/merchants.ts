@@ -24,7 +24,17 @@ export const merchants = {
   published: 'Published',
   unpublished: 'Not published',
   since: 'Joined {{date}}',
-  tabs: { label: 'Profile', overview: 'Overview', history: 'History' },
+  tabs: {
+    label: 'Profile',
+    overview: 'Overview',
+    payments: 'Payments setup',
+    subscription: 'Subscription',
+    fees: 'Fees',
+    features: 'Features',
+    team: 'Team',
+    bank: 'Bank',
+    history: 'History',
+  },
   account: 'Account',
   contact: 'Contact',
   fields: {

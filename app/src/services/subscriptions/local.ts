@@ -1,15 +1,19 @@
 import {
   type AddOn,
+  type AddOnFields,
   type Coupon,
   COUPON_CODE_TAKEN,
   type CouponFields,
   type KeptRecord,
   ONE_DISCOUNT_RULE,
   type Plan,
+  type PlanFields,
+  type Subscription,
 } from '@payments-admin/contract';
 import type { RecordSource } from '@/api/records/records.api';
 import { Refusal } from '@/api/refusal';
 import { containsLoosely } from '@/lib/text';
+import { localSubscriptions } from './local-subscriptions';
 import type { SubscriptionService } from './service';
 
 type Offer = KeptRecord & { active: boolean } & ({ name: string } | { code: string });
@@ -72,11 +76,18 @@ export function localSubscriptionService({
   plans = [],
   addOns = [],
   coupons = [],
-}: { plans?: Plan[]; addOns?: AddOn[]; coupons?: Coupon[] } = {}): SubscriptionService {
+  subscriptions = [],
+}: {
+  plans?: Plan[];
+  addOns?: AddOn[];
+  coupons?: Coupon[];
+  subscriptions?: Subscription[];
+} = {}): SubscriptionService {
   const noDiscount = { percentOff: null, amountOffMinor: null, expiresAt: null };
-  return {
-    plans: inMemory('plans', plans),
-    addOns: inMemory('add-ons', addOns),
+  const offers = {
+    plans: inMemory<Plan, PlanFields>('plans', plans),
+    addOns: inMemory<AddOn, AddOnFields>('add-ons', addOns),
     coupons: inMemory<Coupon, CouponFields>('coupons', coupons, noDiscount, checkCoupon),
   };
+  return { ...offers, subscriptions: localSubscriptions(subscriptions, offers) };
 }

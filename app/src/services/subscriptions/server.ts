@@ -1,3 +1,4 @@
+import { cancelSubscription, changeSubscription, getSubscription } from '@/api/merchants/subscription.api';
 import { recordSource } from '@/api/records/records.api';
 import type { SubscriptionService } from './service';
 
@@ -5,4 +6,5 @@ export const serverSubscriptionService: SubscriptionService = {
   plans: recordSource('plans'),
   addOns: recordSource('add-ons'),
   coupons: recordSource('coupons'),
+  subscriptions: { read: getSubscription, change: changeSubscription, cancel: cancelSubscription },
 };

@@ -7,17 +7,27 @@ import {
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionBar, Button, MenuSheet } from '@/components';
+import { SendPaymentLink } from '../outreach/SendPaymentLink';
+import { SubscriptionEmailSheet } from '../outreach/SubscriptionEmailSheet';
 import { PublishBlockedSheet, PublishSheet, UnpublishSheet } from './PublishSheets';
 import { STANDING_LOOKS, StandingSheet } from './StandingSheet';
 
-type OpenSheet = 'menu' | 'publish' | 'blocked' | 'unpublish' | StandingChange;
+type OpenSheet = 'menu' | 'link' | 'email' | 'publish' | 'blocked' | 'unpublish' | StandingChange;
+
+const OUTREACH_ICONS = { link: 'link-outline', email: 'mail-outline' } as const;
 
 export function MerchantActions({ merchant }: { merchant: MerchantDetail }) {
   const { t } = useTranslation();
   const [open, setOpen] = useState<OpenSheet>();
   const sheet = { merchant, onClose: () => setOpen(undefined) };
 
-  const menu = standingChangesFor(merchant.status).map((change) => ({
+  const outreach = (['link', 'email'] as const).map((kind) => ({
+    icon: OUTREACH_ICONS[kind],
+    title: t(`profile.${kind}.action`),
+    hint: t(`profile.${kind}.effect`),
+    onPress: () => setOpen(kind),
+  }));
+  const standing = standingChangesFor(merchant.status).map((change) => ({
     ...STANDING_LOOKS[change],
     title: t(`merchants.${change}.action`),
     hint: t(`merchants.${change}.effect`),
@@ -51,7 +61,11 @@ export function MerchantActions({ merchant }: { merchant: MerchantDetail }) {
           />
         )}
       </ActionBar>
-      {open === 'menu' && <MenuSheet title={merchant.tradingName} items={menu} onClose={sheet.onClose} />}
+      {open === 'menu' && (
+        <MenuSheet title={merchant.tradingName} items={[...outreach, ...standing]} onClose={sheet.onClose} />
+      )}
+      {open === 'link' && <SendPaymentLink {...sheet} />}
+      {open === 'email' && <SubscriptionEmailSheet {...sheet} />}
       {open === 'publish' && <PublishSheet {...sheet} />}
       {open === 'blocked' && <PublishBlockedSheet {...sheet} />}
       {open === 'unpublish' && <UnpublishSheet {...sheet} />}

@@ -1,3 +1,4 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -5,12 +6,38 @@ import { Button, QueryView, Screen, ScrollBody, shownData, Tabs } from '@/compon
 import { useMerchant } from '@/hooks/useMerchant';
 import { readParam } from '@/lib/link-params';
 import { EditMerchantSheet } from '../form/EditMerchantSheet';
+import { BankTab } from './BankTab';
+import { FeaturesTab } from './FeaturesTab';
+import { FeesTab } from './FeesTab';
 import { HistoryTab } from './HistoryTab';
 import { MerchantActions } from './MerchantActions';
 import { OverviewTab } from './OverviewTab';
+import { PaymentsTab } from './PaymentsTab';
+import { SubscriptionTab } from './SubscriptionTab';
+import { TeamTab } from './TeamTab';
 
-const ProfileTab = z.enum(['overview', 'history']);
-const TAB_BODIES = { overview: OverviewTab, history: HistoryTab };
+const ProfileTab = z.enum([
+  'overview',
+  'payments',
+  'subscription',
+  'fees',
+  'features',
+  'team',
+  'bank',
+  'history',
+]);
+
+// A tab with a read of its own says itself how old that is.
+const TABS = {
+  overview: { Body: OverviewTab, hasOwnRead: false },
+  payments: { Body: PaymentsTab, hasOwnRead: false },
+  subscription: { Body: SubscriptionTab, hasOwnRead: true },
+  fees: { Body: FeesTab, hasOwnRead: true },
+  features: { Body: FeaturesTab, hasOwnRead: true },
+  team: { Body: TeamTab, hasOwnRead: true },
+  bank: { Body: BankTab, hasOwnRead: true },
+  history: { Body: HistoryTab, hasOwnRead: false },
+};
 
 interface MerchantProfileProps {
   id: string;
@@ -24,7 +51,8 @@ export function MerchantProfile({ id, tab, onTabChange }: MerchantProfileProps) 
   const merchant = shownData(query);
   const [isEditing, setEditing] = useState(false);
   const shownTab = readParam(ProfileTab, tab) ?? 'overview';
-  const TabBody = TAB_BODIES[shownTab];
+  const { Body, hasOwnRead } = TABS[shownTab];
+  const queryClient = useQueryClient();
 
   return (
     <Screen
@@ -51,8 +79,10 @@ export function MerchantProfile({ id, tab, onTabChange }: MerchantProfileProps) 
         />
       }
     >
-      <ScrollBody key={shownTab} onRefresh={query.refetch}>
-        <QueryView query={query}>{(loaded) => <TabBody merchant={loaded} />}</QueryView>
+      <ScrollBody key={shownTab} onRefresh={() => queryClient.refetchQueries({ type: 'active' })}>
+        <QueryView quiet={hasOwnRead} query={query}>
+          {(loaded) => <Body merchant={loaded} />}
+        </QueryView>
       </ScrollBody>
       {merchant && <MerchantActions merchant={merchant} />}
       {merchant && isEditing && <EditMerchantSheet merchant={merchant} onClose={() => setEditing(false)} />}

@@ -1,11 +1,26 @@
 import { countryName, formatPhone, type MerchantDetail } from '@payments-admin/contract';
 import { useTranslation } from 'react-i18next';
-import { Fact, Hero, KycPill, Labelled, MerchantStatusPill, RowGroup, StatusPill } from '@/components';
+import {
+  Card,
+  Fact,
+  Hero,
+  KycPill,
+  Labelled,
+  MerchantStatusPill,
+  RowGroup,
+  StatusPill,
+  Stepper,
+} from '@/components';
+import { call, writeTo } from '@/lib/contact';
 import { formatDate } from '@/lib/dates';
+import { describeStep, LAST_STEP, REGISTRATION_STEPS, stepReached } from '@/lib/registration';
 import { dotted } from '@/lib/text';
+import { RecentVolume } from './RecentVolume';
 
 export function OverviewTab({ merchant }: { merchant: MerchantDetail }) {
   const { t } = useTranslation();
+  const { email, phone } = merchant;
+  const step = stepReached(merchant.status, merchant.registrationStep);
   return (
     <>
       <Hero
@@ -17,6 +32,28 @@ export function OverviewTab({ merchant }: { merchant: MerchantDetail }) {
           t('merchants.since', { date: formatDate(merchant.createdAt) }),
         )}
       />
+      <Labelled label={t('merchants.contact')}>
+        <RowGroup>
+          <Fact copyable label={t('merchants.fields.email')} value={email} onPress={() => writeTo(email)} />
+          <Fact
+            copyable
+            label={t('merchants.fields.phone')}
+            value={phone && formatPhone(phone)}
+            onPress={phone ? () => call(phone) : undefined}
+          />
+          <Fact label={t('merchants.fields.region')} value={merchant.region} />
+        </RowGroup>
+      </Labelled>
+      <RecentVolume merchantId={merchant.id} />
+      <Labelled label={t('profile.registration.title')}>
+        <Card className="px-1 pb-3">
+          <Stepper
+            aria-label={describeStep(step)}
+            labels={REGISTRATION_STEPS.map((name) => t(`profile.registration.steps.${name}`))}
+            done={step === LAST_STEP ? REGISTRATION_STEPS.length : step}
+          />
+        </Card>
+      </Labelled>
       <Labelled label={t('merchants.account')}>
         <RowGroup>
           <Fact label={t('merchants.fields.legalName')} value={merchant.legalName} />
@@ -32,17 +69,6 @@ export function OverviewTab({ merchant }: { merchant: MerchantDetail }) {
           <Fact label={t('merchants.fields.kyc')} value={<KycPill status={merchant.kycStatus} />} />
           <Fact label={t('merchants.fields.plan')} value={merchant.planName} />
           <Fact copyable label={t('merchants.fields.id')} value={merchant.id} />
-        </RowGroup>
-      </Labelled>
-      <Labelled label={t('merchants.contact')}>
-        <RowGroup>
-          <Fact copyable label={t('merchants.fields.email')} value={merchant.email} />
-          <Fact
-            copyable
-            label={t('merchants.fields.phone')}
-            value={merchant.phone && formatPhone(merchant.phone)}
-          />
-          <Fact label={t('merchants.fields.region')} value={merchant.region} />
         </RowGroup>
       </Labelled>
     </>

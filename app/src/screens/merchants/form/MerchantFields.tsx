@@ -1,12 +1,10 @@
-import { formatMoney, type NewMerchant } from '@payments-admin/contract';
+import type { NewMerchant } from '@payments-admin/contract';
 import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { CountryField, type Form, SelectField, TextField } from '@/components';
-import { useAllPlans } from '@/hooks/useAllPlans';
-import { useSignedIn } from '@/stores/session';
+import { usePlanOptions } from '@/hooks/usePlanOptions';
 
-/** `currentPlanId` stays on offer even if that plan is no longer sold. */
 export function MerchantFields({
   form,
   currentPlanId,
@@ -15,16 +13,8 @@ export function MerchantFields({
   currentPlanId?: string | null;
 }) {
   const { t } = useTranslation();
-  const { currency } = useSignedIn().info;
   const { control } = form;
-  const plans = useAllPlans();
-  const planOptions = (plans.data ?? [])
-    .filter((plan) => plan.active || plan.id === currentPlanId)
-    .map((plan) => ({
-      value: plan.id,
-      label: plan.name,
-      hint: t(`merchants.form.planPrice.${plan.interval}`, { price: formatMoney(plan.priceMinor, currency) }),
-    }));
+  const { plans, planOptions } = usePlanOptions(currentPlanId);
   const country = useWatch({ control, name: 'country' });
 
   useEffect(() => {

@@ -1,0 +1,105 @@
+import type { FailedMembership, MembershipProblem } from '@payments-admin/contract';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import {
+  Avatar,
+  Button,
+  Card,
+  EmptyState,
+  PagedList,
+  Screen,
+  StatusPill,
+  Text,
+  Touchable,
+} from '@/components';
+import { useFailedMemberships } from '@/hooks/useOutreach';
+import { formatAgo, formatDate } from '@/lib/dates';
+import { describeStep, stepReached } from '@/lib/registration';
+import { useLinks } from '@/navigation/useLinks';
+import type { Tone } from '@/theme';
+import { SubscriptionEmailSheet } from '../merchants/outreach/SubscriptionEmailSheet';
+
+const TONES: Record<MembershipProblem, Tone> = { failed: 'danger', past_due: 'warning', stalled: 'neutral' };
+
+function MembershipCard({ membership, onEmail }: { membership: FailedMembership; onEmail(): void }) {
+  const { t } = useTranslation();
+  const { open } = useLinks();
+  const { merchantId: id, merchantName: name, problem, lastEmailedAt } = membership;
+  const isStalled = problem === 'stalled';
+
+  return (
+    <Card flush role="group" aria-label={name}>
+      <Touchable
+        onPress={() => open('Merchants', { id, tab: isStalled ? 'overview' : 'subscription' })}
+        className="flex-row items-center gap-3 p-3.5"
+      >
+        <Avatar name={name} />
+        <View className="flex-1 gap-0.5">
+          <View className="flex-row items-center gap-2">
+            <Text variant="strong" numberOfLines={1} className="flex-1">
+              {name}
+            </Text>
+            <StatusPill tone={TONES[problem]} label={t(`memberships.problem.${problem}`)} />
+          </View>
+          <Text variant="meta">
+            {t(isStalled ? 'memberships.stalledSince' : 'memberships.due', {
+              date: formatDate(membership.since),
+            })}
+          </Text>
+          <Text variant="meta">
+            {describeStep(stepReached(membership.merchantStatus, membership.registrationStep))}
+          </Text>
+        </View>
+      </Touchable>
+      <View className="flex-row items-center gap-3 border-t border-line pl-3.5 pr-2.5">
+        <Text variant="caption" className="flex-1">
+          {lastEmailedAt
+            ? t('memberships.emailed', { when: formatAgo(lastEmailedAt) })
+            : t('memberships.notEmailed')}
+        </Text>
+        <Button
+          compact
+          writes
+          variant="text"
+          icon="mail-outline"
+          label={t('memberships.send')}
+          aria-label={t('memberships.sendTo', { name })}
+          onPress={onEmail}
+        />
+      </View>
+    </Card>
+  );
+}
+
+export function FailedMembershipsScreen() {
+  const { t } = useTranslation();
+  const list = useFailedMemberships();
+  const [emailing, setEmailing] = useState<FailedMembership>();
+
+  return (
+    <Screen title={t('memberships.title')}>
+      <PagedList
+        list={list}
+        keyOf={({ merchantId }) => merchantId}
+        renderItem={(membership) => (
+          <MembershipCard membership={membership} onEmail={() => setEmailing(membership)} />
+        )}
+        empty={
+          <EmptyState
+            icon="checkmark-done-outline"
+            tone="success"
+            title={t('memberships.empty')}
+            hint={t('memberships.emptyHint')}
+          />
+        }
+      />
+      {emailing && (
+        <SubscriptionEmailSheet
+          merchant={{ id: emailing.merchantId, email: emailing.email, planId: emailing.planId }}
+          onClose={() => setEmailing(undefined)}
+        />
+      )}
+    </Screen>
+  );
+}

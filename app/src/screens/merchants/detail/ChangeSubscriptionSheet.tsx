@@ -1,0 +1,109 @@
+import { couponProblem, formatMoney, type Subscription, SubscriptionEdit } from '@payments-admin/contract';
+import xor from 'lodash/xor';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { z } from 'zod';
+import { BlocksSkeleton, FieldFrame, type Form, FormSheet, QueryView, SelectField, SwitchRow, useSchemaForm } from '@/components';
+import { useAllAddOns, useAllCoupons } from '@/hooks/useAllPlans';
+import { usePlanOptions } from '@/hooks/usePlanOptions';
+import { useChangeSubscription, useSubscription } from '@/hooks/useSubscription';
+import { useVersionGuard } from '@/hooks/useVersionGuard';
+import { useSignedIn } from '@/stores/session';
+
+const Choices = SubscriptionEdit.omit({ version: true });
+
+interface ChoiceFieldProps {
+  control: Form<z.infer<typeof Choices>>['control'];
+  /** What it already has stays on offer. */
+  subscription: Subscription;
+}
+
+const LOADING = <BlocksSkeleton heights={[72]} />;
+
+function PlanField({ control, subscription }: ChoiceFieldProps) {
+  const { t } = useTranslation();
+  const { plans, planOptions } = usePlanOptions(subscription.planId);
+  return (
+    <QueryView quiet query={plans} skeleton={LOADING}>
+      {() => <SelectField control={control} name="planId" label={t('merchants.fields.plan')} options={planOptions} />}
+    </QueryView>
+  );
+}
+
+function AddOnSwitches({ control, subscription }: ChoiceFieldProps) {
+  const { t } = useTranslation();
+  const { currency } = useSignedIn().info;
+  const { field, fieldState } = useController({ control, name: 'addOnIds' });
+  const addOns = useAllAddOns();
+  const offered = addOns.data?.filter(({ id, active }) => active || subscription.addOnIds.includes(id));
+
+  return (
+    <QueryView quiet query={{ ...addOns, data: offered }} skeleton={LOADING} empty={null}>
+      {(shown) => (
+        <FieldFrame label={t('profile.subscription.addOns')} error={fieldState.error?.message}>
+          <View>
+            {shown.map(({ id, name, priceMinor }) => (
+              <SwitchRow
+                key={id}
+                flush
+                label={name}
+                hint={formatMoney(priceMinor, currency)}
+                value={Boolean(field.value?.includes(id))}
+                onChange={() => field.onChange(xor(field.value, [id]))}
+              />
+            ))}
+          </View>
+        </FieldFrame>
+      )}
+    </QueryView>
+  );
+}
+
+function CouponField({ control, subscription }: ChoiceFieldProps) {
+  const { t } = useTranslation();
+  const { currency } = useSignedIn().info;
+  const coupons = useAllCoupons();
+  const options = coupons.data
+    ?.filter((coupon) => coupon.id === subscription.couponId || !couponProblem(coupon, new Date()))
+    .map(({ id, code, percentOff, amountOffMinor }) => ({
+      value: id,
+      label: code,
+      hint:
+        amountOffMinor === null
+          ? t('profile.subscription.percentOff', { percent: percentOff })
+          : t('profile.subscription.amountOff', { amount: formatMoney(amountOffMinor, currency) }),
+    }));
+
+  return (
+    <QueryView quiet query={{ ...coupons, data: options }} skeleton={LOADING} empty={null}>
+      {(shown) => (
+        <SelectField optional control={control} name="couponId" label={t('profile.subscription.coupon')} options={shown} />
+      )}
+    </QueryView>
+  );
+}
+
+export function ChangeSubscriptionSheet({ subscription, onClose }: { subscription: Subscription; onClose(): void }) {
+  const { t } = useTranslation();
+  const { merchantId, planId, addOnIds, couponId } = subscription;
+  const form = useSchemaForm(Choices, { planId, addOnIds, couponId });
+  const change = useChangeSubscription(merchantId);
+  const guarded = useVersionGuard(subscription.version, useSubscription(merchantId));
+  const field = { control: form.control, subscription };
+
+  return (
+    <FormSheet
+      form={form}
+      title={t('profile.subscription.change')}
+      subtitle={t('profile.subscription.changeHint')}
+      savedMessage={t('profile.subscription.changed')}
+      onSubmit={(choices) => guarded((version) => change.mutateAsync({ ...choices, version }))}
+      onClose={onClose}
+    >
+      <PlanField {...field} />
+      <AddOnSwitches {...field} />
+      <CouponField {...field} />
+    </FormSheet>
+  );
+}

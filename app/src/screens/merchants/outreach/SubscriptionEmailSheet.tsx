@@ -1,0 +1,47 @@
+import { type Merchant, SubscriptionEmailRequest } from '@payments-admin/contract';
+import { useTranslation } from 'react-i18next';
+import { Banner, BlocksSkeleton, FormSheet, QueryView, SelectField, useSchemaForm } from '@/components';
+import { useSendSubscriptionEmail } from '@/hooks/useOutreach';
+import { usePlanOptions } from '@/hooks/usePlanOptions';
+
+interface SubscriptionEmailSheetProps {
+  merchant: Pick<Merchant, 'id' | 'email' | 'planId'>;
+  onClose(): void;
+}
+
+export function SubscriptionEmailSheet({ merchant, onClose }: SubscriptionEmailSheetProps) {
+  const { t } = useTranslation();
+  const { plans, planOptions } = usePlanOptions(merchant.planId);
+  const send = useSendSubscriptionEmail(merchant.id);
+  const form = useSchemaForm(SubscriptionEmailRequest, { planId: merchant.planId ?? undefined });
+
+  return (
+    <FormSheet
+      form={form}
+      title={t('profile.email.action')}
+      subtitle={t('profile.link.to', { email: merchant.email })}
+      submitLabel={t('profile.link.send')}
+      busyLabel={t('profile.link.sending')}
+      savedMessage={t('profile.email.queued')}
+      requireValid={planOptions.length === 0}
+      onSubmit={({ planId }) => send.mutateAsync(planId)}
+      onClose={onClose}
+    >
+      <QueryView quiet query={plans} skeleton={<BlocksSkeleton heights={[72]} />}>
+        {() =>
+          planOptions.length === 0 ? (
+            <Banner message={t('profile.email.noPlans')} />
+          ) : (
+            <SelectField
+              control={form.control}
+              name="planId"
+              label={t('merchants.fields.plan')}
+              hint={t('profile.email.effect')}
+              options={planOptions}
+            />
+          )
+        }
+      </QueryView>
+    </FormSheet>
+  );
+}
