@@ -46,6 +46,8 @@ async function draw(page, sheet) {
   const canvas = Object.assign(document.createElement('canvas'), { width: viewport.width, height: viewport.height });
   sheet.replaceChildren(canvas);
   await page.render({ canvasContext: canvas.getContext('2d'), viewport }).promise;
+  // Lets the browser paint before the next page takes the thread.
+  await new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
   // Inside a canvas, text is seen only by screen readers.
   const { items } = await page.getTextContent();
   canvas.textContent = items.map((item) => item.str).join(' ');
@@ -64,11 +66,20 @@ async function showPdf(bytes) {
 
   // Only pages near the screen hold a canvas, so a long statement costs no more memory than a short one.
   const pages = new Map();
+  const wanted = new Set();
+  // One at a time, or the page in view would wait for its neighbours.
+  let drawing = Promise.resolve();
+  const drawIfWanted = (sheet) => wanted.has(sheet) && !sheet.firstChild && draw(pages.get(sheet), sheet);
   const nearby = new IntersectionObserver(
     (entries) => {
       for (const { target, isIntersecting } of entries) {
-        if (isIntersecting) draw(pages.get(target), target).catch(report);
-        else target.replaceChildren();
+        if (isIntersecting) {
+          wanted.add(target);
+          drawing = drawing.then(() => drawIfWanted(target)).catch(report);
+        } else if (wanted.delete(target)) {
+          target.replaceChildren();
+          pages.get(target).cleanup();
+        }
       }
     },
     { root: document, rootMargin: '100%' },
@@ -85,7 +96,10 @@ async function showPdf(bytes) {
 }
 
 async function show(file) {
-  const bytes = Uint8Array.from(atob(file.base64), (character) => character.charCodeAt(0));
+  // Uint8Array.from would take seconds over a large scan.
+  const binary = atob(file.base64);
+  const bytes = new Uint8Array(binary.length);
+  for (let index = 0; index < bytes.length; index++) bytes[index] = binary.charCodeAt(index);
   main.replaceChildren();
   const problem = await (file.contentType === 'application/pdf' ? showPdf(bytes) : showImage(file, bytes));
   tell(problem ?? 'shown');

@@ -9,6 +9,7 @@ export const refunds = {
   status: { pending: 'Pending', succeeded: 'Succeeded', failed: 'Failed' },
   sendAgain: 'Send again',
   discard: 'Don’t send',
+  leave: 'Close for now',
   review: 'Review',
   outcome: {
     sending: { title: 'Sending the refund', hint: 'This takes a few seconds.' },

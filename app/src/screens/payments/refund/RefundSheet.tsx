@@ -88,7 +88,8 @@ export function RefundSheet({ transactionId, title, merchantName, drafting, onCl
       );
       return choice(decline, t('refunds.sendAgain'), flow.sendAgain);
     }
-    return <Button variant={outcome ? 'filled' : 'outlined'} label={t('kit.done')} onPress={close} />;
+    if (outcome) return <Button label={t('kit.done')} onPress={close} />;
+    return <Button variant="outlined" label={t('refunds.leave')} onPress={close} />;
   }
 
   return (
