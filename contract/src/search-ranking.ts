@@ -138,7 +138,7 @@ export function rankingFor(
 export const needleFor = (how: WordTest['how'], text: string): string =>
   `${how === 'contains' ? '' : ' '}${text}${how === 'is' ? ' ' : ''}`;
 
-function meets(document: SearchDocument, condition: Condition): boolean {
+export function meets(document: SearchDocument, condition: Condition): boolean {
   if ('all' in condition) return condition.all.every((part) => meets(document, part));
   if ('any' in condition) return condition.any.some((option) => meets(document, option));
   return condition.texts.some((text) => document[condition.list].includes(needleFor(condition.how, text)));

@@ -5,6 +5,7 @@ import { isAnyOf } from '../db/expressions';
 import type { Row, Tx } from '../db/tables';
 import { announceMerchant } from '../merchants/changes';
 import { keepUnpublished } from '../merchants/standing';
+import { reindexMerchants } from '../search/reindex';
 
 type KycCase = Pick<Row<'complianceCases'>, 'status' | 'submittedAt' | 'decidedAt' | 'decidedHere'>;
 
@@ -54,11 +55,13 @@ export async function followKycCases(
     const kycStatus = KYC_STATUS[kycCase.status];
     return kycStatus === merchant.kycStatus && merchant.kycSetByCase ? [] : { merchant, kycStatus };
   });
+  const changedIds = changed.map(({ merchant }) => merchant.id);
   await sql`
     update merchants set kyc_status = changed.kyc_status, kyc_set_by_case = true, version = version + 1
-    from unnest(${changed.map(({ merchant }) => merchant.id)}::text[], ${changed.map(({ kycStatus }) => kycStatus)}::text[])
+    from unnest(${changedIds}::text[], ${changed.map(({ kycStatus }) => kycStatus)}::text[])
       as changed (id, kyc_status)
     where merchants.id = changed.id`.execute(tx);
+  await reindexMerchants(tx, changedIds);
 
   for (const { merchant, kycStatus } of changed) {
     if (kycStatus === 'rejected')

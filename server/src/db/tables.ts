@@ -17,6 +17,7 @@ import type { PaymentLinkTables } from '../payment-links/tables';
 import type { PaymentTables } from '../payments/tables';
 import type { ProfileTables } from '../profile/tables';
 import type { ReferralTables } from '../referrals/tables';
+import type { SearchTables } from '../search/tables';
 import type { Stamp } from './prepare';
 
 export interface Tables
@@ -38,7 +39,8 @@ export interface Tables
     PaymentLinkTables,
     PaymentTables,
     ProfileTables,
-    RollupTables {
+    RollupTables,
+    SearchTables {
   databaseStamp: Stamp;
 }
 

@@ -4,17 +4,21 @@ import type { Context } from '../context';
 import { type Changes, saveEdit } from '../db/edits';
 import type { Row, Tx } from '../db/tables';
 import { tellPlatform } from '../platform/commands';
+import { reindexMerchants } from '../search/reindex';
 import { readMerchant } from './read';
 
 type MerchantRow = Row<'merchants'>;
 
-export const saveMerchant = (
+export async function saveMerchant(
   { clock }: Context,
   tx: Tx,
   current: MerchantRow,
   values: Partial<MerchantRow>,
-): Promise<Changes | null> =>
-  saveEdit(tx, { table: 'merchants', key: ['id'], current, values, at: clock.now() });
+): Promise<Changes | null> {
+  const changes = await saveEdit(tx, { table: 'merchants', key: ['id'], current, values, at: clock.now() });
+  if (changes) await reindexMerchants(tx, [current.id]);
+  return changes;
+}
 
 /** Adds an entry to the merchant's History. */
 export const auditMerchant = (

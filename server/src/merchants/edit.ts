@@ -10,6 +10,7 @@ import type { Context } from '../context';
 import { changesBetween, requireVersion } from '../db/edits';
 import { transact } from '../db/transact';
 import { invalidField, Refusal } from '../refusal';
+import { reindexMerchants } from '../search/reindex';
 import { followMerchantPlan } from '../subscriptions/change';
 import { requireActivePlan } from '../subscriptions/offers';
 import { announceMerchant, auditMerchant, saveMerchant } from './changes';
@@ -52,6 +53,7 @@ export function createMerchant(
       if (Object.keys(changesBetween(existing, values)).length === 0) return existing;
       throw new Refusal('conflict', 'A merchant with this ID already exists, with other details');
     }
+    await reindexMerchants(tx, [id]);
     await auditMerchant(context, tx, actor, { action: 'merchant.create', targetId: id });
     return announceMerchant(context, tx, id);
   });

@@ -16,6 +16,7 @@ import { defineResource, IngestRecord } from '../ingest/resource';
 import { mergeNewer, upsertNewer } from '../ingest/upsert';
 import { CountryInput } from '../places/countries';
 import { readRegion } from '../places/regions';
+import { reindexMerchants } from '../search/reindex';
 
 const MerchantRecord = IngestRecord.extend({
   id: RecordId,
@@ -65,8 +66,12 @@ export const merchantResource = defineResource({
   name: 'merchants',
   record: MerchantRecord,
   references: { planId: 'plans' },
-  write: async (tx, records) =>
-    (await mergeNewer(tx, { table: 'merchants', key: ['id'] }, records, toMerchantRow)).length,
+  async write(tx, records) {
+    const written = await mergeNewer(tx, { table: 'merchants', key: ['id'] }, records, toMerchantRow);
+    const ids = written.map(({ id }) => id);
+    await reindexMerchants(tx, ids);
+    return ids.length;
+  },
 });
 
 export const paymentSetupResource = defineResource({
@@ -78,6 +83,10 @@ export const paymentSetupResource = defineResource({
     chargesEnabled: z.boolean(),
   }),
   references: { merchantId: 'merchants' },
-  write: async (tx, records) =>
-    (await upsertNewer(tx, { table: 'paymentSetups', key: ['merchantId'] }, records)).length,
+  async write(tx, records) {
+    const written = await upsertNewer(tx, { table: 'paymentSetups', key: ['merchantId'] }, records);
+    const ids = written.map(({ merchantId }) => merchantId);
+    await reindexMerchants(tx, ids);
+    return ids.length;
+  },
 });

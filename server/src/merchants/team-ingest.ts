@@ -4,6 +4,7 @@ import { insertAll } from '../db/bulk';
 import { isAnyOf } from '../db/expressions';
 import { defineResource, IngestRecord } from '../ingest/resource';
 import { latestByKey, upsertNewer } from '../ingest/upsert';
+import { reindexMerchants } from '../search/reindex';
 
 const Member = IngestRecord.extend({
   id: RecordId,
@@ -29,11 +30,14 @@ export const teamMemberResource = defineResource({
       .filter((record) => record.removed !== true)
       .filter(({ id }) => ids.has(id))
       .map(({ id, merchantId, name, email, role }) => ({ id, merchantId, name, email, role }));
-    await tx
+    const former = await tx
       .deleteFrom('teamMembers')
       .where(isAnyOf('id', [...ids]))
+      .returning('merchantId')
       .execute();
     if (members.length > 0) await insertAll('teamMembers', members).execute(tx);
+    const merchantIds = [...former, ...members].map(({ merchantId }) => merchantId);
+    await reindexMerchants(tx, merchantIds);
     return ids.size;
   },
 });

@@ -1,43 +1,27 @@
 import {
   ACCESS,
-  Merchant,
-  MerchantOption,
+  FoundMerchantOption,
+  isAllowed,
   MerchantOptionQuery,
+  MerchantPage,
   MerchantQuery,
   pageOf,
 } from '@payments-admin/contract';
-import { type RawBuilder, sql } from 'kysely';
-import { matching } from '../db/expressions';
-import { fetchPage, type ListOrder } from '../db/paging';
 import type { Routes } from '../http/routing';
-import { selectMerchants } from '../merchants/read';
-
-const NEWEST_FIRST: ListOrder = {
-  list: 'merchants',
-  direction: 'desc',
-  by: { 'merchants.createdAt': 'timestamptz', 'merchants.id': 'text' },
-};
-
-function contains(columns: string[], q = ''): RawBuilder<boolean> {
-  const text = sql`concat_ws(' ', ${sql.join(columns.map((column) => sql.ref(column)))})`;
-  return sql`strpos(lower(${text}), lower(${q.replaceAll('\0', '\ufffd').trim()})) > 0`;
-}
+import { browseMerchants } from './browse';
+import { searchAndCount, searchMerchants } from './search';
 
 export const searchRoutes: Routes = (api, { db }) => {
-  const names = ['merchants.id', 'legalName', 'tradingName'];
-
   api.get(
     '/merchants',
     {
       config: { access: ACCESS.merchants },
-      schema: { querystring: MerchantQuery, response: { 200: pageOf(Merchant) } },
+      schema: { querystring: MerchantQuery, response: { 200: MerchantPage } },
     },
-    ({ query }) => {
-      const { q, status, plan, kyc, country } = query;
-      const found = selectMerchants(db)
-        .where(matching({ status, planId: plan, kycStatus: kyc, country }))
-        .where(contains([...names, 'email', 'phone'], q));
-      return fetchPage(found, NEWEST_FIRST, query);
+    ({ query: { q, cursor, limit, ...filters } }) => {
+      if (!q?.trim()) return browseMerchants(db, filters, { cursor, limit });
+      const search = cursor === undefined ? searchAndCount : searchMerchants;
+      return search(db, { q, filters, scope: 'everything', cursor, limit });
     },
   );
 
@@ -45,14 +29,20 @@ export const searchRoutes: Routes = (api, { db }) => {
     '/merchant-options',
     {
       config: { access: ACCESS.pickMerchant },
-      schema: { querystring: MerchantOptionQuery, response: { 200: pageOf(MerchantOption) } },
+      schema: { querystring: MerchantOptionQuery, response: { 200: pageOf(FoundMerchantOption) } },
     },
-    ({ query }) => {
-      const found = db
-        .selectFrom('merchants')
-        .select(['id', 'tradingName as name', 'country'])
-        .where(contains(names, query.q));
-      return fetchPage(found, NEWEST_FIRST, query);
+    async ({ actor, query: { q, ...page } }) => {
+      const scope = isAllowed(actor.permissions, ACCESS.merchants) ? 'everything' : 'names';
+      const { items, nextCursor } = await (q?.trim()
+        ? searchMerchants(db, { q, filters: {}, scope, ...page })
+        : browseMerchants(db, {}, page));
+      const options = items.map(({ id, tradingName, country, match }) => ({
+        id,
+        name: tradingName,
+        country,
+        match,
+      }));
+      return { items: options, nextCursor };
     },
   );
 };

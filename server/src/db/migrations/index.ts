@@ -2,9 +2,9 @@ import admins from './010-admins';
 import merchants from './020-merchants';
 import payments from './030-payments';
 import compliance from './040-compliance';
-import profile from './070-profile';
 import search from './050-search';
 import rollups from './060-rollups';
+import profile from './070-profile';
 import inbox from './080-inbox';
 import growth from './090-growth';
 import operations from './095-operations';
@@ -15,9 +15,9 @@ export const MIGRATIONS: Record<string, string> = {
   '020-merchants': merchants,
   '030-payments': payments,
   '040-compliance': compliance,
-  '070-profile': profile,
   '050-search': search,
   '060-rollups': rollups,
+  '070-profile': profile,
   '080-inbox': inbox,
   '090-growth': growth,
   '095-operations': operations,

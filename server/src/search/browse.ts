@@ -1,0 +1,33 @@
+import type { MerchantPage, PageQuery } from '@payments-admin/contract';
+import { sql } from 'kysely';
+import { matching } from '../db/expressions';
+import { fetchPage, type ListOrder } from '../db/paging';
+import type { Db } from '../db/tables';
+import { selectMerchants } from '../merchants/read';
+import { countsFrom, type FacetFilters, passing, sumOf } from './facets';
+import { filterClauses } from './keys';
+
+const NEWEST_FIRST: ListOrder = {
+  list: 'merchants',
+  direction: 'desc',
+  by: { 'merchants.createdAt': 'timestamptz', 'merchants.id': 'text' },
+};
+
+/** The list without a search, newest first. Its facets are exact at any size. */
+export async function browseMerchants(db: Db, filters: FacetFilters, page: PageQuery): Promise<MerchantPage> {
+  const tallies = await db.selectFrom('merchantTallies').selectAll().where('count', '>', 0).execute();
+  const { status, plan, kyc, country } = filters;
+  let merchants = selectMerchants(db).where(matching({ status, planId: plan, kycStatus: kyc, country }));
+
+  // Walking back from the newest passes many merchants for each that a rare filter keeps. Then it is less work to
+  // fetch all that it keeps.
+  const kept = sumOf(passing(tallies, filters));
+  const clauses = filterClauses(filters).map((clause) => sql`keys && ${clause}::integer[]`);
+  if (clauses.length > 0 && kept * kept < sumOf(tallies) * page.limit) {
+    const ids = sql`array(select merchant_id from search_entries where ${sql.join(clauses, sql` and `)})`;
+    merchants = merchants.where(sql<boolean>`merchants.id = any(${ids}::text[])`);
+  }
+
+  const found = await fetchPage(merchants, NEWEST_FIRST, page);
+  return page.cursor === undefined ? { ...found, ...countsFrom([tallies], filters, false) } : found;
+}

@@ -1,0 +1,128 @@
+// The index holds hashes of words and of their pieces. It only narrows a search down: each entry that it finds is
+// checked against its text, so a collision costs time and never a wrong result.
+import {
+  type Condition,
+  isUnspaced,
+  type SearchDocument,
+  type SearchList,
+  wordsIn,
+  type WordTest,
+} from '@payments-admin/contract';
+import { activeFacets, type FacetFilters, FACETS, type FacetValues } from './facets';
+
+/** An entry passes a clause by having any one of its keys. */
+export type Clause = number[];
+
+/** FNV-1a, which can carry on from the hash of an earlier text. */
+export function hash(text: string, from = 0x811c9dc5): number {
+  let result = from;
+  for (let at = 0; at < text.length; at++) result = Math.imul(result ^ text.charCodeAt(at), 0x01000193);
+  return result;
+}
+
+// Pieces of four letters are some ten times rarer than trigrams, and there are no more of them.
+const PIECE = 4;
+const MAX_PIECES = 6;
+const MAX_CLAUSES = 8;
+
+interface Layout {
+  seeds: Record<WordTest['how'], number>;
+  /** The lengths of the word starts that have keys. */
+  starts: number[];
+  /** The lengths of the inner pieces that have keys. */
+  pieces: number[];
+}
+
+const layout = (space: string, starts: number[], pieces: number[]): Layout => ({
+  seeds: { is: hash(`${space}=`), starts: hash(`${space}^`), contains: hash(`${space}*`) },
+  starts,
+  pieces,
+});
+
+// Each list has keys for the tests that the ranking puts to it, and no others.
+const LAYOUTS: Record<SearchList, Layout> = {
+  names: layout('names', [1, 2, 3, 4], [3, PIECE]),
+  runs: layout('names', [2, 3, 4], [PIECE]),
+  titles: layout('titles', [1, 2, 3, 4], []),
+  people: layout('people', [1, 2, 3, 4, 5, 6], []),
+  ids: layout('ids', [3, 4], [PIECE]),
+  contacts: layout('contacts', [3, 4], [PIECE]),
+  phones: layout('phones', [4], [PIECE]),
+};
+export const LISTS = Object.keys(LAYOUTS) as SearchList[];
+
+const UNSPACED_PIECES = [1, 2, 3, PIECE];
+
+/** Entries fall into blocks of these sizes by `seq`, so that a search can keep to the newest. */
+export const BLOCK_SIZES = [2 ** 9, 2 ** 12, 2 ** 15, 2 ** 18];
+
+export const blockKey = (size: number, block: number): number => hash(`block ${size} ${block}`);
+
+const facetKey = (facet: string, value: string): number => hash(`${facet}:${value}`);
+
+export function entryKeys(seq: number, document: SearchDocument, facets: FacetValues): number[] {
+  const keys = new Set([
+    ...BLOCK_SIZES.map((size) => blockKey(size, Math.floor(seq / size))),
+    ...FACETS.map((facet) => facetKey(facet, facets[facet])),
+  ]);
+  for (const list of LISTS) {
+    const { seeds, starts, pieces } = LAYOUTS[list];
+    for (const word of wordsIn(document[list])) {
+      if (list !== 'runs') keys.add(hash(word, seeds.is));
+      for (const length of starts) {
+        if (length <= word.length) keys.add(hash(word.slice(0, length), seeds.starts));
+      }
+      const hasShortPieces = (list === 'names' || list === 'people') && isUnspaced(word);
+      for (const length of hasShortPieces ? UNSPACED_PIECES : pieces) {
+        for (let at = 0; at + length <= word.length; at++) {
+          keys.add(hash(word.slice(at, at + length), seeds.contains));
+        }
+      }
+    }
+  }
+  return [...keys];
+}
+
+/** Pieces spread from one end of the text to the other. */
+function spreadPieces(text: string): string[] {
+  const count = Math.min(Math.ceil(text.length / PIECE), MAX_PIECES);
+  const step = count > 1 ? (text.length - PIECE) / (count - 1) : 0;
+  return Array.from({ length: count }, (_, index) => Math.round(index * step)).map((at) =>
+    text.slice(at, at + PIECE),
+  );
+}
+
+/** Keys that an entry has, every one, if it passes the test with this text. */
+function keysOfTest({ list, how }: WordTest, text: string): number[] {
+  const { seeds, starts, pieces } = LAYOUTS[list];
+  if (how === 'is') return [hash(text, seeds.is)];
+  const inner = spreadPieces(text).map((piece) => hash(piece, seeds.contains));
+  if (how === 'contains') return inner;
+  return [hash(text.slice(0, starts.at(-1)), seeds.starts), ...(pieces.length > 0 ? inner.slice(1) : [])];
+}
+
+/** Whatever passes all the clauses of one option passes all of these. */
+function either(options: Clause[][]): Clause[] {
+  const length = Math.max(...options.map((clauses) => clauses.length));
+  return Array.from({ length }, (_, index) => [
+    ...new Set(options.flatMap((clauses) => clauses[index % clauses.length] ?? [])),
+  ]);
+}
+
+/** The first clause of every part, then as many further ones as are worth checking. */
+function together(parts: Clause[][]): Clause[] {
+  const rounds = Array.from({ length: MAX_CLAUSES }, (_, round) =>
+    parts.flatMap((clauses) => clauses.slice(round, round + 1)),
+  );
+  return rounds.flat().slice(0, Math.max(parts.length, MAX_CLAUSES));
+}
+
+/** Clauses that every entry meeting the condition passes, and few others do. */
+export function clausesFor(condition: Condition): Clause[] {
+  if ('all' in condition) return together(condition.all.map(clausesFor));
+  if ('any' in condition) return either(condition.any.map(clausesFor));
+  return either(condition.texts.map((text) => keysOfTest(condition, text).map((key) => [key])));
+}
+
+export const filterClauses = (filters: FacetFilters): Clause[] =>
+  activeFacets(filters).map((facet) => (filters[facet] ?? []).map((value) => facetKey(facet, value)));

@@ -1,0 +1,108 @@
+import {
+  explainMatch,
+  type FoundMerchant,
+  meets,
+  type MerchantCounts,
+  type MerchantPage,
+  type PageQuery,
+  rankingFor,
+  readSearch,
+  SEARCH_COUNT_CAP,
+  type SearchScope,
+} from '@payments-admin/contract';
+import { sql } from 'kysely';
+import { z } from 'zod';
+import { isAnyOf } from '../db/expressions';
+import { readCursor, writeCursor } from '../db/paging';
+import type { Db } from '../db/tables';
+import { selectMerchants } from '../merchants/read';
+import { activeFacets, countsFrom, type FacetFilters, sumOf, without } from './facets';
+import { RELATED_FIELDS } from './reindex';
+import { type Hit, type Position, scanRanks, type Scope, type Survey, survey } from './scan';
+import { spellingsAmong, wordsLike } from './spellings';
+
+export interface SearchRequest extends PageQuery {
+  q: string;
+  filters: FacetFilters;
+  scope: SearchScope;
+}
+
+const LIST = 'merchant-search';
+const Position = z.object({ rank: z.int().min(0), seq: z.int().min(0) });
+const START: Position = { rank: -1, seq: 0 };
+
+async function prepare(db: Db, { q, filters, scope }: SearchRequest): Promise<Scope | undefined> {
+  const typed = readSearch(q);
+  const { newest, known } = await db
+    .selectNoFrom([
+      sql<number>`(select coalesce(max(seq), 0) from search_entries)`.as('newest'),
+      (typed.spellable.length > 0 ? wordsLike(typed.spellable) : sql<string[]>`'[]'::json`).as('known'),
+    ])
+    .executeTakeFirstOrThrow();
+  const ranking = rankingFor(typed, spellingsAmong(typed.spellable, known), scope);
+  return ranking && { ranking, filters, newest };
+}
+
+const inOrder = (a: Position, b: Position): number => a.rank - b.rank || b.seq - a.seq;
+
+/** Ranks the entries of a survey that found them all, or else has the index find the next ones. */
+async function nextHits(db: Db, scope: Scope, { entries }: Survey, after: Position, limit: number) {
+  if (!entries) return scanRanks(db, scope, after, limit);
+  return entries
+    .map((entry): Hit => {
+      const rank = scope.ranking.ranks.findIndex(({ condition }) => meets(entry, condition));
+      return { rank, seq: entry.seq, merchantId: entry.merchantId };
+    })
+    .filter((hit) => inOrder(after, hit) < 0)
+    .sort(inOrder)
+    .slice(0, limit);
+}
+
+async function pageFrom(db: Db, scope: Scope, found: Survey, after: Position, request: SearchRequest) {
+  const next = await nextHits(db, scope, found, after, request.limit + 1);
+  const hits = next.slice(0, request.limit);
+  const last = next.length > hits.length && hits.at(-1);
+  const ids = hits.map(({ merchantId }) => merchantId);
+  const rows =
+    hits.length === 0
+      ? []
+      : await selectMerchants(db).select(RELATED_FIELDS).where(isAnyOf('merchants.id', ids)).execute();
+
+  const items = hits.flatMap(({ merchantId, rank }): FoundMerchant | [] => {
+    const [row, earned] = [rows.find(({ id }) => id === merchantId), scope.ranking.ranks[rank]];
+    if (!row || !earned) return [];
+    const { team: _team, processorAccountId: _account, ...merchant } = row;
+    return { ...merchant, match: explainMatch(row, earned) };
+  });
+  return { items, nextCursor: last ? writeCursor(LIST, { rank: last.rank, seq: last.seq }) : null };
+}
+
+/** One page of the merchants that match, best first. */
+export async function searchMerchants(db: Db, request: SearchRequest): Promise<MerchantPage> {
+  const after = request.cursor === undefined ? START : readCursor(request.cursor, LIST, Position);
+  const scope = await prepare(db, request);
+  if (!scope) return { items: [], nextCursor: null };
+  return pageFrom(db, scope, await survey(db, scope, scope.filters), after, request);
+}
+
+/** The first page, with its counts. */
+export async function searchAndCount(db: Db, request: SearchRequest): Promise<MerchantPage & MerchantCounts> {
+  const { filters } = request;
+  const scope = await prepare(db, request);
+  if (!scope) return { items: [], nextCursor: null, ...countsFrom([[]], filters, false) };
+
+  // Most searches have few matches, and then this one survey tells everything.
+  const unfiltered = await survey(db, { ...scope, filters: {} }, filters);
+  const capped = sumOf(unfiltered.tallies) > SEARCH_COUNT_CAP;
+  const narrowing = capped ? activeFacets(filters) : [];
+  const filtered = narrowing.length > 0 ? survey(db, scope, filters) : Promise.resolve(unfiltered);
+  const [page, ...surveys] = await Promise.all([
+    filtered.then((found) => pageFrom(db, scope, found, START, request)),
+    filtered,
+    ...(narrowing.length > 1 ? narrowing : []).map((facet) =>
+      survey(db, { ...scope, filters: without(filters, facet) }),
+    ),
+  ]);
+  const samples = [unfiltered, ...surveys].map(({ tallies }) => tallies);
+  return { ...page, ...countsFrom(samples, filters, capped) };
+}
