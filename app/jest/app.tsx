@@ -35,18 +35,18 @@ async function quitApp() {
 }
 
 /** A cold start, with whatever the device holds. */
-export async function launchApp(path) {
+export async function launchApp(path, wrapper) {
   await quitApp();
   if (path) openLink(path);
-  render(<App />);
+  render(<App />, { wrapper });
   await waitFor(() => expect(screen.getAllByRole('heading')).not.toHaveLength(0));
 }
 
 /** Starts the app at a path, already signed in. Gives the API as that same session. */
-export async function openApp(path, account) {
+export async function openApp(path, account, wrapper) {
   const admin = await backend.signIn(account);
   keychain.set('session', JSON.stringify(admin.session));
-  await launchApp(path);
+  await launchApp(path, wrapper);
   return admin;
 }
 

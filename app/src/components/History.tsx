@@ -1,4 +1,4 @@
-import { type AuditEntry, formatMoney } from '@payments-admin/contract';
+import { type AuditEntry, formatBps, formatMoney } from '@payments-admin/contract';
 import { t } from 'i18next';
 import { useHistory } from '@/hooks/useHistory';
 import { formatDate, formatDateTime } from '@/lib/dates';
@@ -32,6 +32,9 @@ const VERBS = {
   reject: BAD,
   verify: GOOD,
   resolve: GOOD,
+  pay: GOOD,
+  complete: GOOD,
+  adjust: { icon: 'swap-vertical', tone: 'info' },
   cancel: BAD,
   retry: { icon: 'refresh', tone: 'info' },
   dismiss: { icon: 'archive-outline', tone: 'neutral' },
@@ -51,8 +54,9 @@ function formatChanged(field: string, value: unknown, currency: string): string 
   if (value === null || value === undefined || value === '') return t('kit.none');
   if (typeof value === 'boolean') return t(value ? 'kit.yes' : 'kit.no');
   if (typeof value === 'number' && field.endsWith('Minor')) return formatMoney(value, currency);
-  if (typeof value === 'string' && field.endsWith('At')) return formatDate(value);
-  if (typeof value === 'string' && /status$/i.test(field)) return humanize(value);
+  if (typeof value === 'number' && field.endsWith('Bps')) return `${formatBps(value)}%`;
+  if (typeof value === 'string' && /(At|On)$/.test(field)) return formatDate(value);
+  if (typeof value === 'string' && /(status|interval|standing|kind)$/i.test(field)) return humanize(value);
   if (Array.isArray(value)) return value.join(', ') || t('kit.none');
   if (typeof value !== 'object') return String(value);
   return Object.entries(value)
@@ -60,7 +64,7 @@ function formatChanged(field: string, value: unknown, currency: string): string 
     .join(', ');
 }
 
-const fieldLabel = (field: string): string => humanize(field.replace(/(Minor|Bps|Ids?|At)$/, ''));
+const fieldLabel = (field: string): string => humanize(field.replace(/(Minor|Bps|Ids?|At|On)$/, ''));
 
 interface HistoryProps {
   targetType: string;

@@ -9,7 +9,13 @@ import { STORED_FOR_MS } from '@/services/query-cache';
 
 interface ReadOptions<Data> extends Pick<
   UseQueryOptions<Data>,
-  'enabled' | 'refetchInterval' | 'staleTime' | 'gcTime' | 'placeholderData'
+  | 'enabled'
+  | 'refetchInterval'
+  | 'staleTime'
+  | 'gcTime'
+  | 'placeholderData'
+  | 'initialData'
+  | 'initialDataUpdatedAt'
 > {
   key: QueryKey;
   read(signal: AbortSignal): Promise<Data>;

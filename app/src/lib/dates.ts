@@ -52,3 +52,13 @@ export const formatAgo = (at: Instant): string => moment(at).fromNow();
 /** When this device last heard something, on its own clock. */
 export const formatAsOf = (at: Instant): string =>
   moment(at).format(moment().isSame(at, 'day') ? 'HH:mm' : 'D MMM, HH:mm');
+
+export const dayOf = (at?: Instant): string => reportingTime(at).format(DAY_FORMAT);
+
+/** The instant at which the reporting time zone's clocks show `time` on `day`. */
+export function instantOf(day: string, time = '00:00'): string {
+  const wall = moment.utc(`${day}T${time}`).valueOf();
+  const corrected = (guess: number): number => guess + wall - reportingTime(guess).valueOf();
+  // Twice, as the first guess may lie across a change of the clocks.
+  return new Date(corrected(corrected(wall))).toISOString();
+}

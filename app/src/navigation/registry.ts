@@ -1,4 +1,6 @@
+import { billingSection } from '@/screens/billing/section';
 import { complianceSection } from '@/screens/compliance/section';
+import { growthSection } from '@/screens/growth/section';
 import { healthSection } from '@/screens/health/section';
 import { homeSection } from '@/screens/home/section';
 import { inboxSection } from '@/screens/inbox/section';
@@ -6,7 +8,9 @@ import { membershipsSection } from '@/screens/memberships/section';
 import { merchantsSection } from '@/screens/merchants/section';
 import { moreSection } from '@/screens/more/section';
 import { notificationsSection } from '@/screens/notifications/section';
+import { operationsSection } from '@/screens/operations/section';
 import { paymentsSection } from '@/screens/payments/section';
+import { referralsSection } from '@/screens/referrals/section';
 import { settingsSection } from '@/screens/settings/section';
 import type { Registry } from './types';
 
@@ -20,6 +24,10 @@ export const registry: Registry = {
   ...notificationsSection,
   ...membershipsSection,
   ...healthSection,
+  ...growthSection,
+  ...billingSection,
+  ...referralsSection,
+  ...operationsSection,
   ...moreSection,
   ...settingsSection,
 };

@@ -1,4 +1,5 @@
 export { compliance } from './compliance';
+export { growth } from './growth';
 export { health } from './health';
 export { home } from './home';
 export { inbox } from './inbox';
@@ -8,8 +9,12 @@ export { memberships } from './memberships';
 export { merchants } from './merchants';
 export { navigation } from './navigation';
 export { notifications } from './notifications';
+export { offers } from './offers';
+export { operations } from './operations';
 export { payments } from './payments';
 export { profile } from './profile';
+export { records, things } from './records';
+export { referrals } from './referrals';
 export { refunds } from './refunds';
 export { settings } from './settings';
 export { signIn } from './sign-in';

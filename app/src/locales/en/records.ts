@@ -1,0 +1,105 @@
+export const records = {
+  add: 'Add {{noun}}',
+  edit: 'Edit {{noun}}',
+  delete: 'Delete {{noun}}',
+  deleteQuestion: 'Delete this {{noun}}?',
+  deleteWarning: '“{{name}}” will be gone for good.',
+  deleted: 'Deleted',
+  confirm: 'Confirm',
+  choose: 'Choose one from the list',
+  noMatchesHint: 'Try another filter, or fewer words.',
+  required: 'Required',
+  timeRule: 'Enter a time on the 24-hour clock, like 14:30',
+  name: 'Name',
+  email: 'Email',
+  price: 'Price',
+  amount: 'Amount',
+  status: 'Status',
+  version: 'Version',
+  notes: 'Notes',
+  searchNames: 'Search by name',
+};
+
+const thing = (title: string, noun: string, empty: string, about: string) => ({ title, noun, empty, about });
+
+/** For each kind of record: its list's title, its name in a sentence, its empty list, and what it is for. */
+export const things = {
+  lead: thing('Leads', 'lead', 'No leads yet', 'Demo requests and enquiries arrive here from the platform.'),
+  plan: thing('Plans', 'plan', 'No plans yet', 'A plan is what a merchant pays each month or year.'),
+  add_on: thing('Add-ons', 'add-on', 'No add-ons yet', 'An add-on is charged with the plan at each renewal.'),
+  coupon: thing(
+    'Coupons',
+    'coupon',
+    'No coupons yet',
+    'A coupon takes a percentage or an amount off each renewal.',
+  ),
+  renewal: thing(
+    'Renewals',
+    'renewal',
+    'No renewals yet',
+    'Each running subscription’s next charge, soonest first.',
+  ),
+  agreement: thing(
+    'Agreements and terms',
+    'version',
+    'No versions yet',
+    'Once a version takes effect, it never changes.',
+  ),
+  partner: thing('Partners', 'partner', 'No partners yet', 'Partners earn by referring merchants.'),
+  payout: thing('Payouts', 'payout', 'No payouts yet', 'A payout comes out of a partner’s balance.'),
+  campaign: thing(
+    'Campaigns',
+    'campaign',
+    'No campaigns yet',
+    'A campaign adds a bonus to referrals for a time.',
+  ),
+  tier: thing('Tiers', 'tier', 'No tiers yet', 'A partner’s tier sets their commission.'),
+  referral_rule: thing(
+    'Referral rules',
+    'rule',
+    'No rules yet',
+    'A rule says when a referral earns its reward.',
+  ),
+  fraud_flag: thing(
+    'Fraud review',
+    'fraud flag',
+    'No open flags',
+    'An open flag blocks its partner’s payouts.',
+  ),
+  product: thing(
+    'Hardware',
+    'product',
+    'No products yet',
+    'What the hardware store sells, and how many are left.',
+  ),
+  device: thing(
+    'Devices',
+    'device',
+    'No devices yet',
+    'A device is online if it has reported in the last five minutes.',
+  ),
+  installation: thing(
+    'Installations',
+    'installation',
+    'No installations booked',
+    'Visits to set up a merchant’s hardware.',
+  ),
+  technician: thing(
+    'Technicians',
+    'technician',
+    'No technicians yet',
+    'The people who install hardware, by region.',
+  ),
+  fundraiser: thing(
+    'Fundraising',
+    'fundraiser',
+    'Nothing to verify',
+    'Merchants who ask to collect for a cause wait here.',
+  ),
+  release: thing(
+    'App releases',
+    'release',
+    'No releases yet',
+    'A record of what shipped on each platform, and when.',
+  ),
+};

@@ -1,0 +1,64 @@
+import { type AddOn, AddOnFields, typedAmount } from '@payments-admin/contract';
+import { t } from 'i18next';
+import { AmountField, Hero, SwitchField, TextField, useSchemaForm } from '@/components';
+import { useSubscriptionService } from '@/services/subscriptions';
+import { RecordForm, type RecordFormProps, type RecordProps, RecordsScreen, useMoney } from '../records';
+import { activeChips, activePill } from './offer';
+
+function AddOnFacts({ record: addOn }: RecordProps<AddOn>) {
+  const { money } = useMoney();
+  return (
+    <Hero
+      label={t('offers.eachRenewal')}
+      figure={money(addOn.priceMinor)}
+      title={addOn.name}
+      badge={activePill(addOn)}
+    />
+  );
+}
+
+function AddOnForm(props: RecordFormProps<AddOn>) {
+  const { name = '', priceMinor, active = true } = props.record ?? {};
+  const { currency, asTyped } = useMoney();
+  const form = useSchemaForm(AddOnFields.extend({ priceMinor: typedAmount(currency) }), {
+    name,
+    priceMinor: asTyped(priceMinor),
+    active,
+  });
+  const { control } = form;
+  return (
+    <RecordForm thing="add_on" source={useSubscriptionService().addOns} form={form} {...props}>
+      <TextField control={control} name="name" label={t('records.name')} />
+      <AmountField
+        control={control}
+        name="priceMinor"
+        label={t('records.price')}
+        hint={t('offers.eachRenewal')}
+        currency={currency}
+      />
+      <SwitchField control={control} name="active" label={t('offers.active')} hint={t('offers.activeHint')} />
+    </RecordForm>
+  );
+}
+
+export function AddOnsScreen() {
+  const { addOns } = useSubscriptionService();
+  const { money } = useMoney();
+  return (
+    <RecordsScreen
+      thing="add_on"
+      icon="extension-puzzle-outline"
+      source={addOns}
+      chips={activeChips()}
+      row={(addOn) => ({
+        title: addOn.name,
+        value: money(addOn.priceMinor),
+        meta: t('offers.eachRenewal'),
+        badge: activePill(addOn),
+      })}
+      Facts={AddOnFacts}
+      Form={AddOnForm}
+      remove={addOns.remove}
+    />
+  );
+}

@@ -1,0 +1,147 @@
+import {
+  AmountMinor,
+  type Coupon,
+  CouponFields,
+  hasExpired,
+  PercentOff,
+  typedAmount,
+} from '@payments-admin/contract';
+import { t } from 'i18next';
+import moment from 'moment';
+import { useState } from 'react';
+import { z } from 'zod';
+import {
+  AmountField,
+  DateField,
+  Hero,
+  SegmentedControl,
+  StatusPill,
+  SwitchField,
+  TextField,
+  useSchemaForm,
+} from '@/components';
+import { DAY_FORMAT, dayOf, formatDate, formatDateTime, instantOf } from '@/lib/dates';
+import { useSubscriptionService } from '@/services/subscriptions';
+import {
+  labelled,
+  RecordForm,
+  type RecordFormProps,
+  type RecordProps,
+  RecordsScreen,
+  typedCount,
+  useMoney,
+} from '../records';
+import { activeChips, activePill } from './offer';
+
+const KINDS = ['percent', 'amount'] as const;
+
+// A coupon expires at the first moment after its last day.
+const lastDayOf = (expiresAt: string): string => dayOf(Date.parse(expiresAt) - 1);
+const endOf = (day: string): string => instantOf(moment.utc(day).add(1, 'day').format(DAY_FORMAT));
+
+const discountOf = ({ percentOff, amountOffMinor }: Coupon, money: (minor: number) => string): string =>
+  t('offers.coupons.off', { discount: amountOffMinor === null ? `${percentOff}%` : money(amountOffMinor) });
+
+const validity = ({ expiresAt }: Coupon): string =>
+  expiresAt
+    ? t('offers.coupons.until', { date: formatDate(lastDayOf(expiresAt)) })
+    : t('offers.coupons.noExpiry');
+
+const pill = (coupon: Coupon) =>
+  hasExpired(coupon, new Date()) ? (
+    <StatusPill label={t('offers.expired')} tone="warning" />
+  ) : (
+    activePill(coupon)
+  );
+
+function CouponFacts({ record: coupon }: RecordProps<Coupon>) {
+  const { money } = useMoney();
+  return (
+    <Hero
+      label={t('offers.eachRenewal')}
+      figure={discountOf(coupon, money)}
+      title={coupon.code}
+      caption={validity(coupon)}
+      badge={pill(coupon)}
+    />
+  );
+}
+
+function CouponForm(props: RecordFormProps<Coupon>) {
+  const { code = '', percentOff, amountOffMinor, expiresAt = null, active = true } = props.record ?? {};
+  const { currency, asTyped } = useMoney();
+  const [kind, setKind] = useState<(typeof KINDS)[number]>(amountOffMinor ? 'amount' : 'percent');
+  const lastDay = expiresAt && lastDayOf(expiresAt);
+  const unused = z.string().transform(() => null);
+  const schema = CouponFields.extend({
+    percentOff: kind === 'percent' ? typedCount(PercentOff) : unused,
+    amountOffMinor: kind === 'amount' ? typedAmount(currency).pipe(AmountMinor) : unused,
+    expiresAt: z
+      .string()
+      .nullable()
+      .transform((day) => (day === lastDay ? expiresAt : day && endOf(day))),
+  });
+  const form = useSchemaForm(schema, {
+    code,
+    percentOff: String(percentOff ?? ''),
+    amountOffMinor: asTyped(amountOffMinor),
+    expiresAt: lastDay,
+    active,
+  });
+  const { control } = form;
+
+  return (
+    <RecordForm thing="coupon" source={useSubscriptionService().coupons} form={form} {...props}>
+      <TextField control={control} name="code" kind="code" label={t('offers.coupons.code')} />
+      <SegmentedControl
+        label={t('offers.coupons.discount')}
+        options={labelled(KINDS, (value) => t(`offers.coupons.kind.${value}`))}
+        value={kind}
+        onChange={(value) => setKind(value)}
+      />
+      {kind === 'percent' ? (
+        <TextField
+          control={control}
+          name="percentOff"
+          kind="integer"
+          label={t('offers.coupons.percentOff')}
+        />
+      ) : (
+        <AmountField
+          control={control}
+          name="amountOffMinor"
+          label={t('offers.coupons.amountOff')}
+          currency={currency}
+        />
+      )}
+      <DateField control={control} name="expiresAt" optional label={t('offers.coupons.lastDay')} />
+      <SwitchField control={control} name="active" label={t('offers.active')} hint={t('offers.activeHint')} />
+    </RecordForm>
+  );
+}
+
+export function CouponsScreen() {
+  const { coupons } = useSubscriptionService();
+  const { money } = useMoney();
+  return (
+    <RecordsScreen
+      thing="coupon"
+      icon="pricetag-outline"
+      source={coupons}
+      search={t('offers.coupons.search')}
+      chips={activeChips()}
+      row={(coupon) => ({
+        title: coupon.code,
+        value: discountOf(coupon, money),
+        meta: validity(coupon),
+        badge: pill(coupon),
+      })}
+      Facts={CouponFacts}
+      Form={CouponForm}
+      remove={coupons.remove}
+      formatChange={(field, value) =>
+        field === 'expiresAt' && value ? formatDateTime(String(value)) : undefined
+      }
+    />
+  );
+}

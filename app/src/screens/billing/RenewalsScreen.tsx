@@ -1,0 +1,71 @@
+import { type Renewal, RenewalDue } from '@payments-admin/contract';
+import { t } from 'i18next';
+import { path } from '@/api/client';
+import { renewals } from '@/api/growth/growth.api';
+import { ActionBar, Avatar, Button, Fact, Hero, RowGroup, StatusPill } from '@/components';
+import { formatDate, formatDay } from '@/lib/dates';
+import { dotted } from '@/lib/text';
+import { useLinks } from '@/navigation/useLinks';
+import { labelled, MerchantFact, type RecordProps, RecordsScreen, useMoney } from '../records';
+
+const overduePill = ({ overdue }: Renewal) =>
+  overdue && <StatusPill label={t('offers.renewals.due.overdue')} tone="danger" />;
+
+function RenewalFacts({ record: renewal }: RecordProps<Renewal>) {
+  const { money } = useMoney();
+  return (
+    <>
+      <Hero
+        label={t('offers.renewals.dueOn', { date: formatDate(renewal.renewsAt) })}
+        figure={money(renewal.amountMinor)}
+        badge={overduePill(renewal)}
+      />
+      <RowGroup>
+        <MerchantFact record={renewal} />
+        <Fact label={t('offers.renewals.plan')} value={renewal.planName} />
+        <Fact label={t('offers.billing')} value={t(`offers.interval.${renewal.interval}`)} />
+        <Fact label={t('offers.renewals.coupon')} value={renewal.couponCode} />
+        <Fact
+          label={t('offers.renewals.subscription')}
+          value={t(`offers.renewals.status.${renewal.status}`)}
+        />
+      </RowGroup>
+    </>
+  );
+}
+
+function OpenSubscription({ record }: RecordProps<Renewal>) {
+  const open = useLinks().linkTo(path`/merchants/${record.merchantId}?tab=subscription`);
+  if (!open) return null;
+  return (
+    <ActionBar>
+      <Button label={t('offers.renewals.open')} onPress={open} className="flex-1" />
+    </ActionBar>
+  );
+}
+
+export function RenewalsScreen() {
+  const { money } = useMoney();
+  return (
+    <RecordsScreen
+      readOnly
+      thing="renewal"
+      icon="repeat-outline"
+      source={renewals}
+      chips={{
+        param: 'due',
+        options: labelled(RenewalDue.options, (due) => t(`offers.renewals.due.${due}`)),
+      }}
+      groupOf={(renewal) => formatDay(renewal.renewsAt)}
+      row={(renewal) => ({
+        leading: <Avatar name={renewal.merchantName} />,
+        title: renewal.merchantName,
+        value: money(renewal.amountMinor),
+        meta: dotted(renewal.planName, renewal.couponCode),
+        badge: overduePill(renewal),
+      })}
+      Facts={RenewalFacts}
+      Actions={OpenSubscription}
+    />
+  );
+}

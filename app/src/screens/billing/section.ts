@@ -1,0 +1,50 @@
+import { ACCESS } from '@payments-admin/contract';
+import type { Section } from '@/navigation/types';
+import { AddOnsScreen } from './AddOnsScreen';
+import { AgreementsScreen } from './AgreementsScreen';
+import { CouponsScreen } from './CouponsScreen';
+import { PlansScreen } from './PlansScreen';
+import { RenewalsScreen } from './RenewalsScreen';
+
+declare module '@/navigation/types' {
+  interface ScreenParams {
+    Plans: { id?: string; active?: string } | undefined;
+    Coupons: { id?: string; q?: string; active?: string } | undefined;
+    AddOns: { id?: string; active?: string } | undefined;
+    Renewals: { id?: string; due?: string } | undefined;
+    Agreements: { id?: string; kind?: string } | undefined;
+  }
+}
+
+export const billingSection = {
+  Plans: {
+    path: 'plans/:id?',
+    component: PlansScreen,
+    audience: ACCESS.growth,
+    menu: { label: 'things.plan.title', icon: 'layers', group: 'billing' },
+  },
+  Coupons: {
+    path: 'coupons/:id?',
+    component: CouponsScreen,
+    audience: ACCESS.growth,
+    menu: { label: 'things.coupon.title', icon: 'pricetag', group: 'billing' },
+  },
+  AddOns: {
+    path: 'add-ons/:id?',
+    component: AddOnsScreen,
+    audience: ACCESS.growth,
+    menu: { label: 'things.add_on.title', icon: 'extension-puzzle', group: 'billing' },
+  },
+  Renewals: {
+    path: 'renewals/:id?',
+    component: RenewalsScreen,
+    audience: ACCESS.growth,
+    menu: { label: 'things.renewal.title', icon: 'repeat', group: 'billing' },
+  },
+  Agreements: {
+    path: 'agreements/:id?',
+    component: AgreementsScreen,
+    audience: ACCESS.growth,
+    menu: { label: 'growth.agreements.menu', icon: 'document-text', group: 'billing' },
+  },
+} satisfies Section;

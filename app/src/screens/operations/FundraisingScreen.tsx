@@ -1,0 +1,78 @@
+import {
+  type FundraisingDecision,
+  FundraisingStatus,
+  type FundraisingVerification,
+} from '@payments-admin/contract';
+import { t } from 'i18next';
+import { decideFundraiser, fundraisers } from '@/api/operations/operations.api';
+import { Avatar, Fact, Hero, ReasonSheet, RowGroup, StatusPill } from '@/components';
+import { useRecordWrite } from '@/hooks/useRecords';
+import { formatDate, formatDay } from '@/lib/dates';
+import { labelled, MerchantFact, Passage, RecordActions, type RecordProps, RecordsScreen } from '../records';
+
+const TONES = { pending: 'warning', verified: 'success', rejected: 'danger' } as const;
+
+const statusName = (status: keyof typeof TONES): string => t(`operations.fundraising.status.${status}`);
+const pill = ({ status }: FundraisingVerification) => (
+  <StatusPill label={statusName(status)} tone={TONES[status]} />
+);
+
+const FundraiserFacts = ({ record }: RecordProps<FundraisingVerification>) => (
+  <>
+    <Hero
+      label={t('operations.fundraising.submitted', { date: formatDate(record.submittedAt) })}
+      title={record.merchantName}
+      badge={pill(record)}
+    />
+    <Passage label={t('operations.fundraising.cause')} text={record.cause} />
+    <RowGroup>
+      <MerchantFact record={record} />
+      <Fact copyable label={t('operations.fundraising.charityNumber')} value={record.charityNumber} />
+    </RowGroup>
+  </>
+);
+
+function FundraiserActions({ record }: RecordProps<FundraisingVerification>) {
+  const decide = useRecordWrite(fundraisers, (decision: FundraisingDecision) =>
+    decideFundraiser(record.id, decision),
+  );
+  const action = (verb: 'verify' | 'reject', status: FundraisingDecision['status']) => ({
+    label: t(`operations.fundraising.${verb}`),
+    sheet: (sheet: { onClose(): void }) => (
+      <ReasonSheet
+        optional={verb === 'verify'}
+        destructive={verb === 'reject'}
+        title={t(`operations.fundraising.${verb}`)}
+        message={t(`operations.fundraising.${verb}Message`, { merchant: record.merchantName })}
+        confirmLabel={t(`operations.fundraising.${verb}`)}
+        savedMessage={statusName(status)}
+        onConfirm={(reason) => decide({ status, reason })}
+        {...sheet}
+      />
+    ),
+  });
+  return (
+    <RecordActions
+      when={record.status === 'pending'}
+      actions={[{ ...action('reject', 'rejected'), variant: 'dangerTonal' }, action('verify', 'verified')]}
+    />
+  );
+}
+
+export const FundraisingScreen = () => (
+  <RecordsScreen
+    thing="fundraiser"
+    icon="heart-outline"
+    source={fundraisers}
+    chips={{ param: 'status', initial: 'pending', options: labelled(FundraisingStatus.options, statusName) }}
+    groupOf={({ submittedAt }) => formatDay(submittedAt)}
+    row={(record) => ({
+      leading: <Avatar name={record.merchantName} />,
+      title: record.merchantName,
+      meta: record.cause,
+      badge: pill(record),
+    })}
+    Facts={FundraiserFacts}
+    Actions={FundraiserActions}
+  />
+);

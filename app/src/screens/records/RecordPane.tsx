@@ -1,0 +1,113 @@
+import upperFirst from 'lodash/upperFirst';
+import { type ComponentType, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { RecordReader } from '@/api/records/records.api';
+import {
+  Button,
+  ConfirmSheet,
+  History,
+  IconButton,
+  Labelled,
+  QueryView,
+  Screen,
+  ScrollBody,
+  shownData,
+} from '@/components';
+import { useOnline } from '@/hooks/useOnline';
+import { type Identified, useRecord } from '@/hooks/useRecords';
+import { useWrite } from '@/hooks/useWrite';
+import { useSelection } from '@/navigation/ListDetail';
+import type { RecordFormProps, RecordProps, Row, Thing } from './types';
+
+export interface RecordPaneProps<Item> {
+  thing: Thing;
+  source: RecordReader<Item>;
+  row(record: Item): Row;
+  Facts: ComponentType<RecordProps<Item>>;
+  /** Pinned under the facts. */
+  Actions?: ComponentType<RecordProps<Item>>;
+  Form?: ComponentType<RecordFormProps<Item>>;
+  remove?(id: string): Promise<unknown>;
+  /** A final record can be neither edited nor deleted. */
+  isFinal?(record: Item): boolean;
+  /** Staff never change this kind, so it has no History. */
+  readOnly?: boolean;
+  formatChange?(field: string, value: unknown): string | undefined;
+}
+
+export function RecordPane<Item extends Identified>({
+  id,
+  thing,
+  source,
+  row,
+  Facts,
+  Actions,
+  Form,
+  remove,
+  isFinal,
+  readOnly,
+  formatChange,
+}: RecordPaneProps<Item> & { id: string }) {
+  const { t } = useTranslation();
+  const { deselect } = useSelection();
+  const isOnline = useOnline();
+  const query = useRecord(source, id);
+  const deletion = useWrite({ write: async () => remove?.(id) });
+  const [open, setOpen] = useState<'edit' | 'delete'>();
+  const record = shownData(query);
+  const noun = t(`things.${thing}.noun`);
+  const onClose = (): void => setOpen(undefined);
+
+  const headerActions = record && !isFinal?.(record) && (
+    <>
+      {remove && (
+        <IconButton
+          icon="trash-outline"
+          color="danger"
+          size={20}
+          label={t('records.delete', { noun })}
+          disabled={!isOnline}
+          onPress={() => setOpen('delete')}
+        />
+      )}
+      {Form && (
+        <Button
+          compact
+          writes
+          variant="tonal"
+          icon="pencil"
+          label={t('kit.edit')}
+          onPress={() => setOpen('edit')}
+          className="mr-2"
+        />
+      )}
+    </>
+  );
+
+  return (
+    <Screen title={upperFirst(noun)} actions={headerActions}>
+      <ScrollBody onRefresh={query.refetch}>
+        <QueryView query={query}>{(loaded) => <Facts record={loaded} />}</QueryView>
+        {record && !readOnly && (
+          <Labelled label={t('kit.history.title')}>
+            <History persist targetType={thing} targetId={id} formatValue={formatChange} />
+          </Labelled>
+        )}
+      </ScrollBody>
+      {record && Actions && <Actions record={record} />}
+      {query.data && Form && open === 'edit' && <Form record={query.data} onClose={onClose} />}
+      {query.data && open === 'delete' && (
+        <ConfirmSheet
+          destructive
+          title={t('records.deleteQuestion', { noun })}
+          message={t('records.deleteWarning', { name: row(query.data).title })}
+          confirmLabel={t('kit.delete')}
+          savedMessage={t('records.deleted')}
+          onConfirm={deletion.mutateAsync}
+          onClose={onClose}
+          onSaved={deselect}
+        />
+      )}
+    </Screen>
+  );
+}
