@@ -27,8 +27,6 @@ const SCALES: Scale[] = [
   evenScale('hour', HOUR * 1000),
 ];
 
-export const GRAINS = SCALES.map(({ grain }) => grain);
-
 /** A bucket of the rollups or, without a grain, a stretch of raw payments. It is added or taken away. */
 export interface Piece {
   grain: Grain | null;

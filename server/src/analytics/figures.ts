@@ -32,7 +32,7 @@ export const paymentFigures = (figures: readonly Figure[], sign: RawBuilder<unkn
   eachFigure(figures, (_, figure) => sql`${sign} * ${OF_A_PAYMENT[figure]}`);
 
 export const summed = (figures: readonly Figure[]): RawBuilder<unknown> =>
-  eachFigure(figures, (column) => sql`sum(${column})`);
+  eachFigure(figures, (column) => sql`sum(${column})::bigint`);
 
 /** A `having` condition: corrections can leave a group with nothing in it. */
 export const hasActivity = sql<boolean>`(sum(tx_count) > 0 or sum(failed_count) > 0)`;

@@ -6,7 +6,6 @@ import { isAnyOf } from '../db/expressions';
 import type { Row, Tx } from '../db/tables';
 import { transact } from '../db/transact';
 import { DAY, secondsAfter } from '../time';
-import { GRAINS } from './buckets';
 import { columnList, FIGURES, isCapturedRow, paymentFigures, summed } from './figures';
 import { periodWindow } from './periods';
 
@@ -27,6 +26,16 @@ const addTo = (table: string, key: string[], rows: RawBuilder<unknown>): RawBuil
     FIGURES.map((figure) => sql.ref(figure)).map((f) => sql`${f} = held.${f} + excluded.${f}`),
   )}`;
 
+/** Sums finer rows into a grain's buckets. */
+const regroup = (
+  finer: string,
+  grain: string,
+  bucket: RawBuilder<unknown>,
+  sources = sql`source`,
+): RawBuilder<unknown> => sql`
+  select ${bucket} as bucket, ${sql.lit(grain)} as grain, source, currency, country, region, ${summed(FIGURES)}
+  from ${sql.table(finer)} group by 1, currency, country, region, ${sources}`;
+
 /**
  * Keeps the trailing starts still until commit, and takes the first shard that no other writer holds. A lone
  * writer always gets shard 0, so reads pay for shards only where writers really met.
@@ -43,11 +52,9 @@ async function claimShard(tx: Tx): Promise<number> {
 /** Adds a query's rows to every rollup. They are rows of `transactions`, each with a `sign` of 1 or -1. */
 export async function addToRollups(tx: Tx, signedPayments: RawBuilder<unknown>): Promise<void> {
   const shard = await claimShard(tx);
-  const buckets = GRAINS.map((grain) => sql`(${sql.lit(grain)}, date_trunc(${sql.lit(grain)}, hour, 'UTC'))`);
   const byPlace = sql`
-    select bucket, grain, source, currency, country, region, ${sql.lit(shard)} as shard, ${summed(FIGURES)}
-    from hours, lateral (values ${sql.join(buckets)}, ('ever', 'epoch')) as buckets (grain, bucket)
-    group by bucket, grain, currency, country, region, rollup (source)`;
+    select bucket, grain, source, currency, country, region, ${sql.lit(shard)} as shard, ${columnList(FIGURES)}
+    from (table hours union all table days union all table months union all table ever) as buckets`;
   const byMerchant = sql`
     select ${columnList(MERCHANT_KEY)}, ${summed(FIGURES)}
     from changes join trailing_starts on created_at >= since
@@ -58,10 +65,10 @@ export async function addToRollups(tx: Tx, signedPayments: RawBuilder<unknown>):
       select created_at, merchant_id, source, currency, country, region, ${paymentFigures(FIGURES, sql`sign`)}
       from (${signedPayments}) as payments where status <> 'pending'
     ),
-    hours as (
-      select date_bin('1 hour', created_at, 'epoch') as hour, source, currency, country, region, ${summed(FIGURES)}
-      from changes group by 1, 2, 3, 4, 5
-    ),
+    hours as (${regroup('changes', 'hour', sql`date_bin('1 hour', created_at, 'epoch')`, sql`rollup (source)`)}),
+    days as (${regroup('hours', 'day', sql`date_bin('1 day', bucket, 'epoch')`)}),
+    months as (${regroup('days', 'month', sql`date_trunc('month', bucket, 'UTC')`)}),
+    ever as (${regroup('months', 'ever', sql`timestamptz 'epoch'`)}),
     places as (${addTo('placeRollups', PLACE_KEY, byPlace)}),
     merchants as (${addTo('merchantRollups', MERCHANT_KEY, byMerchant)})
     insert into merchant_captures as held

@@ -1,0 +1,32 @@
+import { expect, test } from 'vitest';
+import { localDay, periodWindow, stepsOf } from './periods';
+
+const minute = (time) => time.toISOString().slice(0, 16);
+
+// prettier-ignore
+test.each([
+  // period, zone, now, from, previous from, previous to (all in UTC)
+  ['today', 'Europe/London', '2026-07-15T13:00', '2026-07-14T23:00', '2026-07-13T23:00', '2026-07-14T13:00'],
+  ['7d', 'Europe/London', '2026-07-15T13:00', '2026-07-08T23:00', '2026-07-01T23:00', '2026-07-08T13:00'],
+  ['30d', 'Europe/London', '2026-07-15T13:00', '2026-06-15T23:00', '2026-05-16T23:00', '2026-06-15T13:00'],
+  ['12m', 'Europe/London', '2026-07-15T13:00', '2025-07-31T23:00', '2024-07-31T23:00', '2025-07-15T13:00'],
+  ['today', 'Europe/London', '2026-03-29T13:00', '2026-03-29T00:00', '2026-03-28T00:00', '2026-03-28T14:00'],
+  ['today', 'Europe/London', '2026-10-25T14:00', '2026-10-24T23:00', '2026-10-23T23:00', '2026-10-24T13:00'],
+  ['today', 'Asia/Kolkata', '2026-07-15T18:45', '2026-07-15T18:30', '2026-07-14T18:30', '2026-07-14T18:45'],
+  ['today', 'Asia/Kathmandu', '2026-07-15T18:00', '2026-07-14T18:15', '2026-07-13T18:15', '2026-07-14T18:00'],
+  ['12m', 'Europe/London', '2028-02-29T12:00', '2027-03-01T00:00', '2026-03-01T00:00', '2027-02-28T12:00'],
+  // Santiago skips midnight, and Havana has it twice.
+  ['today', 'America/Santiago', '2026-09-06T15:00', '2026-09-06T04:00', '2026-09-05T04:00', '2026-09-05T16:00'],
+  ['today', 'America/Havana', '2026-11-01T17:00', '2026-11-01T04:00', '2026-10-31T04:00', '2026-10-31T16:00'],
+])('%s in %s at %s', (period, zone, now, ...expected) => {
+  const { from, to, previous } = periodWindow(period, new Date(`${now}Z`), zone);
+  expect([to, from, previous.from, previous.to].map(minute)).toEqual([now, ...expected]);
+});
+
+test.each([
+  ['2026-03-29', 23],
+  ['2026-07-15', 24],
+  ['2026-10-25', 25],
+])('%s has %i hours in London', (day, hours) => {
+  expect(stepsOf(localDay(day, 'Europe/London'), 'hour', 'Europe/London')).toHaveLength(hours);
+});
