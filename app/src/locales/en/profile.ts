@@ -44,7 +44,7 @@ export const profile = {
     emptyHint: 'Invite the merchant to a plan by email.',
   },
   fees: {
-    title: 'On each payment',
+    title: 'Fees on each payment',
     percent: 'Percentage',
     fixed: 'Fixed amount',
     edit: 'Edit fees',
@@ -84,7 +84,7 @@ export const profile = {
     waitingPill: 'Waiting',
     waiting:
       'The platform hasn’t made the link yet. We keep asking, and it will appear under Payments setup.',
-    mailed: 'History shows whether its email was delivered.',
+    mailed: 'It goes to the merchant by email. History shows whether that was delivered.',
     unmailed: 'It wasn’t emailed, because no mail server is set up. Share it yourself.',
     copy: 'Copy link',
     share: 'Share',

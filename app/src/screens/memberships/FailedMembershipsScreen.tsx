@@ -15,7 +15,7 @@ import {
 } from '@/components';
 import { useFailedMemberships } from '@/hooks/useOutreach';
 import { formatAgo, formatDate } from '@/lib/dates';
-import { describeStep, stepReached } from '@/lib/registration';
+import { describeStep, LAST_STEP, stepReached } from '@/lib/registration';
 import { useLinks } from '@/navigation/useLinks';
 import type { Tone } from '@/theme';
 import { SubscriptionEmailSheet } from '../merchants/outreach/SubscriptionEmailSheet';
@@ -27,6 +27,7 @@ function MembershipCard({ membership, onEmail }: { membership: FailedMembership;
   const { open } = useLinks();
   const { merchantId: id, merchantName: name, problem, lastEmailedAt } = membership;
   const isStalled = problem === 'stalled';
+  const step = stepReached(membership.merchantStatus, membership.registrationStep);
 
   return (
     <Card flush role="group" aria-label={name}>
@@ -47,9 +48,7 @@ function MembershipCard({ membership, onEmail }: { membership: FailedMembership;
               date: formatDate(membership.since),
             })}
           </Text>
-          <Text variant="meta">
-            {describeStep(stepReached(membership.merchantStatus, membership.registrationStep))}
-          </Text>
+          {step < LAST_STEP && <Text variant="meta">{describeStep(step)}</Text>}
         </View>
       </Touchable>
       <View className="flex-row items-center gap-3 border-t border-line pl-3.5 pr-2.5">
