@@ -28,6 +28,7 @@ export * from './Screen';
 export * from './SearchField';
 export * from './SegmentedControl';
 export * from './ShowMore';
+export * from './ShareBar';
 export * from './Skeleton';
 export * from './StatusPill';
 export * from './Stepper';

@@ -1,0 +1,52 @@
+import { formatDecimal, type ReportDates } from '@payments-admin/contract';
+import { t } from 'i18next';
+import Papa from 'papaparse';
+import type { Figures } from './figures';
+import type { Country } from './places';
+
+// Without it Excel reads the file in the system's legacy encoding.
+const BYTE_ORDER_MARK = '\ufeff';
+// What a spreadsheet would run as a formula, sparing negative numbers.
+const FORMULA = /^(?!-\d+\.\d+$)[=+\-@\t\r]/;
+
+interface CsvScope {
+  currency: string;
+  sourceName: string;
+  dates: ReportDates;
+}
+
+/** One line per region, in the order given. There are no subtotals, so a column sums to the total. */
+export function geographyCsv(countries: Country[], { currency, sourceName, dates }: CsvScope): string {
+  const money = (minor: number | null) => (minor === null ? '' : formatDecimal(minor, currency));
+  const percent = (value: number | null) => value?.toFixed(1) ?? '';
+  const clock = (local: string) => local.replace('T', ' ');
+
+  const cellsOf = (country: string, region: string, figures: Figures) => ({
+    country,
+    region,
+    currency,
+    volume: money(figures.volumeMinor),
+    share: percent(figures.share),
+    payments: figures.txCount,
+    failed: figures.failedCount,
+    average: money(figures.averageMinor),
+    success: percent(figures.successRate),
+    refunded: money(figures.refundedMinor),
+    refundRate: percent(figures.refundRate),
+    previousVolume: money(figures.previous.volumeMinor),
+    change: figures.isNew ? t('geography.new') : percent(figures.volumeChange),
+    successChange: percent(figures.successChange),
+    smallSample: t(figures.isSmallSample ? 'kit.yes' : 'kit.no'),
+    source: sourceName,
+    from: clock(dates.localFrom),
+    to: clock(dates.localTo),
+    timeZone: dates.timeZone,
+  });
+
+  const headings = t('geography.csv', { returnObjects: true });
+  const lines = countries.flatMap((country) =>
+    country.regions.map(({ name, figures }) => cellsOf(country.name, name, figures)),
+  );
+  const options = { columns: Object.keys(headings), header: false, escapeFormulae: FORMULA };
+  return BYTE_ORDER_MARK + Papa.unparse<object>([headings, ...lines], options);
+}

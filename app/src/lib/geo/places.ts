@@ -1,0 +1,119 @@
+import { countryName, type GeoRow, UNKNOWN_PLACE } from '@payments-admin/contract';
+import { t } from 'i18next';
+import deburr from 'lodash/deburr';
+import orderBy from 'lodash/orderBy';
+import uniq from 'lodash/uniq';
+import { containsLoosely } from '../text';
+import { type Figures, figuresOf } from './figures';
+
+/** As the API filters by it: without a region the whole country, and without a country everywhere. */
+export interface PlaceRef {
+  country?: string;
+  region?: string;
+}
+
+export interface Place extends PlaceRef {
+  name: string;
+  figures: Figures;
+}
+
+export interface Country extends Place {
+  country: string;
+  regions: Place[];
+}
+
+export interface Breakdown {
+  total: Place;
+  countries: Country[];
+}
+
+export const isSamePlace = (one: PlaceRef, other: PlaceRef | undefined): boolean =>
+  other !== undefined && one.country === other.country && one.region === other.region;
+
+export function placeName({ country, region }: PlaceRef): string {
+  if (country === undefined) return t('geography.everywhere');
+  if (region !== undefined) return region === UNKNOWN_PLACE ? t('geography.unknownRegion') : region;
+  return country === UNKNOWN_PLACE ? t('geography.unknownCountry') : countryName(country);
+}
+
+/** With its country, since region names repeat. */
+export const fullPlaceName = ({ country, region }: PlaceRef): string =>
+  region === undefined ? placeName({ country }) : `${placeName({ country, region })}, ${placeName({ country })}`;
+
+const countryOf = (row: GeoRow): string => row.country ?? UNKNOWN_PLACE;
+
+/** Groups the rows of one currency by country. Rows of any other are left out, never added in. */
+export function breakDown(allRows: readonly GeoRow[], currency: string): Breakdown {
+  const rows = allRows.filter((row) => row.currency === currency);
+  const total = figuresOf(rows);
+  const placeOf = (ref: PlaceRef, parts: GeoRow[]): Place => ({
+    ...ref,
+    name: placeName(ref),
+    figures: figuresOf(parts, total.volumeMinor),
+  });
+
+  const countries = uniq(rows.map(countryOf)).map((country) => {
+    const parts = rows.filter((row) => countryOf(row) === country);
+    const regions = parts.map((row) => placeOf({ country, region: row.region ?? UNKNOWN_PLACE }, [row]));
+    return { ...placeOf({ country }, parts), country, regions };
+  });
+  return { total: { name: placeName({}), figures: total }, countries };
+}
+
+export const findPlace = ({ total, countries }: Breakdown, ref: PlaceRef): Place | undefined =>
+  [total, ...countries, ...countries.flatMap(({ regions }) => regions)].find((place) => isSamePlace(place, ref));
+
+/** A lone unknown region would only repeat its country's row. */
+export const hasRegions = ({ regions }: Country): boolean =>
+  regions.some(({ region }) => region !== UNKNOWN_PLACE);
+
+const isNamed = ({ country, name }: Country, typed: string): boolean =>
+  containsLoosely(name, typed) || country === typed.trim().toUpperCase().replace(/^UK$/, 'GB');
+
+/** A country found by its name or code keeps all its regions; any other keeps those that match. */
+export const searchCountries = (countries: Country[], typed: string): Country[] =>
+  countries.flatMap((country) => {
+    if (isNamed(country, typed)) return country;
+    const regions = country.regions.filter(({ name }) => containsLoosely(name, typed));
+    return regions.length > 0 ? { ...country, regions } : [];
+  });
+
+const SORT_VALUES = {
+  place: ({ name }) => deburr(name).toLowerCase(),
+  volume: ({ figures }) => figures.volumeMinor,
+  share: ({ figures }) => figures.volumeMinor,
+  payments: ({ figures }) => figures.txCount,
+  average: ({ figures }) => figures.averageMinor,
+  success: ({ figures }) => figures.successRate,
+  refunds: ({ figures }) => figures.refundRate,
+  change: ({ figures }) => (figures.isNew ? Infinity : figures.volumeChange),
+} satisfies Record<string, (place: Place) => string | number | null>;
+
+export type Column = keyof typeof SORT_VALUES;
+export const COLUMNS = Object.keys(SORT_VALUES) as Column[];
+
+export interface Sort {
+  column: Column;
+  order: 'asc' | 'desc';
+}
+
+/** A column starts at the end that people look for: A, the worst success rate, the largest of the rest. */
+export const firstOrderOf = (column: Column): Sort['order'] =>
+  column === 'place' || column === 'success' ? 'asc' : 'desc';
+
+export function nextSort(column: Column, current: Sort): Sort {
+  if (column !== current.column) return { column, order: firstOrderOf(column) };
+  return { column, order: current.order === 'asc' ? 'desc' : 'asc' };
+}
+
+/** Places with no value come last in either order. */
+export function sortCountries(countries: Country[], { column, order }: Sort): Country[] {
+  const valueOf = SORT_VALUES[column];
+  const sorted = <Row extends Place>(places: Row[]): Row[] =>
+    orderBy(
+      places,
+      [(place) => valueOf(place) === null, valueOf, SORT_VALUES.volume, SORT_VALUES.place],
+      ['asc', order, 'desc', 'asc'],
+    );
+  return sorted(countries).map((country) => ({ ...country, regions: sorted(country.regions) }));
+}
