@@ -9,6 +9,7 @@ export * from './geo';
 export * from './growth';
 export * from './health';
 export * from './inbox';
+export * from './insights';
 export * from './lists';
 export * from './merchant-settings';
 export * from './merchants';

@@ -24,6 +24,8 @@ interface PagedListProps<Item> {
   groupOf?(item: Item): string;
   /** Scrolls with the rows, and stays through loading, empty and failed states. */
   header?: ReactNode;
+  /** Stays where it is when the filters change, for a header that holds them. */
+  keepsScroll?: boolean;
   empty: ReactNode;
 }
 
@@ -36,6 +38,7 @@ export function PagedList<Item>({
   renderItem,
   groupOf,
   header,
+  keepsScroll,
   empty,
 }: PagedListProps<Item>) {
   const { t } = useTranslation();
@@ -49,8 +52,8 @@ export function PagedList<Item>({
 
   useEffect(() => {
     // The old rows are standing in for a new search or filter, whose results start at the top.
-    if (list.isPlaceholderData) rows.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [list.isPlaceholderData]);
+    if (list.isPlaceholderData && !keepsScroll) rows.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [list.isPlaceholderData, keepsScroll]);
 
   if (!items?.length) {
     return (

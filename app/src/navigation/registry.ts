@@ -1,5 +1,7 @@
+import { analyticsSection } from '@/screens/analytics/section';
 import { billingSection } from '@/screens/billing/section';
 import { complianceSection } from '@/screens/compliance/section';
+import { earningsSection } from '@/screens/earnings/section';
 import { growthSection } from '@/screens/growth/section';
 import { healthSection } from '@/screens/health/section';
 import { homeSection } from '@/screens/home/section';
@@ -17,6 +19,8 @@ import type { Registry } from './types';
 /** Within a menu group, entries are listed in this order. */
 export const registry: Registry = {
   ...homeSection,
+  ...analyticsSection,
+  ...earningsSection,
   ...merchantsSection,
   ...paymentsSection,
   ...complianceSection,

@@ -14,6 +14,7 @@ import { royaltyRoutes } from '../growth/royalties';
 import { healthRoutes } from '../health/routes';
 import { inboxRoutes } from '../inbox/routes';
 import { ingestRoutes } from '../ingest/routes';
+import { insightRoutes } from '../insights/routes';
 import { liveRoutes } from '../live/routes';
 import { mailRoutes } from '../mail/routes';
 import { merchantRoutes } from '../merchants/routes';
@@ -49,6 +50,7 @@ export const ROUTES: Routes[] = [
   healthRoutes,
   inboxRoutes,
   ingestRoutes,
+  insightRoutes,
   installationRoutes,
   leadRoutes,
   liveRoutes,

@@ -1,6 +1,9 @@
+export { analytics } from './analytics';
 export { compliance } from './compliance';
 export { growth } from './growth';
 export { health } from './health';
+export { earnings } from './earnings';
+export { geography } from './geography';
 export { home } from './home';
 export { inbox } from './inbox';
 export { kit } from './kit';
