@@ -9,7 +9,14 @@ export type FunnelStage = z.infer<typeof FunnelStage>;
 export const MerchantHealth = z.enum(['healthy', 'at_risk', 'inactive']);
 export type MerchantHealth = z.infer<typeof MerchantHealth>;
 
-export const HealthReason = z.enum(['never_paid', 'no_recent_payment', 'subscription_failed', 'subscription_past_due', 'low_success_rate', 'trading']);
+export const HealthReason = z.enum([
+  'never_paid',
+  'no_recent_payment',
+  'subscription_failed',
+  'subscription_past_due',
+  'low_success_rate',
+  'trading',
+]);
 export type HealthReason = z.infer<typeof HealthReason>;
 
 /** The filter value for merchants without a plan. No plan's id can be this. */

@@ -1,5 +1,10 @@
 import type { GeoQuery, PlaceQuery } from '@payments-admin/contract';
-import { getGeography, getPlaceTrend, listPlaceMerchants, type PlaceMerchantFilters } from '@/api/analytics/analytics.api';
+import {
+  getGeography,
+  getPlaceTrend,
+  listPlaceMerchants,
+  type PlaceMerchantFilters,
+} from '@/api/analytics/analytics.api';
 import { useLiveInterval } from './useMetrics';
 import { usePagedList } from './usePagedList';
 import { useRead } from './useRead';

@@ -3,7 +3,8 @@ import { getMerchantOverview, listSegment } from '@/api/analytics/analytics.api'
 import { usePagedList } from './usePagedList';
 import { useRead } from './useRead';
 
-export const useMerchantOverview = () => useRead({ key: ['merchant-overview'], read: getMerchantOverview, persist: true });
+export const useMerchantOverview = () =>
+  useRead({ key: ['merchant-overview'], read: getMerchantOverview, persist: true });
 
 export const useSegment = (filters: Filters<SegmentQuery>) =>
   usePagedList({

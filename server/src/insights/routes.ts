@@ -5,7 +5,9 @@ import { listSegment, readOverview } from './segments';
 export const insightRoutes: Routes = (api, context) => {
   const config = { access: ACCESS.dashboard };
 
-  api.get('/analytics/overview', { config, schema: { response: { 200: MerchantOverview } } }, () => readOverview(context));
+  api.get('/analytics/overview', { config, schema: { response: { 200: MerchantOverview } } }, () =>
+    readOverview(context),
+  );
 
   api.get(
     '/analytics/merchants',

@@ -6,7 +6,8 @@ import { aMerchant, aPayment, aPlan, aSubscription, daysAgo } from '../../test/r
 const { signIn, ingest } = await startConsole();
 const admin = await signIn();
 
-const payments = (merchantId, count, fields) => Array.from({ length: count }, () => aPayment({ merchantId, ...fields }));
+const payments = (merchantId, count, fields) =>
+  Array.from({ length: count }, () => aPayment({ merchantId, ...fields }));
 const failed = { status: 'failed' };
 
 await ingest('plans', [aPlan({ id: 'pro', name: 'Pro' })]);
@@ -15,9 +16,14 @@ await ingest('merchants', [
   aMerchant({ id: 'signed-up', status: 'registered', kycStatus: 'not_started' }),
   aMerchant({ id: 'rejected', status: 'registered', kycStatus: 'rejected' }),
   aMerchant({ id: 'closed', status: 'closed', planId: 'pro' }),
-  ...['unpaid', 'lapsed', 'overdue', 'failing', 'borderline', 'few'].map((id) => aMerchant({ id, planId: 'pro' })),
+  ...['unpaid', 'lapsed', 'overdue', 'failing', 'borderline', 'few'].map((id) =>
+    aMerchant({ id, planId: 'pro' }),
+  ),
 ]);
-await ingest('subscriptions', ['overdue', 'lapsed'].map((merchantId) => aSubscription({ merchantId, planId: 'pro', status: 'past_due' })));
+await ingest(
+  'subscriptions',
+  ['overdue', 'lapsed'].map((merchantId) => aSubscription({ merchantId, planId: 'pro', status: 'past_due' })),
+);
 await ingest('transactions', [
   ...payments('unpaid', 1, failed),
   ...payments('lapsed', 1, { createdAt: daysAgo(31) }),
@@ -32,7 +38,7 @@ await ingest('transactions', [
 
 async function listAll(filter) {
   const items = [];
-  for (let cursor = ''; cursor !== null; ) {
+  for (let cursor = ''; cursor !== null;) {
     const page = await admin.read(`/analytics/merchants?${filter}&limit=2&cursor=${cursor}`);
     items.push(...page.items);
     cursor = page.nextCursor;

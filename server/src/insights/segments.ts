@@ -32,11 +32,15 @@ const healthOfReason = sql<MerchantHealth | null>`case
   when reason is not null then 'at_risk' end`;
 
 /** Every merchant with what places it in the funnel, the plans and the health list. Counts and lists both read this. */
-function classified({ db, clock, reporting }: Context) {
-  const window = periodWindow('30d', clock.now(), reporting.timeZone);
+function classified({ db, clock, settings }: Context) {
+  const window = periodWindow('30d', clock.now(), settings.timeZone);
   const recent = db
     .selectFrom(merchantFigures(db, window).as('figures'))
-    .select(['merchantId', sql<number>`sum(tx_count)`.as('txCount'), sql<number>`sum(failed_count)`.as('failedCount')])
+    .select([
+      'merchantId',
+      sql<number>`sum(tx_count)`.as('txCount'),
+      sql<number>`sum(failed_count)`.as('failedCount'),
+    ])
     .groupBy('merchantId');
   const attempts = sql`(recent.tx_count + recent.failed_count)`;
   const reason = sql<HealthReason | null>`case
@@ -80,19 +84,34 @@ export async function readOverview(context: Context): Promise<MerchantOverview> 
     .execute();
   const count = (counts: (group: (typeof groups)[number]) => boolean): number =>
     groups.filter(counts).reduce((sum, group) => sum + group.count, 0);
-  const planNames = new Map(groups.filter(({ isMember }) => isMember).map(({ planId, planName }) => [planId, planName]));
+  const planNames = new Map(
+    groups.filter(({ isMember }) => isMember).map(({ planId, planName }) => [planId, planName]),
+  );
 
   return {
-    funnel: FunnelStage.options.map((stage, index) => ({ stage, count: count(({ stages }) => stages > index) })),
+    funnel: FunnelStage.options.map((stage, index) => ({
+      stage,
+      count: count(({ stages }) => stages > index),
+    })),
     plans: [...planNames]
-      .map(([planId, name]) => ({ planId, name, count: count((group) => group.isMember && group.planId === planId) }))
+      .map(([planId, name]) => ({
+        planId,
+        name,
+        count: count((group) => group.isMember && group.planId === planId),
+      }))
       .sort((one, other) => other.count - one.count || (one.name ?? '').localeCompare(other.name ?? '')),
-    health: MerchantHealth.options.map((health) => ({ health, count: count((group) => group.health === health) })),
+    health: MerchantHealth.options.map((health) => ({
+      health,
+      count: count((group) => group.health === health),
+    })),
     generatedAt: context.clock.now().toISOString(),
   };
 }
 
-export function listSegment(context: Context, { stage, plan, health, ...page }: SegmentQuery): Promise<Page<SegmentMerchant>> {
+export function listSegment(
+  context: Context,
+  { stage, plan, health, ...page }: SegmentQuery,
+): Promise<Page<SegmentMerchant>> {
   let members = classified(context)
     .select(['id', 'name', 'country', 'planName', 'reason', 'lastPaymentAt', 'txCount', 'failedCount'])
     .select(healthOfReason.as('health'));
@@ -102,5 +121,9 @@ export function listSegment(context: Context, { stage, plan, health, ...page }: 
     const isOnPlan = plan === NO_PLAN ? sql<boolean>`plan_id is null` : matching({ planId: plan });
     members = members.where('isMember', '=', true).where(isOnPlan);
   }
-  return fetchPage(members, { list: 'segment', direction: 'desc', by: { createdAt: 'timestamptz', id: 'text' } }, page);
+  return fetchPage(
+    members,
+    { list: 'segment', direction: 'desc', by: { createdAt: 'timestamptz', id: 'text' } },
+    page,
+  );
 }

@@ -29,7 +29,8 @@ export const listPlaceMerchants = (filters: PlaceMerchantFilters, cursor?: strin
 export const listEarnings = (report: ReportQuery, cursor?: string, signal?: AbortSignal) =>
   api.get<EarningsPage>('/earnings', { ...report, cursor }, signal);
 
-export const getMerchantOverview = (signal?: AbortSignal) => api.get<MerchantOverview>('/analytics/overview', {}, signal);
+export const getMerchantOverview = (signal?: AbortSignal) =>
+  api.get<MerchantOverview>('/analytics/overview', {}, signal);
 
 export const listSegment = (filters: Filters<SegmentQuery>, cursor?: string, signal?: AbortSignal) =>
   api.get<Page<SegmentMerchant>>('/analytics/merchants', { ...filters, cursor }, signal);

@@ -29,12 +29,16 @@ const hasVolumeMoved = ({ txCount, previous, isNew, volumeChange }: Figures): bo
   Math.max(txCount, previous.txCount) >= MIN_SAMPLE &&
   (isNew || Math.abs(volumeChange ?? 0) >= MIN_MOVE_PERCENT);
 
-export const volumeMoveOf = ({ volumeMinor, previous }: Figures): number => volumeMinor - previous.volumeMinor;
+export const volumeMoveOf = ({ volumeMinor, previous }: Figures): number =>
+  volumeMinor - previous.volumeMinor;
 
 /** The largest falls in success rate, then the largest moves in volume by amount. */
 export function whatChanged(countries: Country[]): Change[] {
   // A country is named only when none of its regions accounts for the change.
-  const largest = (qualifies: (figures: Figures) => boolean, sizeOf: (figures: Figures) => number): Place[] => {
+  const largest = (
+    qualifies: (figures: Figures) => boolean,
+    sizeOf: (figures: Figures) => number,
+  ): Place[] => {
     const places = countries.flatMap<Place>((country) => {
       const regions = hasRegions(country) ? country.regions.filter(({ figures }) => qualifies(figures)) : [];
       if (regions.length > 0) return regions;

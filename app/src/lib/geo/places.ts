@@ -38,7 +38,9 @@ export function placeName({ country, region }: PlaceRef): string {
 
 /** With its country, since region names repeat. */
 export const fullPlaceName = ({ country, region }: PlaceRef): string =>
-  region === undefined ? placeName({ country }) : `${placeName({ country, region })}, ${placeName({ country })}`;
+  region === undefined
+    ? placeName({ country })
+    : `${placeName({ country, region })}, ${placeName({ country })}`;
 
 const countryOf = (row: GeoRow): string => row.country ?? UNKNOWN_PLACE;
 
@@ -60,21 +62,21 @@ export function breakDown(allRows: readonly GeoRow[], currency: string): Breakdo
   return { total: { name: placeName({}), figures: total }, countries };
 }
 
-export const findPlace = ({ total, countries }: Breakdown, ref: PlaceRef): Place | undefined =>
-  [total, ...countries, ...countries.flatMap(({ regions }) => regions)].find((place) => isSamePlace(place, ref));
-
 /** A lone unknown region would only repeat its country's row. */
 export const hasRegions = ({ regions }: Country): boolean =>
   regions.some(({ region }) => region !== UNKNOWN_PLACE);
 
+const spaced = (text: string): string => text.replace(/[\s-]+/g, ' ');
+const matches = (name: string, typed: string): boolean => containsLoosely(spaced(name), spaced(typed));
+
 const isNamed = ({ country, name }: Country, typed: string): boolean =>
-  containsLoosely(name, typed) || country === typed.trim().toUpperCase().replace(/^UK$/, 'GB');
+  matches(name, typed) || country === typed.trim().toUpperCase().replace(/^UK$/, 'GB');
 
 /** A country found by its name or code keeps all its regions; any other keeps those that match. */
 export const searchCountries = (countries: Country[], typed: string): Country[] =>
   countries.flatMap((country) => {
     if (isNamed(country, typed)) return country;
-    const regions = country.regions.filter(({ name }) => containsLoosely(name, typed));
+    const regions = country.regions.filter(({ name }) => matches(name, typed));
     return regions.length > 0 ? { ...country, regions } : [];
   });
 

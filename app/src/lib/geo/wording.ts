@@ -1,4 +1,9 @@
-import { type ComparedDates, type DateSpan, formatMoney, type TransactionSource } from '@payments-admin/contract';
+import {
+  type ComparedDates,
+  type DateSpan,
+  formatMoney,
+  type TransactionSource,
+} from '@payments-admin/contract';
 import { t } from 'i18next';
 import moment from 'moment';
 import { formatCount, formatPercent, NO_VALUE } from '../numbers';
@@ -36,7 +41,9 @@ export function rowSentence(name: string, figures: Figures, currency: string): s
   const cells = cellTexts(figures, currency);
   const { txCount: count } = figures;
   return [
-    count > 0 ? t('geography.spoken.volume', { ...cells, name, count }) : t('geography.spoken.none', { name }),
+    count > 0
+      ? t('geography.spoken.volume', { ...cells, name, count })
+      : t('geography.spoken.none', { name }),
     spokenChange(figures),
     figures.successRate !== null && t('geography.spoken.success', cells),
     count > 0 && t('geography.spoken.averages', cells),
@@ -49,7 +56,10 @@ export function rowSentence(name: string, figures: Figures, currency: string): s
 export function changeSentence({ kind, place: { figures } }: Change, currency: string): string {
   const { success, volume } = cellTexts(figures, currency);
   if (kind === 'success')
-    return t('geography.changes.success', { success, points: Math.abs(figures.successChange ?? 0).toFixed(1) });
+    return t('geography.changes.success', {
+      success,
+      points: Math.abs(figures.successChange ?? 0).toFixed(1),
+    });
 
   const move = volumeMoveOf(figures);
   const amount = formatMoney(Math.abs(move), currency);
@@ -68,7 +78,11 @@ export function spanText({ localFrom, localTo }: DateSpan): string {
 }
 
 export const comparisonText = (dates: ComparedDates): string =>
-  t('geography.compared', { current: spanText(dates), previous: spanText(dates.previous), zone: dates.timeZone });
+  t('geography.compared', {
+    current: spanText(dates),
+    previous: spanText(dates.previous),
+    zone: dates.timeZone,
+  });
 
 export const sourcesText = (sources: readonly TransactionSource[]): string =>
   sources.map((source) => t(`payments.source.${source}`)).join(', ') || t('geography.allSources');

@@ -7,7 +7,12 @@ export const analytics = {
   counted_one: '{{label}}: {{amount}} merchant',
   counted_other: '{{label}}: {{amount}} merchants',
   funnel: 'Onboarding funnel',
-  stages: { registered: 'Registered', kyc_submitted: 'KYC submitted', approved: 'Approved', first_transaction: 'First transaction' },
+  stages: {
+    registered: 'Registered',
+    kyc_submitted: 'KYC submitted',
+    approved: 'Approved',
+    first_transaction: 'First transaction',
+  },
   conversion: '{{percent}} of the stage before',
   plans: 'Plan distribution',
   noPlan: 'No plan',

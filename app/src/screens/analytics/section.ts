@@ -18,5 +18,10 @@ export const analyticsSection = {
     audience: ACCESS.dashboard,
     menu: { label: 'analytics.title', icon: 'stats-chart', group: 'insights' },
   },
-  Segment: { path: 'analytics/merchants', component: SegmentScreen, audience: ACCESS.dashboard, parent: 'Analytics' },
+  Segment: {
+    path: 'analytics/merchants',
+    component: SegmentScreen,
+    audience: ACCESS.dashboard,
+    parent: 'Analytics',
+  },
 } satisfies Section;

@@ -1,4 +1,10 @@
-import { Currency, Period, PlaceMerchantOrder, requiredText, TransactionSource } from '@payments-admin/contract';
+import {
+  Currency,
+  Period,
+  PlaceMerchantOrder,
+  requiredText,
+  TransactionSource,
+} from '@payments-admin/contract';
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { z } from 'zod';
 import { useLayout } from '@/hooks/useLayout';
@@ -7,7 +13,8 @@ import { readListParam, readParam } from '@/lib/link-params';
 import type { ScreenProps } from '@/navigation/types';
 import { useSignedIn } from '@/stores/session';
 
-type ParamName = 'tab' | 'period' | 'source' | 'currency' | 'q' | 'sort' | 'order' | 'open' | 'country' | 'region' | 'rank';
+type ParamName =
+  'tab' | 'period' | 'source' | 'currency' | 'q' | 'sort' | 'order' | 'open' | 'country' | 'region' | 'rank';
 export type AnalyticsParams = { [Name in ParamName]?: string };
 
 /** As a link's `country`, it opens the total. */

@@ -1,7 +1,25 @@
-import { Currency, type EarningsFigures, type EarningsPage, formatMoney, Period } from '@payments-admin/contract';
+import {
+  Currency,
+  type EarningsFigures,
+  type EarningsPage,
+  formatMoney,
+  Period,
+} from '@payments-admin/contract';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Avatar, Banner, CurrencyControl, EmptyState, Hero, PagedList, PeriodControl, RowCard, Screen, SectionLabel, Text } from '@/components';
+import {
+  Avatar,
+  Banner,
+  CurrencyControl,
+  EmptyState,
+  Hero,
+  PagedList,
+  PeriodControl,
+  RowCard,
+  Screen,
+  SectionLabel,
+  Text,
+} from '@/components';
 import { useEarnings } from '@/hooks/useEarnings';
 import { spanText } from '@/lib/geo/wording';
 import { readParam } from '@/lib/link-params';
@@ -26,7 +44,9 @@ function Totals({ page, totals }: { page: EarningsPage; totals: EarningsFigures 
           {t('earnings.dates', { span: spanText(page), zone: page.timeZone })}
         </Text>
       </Hero>
-      {noFeeCount > 0 && <Banner message={t('earnings.noFee', { count: noFeeCount, payments: formatCount(noFeeCount) })} />}
+      {noFeeCount > 0 && (
+        <Banner message={t('earnings.noFee', { count: noFeeCount, payments: formatCount(noFeeCount) })} />
+      )}
       <SectionLabel className="-mb-2 pl-1 pt-2">{t('earnings.byMerchant')}</SectionLabel>
     </View>
   );
@@ -46,7 +66,13 @@ export function EarningsScreen({ navigation, route }: ScreenProps<'Earnings'>) {
   return (
     <Screen
       title={t('earnings.title')}
-      actions={<CurrencyControl currencies={page?.currencies ?? []} value={currency} onChange={(chosen) => navigation.setParams({ currency: chosen })} />}
+      actions={
+        <CurrencyControl
+          currencies={page?.currencies ?? []}
+          value={currency}
+          onChange={(chosen) => navigation.setParams({ currency: chosen })}
+        />
+      }
     >
       <PagedList
         list={earnings}
@@ -66,10 +92,20 @@ export function EarningsScreen({ navigation, route }: ScreenProps<'Earnings'>) {
               t('earnings.earned', { amount: money(isvEarningsMinor) }),
               t('geography.place.payments', { count: txCount, amount: formatCount(txCount) }),
             )}
-            onPress={canOpen('Transactions') ? () => open('Transactions', { merchantId, period, currency }) : undefined}
+            onPress={
+              canOpen('Transactions')
+                ? () => open('Transactions', { merchantId, period, currency })
+                : undefined
+            }
           />
         )}
-        empty={<EmptyState icon="cash-outline" title={t('earnings.empty', { currency })} hint={t('earnings.emptyHint')} />}
+        empty={
+          <EmptyState
+            icon="cash-outline"
+            title={t('earnings.empty', { currency })}
+            hint={t('earnings.emptyHint')}
+          />
+        }
       />
     </Screen>
   );

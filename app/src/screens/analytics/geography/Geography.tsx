@@ -47,7 +47,11 @@ export function Geography() {
               {countries.length > 0 ? (
                 <PlaceTable countries={countries} layout={layout} />
               ) : (
-                <EmptyState icon="earth-outline" title={t('geography.empty', { currency })} hint={t('geography.emptyHint')} />
+                <EmptyState
+                  icon="earth-outline"
+                  title={t('geography.empty', { currency })}
+                  hint={t('geography.emptyHint')}
+                />
               )}
             </View>
           )}
@@ -56,7 +60,13 @@ export function Geography() {
       {countries.length > 0 && (
         <View className="border-t border-outline bg-card" style={{ paddingBottom: bottomInset }}>
           <View className={classes('w-full max-w-[1200px] self-center px-[17px]', dimming)}>
-            <PlaceRow level="total" place={{ ...total, name: t('geography.total') }} currency={currency} layout={layout} onPress={() => openPlace({})} />
+            <PlaceRow
+              level="total"
+              place={{ ...total, name: t('geography.total') }}
+              currency={currency}
+              layout={layout}
+              onPress={() => openPlace({})}
+            />
           </View>
         </View>
       )}

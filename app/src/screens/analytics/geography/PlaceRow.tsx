@@ -63,14 +63,27 @@ export function PlaceRow({ place, level, currency, layout, isExpanded, isSelecte
       aria-expanded={isExpanded}
       aria-current={isSelected || undefined}
       onPress={() => onPress()}
-      className={classes('min-h-14 flex-row flex-wrap content-center items-center gap-y-1.5 px-3 py-2.5', isSelected && 'bg-primary/5')}
+      className={classes(
+        'min-h-14 flex-row flex-wrap content-center items-center gap-y-1.5 px-3 py-2.5',
+        isSelected && 'bg-primary/5',
+      )}
     >
       <View className={classes('flex-row items-center gap-2', nameCell(layout))}>
         <View aria-hidden className="w-5 items-center">
-          {level === 'country' && (country === UNKNOWN_PLACE ? <Icon name="help-circle-outline" /> : <Text allowFontScaling={false}>{flagOf(country)}</Text>)}
+          {level === 'country' &&
+            (country === UNKNOWN_PLACE ? (
+              <Icon name="help-circle-outline" />
+            ) : (
+              <Text allowFontScaling={false}>{flagOf(country)}</Text>
+            ))}
           {level === 'total' && <Icon name="earth" color="primary" />}
         </View>
-        <View className={classes('flex-1', layout.isStacked ? 'flex-row items-center justify-between gap-3' : 'gap-1.5')}>
+        <View
+          className={classes(
+            'flex-1',
+            layout.isStacked ? 'flex-row items-center justify-between gap-3' : 'gap-1.5',
+          )}
+        >
           <View className="shrink flex-row items-center gap-1">
             <Text variant="label" weight={weight} className="shrink">
               {name}
@@ -86,7 +99,12 @@ export function PlaceRow({ place, level, currency, layout, isExpanded, isSelecte
       </View>
       {layout.columns.map((column) => (
         <View key={column} className={classes('items-end pl-1', figureCell(column))}>
-          <Text variant={size} weight={column === 'volume' ? weight : 'medium'} color={colorOf(column, figures)} tabular>
+          <Text
+            variant={size}
+            weight={column === 'volume' ? weight : 'medium'}
+            color={colorOf(column, figures)}
+            tabular
+          >
             {cells[column]}
             {column === 'success' && figures.isSmallSample && '*'}
           </Text>

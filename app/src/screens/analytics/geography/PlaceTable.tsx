@@ -36,7 +36,9 @@ function CountryRows({ country, layout }: { country: Country; layout: TableLayou
       {isExpanded && (
         <View>
           <View className="gap-1 pl-10 pr-3">
-            {hiddenColumns.length > 0 && <FigureGrid columns={hiddenColumns} figures={country.figures} currency={currency} />}
+            {hiddenColumns.length > 0 && (
+              <FigureGrid columns={hiddenColumns} figures={country.figures} currency={currency} />
+            )}
             <Button
               compact
               variant="tonal"
@@ -50,7 +52,14 @@ function CountryRows({ country, layout }: { country: Country; layout: TableLayou
           {hasRegions(country) &&
             country.regions.map((region) => (
               <View key={region.region} className="border-t border-line">
-                <PlaceRow level="region" place={region} currency={currency} layout={layout} isSelected={isSamePlace(region, place)} onPress={() => openPlace(region)} />
+                <PlaceRow
+                  level="region"
+                  place={region}
+                  currency={currency}
+                  layout={layout}
+                  isSelected={isSamePlace(region, place)}
+                  onPress={() => openPlace(region)}
+                />
               </View>
             ))}
         </View>
@@ -67,9 +76,17 @@ export function PlaceTable({ countries, layout }: { countries: Country[]; layout
 
   return (
     <Labelled label={t('geography.places')} action={<SortChip />}>
-      <SearchField label={t('geography.find')} value={search} onSearch={(text) => change({ q: text || undefined, open: undefined })} />
+      <SearchField
+        label={t('geography.find')}
+        value={search}
+        onSearch={(text) => change({ q: text || undefined, open: undefined })}
+      />
       {shown.length === 0 ? (
-        <EmptyState icon="search-outline" title={t('geography.noMatch')} hint={t('geography.noMatchHint', { currency: scope.currency })} />
+        <EmptyState
+          icon="search-outline"
+          title={t('geography.noMatch')}
+          hint={t('geography.noMatchHint', { currency: scope.currency })}
+        />
       ) : (
         <Card flush>
           <ColumnHeadings layout={layout} />

@@ -17,8 +17,17 @@ export function ScopeControls({ currencies }: { currencies: readonly string[] })
       <View className="shrink grow basis-72">
         <PeriodControl value={scope.period} onChange={(period) => change({ period })} />
       </View>
-      <Chip opens label={sourcesText(scope.source)} selected={scope.source.length > 0} onPress={() => setChoosing(true)} />
-      <CurrencyControl currencies={currencies} value={scope.currency} onChange={(currency) => change({ currency })} />
+      <Chip
+        opens
+        label={sourcesText(scope.source)}
+        selected={scope.source.length > 0}
+        onPress={() => setChoosing(true)}
+      />
+      <CurrencyControl
+        currencies={currencies}
+        value={scope.currency}
+        onChange={(currency) => change({ currency })}
+      />
       {isChoosing && (
         <OptionSheet
           title={t('geography.source')}

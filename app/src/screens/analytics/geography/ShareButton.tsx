@@ -19,9 +19,20 @@ export function ShareButton() {
   function share(): void {
     if (!report) return;
     const name = ['geography', period, ...source, currency, report.localTo.slice(0, 10)].join('-');
-    const text = geographyCsv(sortCountries(countries, sort), { currency, sourceName: sourcesText(source), dates: report });
+    const text = geographyCsv(sortCountries(countries, sort), {
+      currency,
+      sourceName: sourcesText(source),
+      dates: report,
+    });
     shareCsv(`${name}.csv`, text).catch(() => showToast(t('geography.shareFailed'), 'error'));
   }
 
-  return <IconButton icon="share-outline" label={t('geography.share')} disabled={countries.length === 0} onPress={share} />;
+  return (
+    <IconButton
+      icon="share-outline"
+      label={t('geography.share')}
+      disabled={countries.length === 0}
+      onPress={share}
+    />
+  );
 }

@@ -35,7 +35,10 @@ export function ColumnHeadings({ layout }: { layout: TableLayout }) {
             key={column}
             aria-label={t(isSorted ? `geography.sorted.${order}` : 'geography.sortLabel', { column: label })}
             onPress={() => sortBy(column)}
-            className={classes('min-h-12 flex-row items-center gap-0.5', column === 'place' ? nameCell(layout) : `justify-end ${figureCell(column)}`)}
+            className={classes(
+              'min-h-12 flex-row items-center gap-0.5',
+              column === 'place' ? nameCell(layout) : `justify-end ${figureCell(column)}`,
+            )}
           >
             {isSorted && <Icon name={ARROWS[order]} size={12} color="primary" />}
             <Text variant="micro" color={isSorted ? 'primary' : 'muted'}>
@@ -61,8 +64,21 @@ export function SortChip() {
 
   return (
     <>
-      <Chip opens icon={ARROWS[order]} label={t('geography.sortLabel', { column: t(`geography.columns.${column}`) })} onPress={() => setOpen(true)} />
-      {isOpen && <OptionSheet title={t('geography.sortBy')} options={options} value={column} onChoose={sortBy} onClose={() => setOpen(false)} />}
+      <Chip
+        opens
+        icon={ARROWS[order]}
+        label={t('geography.sortLabel', { column: t(`geography.columns.${column}`) })}
+        onPress={() => setOpen(true)}
+      />
+      {isOpen && (
+        <OptionSheet
+          title={t('geography.sortBy')}
+          options={options}
+          value={column}
+          onChoose={sortBy}
+          onClose={() => setOpen(false)}
+        />
+      )}
     </>
   );
 }

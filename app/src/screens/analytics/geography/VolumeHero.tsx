@@ -18,7 +18,13 @@ export function VolumeHero({ figures, currency, dates }: VolumeHeroProps) {
       label={t('geography.columns.volume')}
       figure={formatMoney(figures.volumeMinor, currency)}
       caption={t('geography.previousVolume', { amount: formatMoney(figures.previous.volumeMinor, currency) })}
-      badge={figures.isNew ? <StatusPill tone="info" label={t('geography.new')} /> : <ChangePill change={figures.volumeChange} />}
+      badge={
+        figures.isNew ? (
+          <StatusPill tone="info" label={t('geography.new')} />
+        ) : (
+          <ChangePill change={figures.volumeChange} />
+        )
+      }
     >
       <View className="border-t border-on-hero/20 pt-3">
         <Text variant="caption" color="on-hero-muted">

@@ -18,13 +18,23 @@ export function Funnel({ funnel }: Pick<MerchantOverview, 'funnel'>) {
 
   return (
     <Card className="gap-2">
-      <Stepper labels={labels} done={funnel.filter(({ count }) => count > 0).length} aria-label={labels.join(', ')} />
+      <Stepper
+        labels={labels}
+        done={funnel.filter(({ count }) => count > 0).length}
+        aria-label={labels.join(', ')}
+      />
       {funnel.map(({ stage, count }, index) => {
         const label = t(`analytics.stages.${stage}`);
         const converted = percentOf(count, funnel[index - 1]?.count ?? 0);
-        const conversion = converted === null ? undefined : t('analytics.conversion', { percent: formatPercent(converted) });
+        const conversion =
+          converted === null ? undefined : t('analytics.conversion', { percent: formatPercent(converted) });
         return (
-          <Touchable key={stage} aria-label={spokenCount(label, count, conversion)} onPress={() => open('Segment', { stage })} className="min-h-12 justify-center gap-1.5 py-1">
+          <Touchable
+            key={stage}
+            aria-label={spokenCount(label, count, conversion)}
+            onPress={() => open('Segment', { stage })}
+            className="min-h-12 justify-center gap-1.5 py-1"
+          >
             <View className="flex-row items-center gap-1">
               <Text variant="label" className="flex-1">
                 {label}
@@ -36,7 +46,11 @@ export function Funnel({ funnel }: Pick<MerchantOverview, 'funnel'>) {
             </View>
             <Svg width="100%" height={BAR.height}>
               <Rect {...BAR} width="100%" fill={colors.outline} />
-              <Rect {...BAR} width={`${percentOf(count, funnel[0]?.count ?? 0) ?? 0}%`} fill={colors.primary} />
+              <Rect
+                {...BAR}
+                width={`${percentOf(count, funnel[0]?.count ?? 0) ?? 0}%`}
+                fill={colors.primary}
+              />
             </Svg>
             {conversion !== undefined && <Text variant="caption">{conversion}</Text>}
           </Touchable>

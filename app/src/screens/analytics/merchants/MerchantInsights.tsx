@@ -1,6 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { BlocksSkeleton, EmptyState, Labelled, MenuRow, QueryView, RowGroup, ScrollBody, Text } from '@/components';
+import {
+  BlocksSkeleton,
+  EmptyState,
+  Labelled,
+  MenuRow,
+  QueryView,
+  RowGroup,
+  ScrollBody,
+  Text,
+} from '@/components';
 import { useLayout } from '@/hooks/useLayout';
 import { useMerchantOverview } from '@/hooks/useMerchantOverview';
 import { classes } from '@/lib/classes';
@@ -42,7 +51,11 @@ export function MerchantInsights() {
                         {...HEALTH_LOOKS[health]}
                         title={t(`analytics.states.${health}`)}
                         hint={t(`analytics.stateHints.${health}`)}
-                        aria-label={spokenCount(t(`analytics.states.${health}`), count, t(`analytics.stateHints.${health}`))}
+                        aria-label={spokenCount(
+                          t(`analytics.states.${health}`),
+                          count,
+                          t(`analytics.stateHints.${health}`),
+                        )}
                         trailing={
                           <Text variant="strong" weight="bold" tabular>
                             {formatCount(count)}

@@ -32,7 +32,12 @@ export function PlanDonut({ plans }: Pick<MerchantOverview, 'plans'>) {
 
   return (
     <Card className="flex-row flex-wrap items-center justify-center gap-4">
-      <View accessible role="img" aria-label={spokenCount(t('analytics.plans'), total)} className="items-center justify-center">
+      <View
+        accessible
+        role="img"
+        aria-label={spokenCount(t('analytics.plans'), total)}
+        className="items-center justify-center"
+      >
         <Svg width={SIZE} height={SIZE}>
           {slices.map(({ plan, color, start, length }) => (
             <Circle
@@ -51,7 +56,12 @@ export function PlanDonut({ plans }: Pick<MerchantOverview, 'plans'>) {
       </View>
       <View className="grow basis-44">
         {slices.map(({ plan, label, count, share, color }) => (
-          <Touchable key={plan} aria-label={spokenCount(label, count, share)} onPress={() => open('Segment', { plan })} className="min-h-12 flex-row items-center gap-2">
+          <Touchable
+            key={plan}
+            aria-label={spokenCount(label, count, share)}
+            onPress={() => open('Segment', { plan })}
+            className="min-h-12 flex-row items-center gap-2"
+          >
             <View className="h-2.5 w-2.5 rounded-full" style={{ backgroundColor: color }} />
             <Text variant="label" className="flex-1">
               {label}

@@ -1,4 +1,11 @@
-import { countryName, FunnelStage, MerchantHealth, NO_PLAN, type SegmentMerchant, successRate } from '@payments-admin/contract';
+import {
+  countryName,
+  FunnelStage,
+  MerchantHealth,
+  NO_PLAN,
+  type SegmentMerchant,
+  successRate,
+} from '@payments-admin/contract';
 import { useTranslation } from 'react-i18next';
 import { Avatar, EmptyState, PagedList, RowCard, Screen, StatusPill, Text } from '@/components';
 import { useSegment } from '@/hooks/useMerchantOverview';
@@ -19,7 +26,9 @@ function SegmentRow({ merchant }: { merchant: SegmentMerchant }) {
       leading={<Avatar name={name} />}
       title={name}
       meta={dotted(countryName(merchant.country), merchant.planName)}
-      badge={health && <StatusPill tone={HEALTH_LOOKS[health].tone} label={t(`analytics.states.${health}`)} />}
+      badge={
+        health && <StatusPill tone={HEALTH_LOOKS[health].tone} label={t(`analytics.states.${health}`)} />
+      }
       onPress={canOpen('Merchants') ? () => open('Merchants', { id }) : undefined}
     >
       {reason && (
@@ -43,14 +52,24 @@ export function SegmentScreen({ route: { params } }: ScreenProps<'Segment'>) {
   const plan = params?.plan;
   const merchants = useSegment({ stage, health, plan });
   const planName = plan === NO_PLAN ? t('analytics.noPlan') : plan && merchants.data?.[0]?.planName;
-  const title = dotted(stage && t(`analytics.stages.${stage}`), health && t(`analytics.states.${health}`), planName);
+  const title = dotted(
+    stage && t(`analytics.stages.${stage}`),
+    health && t(`analytics.states.${health}`),
+    planName,
+  );
 
   return (
     <Screen title={title || t('analytics.merchants')} subtitle={t('analytics.title')}>
       <PagedList
         list={merchants}
         renderItem={(merchant) => <SegmentRow merchant={merchant} />}
-        empty={<EmptyState icon="storefront-outline" title={t('analytics.noneHere')} hint={t('analytics.noneHereHint')} />}
+        empty={
+          <EmptyState
+            icon="storefront-outline"
+            title={t('analytics.noneHere')}
+            hint={t('analytics.noneHereHint')}
+          />
+        }
       />
     </Screen>
   );

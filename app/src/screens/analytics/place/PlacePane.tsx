@@ -1,7 +1,18 @@
 import { formatMoney, PlaceMerchantOrder } from '@payments-admin/contract';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Avatar, BlocksSkeleton, Button, EmptyState, Labelled, PagedList, QueryView, RowCard, Screen, SegmentedControl } from '@/components';
+import {
+  Avatar,
+  BlocksSkeleton,
+  Button,
+  EmptyState,
+  Labelled,
+  PagedList,
+  QueryView,
+  RowCard,
+  Screen,
+  SegmentedControl,
+} from '@/components';
 import { useGeography, usePlaceMerchants, usePlaceTrend } from '@/hooks/useGeography';
 import { useLayout } from '@/hooks/useLayout';
 import { breakDown, placeName, type PlaceRef } from '@/lib/geo/places';
@@ -23,7 +34,8 @@ export function PlacePane({ place }: { place: PlaceRef }) {
   const report = useGeography(scope);
   const trend = usePlaceTrend({ ...scope, ...place });
   const merchants = usePlaceMerchants({ ...scope, ...place, sort: rank });
-  const whole = report.data && !report.isPlaceholderData ? breakDown(report.data.rows, currency).total : undefined;
+  const whole =
+    report.data && !report.isPlaceholderData ? breakDown(report.data.rows, currency).total : undefined;
 
   const openPayments = (narrowed: { merchantId?: string; status?: string }): void =>
     open('Transactions', { ...place, period, currency, source: toListParam(source), ...narrowed });
@@ -43,13 +55,21 @@ export function PlacePane({ place }: { place: PlaceRef }) {
         label={t('geography.place.merchants')}
         action={
           canOpen('Transactions') && (
-            <Button compact variant="text" label={t(status ? 'geography.place.failedPayments' : 'geography.place.allPayments')} onPress={() => openPayments({ status })} />
+            <Button
+              compact
+              variant="text"
+              label={t(status ? 'geography.place.failedPayments' : 'geography.place.allPayments')}
+              onPress={() => openPayments({ status })}
+            />
           )
         }
       >
         <SegmentedControl
           label={t('geography.sortBy')}
-          options={PlaceMerchantOrder.options.map((value) => ({ value, label: t(`geography.place.orders.${value}`) }))}
+          options={PlaceMerchantOrder.options.map((value) => ({
+            value,
+            label: t(`geography.place.orders.${value}`),
+          }))}
           value={rank}
           onChange={(chosen) => change({ rank: chosen })}
         />
@@ -60,7 +80,11 @@ export function PlacePane({ place }: { place: PlaceRef }) {
   return (
     <Screen
       title={placeName(place)}
-      subtitle={dotted(place.region && placeName({ country: place.country }), sourcesText(source), t(`kit.period.${period}`))}
+      subtitle={dotted(
+        place.region && placeName({ country: place.country }),
+        sourcesText(source),
+        t(`kit.period.${period}`),
+      )}
       onBack={closePlace}
     >
       <PagedList
@@ -77,7 +101,11 @@ export function PlacePane({ place }: { place: PlaceRef }) {
               t('geography.place.payments', { count: txCount, amount: formatCount(txCount) }),
               failedCount > 0 && t('geography.place.failed', { amount: formatCount(failedCount) }),
             )}
-            onPress={canOpen('Transactions') ? () => openPayments({ merchantId, status: failedCount > 0 ? status : undefined }) : undefined}
+            onPress={
+              canOpen('Transactions')
+                ? () => openPayments({ merchantId, status: failedCount > 0 ? status : undefined })
+                : undefined
+            }
           />
         )}
         empty={<EmptyState icon="storefront-outline" title={t('geography.place.noMerchants')} />}

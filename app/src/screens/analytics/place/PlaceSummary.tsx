@@ -21,7 +21,11 @@ function SourceRow({ name, figures, currency, onPress }: SourceRowProps) {
   const { t } = useTranslation();
   const cells = cellTexts(figures, currency);
   return (
-    <Touchable aria-label={rowSentence(name, figures, currency)} onPress={onPress} className="min-h-12 gap-1.5 px-4 py-3">
+    <Touchable
+      aria-label={rowSentence(name, figures, currency)}
+      onPress={onPress}
+      className="min-h-12 gap-1.5 px-4 py-3"
+    >
       <View className="flex-row flex-wrap items-baseline gap-x-2">
         <Text variant="label">{name}</Text>
         <Text variant="caption" color={colorOf('success', figures)} className="grow">
@@ -52,12 +56,20 @@ export function PlaceSummary({ trend, wholeMinor = 0 }: { trend: PlaceTrend; who
           <Text variant="meta" className="grow">
             {t('home.successRate')}
           </Text>
-          {figures.isSmallSample ? <StatusPill label={t('geography.smallSample')} /> : <ChangePill unit="points" change={figures.successChange} />}
+          {figures.isSmallSample ? (
+            <StatusPill label={t('geography.smallSample')} />
+          ) : (
+            <ChangePill unit="points" change={figures.successChange} />
+          )}
           <Text variant="heading" color={colorOf('success', figures)} tabular>
             {cellTexts(figures, currency).success}
           </Text>
         </View>
-        <FigureGrid columns={['share', 'payments', 'average', 'refunds']} figures={figures} currency={currency} />
+        <FigureGrid
+          columns={['share', 'payments', 'average', 'refunds']}
+          figures={figures}
+          currency={currency}
+        />
       </Card>
       <Labelled label={t(`geography.place.measures.${rank}`)}>
         <Card>

@@ -35,13 +35,15 @@ export function TrendChart({ trend, measure }: { trend: PlaceTrend; measure: 'vo
 
   const valueOf = (point?: TrendPoint): number => point?.[isVolume ? 'volumeMinor' : 'failedCount'] ?? 0;
   const amount = (value: number): string => (isVolume ? formatMoney(value, currency) : formatCount(value));
-  const when = (point?: TrendPoint): string => (point ? moment.utc(point.localStart).format(STEP_FORMATS[step]) : '');
+  const when = (point?: TrendPoint): string =>
+    point ? moment.utc(point.localStart).format(STEP_FORMATS[step]) : '';
   const [peak, previousPeak] = [maxBy(points, valueOf), maxBy(previousPoints, valueOf)];
   const top = Math.max(valueOf(peak), valueOf(previousPeak));
   const steps = Math.max(points.length, previousPoints.length, 2) - 1;
   const x = (index: number): number => INSET + (index / steps) * (width - 2 * INSET);
   const y = (value: number): number => HEIGHT - INSET - (value / (top || 1)) * (HEIGHT - 2 * INSET);
-  const path = (series: TrendPoint[]): string => series.map((point, index) => `${x(index)},${y(valueOf(point))}`).join(' ');
+  const path = (series: TrendPoint[]): string =>
+    series.map((point, index) => `${x(index)},${y(valueOf(point))}`).join(' ');
   const end = x(points.length - 1);
 
   return (
@@ -69,7 +71,13 @@ export function TrendChart({ trend, measure }: { trend: PlaceTrend; measure: 'vo
           <Line key={index} x1={0} x2={width} y1={y(level)} y2={y(level)} stroke={colors.outline} />
         ))}
         <Polygon points={`${x(0)},${y(0)} ${path(points)} ${end},${y(0)}`} fill={color} fillOpacity={0.1} />
-        <Polyline points={path(previousPoints)} fill="none" stroke={colors.muted} strokeWidth={1.5} strokeDasharray={DASHES} />
+        <Polyline
+          points={path(previousPoints)}
+          fill="none"
+          stroke={colors.muted}
+          strokeWidth={1.5}
+          strokeDasharray={DASHES}
+        />
         <Polyline points={path(points)} fill="none" stroke={color} strokeWidth={2} strokeLinejoin="round" />
         <Circle cx={end} cy={y(valueOf(points.at(-1)))} r={3.5} fill={color} />
       </Svg>

@@ -1,0 +1,33 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
+import { backend, openApp } from '../jest/app';
+
+const mockFiles = new Map();
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
+jest.mock('expo-file-system', () => ({
+  Paths: { cache: 'file:///cache' },
+  File: function File(folder, name) {
+    const uri = `${folder}/${name}`;
+    return { uri, create() {}, write: (text) => mockFiles.set(uri, text) };
+  },
+}));
+
+// The server is shared, so each preset takes a currency that no other test uses.
+const currency = Platform.select({ ios: 'RON', android: 'PLN' });
+
+test('shares the table as a file, and drills from a country down to a merchant’s payments', async () => {
+  const { id: merchantId, tradingName } = await backend.addMerchant();
+  await backend.addTransaction({ merchantId, currency, amountMinor: 1250, country: 'GB', region: 'Wales' });
+  await openApp(`/analytics?currency=${currency}`);
+
+  fireEvent.press(await screen.findByRole('button', { name: /^United Kingdom: .*12\.50 from one payment/ }));
+  fireEvent.press(screen.getByRole('button', { name: 'Share as CSV' }));
+  await waitFor(() => expect(shareAsync).toHaveBeenCalled());
+  expect(mockFiles.get(shareAsync.mock.calls[0][0])).toContain(`United Kingdom,Wales,${currency},12.50,`);
+
+  fireEvent.press(await screen.findByRole('button', { name: /^Wales, United Kingdom/ }));
+  await screen.findByLabelText(/^Volume trend\. Highest: .*12\.50/);
+  fireEvent.press(await screen.findByText(tradingName));
+  expect(await screen.findAllByText('Succeeded')).not.toHaveLength(0);
+});
