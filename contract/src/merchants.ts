@@ -44,7 +44,8 @@ export type MerchantDetail = z.infer<typeof MerchantDetail>;
 export const MerchantOption = z.object({ id: z.string(), name: z.string(), country: z.string() });
 export type MerchantOption = z.infer<typeof MerchantOption>;
 
-export const SearchText = z.string().max(200, 'Use at most 200 characters');
+export const MAX_SEARCH_LENGTH = 200;
+export const SearchText = z.string().max(MAX_SEARCH_LENGTH, `Use at most ${MAX_SEARCH_LENGTH} characters`);
 
 export const MerchantOptionQuery = PageQuery.extend({ q: SearchText.optional() });
 export type MerchantOptionQuery = z.infer<typeof MerchantOptionQuery>;

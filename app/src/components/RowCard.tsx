@@ -17,6 +17,8 @@ interface RowCardProps {
   /** Further lines. */
   children?: ReactNode;
   selected?: boolean;
+  /** The arrow keys have reached it. */
+  pointed?: boolean;
   unread?: boolean;
   onPress?(): void;
   'aria-label'?: string;
@@ -30,6 +32,7 @@ export function RowCard({
   badge,
   children,
   selected,
+  pointed,
   unread,
   onPress,
   'aria-label': spokenLabel,
@@ -43,6 +46,7 @@ export function RowCard({
   const content = (
     <>
       {selected && <View className="absolute inset-0 bg-primary/5" />}
+      {pointed && <View className="absolute inset-0 rounded-[15px] border-2 border-primary" />}
       {unread && <View className="absolute bottom-0 left-0 top-0 w-1 bg-primary" />}
       {leading}
       <View className="flex-1 gap-1">

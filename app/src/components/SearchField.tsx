@@ -1,3 +1,4 @@
+import { MAX_SEARCH_LENGTH } from '@payments-admin/contract';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Icon } from './Icon';
@@ -63,7 +64,7 @@ export function SearchField({
         send(text);
         onSubmitEditing?.(event);
       }}
-      maxLength={200}
+      maxLength={MAX_SEARCH_LENGTH}
       autoCapitalize="none"
       autoCorrect={false}
       returnKeyType="search"

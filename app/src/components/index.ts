@@ -26,6 +26,7 @@ export * from './ReportControls';
 export * from './RowCard';
 export * from './Screen';
 export * from './SearchField';
+export * from './SearchMatch';
 export * from './SegmentedControl';
 export * from './ShowMore';
 export * from './ShareBar';

@@ -1,8 +1,26 @@
+import type { FoundMerchantOption } from '@payments-admin/contract';
 import { listMerchantOptions } from '@/api/merchants/merchants.api';
+import { type SearchResults, useCachedMatches, useTypedSearch } from './useMerchantSearch';
 import { usePagedList } from './usePagedList';
 
 export const useMerchantOptions = (q: string) =>
   usePagedList({
     key: ['merchant-options', q],
-    read: (cursor, signal) => listMerchantOptions(q, cursor, signal),
+    read: async (cursor, signal) => ({ ...(await listMerchantOptions(q, cursor, signal)), q }),
   });
+
+/** The merchant search as a picker may use it, whatever the admin's permissions. */
+export function useMerchantOptionSearch(q: string): SearchResults<FoundMerchantOption> {
+  const list = useMerchantOptions(q);
+  const typed = useTypedSearch(list.firstPage?.q);
+  const cached = useCachedMatches(q, list);
+  if (!cached) return { list, typed };
+
+  const data = cached.list.data?.map(({ id, tradingName: name, country, match }) => ({
+    id,
+    name,
+    country,
+    match,
+  }));
+  return { ...cached, list: { ...cached.list, data } };
+}

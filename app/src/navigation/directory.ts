@@ -54,7 +54,10 @@ export function buildDirectory(registry: Registry, permissions: readonly Permiss
     tabs,
     landing: tabs[0]?.name ?? 'More',
     canOpen,
-    resolve: (path) => getStateFromPath(path, config)?.routes[0] as Target | undefined,
+    resolve(path) {
+      const target = getStateFromPath(path, config)?.routes[0] as Target | undefined;
+      return target?.name === 'NotFound' ? undefined : target;
+    },
     destinationOf: (name) => registry[name].parent ?? name,
   };
 }

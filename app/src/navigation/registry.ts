@@ -11,6 +11,7 @@ import { merchantsSection } from '@/screens/merchants/section';
 import { moreSection } from '@/screens/more/section';
 import { notificationsSection } from '@/screens/notifications/section';
 import { operationsSection } from '@/screens/operations/section';
+import { notFoundSection } from '@/screens/not-found/section';
 import { paymentsSection } from '@/screens/payments/section';
 import { referralsSection } from '@/screens/referrals/section';
 import { settingsSection } from '@/screens/settings/section';
@@ -34,4 +35,5 @@ export const registry: Registry = {
   ...operationsSection,
   ...moreSection,
   ...settingsSection,
+  ...notFoundSection,
 };

@@ -1,9 +1,9 @@
 import type {
   Filters,
-  Merchant,
+  FoundMerchantOption,
   MerchantDetail,
   MerchantEdit,
-  MerchantOption,
+  MerchantPage,
   MerchantQuery,
   NewMerchant,
   Page,
@@ -13,10 +13,10 @@ import type {
 import { api, path } from '../client';
 
 export const listMerchants = (filters: Filters<MerchantQuery>, cursor?: string, signal?: AbortSignal) =>
-  api.get<Page<Merchant>>('/merchants', { ...filters, cursor }, signal);
+  api.get<MerchantPage>('/merchants', { ...filters, cursor }, signal);
 
 export const listMerchantOptions = (q: string, cursor?: string, signal?: AbortSignal) =>
-  api.get<Page<MerchantOption>>('/merchant-options', { q, cursor }, signal);
+  api.get<Page<FoundMerchantOption>>('/merchant-options', { q, cursor }, signal);
 
 export const getMerchant = (id: string, signal?: AbortSignal) =>
   api.get<MerchantDetail>(path`/merchants/${id}`, {}, signal);

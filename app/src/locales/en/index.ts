@@ -19,5 +19,6 @@ export { profile } from './profile';
 export { records, things } from './records';
 export { referrals } from './referrals';
 export { refunds } from './refunds';
+export { search } from './search';
 export { settings } from './settings';
 export { signIn } from './sign-in';

@@ -48,7 +48,11 @@ export function HomeScreen({ navigation, route }: ScreenProps<'Home'>) {
       )}
       actions={
         canOpen('Merchants') && (
-          <IconButton icon="search-outline" label={t('home.search')} onPress={() => open('Merchants')} />
+          <IconButton
+            icon="search-outline"
+            label={t('home.search')}
+            onPress={() => open('Merchants', { focus: 'search' })}
+          />
         )
       }
     >

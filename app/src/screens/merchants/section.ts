@@ -1,10 +1,11 @@
 import { ACCESS } from '@payments-admin/contract';
 import type { Section } from '@/navigation/types';
+import type { FilterParams } from './list/filters';
 import { MerchantsScreen } from './MerchantsScreen';
 
 declare module '@/navigation/types' {
   interface ScreenParams {
-    Merchants: { id?: string; tab?: string; q?: string; status?: string } | undefined;
+    Merchants: ({ id?: string; tab?: string; q?: string; focus?: 'search' } & FilterParams) | undefined;
   }
 }
 

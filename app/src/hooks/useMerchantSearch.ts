@@ -1,0 +1,118 @@
+import {
+  type FoundMerchant,
+  type KycStatus,
+  type MerchantFacets,
+  type MerchantPage,
+  type MerchantStatus,
+  readSearch,
+  searchAmong,
+  type TypedSearch,
+} from '@payments-admin/contract';
+import sum from 'lodash/sum';
+import { useMemo } from 'react';
+import { listMerchants } from '@/api/merchants/merchants.api';
+import { cachedMerchants } from '@/services/cached-merchants';
+import { useOnline } from './useOnline';
+import { type PagedRead, usePagedList } from './usePagedList';
+
+export interface MerchantFilters {
+  status: MerchantStatus[];
+  plan: string[];
+  kyc: KycStatus[];
+  country: string[];
+}
+
+export interface Count {
+  value: number;
+  /** The server stopped counting, so there may be more. */
+  isCapped: boolean;
+}
+
+export interface SearchResults<Item> {
+  list: PagedRead<Item>;
+  /** The search that the rows answer, which trails the box while a reply is awaited. */
+  typed: TypedSearch | undefined;
+  /** Offline, the number of cached merchants that were searched in place of the server's. */
+  searchedOffline?: number;
+}
+
+export interface MerchantSearch extends SearchResults<FoundMerchant> {
+  total?: Count;
+  hidden?: Count;
+  facets?: { counts: MerchantFacets; isCapped: boolean };
+}
+
+export const useTypedSearch = (q: string | undefined): TypedSearch | undefined =>
+  useMemo(() => (q ? readSearch(q) : undefined), [q]);
+
+/** The matches among the cached merchants, for as long as the server is away and has not answered this search. */
+export function useCachedMatches(
+  q: string,
+  remote: PagedRead<unknown>,
+): SearchResults<FoundMerchant> | undefined {
+  const isNeeded = !useOnline() && (remote.data === undefined || remote.isPlaceholderData);
+  const typed = useTypedSearch(q);
+  const cached = useMemo(() => (isNeeded ? cachedMerchants() : undefined), [isNeeded]);
+  const data = useMemo(
+    () => (cached && typed ? searchAmong(cached.merchants, typed) : cached?.merchants),
+    [cached, typed],
+  );
+  if (!cached?.merchants.length) return undefined;
+
+  const list = { ...remote, data, dataUpdatedAt: cached.asOf, isPlaceholderData: false, hasMore: false };
+  return { list, typed, searchedOffline: cached.merchants.length };
+}
+
+function passes(merchant: FoundMerchant, { status, plan, kyc, country }: MerchantFilters): boolean {
+  const allows = (chosen: (string | null)[], value: string | null) =>
+    !chosen.length || chosen.includes(value);
+  return (
+    allows(status, merchant.status) &&
+    allows(plan, merchant.planId) &&
+    allows(kyc, merchant.kycStatus) &&
+    allows(country, merchant.country)
+  );
+}
+
+function filterCached(matches: SearchResults<FoundMerchant>, filters: MerchantFilters): MerchantSearch {
+  const all = matches.list.data ?? [];
+  const data = all.filter((merchant) => passes(merchant, filters));
+  return {
+    ...matches,
+    list: { ...matches.list, data },
+    total: { value: data.length, isCapped: false },
+    hidden: { value: all.length - data.length, isCapped: false },
+  };
+}
+
+function totalOf(page: MerchantPage, chosen: string[]): Count {
+  const { total = 0, totalCapped = false, facets, facetsCapped } = page;
+  if (!totalCapped || !facets || facetsCapped) return { value: total, isCapped: totalCapped };
+  // Every merchant has one status, so exact counts by status give the total past the cap.
+  const statuses = chosen.length > 0 ? chosen : Object.keys(facets.status);
+  return { value: sum(statuses.map((status) => facets.status[status] ?? 0)), isCapped: false };
+}
+
+export function useMerchantSearch(q: string, filters: MerchantFilters): MerchantSearch {
+  const query = { q, ...filters };
+  const list = usePagedList({
+    key: ['merchants', query],
+    read: async (cursor, signal) => ({ ...(await listMerchants(query, cursor, signal)), query }),
+    // Every pause in typing is a search, and storing them all would crowd out the other screens' data.
+    persist: q === '',
+  });
+  const page = list.firstPage;
+  const typed = useTypedSearch(page?.query.q);
+  const cached = useCachedMatches(q, list);
+  if (cached) return filterCached(cached, filters);
+  if (!page) return { list, typed };
+
+  const { facets, hiddenByFilters = 0, facetsCapped: isCapped = false } = page;
+  return {
+    list,
+    typed,
+    total: totalOf(page, page.query.status),
+    hidden: { value: hiddenByFilters, isCapped },
+    facets: facets && { counts: facets, isCapped },
+  };
+}

@@ -1,0 +1,10 @@
+import type { Section } from '@/navigation/types';
+import { NotFoundScreen } from './NotFoundScreen';
+
+declare module '@/navigation/types' {
+  interface ScreenParams {
+    NotFound: undefined;
+  }
+}
+
+export const notFoundSection = { NotFound: { path: '*', component: NotFoundScreen } } satisfies Section;
