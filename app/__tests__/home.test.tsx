@@ -1,12 +1,9 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
-import { backend, daysAgo, launchApp, network, openApp } from '../jest/app';
+import { backend, daysAgo, launchApp, network, openApp, storedText } from '../jest/app';
 
 // The server is shared, so each preset takes a currency that no other test uses.
 const currency = Platform.select({ ios: 'NOK', android: 'DKK' });
-
-const storedText = async () => JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
 
 test('shows each period, and after an offline restart the last figures but no compliance queue', async () => {
   const { id: merchantId } = await backend.addMerchant();

@@ -32,7 +32,7 @@ async function goOffline() {
   await screen.findByText(/Replies are queued/);
 }
 
-const expectSent = (count) => waitFor(() => expect(screen.getAllByText(/^You .* Sent$/)).toHaveLength(count));
+const expectSent = (count) => waitFor(() => expect(screen.getAllByText(/^You .* Sent$/).length).toBe(count));
 
 test('A and B queued, A’s ack lost, then C: each arrives once and in order', async () => {
   const { id, onServer } = await openThread();

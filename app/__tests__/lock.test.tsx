@@ -135,7 +135,7 @@ test('the switch needs an enrolled biometric to show, and a passed one to change
 
   biometrics.isEnrolled = false;
   leaveFor(MINUTE);
-  await waitFor(() => expect(screen.queryByLabelText('Biometric unlock')).toBeNull());
+  await waitFor(() => expect(screen.queryByLabelText('Biometric unlock')).not.toBeOnTheScreen());
 });
 
 test('with biometrics off nothing locks, but the app switcher still sees no data', async () => {

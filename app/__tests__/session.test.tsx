@@ -56,6 +56,6 @@ test('permissions are reread, so a withdrawn one closes its screen', async () =>
   );
   await launchApp('/home');
 
-  await waitFor(() => expect(screen.queryByRole('tab', { name: 'Home' })).toBeNull());
+  await waitFor(() => expect(screen.queryByRole('tab', { name: 'Home' })).not.toBeOnTheScreen());
   expect(screen.getByText('No access')).toBeVisible();
 });

@@ -26,7 +26,7 @@ timeoutManager.setTimeoutProvider({
 configure({ asyncUtilTimeout: 15_000 });
 
 /** Ends the app's process. What it stored on the device stays. */
-async function quitApp() {
+export async function quitApp() {
   await cleanupAsync();
   useSession.setState(useSession.getInitialState());
   useLock.setState(useLock.getInitialState());
@@ -56,7 +56,7 @@ export async function signInAs(email) {
   fireEvent.changeText(screen.getByLabelText('Password'), 'any password');
   fireEvent.press(screen.getByRole('button', { name: 'Continue' }));
   fireEvent.changeText(await screen.findByLabelText('6-digit code'), DEMO_CODE);
-  await waitFor(() => expect(screen.queryByLabelText('6-digit code')).toBeNull());
+  await waitFor(() => expect(screen.queryByLabelText('6-digit code')).not.toBeOnTheScreen());
 }
 
 /** Every key and value in the device's unencrypted storage. */

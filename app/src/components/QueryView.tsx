@@ -19,14 +19,20 @@ export function useIsStale({ data, error, isPlaceholderData }: ReadState<unknown
 }
 
 /** The "as of" banner. It draws nothing while the data is fresh. */
-export function StaleBanner({ query }: { query: ReadState<unknown> }) {
+export function StaleBanner({ query, queuesWrites }: { query: ReadState<unknown>; queuesWrites?: boolean }) {
   const { t } = useTranslation();
   const isOnline = useOnline();
   if (!useIsStale(query)) return null;
 
   const time = formatAsOf(query.dataUpdatedAt);
   if (!isOnline)
-    return <Banner tone="warning" icon="cloud-offline" message={t('kit.offlineAsOf', { time })} />;
+    return (
+      <Banner
+        tone="warning"
+        icon="cloud-offline"
+        message={t(queuesWrites ? 'kit.offlineQueuingAsOf' : 'kit.offlineAsOf', { time })}
+      />
+    );
   return (
     <Banner
       tone="warning"

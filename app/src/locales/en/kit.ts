@@ -46,6 +46,7 @@ export const kit = {
   noAccessHint: 'Your account lacks the permission for this. An administrator can grant it.',
   offline: 'Offline',
   offlineAsOf: 'Offline and read-only. Data as of {{time}}.',
+  offlineQueuingAsOf: 'Offline. Data as of {{time}}.',
   staleAsOf: 'Couldn’t refresh. Showing data as of {{time}}.',
   offlineWrite: 'You’re offline, so changes can’t be saved.',
   discard: { question: 'Discard what you typed?', keep: 'Keep editing', confirm: 'Discard' },

@@ -61,7 +61,7 @@ export function MessageList({ conversationId, messages }: MessageListProps) {
     <View className="flex-1">
       {isStale && (
         <View className="w-full max-w-[760px] self-center px-4 pt-3">
-          <StaleBanner query={messages} />
+          <StaleBanner queuesWrites query={messages} />
         </View>
       )}
       <FlatList
