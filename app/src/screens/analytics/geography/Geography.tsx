@@ -28,16 +28,18 @@ export function Geography() {
   return (
     <>
       <ScrollBody wide onRefresh={query.refetch}>
-        <View className="-mb-3">
+        <View className="-mb-2">
           <ScopeControls currencies={report?.currencies ?? []} />
         </View>
         <QueryView query={query} skeleton={<BlocksSkeleton heights={[150, 130, 48, 260]} />}>
           {(dates) => (
             <View aria-busy={query.isPlaceholderData} className={classes('grow gap-5', dimming)}>
               <View className={classes('gap-5', isRoomy && 'flex-row items-start')}>
-                <View className={classes(isRoomy && 'flex-1')}>
-                  <VolumeHero figures={total.figures} currency={currency} dates={dates} />
-                </View>
+                {!place && (
+                  <View className={classes(isRoomy && 'flex-1')}>
+                    <VolumeHero figures={total.figures} currency={currency} dates={dates} />
+                  </View>
+                )}
                 {countries.length > 0 && (
                   <View className={classes(isRoomy && 'flex-1')}>
                     <WhatChanged countries={countries} />

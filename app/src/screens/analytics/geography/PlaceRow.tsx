@@ -27,7 +27,7 @@ export function useTableLayout(isBesidePane: boolean): TableLayout {
   };
 }
 
-export const nameCell = ({ isStacked }: TableLayout): string => (isStacked ? 'w-full' : 'flex-[2.3]');
+export const nameCell = ({ isStacked }: TableLayout): string => (isStacked ? 'w-full' : 'flex-[2.7]');
 export const figureCell = (column: FigureColumn): string => (column === 'volume' ? 'flex-[1.7]' : 'flex-1');
 
 export function colorOf(column: FigureColumn, figures: Figures): TextColor {
