@@ -1,6 +1,6 @@
 import type { Period } from '@payments-admin/contract';
 import { type RawBuilder, type SelectQueryBuilder, sql } from 'kysely';
-import { countRows, matching } from '../db/expressions';
+import { matching } from '../db/expressions';
 import type { Db } from '../db/tables';
 import { type CellFilter, inCells } from './cell-filter';
 import { columnList, FIGURES, type Figures, hasActivity, isCapturedRow, paymentFigures } from './figures';
@@ -63,5 +63,11 @@ export const hasCapturedIn = ({ from, to }: Window): RawBuilder<boolean> => sql`
   )
 )`;
 
-export const countActiveMerchants = (db: Db, window: Window): Promise<number> =>
-  countRows(db.selectFrom('merchantCaptures').where(hasCapturedIn(window)));
+export async function countActiveMerchants(db: Db, window: Window): Promise<number> {
+  // Counted apart, so that all but the few dated ahead come from the index alone.
+  const { rows } = await sql<{ count: number }>`select
+    (select count(*) from merchant_captures where last_captured_at >= ${window.from} and last_captured_at < ${window.to})
+    + (select count(*) from merchant_captures where last_captured_at >= ${window.to} and ${hasCapturedIn(window)})
+    as count`.execute(db);
+  return rows[0]?.count ?? 0;
+}

@@ -33,7 +33,12 @@ export const metricRoutes: Routes = (api, context) => {
 
   api.get(
     '/analytics/geo',
-    { config, schema: { querystring: GeoQuery, response: { 200: GeoReport } } },
+    {
+      config,
+      schema: { querystring: GeoQuery, response: { 200: GeoReport } },
+      // Checking hundreds of rows against the schema would take longer than finding them.
+      serializerCompiler: () => JSON.stringify,
+    },
     ({ query }) => readGeoReport(context, query),
   );
 

@@ -1,5 +1,6 @@
 import type { ComparedDates, DateSpan, Period, ReportDates, TrendStep } from '@payments-admin/contract';
 import { DateTime, type DurationLike } from 'luxon';
+import { zoneNamed } from './zones';
 
 /** `from` is inclusive and `to` exclusive. */
 export interface Window {
@@ -34,7 +35,7 @@ const startOf = (time: DateTime, unit: 'day' | 'month'): DateTime =>
 /** A period ends now. The previous one is the same window on the local calendar, one shift earlier. */
 export function periodWindow(period: Period, now: Date, zone: string): PeriodWindow {
   const { unit, reach, shift } = SHAPES[period];
-  const end = DateTime.fromJSDate(now, { zone });
+  const end = DateTime.fromJSDate(now, { zone: zoneNamed(zone) });
   const start = startOf(end.minus(reach), unit);
   return {
     period,
@@ -46,7 +47,7 @@ export function periodWindow(period: Period, now: Date, zone: string): PeriodWin
 }
 
 export function localDay(isoDate: string, zone: string): Window {
-  const start = startOf(DateTime.fromISO(isoDate, { zone }), 'day');
+  const start = startOf(DateTime.fromISO(isoDate, { zone: zoneNamed(zone) }), 'day');
   return { from: start.toJSDate(), to: startOf(start.plus({ days: 1 }), 'day').toJSDate() };
 }
 
@@ -59,7 +60,10 @@ export type Step = Window & { localStart: string };
 /** Cuts a window that starts with a local day into local hours, days or months. */
 export function stepsOf({ from, to }: Window, step: TrendStep, zone: string): Step[] {
   const steps: Step[] = [];
-  for (let start: DateTime = DateTime.fromJSDate(from, { zone }); start.toMillis() < to.getTime();) {
+  for (
+    let start: DateTime = DateTime.fromJSDate(from, { zone: zoneNamed(zone) });
+    start.toMillis() < to.getTime();
+  ) {
     const end = step === 'hour' ? start.plus({ hours: 1 }) : startOf(start.plus({ [step]: 1 }), step);
     steps.push({
       from: start.toJSDate(),
@@ -74,8 +78,8 @@ export function stepsOf({ from, to }: Window, step: TrendStep, zone: string): St
 const dateSpan = ({ from, to }: Window, zone: string): DateSpan => ({
   from: from.toISOString(),
   to: to.toISOString(),
-  localFrom: onTheClock(DateTime.fromJSDate(from, { zone })),
-  localTo: onTheClock(DateTime.fromJSDate(to, { zone })),
+  localFrom: onTheClock(DateTime.fromJSDate(from, { zone: zoneNamed(zone) })),
+  localTo: onTheClock(DateTime.fromJSDate(to, { zone: zoneNamed(zone) })),
 });
 
 export const reportDates = (window: PeriodWindow): ReportDates => ({

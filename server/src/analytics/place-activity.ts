@@ -1,4 +1,4 @@
-import { type Activity, TransactionSource } from '@payments-admin/contract';
+import { type Activity, type ComparedActivity, TransactionSource } from '@payments-admin/contract';
 import { sql } from 'kysely';
 import type { Context } from '../context';
 import type { Db } from '../db/tables';
@@ -58,26 +58,35 @@ export async function sumWindows<By extends keyof Cell, Wanted extends Figure>(
   return rows;
 }
 
+function emptyGroup<By extends keyof Cell>(
+  cell: Pick<Cell, By>,
+  by: By[],
+): Pick<Cell, By> & ComparedActivity {
+  const columns = {} as Pick<Cell, By>;
+  for (const column of by) columns[column] = cell[column];
+  return Object.assign(columns, NO_ACTIVITY, { previous: { ...NO_ACTIVITY } });
+}
+
 /** Each group's activity in a period beside the previous one, largest volume first. */
 export async function compareActivity<By extends keyof Cell>(
   db: Db,
   window: PeriodWindow,
   filter: CellFilter,
   by: By[],
-): Promise<(Pick<Cell, By> & Activity & { previous: Activity })[]> {
+): Promise<(Pick<Cell, By> & ComparedActivity)[]> {
   const windows = [window, window.previous];
   const sums = await sumWindows(db, { windows, now: window.to, filter, by, figures: ACTIVITY });
 
-  const groups = new Map<string, Pick<Cell, By> & Activity & { previous: Activity }>();
+  const groups = new Map<string, Pick<Cell, By> & ComparedActivity>();
   for (const sum of sums) {
     const key = by.map((column) => sum[column]).join('\0');
-    const { volumeMinor, txCount, failedCount, refundedMinor } = sum;
-    const activity = { volumeMinor, txCount, failedCount, refundedMinor };
-    const group = groups.get(key) ?? { ...sum, ...NO_ACTIVITY, previous: NO_ACTIVITY };
-    groups.set(key, Object.assign(group, sum.slot === 0 ? activity : { previous: activity }));
+    const group = groups.get(key) ?? emptyGroup(sum, by);
+    const activity = sum.slot === 0 ? group : group.previous;
+    for (const figure of ACTIVITY) activity[figure] = sum[figure];
+    groups.set(key, group);
   }
   return [...groups]
-    .sort(([keyA, a], [keyB, b]) => b.volumeMinor - a.volumeMinor || (keyA < keyB ? -1 : 1))
+    .sort((a, b) => b[1].volumeMinor - a[1].volumeMinor || (a[0] < b[0] ? -1 : 1))
     .map(([, group]) => group);
 }
 

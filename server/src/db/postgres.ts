@@ -41,8 +41,8 @@ export async function connectPostgres(url: string): Promise<Connection> {
   const { db, pool } = openPool({
     ...config,
     max: 16,
-    // Compiling a query costs more than any of ours takes to run.
-    onConnect: (client) => client.query('set jit = off'),
+    // Compiling a query costs more than any of ours takes to run. Ranking every merchant spills at 4 MB.
+    onConnect: (client) => client.query("set jit = off; set work_mem = '32MB'"),
   });
 
   await pool.query('select 1').catch(async (error: Error & { code?: string }) => {
