@@ -22,7 +22,9 @@ for (const spell of SPELLINGS) {
 /** A listed region's ISO 3166-2 name, an unlisted one's own text, or null for none. */
 export function readRegion(country: string | null, text: string | null | undefined): string | null {
   if (!text || isPlaceholder(text)) return null;
-  return REGIONS.get(country ?? '')?.get(spellingKey(text)) ?? text.trim().normalize().replace(/\s+/g, ' ');
+  // Without letters only a plain number is a code: `=1+1` is not France's department 11.
+  const key = /\p{L}/u.test(text) ? spellingKey(text) : text.trim();
+  return REGIONS.get(country ?? '')?.get(key) ?? text.trim().normalize().replace(/\s+/g, ' ');
 }
 
 /** What the text would be stored as in each of the countries, or in any country. */
