@@ -5,7 +5,6 @@ import { formatDate, formatDateTime } from '@/lib/dates';
 import { dotted, humanize } from '@/lib/text';
 import { useSignedIn } from '@/stores/session';
 import { Card } from './Card';
-import { EmptyState } from './EmptyState';
 import { QueryView } from './QueryView';
 import { ShowMore } from './ShowMore';
 import { RowsSkeleton } from './Skeleton';
@@ -118,12 +117,10 @@ export function History({ targetType, targetId, persist, describe, formatValue }
       query={history}
       skeleton={<RowsSkeleton count={2} />}
       empty={
-        <EmptyState
-          icon="time-outline"
-          tone="neutral"
-          title={t('kit.history.empty')}
-          hint={t('kit.history.emptyHint')}
-        />
+        <Card className="gap-1">
+          <Text variant="label">{t('kit.history.empty')}</Text>
+          <Text variant="meta">{t('kit.history.emptyHint')}</Text>
+        </Card>
       }
     >
       {(entries) => (
