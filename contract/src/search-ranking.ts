@@ -52,6 +52,15 @@ function all(...parts: Possible[]): Possible {
   return parts.length > 1 ? { all: parts } : parts[0];
 }
 
+const MAX_REORDERED_WORDS = 4;
+
+const ordersOf = (words: string[]): string[][] =>
+  words.length < 2
+    ? [words]
+    : words.flatMap((word, index) =>
+        ordersOf(words.filter((_, at) => at !== index)).map((rest) => [word, ...rest]),
+      );
+
 export function rankingFor(
   typed: TypedSearch,
   spellings: Spellings,
@@ -96,6 +105,8 @@ export function rankingFor(
 
   const title = typed.words.length > 0 ? [titleOf(typed.words)] : [];
   const isTitle = test('titles', 'is', title);
+  const reorderedTitles =
+    typed.words.length > MAX_REORDERED_WORDS ? [] : ordersOf(typed.words).slice(1).map(titleOf);
   const respeltTitles = typed.words.flatMap((word, index) =>
     (spellings.get(word) ?? []).map((near) =>
       titleOf(typed.words.map((other, at) => (at === index ? near : other))),
@@ -112,6 +123,7 @@ export function rankingFor(
     ['exact', isContact],
     ['exact', isTitle],
     ['prefix', test('ids', 'starts', likeIds)],
+    ['word', all(test('titles', 'is', reorderedTitles), everyWord(isName))],
     ['word', wholeWords(all(test('titles', 'starts', title), everyWord(isName)))],
     ['word', wholeWords(everyWord(isName))],
     ['word', wholeWords(everyWord(isName, isPerson))],

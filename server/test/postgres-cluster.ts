@@ -25,9 +25,14 @@ function run(program, ...args) {
   execFileSync(command[0], command.slice(1), { cwd: tmpdir(), stdio: ['ignore', 'ignore', 'inherit'] });
 }
 
-/** A throwaway PostgreSQL on loopback. `settings` are server settings, such as `{ fsync: 'off' }`. */
-export async function startPostgres(settings = {}) {
-  const folder = mkdtempSync(join(tmpdir(), 'payments-admin-pg-'));
+/**
+ * A throwaway PostgreSQL on loopback. `settings` are server settings, such as `{ fsync: 'off' }`. Given the folder
+ * of an earlier one, it starts that again.
+ */
+export async function startPostgres(
+  settings = {},
+  folder = mkdtempSync(join(tmpdir(), 'payments-admin-pg-')),
+) {
   chmodSync(folder, 0o777);
   const data = join(folder, 'data');
   const port = await freePort();
@@ -41,7 +46,8 @@ export async function startPostgres(settings = {}) {
     .join(' ');
   const control = (...args) => run('pg_ctl', '-D', data, '-l', join(folder, 'log'), '-w', ...args);
 
-  run('initdb', '-D', data, '-U', 'postgres', '-A', 'trust', '-E', 'UTF8', '--locale=C.UTF-8', '--no-sync');
+  if (!existsSync(data))
+    run('initdb', '-D', data, '-U', 'postgres', '-A', 'trust', '-E', 'UTF8', '--locale=C.UTF-8', '--no-sync');
   const start = () => control('-o', options, 'start');
   const stop = (mode = 'fast') => control('-m', mode, 'stop');
   start();

@@ -5,7 +5,7 @@ import { fetchPage, type ListOrder } from '../db/paging';
 import type { Db } from '../db/tables';
 import { selectMerchants } from '../merchants/read';
 import { countsFrom, type FacetFilters, passing, sumOf } from './facets';
-import { filterClauses } from './keys';
+import { filterClauses, passes } from './keys';
 
 const NEWEST_FIRST: ListOrder = {
   list: 'merchants',
@@ -22,7 +22,7 @@ export async function browseMerchants(db: Db, filters: FacetFilters, page: PageQ
   // Walking back from the newest passes many merchants for each that a rare filter keeps. Then it is less work to
   // fetch all that it keeps.
   const kept = sumOf(passing(tallies, filters));
-  const clauses = filterClauses(filters).map((clause) => sql`keys && ${clause}::integer[]`);
+  const clauses = filterClauses(filters).map(passes);
   if (clauses.length > 0 && kept * kept < sumOf(tallies) * page.limit) {
     const ids = sql`array(select merchant_id from search_entries where ${sql.join(clauses, sql` and `)})`;
     merchants = merchants.where(sql<boolean>`merchants.id = any(${ids}::text[])`);

@@ -8,10 +8,14 @@ import {
   wordsIn,
   type WordTest,
 } from '@payments-admin/contract';
+import { type RawBuilder, sql } from 'kysely';
 import { activeFacets, type FacetFilters, FACETS, type FacetValues } from './facets';
 
 /** An entry passes a clause by having any one of its keys. */
 export type Clause = number[];
+
+/** The subquery hides the keys from the planner, which takes a long list for a reason to read the whole table. */
+export const passes = (clause: Clause): RawBuilder<boolean> => sql`keys && (select ${clause}::integer[])`;
 
 /** FNV-1a, which can carry on from the hash of an earlier text. */
 export function hash(text: string, from = 0x811c9dc5): number {
@@ -24,6 +28,7 @@ export function hash(text: string, from = 0x811c9dc5): number {
 const PIECE = 4;
 const MAX_PIECES = 6;
 const MAX_CLAUSES = 8;
+const WIDE_CLAUSE = 16;
 
 interface Layout {
   seeds: Record<WordTest['how'], number>;
@@ -98,15 +103,18 @@ function keysOfTest({ list, how }: WordTest, text: string): number[] {
   if (how === 'is') return [hash(text, seeds.is)];
   const inner = spreadPieces(text).map((piece) => hash(piece, seeds.contains));
   if (how === 'contains') return inner;
-  return [hash(text.slice(0, starts.at(-1)), seeds.starts), ...(pieces.length > 0 ? inner.slice(1) : [])];
+  // The start goes last, since every ID may share it and the index tries clauses in order.
+  return [...(pieces.length > 0 ? inner.slice(1) : []), hash(text.slice(0, starts.at(-1)), seeds.starts)];
 }
 
 /** Whatever passes all the clauses of one option passes all of these. */
 function either(options: Clause[][]): Clause[] {
   const length = Math.max(...options.map((clauses) => clauses.length));
-  return Array.from({ length }, (_, index) => [
+  const merged = Array.from({ length }, (_, index) => [
     ...new Set(options.flatMap((clauses) => clauses[index % clauses.length] ?? [])),
   ]);
+  // The index spends time on every key of a clause at every step, so one wide clause is enough.
+  return merged.filter((clause, index) => index === 0 || clause.length < WIDE_CLAUSE);
 }
 
 /** The first clause of every part, then as many further ones as are worth checking. */

@@ -51,10 +51,11 @@ function stepsDownFrom(top: number, sizes: number[], clauses: Clause[]): Step[] 
 function walk(steps: Step[]): { from: RawBuilder<unknown>; isInStep: RawBuilder<boolean> } {
   const width = Math.max(...steps.map(({ clauses }) => clauses.length));
   const columns = Array.from({ length: width }, (_, index) => `keys${index}`);
-  const rows = steps.map(({ clauses, ...step }) => ({
-    ...step,
-    ...Object.fromEntries(columns.map((column, index) => [column, clauses[index] ?? clauses[0]])),
-  }));
+  const rows = steps.map(({ clauses, ...step }) => {
+    // A step with fewer clauses than the others repeats its narrowest.
+    const sorted = clauses.toSorted((a, b) => a.length - b.length);
+    return { ...step, ...Object.fromEntries(columns.map((column, at) => [column, sorted[at] ?? sorted[0]])) };
+  });
   const types = sql.raw(columns.map((column) => `${column} integer[]`).join());
   return {
     from: sql`json_to_recordset(${JSON.stringify(rows)}) as step (rank integer, low bigint, high bigint, ${types})`,
@@ -71,7 +72,11 @@ function toSql(condition: Condition): RawBuilder<boolean> {
   const patterns = condition.texts.map(
     (text) => `%${needleFor(condition.how, text).replace(/[\\%_]/g, '\\$&')}%`,
   );
-  return sql`${sql.raw(condition.list)} like any(${patterns})`;
+  const list = sql.raw(condition.list);
+  // The subquery spares the planner from weighing each of what may be hundreds of spellings.
+  return patterns.length === 1
+    ? sql`${list} like ${patterns[0]}`
+    : sql`${list} like any((select ${patterns}::text[])::text[])`;
 }
 
 export interface Survey {

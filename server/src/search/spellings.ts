@@ -4,7 +4,7 @@ import { isNearSpelling, isSpellable, type Spellings, TWO_SLIPS_FROM } from '@pa
 import { type RawBuilder, sql } from 'kysely';
 import { insertAll } from '../db/bulk';
 import type { Tx } from '../db/tables';
-import { hash } from './keys';
+import { hash, passes } from './keys';
 
 // The start of a word is enough to narrow it down.
 const LETTERS_USED = 7;
@@ -32,7 +32,7 @@ export async function learnWords(tx: Tx, words: string[]): Promise<void> {
 
 /** Known words that may be near the typed ones, for `spellingsAmong` to sift. */
 export const wordsLike = (typed: string[]): RawBuilder<string[]> =>
-  sql`to_json(array(select word from search_words where keys && ${typed.flatMap(spellingKeys)}::integer[]))`;
+  sql`to_json(array(select word from search_words where ${passes(typed.flatMap(spellingKeys))}))`;
 
 export const spellingsAmong = (typed: string[], known: string[]): Spellings =>
   new Map(typed.map((word) => [word, known.filter((other) => isNearSpelling(word, other))]));
