@@ -6,5 +6,7 @@ import { Button } from './Button';
 export function ShowMore({ list }: { list: PagedRead<unknown> }) {
   const { t } = useTranslation();
   if (!list.hasMore) return null;
-  return <Button variant="text" label={t('kit.showMore')} busy={list.isLoadingMore} onPress={list.loadMore} />;
+  return (
+    <Button variant="text" label={t('kit.showMore')} busy={list.isLoadingMore} onPress={list.loadMore} />
+  );
 }

@@ -49,7 +49,11 @@ export function Stepper({ labels, done, 'aria-label': spokenLabel }: StepperProp
           )
         }
         renderLabel={({ position, label }) => (
-          <Text variant="caption" color={position === done ? 'primary' : 'muted'} className="pt-1 text-center">
+          <Text
+            variant="caption"
+            color={position === done ? 'primary' : 'muted'}
+            className="pt-1 text-center"
+          >
             {label}
           </Text>
         )}

@@ -7,7 +7,11 @@ const keyOf = (merchantId: string) => ['subscription', merchantId];
 
 export function useSubscription(merchantId: string) {
   const { subscriptions } = useSubscriptionService();
-  return useRead({ key: keyOf(merchantId), read: (signal) => subscriptions.read(merchantId, signal), persist: true });
+  return useRead({
+    key: keyOf(merchantId),
+    read: (signal) => subscriptions.read(merchantId, signal),
+    persist: true,
+  });
 }
 
 export function useChangeSubscription(merchantId: string) {

@@ -6,6 +6,7 @@ import { showToast } from '@/components/Toast';
 const hand = (url: string): void =>
   void Linking.openURL(url).catch(() => showToast(t('profile.noApp'), 'error'));
 
-export const writeTo = (email: string): void => hand(`mailto:${email.split('@').map(encodeURIComponent).join('@')}`);
+export const writeTo = (email: string): void =>
+  hand(`mailto:${email.split('@').map(encodeURIComponent).join('@')}`);
 
 export const call = (phone: string): void => hand(`tel:${phone.replace(/[^\d+]/g, '')}`);

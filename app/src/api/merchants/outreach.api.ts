@@ -1,4 +1,10 @@
-import type { FailedMembership, MerchantMail, Page, PaymentLink, PaymentLinkRequest } from '@payments-admin/contract';
+import type {
+  FailedMembership,
+  MerchantMail,
+  Page,
+  PaymentLink,
+  PaymentLinkRequest,
+} from '@payments-admin/contract';
 import { api, path } from '../client';
 
 // Each shares its tab with other things.

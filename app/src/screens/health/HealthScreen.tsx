@@ -2,7 +2,17 @@ import type { HealthCheck, HealthComponent, HealthStatus } from '@payments-admin
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { type IconName, IconTile, QueryView, RowCard, RowsSkeleton, Screen, ScrollBody, StatusPill, Text } from '@/components';
+import {
+  type IconName,
+  IconTile,
+  QueryView,
+  RowCard,
+  RowsSkeleton,
+  Screen,
+  ScrollBody,
+  StatusPill,
+  Text,
+} from '@/components';
 import { useHealth } from '@/hooks/useHealth';
 import { formatAsOf } from '@/lib/dates';
 import type { Tone } from '@/theme';

@@ -46,7 +46,8 @@ export function localSubscriptions(
 
       const problem = coupon && couponId !== current.couponId && couponProblem(coupon, new Date());
       if (problem) throw new Refusal('invalid', problem, { couponId: problem });
-      if (edit.version !== current.version) throw new Refusal('conflict', 'This record changed after you opened it');
+      if (edit.version !== current.version)
+        throw new Refusal('conflict', 'This record changed after you opened it');
 
       return save(current, {
         planId,

@@ -1,6 +1,15 @@
 import type { Merchant } from '@payments-admin/contract';
 import { useTranslation } from 'react-i18next';
-import { BlocksSkeleton, EmptyState, Fact, Labelled, QueryView, RowGroup, StatusPill, Text } from '@/components';
+import {
+  BlocksSkeleton,
+  EmptyState,
+  Fact,
+  Labelled,
+  QueryView,
+  RowGroup,
+  StatusPill,
+  Text,
+} from '@/components';
 import { useBankAccount } from '@/hooks/useProfile';
 
 export function BankTab({ merchant }: { merchant: Merchant }) {
@@ -29,7 +38,11 @@ export function BankTab({ merchant }: { merchant: Merchant }) {
             </Text>
           </Labelled>
         ) : (
-          <EmptyState icon="business-outline" title={t('profile.bank.empty')} hint={t('profile.bank.emptyHint')} />
+          <EmptyState
+            icon="business-outline"
+            title={t('profile.bank.empty')}
+            hint={t('profile.bank.emptyHint')}
+          />
         )
       }
     </QueryView>

@@ -4,7 +4,16 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { z } from 'zod';
-import { BlocksSkeleton, FieldFrame, type Form, FormSheet, QueryView, SelectField, SwitchRow, useSchemaForm } from '@/components';
+import {
+  BlocksSkeleton,
+  FieldFrame,
+  type Form,
+  FormSheet,
+  QueryView,
+  SelectField,
+  SwitchRow,
+  useSchemaForm,
+} from '@/components';
 import { useAllAddOns, useAllCoupons } from '@/hooks/useAllPlans';
 import { usePlanOptions } from '@/hooks/usePlanOptions';
 import { useChangeSubscription, useSubscription } from '@/hooks/useSubscription';
@@ -26,7 +35,14 @@ function PlanField({ control, subscription }: ChoiceFieldProps) {
   const { plans, planOptions } = usePlanOptions(subscription.planId);
   return (
     <QueryView quiet query={plans} skeleton={LOADING}>
-      {() => <SelectField control={control} name="planId" label={t('merchants.fields.plan')} options={planOptions} />}
+      {() => (
+        <SelectField
+          control={control}
+          name="planId"
+          label={t('merchants.fields.plan')}
+          options={planOptions}
+        />
+      )}
     </QueryView>
   );
 }
@@ -78,13 +94,25 @@ function CouponField({ control, subscription }: ChoiceFieldProps) {
   return (
     <QueryView quiet query={{ ...coupons, data: options }} skeleton={LOADING} empty={null}>
       {(shown) => (
-        <SelectField optional control={control} name="couponId" label={t('profile.subscription.coupon')} options={shown} />
+        <SelectField
+          optional
+          control={control}
+          name="couponId"
+          label={t('profile.subscription.coupon')}
+          options={shown}
+        />
       )}
     </QueryView>
   );
 }
 
-export function ChangeSubscriptionSheet({ subscription, onClose }: { subscription: Subscription; onClose(): void }) {
+export function ChangeSubscriptionSheet({
+  subscription,
+  onClose,
+}: {
+  subscription: Subscription;
+  onClose(): void;
+}) {
   const { t } = useTranslation();
   const { merchantId, planId, addOnIds, couponId } = subscription;
   const form = useSchemaForm(Choices, { planId, addOnIds, couponId });

@@ -24,7 +24,13 @@ export function FeaturesTab({ merchant }: { merchant: Merchant }) {
     <QueryView
       query={useFeatureFlags(merchant.id)}
       skeleton={<BlocksSkeleton heights={[224]} />}
-      empty={<EmptyState icon="toggle-outline" title={t('profile.features.empty')} hint={t('profile.features.emptyHint')} />}
+      empty={
+        <EmptyState
+          icon="toggle-outline"
+          title={t('profile.features.empty')}
+          hint={t('profile.features.emptyHint')}
+        />
+      }
     >
       {(flags) => (
         <RowGroup>

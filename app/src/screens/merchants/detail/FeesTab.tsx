@@ -1,8 +1,28 @@
-import { formatBps, formatDecimal, formatMoney, type Merchant, typedAmount, TypedPercent } from '@payments-admin/contract';
+import {
+  formatBps,
+  formatDecimal,
+  formatMoney,
+  type Merchant,
+  typedAmount,
+  TypedPercent,
+} from '@payments-admin/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { AmountField, BlocksSkeleton, Button, EmptyState, Fact, FormSheet, Labelled, QueryView, RowGroup, Text, TextField, useSchemaForm } from '@/components';
+import {
+  AmountField,
+  BlocksSkeleton,
+  Button,
+  EmptyState,
+  Fact,
+  FormSheet,
+  Labelled,
+  QueryView,
+  RowGroup,
+  Text,
+  TextField,
+  useSchemaForm,
+} from '@/components';
 import { useFees, useSetFees } from '@/hooks/useProfile';
 import { useVersionGuard } from '@/hooks/useVersionGuard';
 import { useSignedIn } from '@/stores/session';
@@ -40,7 +60,12 @@ function FeeSheet({ merchant, onClose }: { merchant: Merchant; onClose(): void }
           </Text>
         }
       />
-      <AmountField control={form.control} name="fixedMinor" label={t('profile.fees.fixed')} currency={currency} />
+      <AmountField
+        control={form.control}
+        name="fixedMinor"
+        label={t('profile.fees.fixed')}
+        currency={currency}
+      />
     </FormSheet>
   );
 }
@@ -51,7 +76,12 @@ export function FeesTab({ merchant }: { merchant: Merchant }) {
   const query = useFees(merchant.id);
   const [isEditing, setEditing] = useState(false);
   const editButton = (
-    <Button writes variant="tonal" label={t(query.data ? 'profile.fees.edit' : 'profile.fees.set')} onPress={() => setEditing(true)} />
+    <Button
+      writes
+      variant="tonal"
+      label={t(query.data ? 'profile.fees.edit' : 'profile.fees.set')}
+      onPress={() => setEditing(true)}
+    />
   );
 
   return (
@@ -69,7 +99,12 @@ export function FeesTab({ merchant }: { merchant: Merchant }) {
               {editButton}
             </>
           ) : (
-            <EmptyState icon="pricetag-outline" title={t('profile.fees.empty')} hint={t('profile.fees.emptyHint')} action={editButton} />
+            <EmptyState
+              icon="pricetag-outline"
+              title={t('profile.fees.empty')}
+              hint={t('profile.fees.emptyHint')}
+              action={editButton}
+            />
           )
         }
       </QueryView>

@@ -1,4 +1,10 @@
-import { type AuditEntry, countryName, formatBps, formatPhone, type MerchantDetail } from '@payments-admin/contract';
+import {
+  type AuditEntry,
+  countryName,
+  formatBps,
+  formatPhone,
+  type MerchantDetail,
+} from '@payments-admin/contract';
 import { useTranslation } from 'react-i18next';
 import { History, Labelled, type TimelineStep } from '@/components';
 import { useAllAddOns, useAllCoupons, useAllPlans } from '@/hooks/useAllPlans';
@@ -33,7 +39,13 @@ export function HistoryTab({ merchant }: { merchant: MerchantDetail }) {
     <>
       <Mails merchantId={merchant.id} />
       <Labelled label={t('profile.mail.changes')}>
-        <History persist targetType="merchant" targetId={merchant.id} describe={describe} formatValue={formatValue} />
+        <History
+          persist
+          targetType="merchant"
+          targetId={merchant.id}
+          describe={describe}
+          formatValue={formatValue}
+        />
       </Labelled>
     </>
   );

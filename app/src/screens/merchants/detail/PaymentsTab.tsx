@@ -6,7 +6,10 @@ import { PaymentLinks } from '../outreach/PaymentLinks';
 export function PaymentsTab({ merchant: { id, paymentSetup } }: { merchant: MerchantDetail }) {
   const { t } = useTranslation();
   const pill = (isEnabled: boolean) => (
-    <StatusPill tone={isEnabled ? 'success' : 'warning'} label={t(isEnabled ? 'profile.setup.on' : 'profile.setup.off')} />
+    <StatusPill
+      tone={isEnabled ? 'success' : 'warning'}
+      label={t(isEnabled ? 'profile.setup.on' : 'profile.setup.off')}
+    />
   );
 
   return (
@@ -20,7 +23,11 @@ export function PaymentsTab({ merchant: { id, paymentSetup } }: { merchant: Merc
           </RowGroup>
         </Labelled>
       ) : (
-        <EmptyState icon="card-outline" title={t('profile.setup.empty')} hint={t('profile.setup.emptyHint')} />
+        <EmptyState
+          icon="card-outline"
+          title={t('profile.setup.empty')}
+          hint={t('profile.setup.emptyHint')}
+        />
       )}
       <PaymentLinks merchantId={id} />
     </>

@@ -22,7 +22,11 @@ export function RecentVolume({ merchantId }: { merchantId: string }) {
                 value={formatMoney(volumeMinor, currency)}
               />
             ))}
-            <MenuRow icon="card-outline" title={t('profile.volume.transactions')} onPress={() => open('Transactions', { merchantId })} />
+            <MenuRow
+              icon="card-outline"
+              title={t('profile.volume.transactions')}
+              onPress={() => open('Transactions', { merchantId })}
+            />
           </RowGroup>
         )}
       </QueryView>

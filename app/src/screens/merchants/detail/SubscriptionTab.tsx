@@ -37,7 +37,10 @@ function Terms({ subscription }: { subscription: Subscription }) {
             value={formatDate(subscription.renewsAt)}
           />
         )}
-        <Fact label={t('profile.subscription.addOns')} value={subscription.addOnNames.join(', ') || t('kit.none')} />
+        <Fact
+          label={t('profile.subscription.addOns')}
+          value={subscription.addOnNames.join(', ') || t('kit.none')}
+        />
         <Fact label={t('profile.subscription.coupon')} value={subscription.couponCode ?? t('kit.none')} />
       </RowGroup>
     </>
@@ -52,12 +55,28 @@ export function SubscriptionTab({ merchant }: { merchant: Merchant }) {
   const onClose = (): void => setOpen(undefined);
 
   const invite = (
-    <Button writes variant="tonal" icon="mail-outline" label={t('profile.email.action')} onPress={() => setOpen('email')} />
+    <Button
+      writes
+      variant="tonal"
+      icon="mail-outline"
+      label={t('profile.email.action')}
+      onPress={() => setOpen('email')}
+    />
   );
   const changeOrCancel = (
     <View className="gap-2">
-      <Button writes variant="tonal" label={t('profile.subscription.change')} onPress={() => setOpen('change')} />
-      <Button writes variant="outlined" label={t('profile.subscription.cancel')} onPress={() => setOpen('cancel')} />
+      <Button
+        writes
+        variant="tonal"
+        label={t('profile.subscription.change')}
+        onPress={() => setOpen('change')}
+      />
+      <Button
+        writes
+        variant="outlined"
+        label={t('profile.subscription.cancel')}
+        onPress={() => setOpen('cancel')}
+      />
     </View>
   );
 
@@ -81,7 +100,9 @@ export function SubscriptionTab({ merchant }: { merchant: Merchant }) {
         }
       </QueryView>
       {open === 'email' && <SubscriptionEmailSheet merchant={merchant} onClose={onClose} />}
-      {open === 'change' && query.data && <ChangeSubscriptionSheet subscription={query.data} onClose={onClose} />}
+      {open === 'change' && query.data && (
+        <ChangeSubscriptionSheet subscription={query.data} onClose={onClose} />
+      )}
       {open === 'cancel' && (
         <ReasonSheet
           optional

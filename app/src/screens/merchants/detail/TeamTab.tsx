@@ -13,7 +13,13 @@ export function TeamTab({ merchant }: { merchant: Merchant }) {
     <QueryView
       query={team}
       skeleton={<RowsSkeleton count={3} />}
-      empty={<EmptyState icon="people-outline" title={t('profile.team.empty')} hint={t('profile.team.emptyHint')} />}
+      empty={
+        <EmptyState
+          icon="people-outline"
+          title={t('profile.team.empty')}
+          hint={t('profile.team.emptyHint')}
+        />
+      }
     >
       {(members) => (
         <View className="gap-2">

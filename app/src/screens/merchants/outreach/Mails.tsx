@@ -1,19 +1,44 @@
 import type { MailStatus, MerchantMail } from '@payments-admin/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner, IconTile, Labelled, QueryView, RowCard, RowsSkeleton, Sheet, ShowMore, StatusPill, Text, useSheet } from '@/components';
+import {
+  Banner,
+  IconTile,
+  Labelled,
+  QueryView,
+  RowCard,
+  RowsSkeleton,
+  Sheet,
+  ShowMore,
+  StatusPill,
+  Text,
+  useSheet,
+} from '@/components';
 import { useMails } from '@/hooks/useOutreach';
 import { formatDateTime } from '@/lib/dates';
 import type { Tone } from '@/theme';
 
-const TONES: Record<MailStatus, Tone> = { queued: 'warning', sent: 'success', kept: 'neutral', failed: 'danger' };
+const TONES: Record<MailStatus, Tone> = {
+  queued: 'warning',
+  sent: 'success',
+  kept: 'neutral',
+  failed: 'danger',
+};
 
 function MailSheet({ mail, onClose }: { mail: MerchantMail; onClose(): void }) {
   const { t } = useTranslation();
   const outcome = t(`profile.mail.explained.${mail.status}`);
   return (
-    <Sheet control={useSheet(onClose)} title={mail.subject} subtitle={t('profile.link.to', { email: mail.address })}>
-      <Banner tone={TONES[mail.status]} title={mail.problem ? outcome : undefined} message={mail.problem ?? outcome} />
+    <Sheet
+      control={useSheet(onClose)}
+      title={mail.subject}
+      subtitle={t('profile.link.to', { email: mail.address })}
+    >
+      <Banner
+        tone={TONES[mail.status]}
+        title={mail.problem ? outcome : undefined}
+        message={mail.problem ?? outcome}
+      />
       <Text selectable>{mail.body}</Text>
     </Sheet>
   );

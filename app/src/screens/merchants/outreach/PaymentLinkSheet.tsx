@@ -41,7 +41,13 @@ export function PaymentLinkSheet({ link, onClose }: { link: PaymentLink; onClose
       control={sheet}
       title={t('profile.link.title')}
       subtitle={dotted(formatMoney(link.amountMinor, link.currency), link.description)}
-      footer={url ? <ShareButtons url={url} /> : <Button variant="tonal" label={t('kit.done')} onPress={sheet.close} />}
+      footer={
+        url ? (
+          <ShareButtons url={url} />
+        ) : (
+          <Button variant="tonal" label={t('kit.done')} onPress={sheet.close} />
+        )
+      }
     >
       {url ? (
         <>
@@ -52,7 +58,10 @@ export function PaymentLinkSheet({ link, onClose }: { link: PaymentLink; onClose
               </Text>
             </Touchable>
           </Card>
-          <Banner tone={mailId ? 'info' : 'warning'} message={t(mailId ? 'profile.link.mailed' : 'profile.link.unmailed')} />
+          <Banner
+            tone={mailId ? 'info' : 'warning'}
+            message={t(mailId ? 'profile.link.mailed' : 'profile.link.unmailed')}
+          />
         </>
       ) : (
         <Banner tone="warning" icon="time" message={t('profile.link.waiting')} />

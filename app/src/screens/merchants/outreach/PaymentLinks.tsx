@@ -24,7 +24,9 @@ export function PaymentLinks({ merchantId }: { merchantId: string }) {
               title={link.description}
               value={formatMoney(link.amountMinor, link.currency)}
               meta={formatDateTime(link.createdAt)}
-              badge={link.url ? undefined : <StatusPill tone="warning" label={t('profile.link.waitingPill')} />}
+              badge={
+                link.url ? undefined : <StatusPill tone="warning" label={t('profile.link.waitingPill')} />
+              }
               onPress={() => setOpenId(link.id)}
             />
           ))}

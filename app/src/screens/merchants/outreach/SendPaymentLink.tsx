@@ -34,7 +34,12 @@ export function SendPaymentLink({ merchant, onClose }: { merchant: Merchant; onC
       onSubmit={(values) => send.mutateAsync({ id, currency, ...values })}
       onClose={send.data ? () => setFormGone(true) : onClose}
     >
-      <AmountField control={form.control} name="amountMinor" label={t('profile.link.amount')} currency={currency} />
+      <AmountField
+        control={form.control}
+        name="amountMinor"
+        label={t('profile.link.amount')}
+        currency={currency}
+      />
       <TextField
         control={form.control}
         name="description"
