@@ -8,7 +8,7 @@ import type { Row, Tables, Tx } from '../db/tables';
 import { transact } from '../db/transact';
 import { newId } from '../ids';
 import { SetupError } from '../refusal';
-import { hashPassword, sealSecret } from './credentials';
+import { hashPassword, openSecret, sealSecret } from './credentials';
 
 /** Admins are managed from the command line only, so these take no actor. */
 export type Operator = Pick<Context, 'db' | 'clock'> & { secretKey: string };
@@ -50,11 +50,19 @@ async function endSessions(tx: Tx, adminId: string): Promise<void> {
   await tx.deleteFrom('sessions').where('adminId', '=', adminId).execute();
 }
 
+/** Stops unless `secretKey` opens every enabled admin's authenticator secret. */
+export async function requireRightKey({ db, secretKey }: Omit<Operator, 'clock'>): Promise<void> {
+  const admins = await db.selectFrom('admins').select('totpSecret').where('enabled', '=', true).execute();
+  for (const { totpSecret } of admins) if (totpSecret) openSecret(secretKey, totpSecret);
+}
+
 /** Returns the `otpauth://` URI for the admin's authenticator app. */
 export async function addAdmin(
   operator: Operator,
   { password, ...admin }: { email: string; name: string; permissions: Permission[]; password: string },
 ): Promise<string> {
+  // One secret under another key would keep the server from starting.
+  await requireRightKey(operator);
   const { stored, uri } = await issueCredentials(operator.secretKey, admin.email, password);
   await transact(operator.db, async (tx) => {
     const added = await tx

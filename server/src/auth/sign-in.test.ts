@@ -34,6 +34,12 @@ const signIn = async () => client((await passMfa()).body.accessToken, `192.0.2.$
 const times = (count, attempt) => Promise.all(Array.from({ length: count }, attempt));
 const statuses = (replies) => replies.map(({ status }) => status).sort();
 
+test('an admin is not added under another key than the others', async () => {
+  const admin = { email: 'other-key@example.com', name: 'Bo', permissions: ['dashboard'], password };
+  await expect(addAdmin({ ...operator, secretKey: `${secretKey}!` }, admin)).rejects.toThrow('SECRET_KEY');
+  expect(await addAdmin(operator, admin)).toMatch(/^otpauth:/);
+});
+
 test('a password and a code, however spaced, start a session that ends on time', async () => {
   const { challenge } = (await logIn({ email: ` ${email.toUpperCase()} ` })).body;
   const { body } = await phone.post('/auth/mfa', { challenge, code: code().replace(/\d{3}/, '$& ') });

@@ -1,5 +1,6 @@
 import type { z } from 'zod';
-import { liveCredentials, openSecret } from '../auth/credentials';
+import { requireRightKey } from '../auth/admins';
+import { liveCredentials } from '../auth/credentials';
 import { systemClock } from '../context';
 import type { Connection } from '../db/connection';
 import { connectPostgres } from '../db/postgres';
@@ -22,12 +23,7 @@ export async function serve(address: Address): Promise<void> {
   const connection = await openLiveDatabase(environment);
 
   // A wrong key would otherwise show only as every sign-in failing.
-  const admins = await connection.db
-    .selectFrom('admins')
-    .select('totpSecret')
-    .where('enabled', '=', true)
-    .execute();
-  for (const { totpSecret } of admins) if (totpSecret) openSecret(environment.SECRET_KEY, totpSecret);
+  await requireRightKey({ db: connection.db, secretKey: environment.SECRET_KEY });
 
   const { SMTP_URL, MAIL_FROM } = environment;
   const server = await assembleServer(connection, {
