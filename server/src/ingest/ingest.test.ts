@@ -26,6 +26,17 @@ test.each([
   expect((await stored(good)).status).toBe(404);
 });
 
+test('one refusal names problems of every kind', async () => {
+  const faults = [{ amountMinor: 0 }, { merchantId: 'missing' }, { updatedAt: minutesAgo(-6) }];
+  const { body } = await tryIngest('transactions', faults.map(payment), 'no record');
+  expect(Object.keys(body.fields).sort()).toEqual([
+    'records.0.amountMinor',
+    'records.1.merchantId',
+    'records.2.updatedAt',
+    'records.3',
+  ]);
+});
+
 test('a batch that is too long, unreadable or for no resource is refused', async () => {
   const platform = client(INGEST_KEY);
   expect(await tryIngest('transactions', Array(5001).fill({}))).toMatchObject(refusal(413, 'too_large'));

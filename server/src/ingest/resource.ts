@@ -2,7 +2,7 @@ import { TimestampInput } from '@payments-admin/contract';
 import { sql } from 'kysely';
 import { z } from 'zod';
 import type { Context } from '../context';
-import type { TableWith, Tx } from '../db/tables';
+import type { Db, TableWith, Tx } from '../db/tables';
 import { transact } from '../db/transact';
 import { invalidFields } from '../refusal';
 import { MINUTE, secondsAfter } from '../time';
@@ -32,21 +32,23 @@ export type RecordProblem = [index: number, field: string, problem: string];
 /** Refuses the whole batch if there is any problem. */
 export function refuseProblems(problems: RecordProblem[]): void {
   if (problems.length === 0) return;
-  throw invalidFields(problems.map(([index, field, problem]) => [`records.${index}.${field}`, problem]));
+  throw invalidFields(
+    problems.map(([index, field, problem]) => [`records.${index}${field && `.${field}`}`, problem]),
+  );
 }
 
 async function unknownReferences(
-  tx: Tx,
-  records: object[],
+  db: Db,
+  records: (object | undefined)[],
   field: string,
   table: string,
 ): Promise<RecordProblem[]> {
   const idsByRecord = records.map((record) =>
-    [(record as Record<string, string | string[]>)[field] ?? []].flat(),
+    [(record as Record<string, string | string[]> | undefined)?.[field] ?? []].flat(),
   );
   const { rows } = await sql<{ id: string }>`
     select id from unnest(${[...new Set(idsByRecord.flat())]}::text[]) as wanted (id)
-    where not exists (select from ${sql.table(table)} known where known.id = wanted.id)`.execute(tx);
+    where not exists (select from ${sql.table(table)} known where known.id = wanted.id)`.execute(db);
   const unknown = new Set(rows.map(({ id }) => id));
   return idsByRecord.flatMap((ids, index) =>
     ids
@@ -55,22 +57,33 @@ async function unknownReferences(
   );
 }
 
+/** What no schema can see. A record that did not parse is undefined. */
+export async function problemsIn(
+  { clock }: Context,
+  db: Db,
+  { references = {} }: Pick<Resource, 'references'>,
+  records: (IngestRecord | undefined)[],
+): Promise<RecordProblem[]> {
+  const horizon = secondsAfter(clock.now(), 5 * MINUTE).toISOString();
+  let problems = records.flatMap((record, index): RecordProblem[] =>
+    record && record.updatedAt > horizon
+      ? [[index, 'updatedAt', 'Is more than five minutes in the future']]
+      : [],
+  );
+  for (const [field, table] of Object.entries(references)) {
+    problems = problems.concat(await unknownReferences(db, records, field, table));
+  }
+  return problems;
+}
+
 /** Stores a batch of parsed records, all or nothing. */
 export function ingest<Schema extends z.ZodType<IngestRecord>>(
   context: Context,
   resource: Resource<Schema>,
   records: z.output<Schema>[],
 ): Promise<IngestReply> {
-  const horizon = secondsAfter(context.clock.now(), 5 * MINUTE).toISOString();
   return transact(context.db, async (tx) => {
-    let problems = records.flatMap(({ updatedAt }, index): RecordProblem[] =>
-      updatedAt > horizon ? [[index, 'updatedAt', 'Is more than five minutes in the future']] : [],
-    );
-    for (const [field, table] of Object.entries(resource.references ?? {})) {
-      problems = problems.concat(await unknownReferences(tx, records, field, table));
-    }
-    refuseProblems(problems);
-
+    refuseProblems(await problemsIn(context, tx, resource, records));
     const written = records.length === 0 ? 0 : await resource.write(tx, records, context);
     return { written, skipped: records.length - written };
   });
