@@ -132,6 +132,32 @@ describe('the newest KYC case', () => {
     expect(await merchantOf(older)).toMatchObject({ kycStatus: 'approved', published: true });
   });
 
+  test('rejects and unpublishes when the platform decides it without saying when', async () => {
+    const record = await opened({ kind: 'kyc', submittedAt: daysAgo(2) });
+    await ingest('compliance-cases', { ...record, status: 'rejected', updatedAt: minutesAgo(30) });
+    expect(await merchantOf(record)).toMatchObject({ kycStatus: 'rejected', published: false });
+  });
+
+  test('leaves an approved merchant approved when its history is replayed step by step', async () => {
+    const record = await opened({ kind: 'kyc', submittedAt: daysAgo(300), updatedAt: daysAgo(300) });
+    await ingest('compliance-cases', { ...record, status: 'rejected', updatedAt: daysAgo(299) });
+    expect(await merchantOf(record)).toMatchObject({ kycStatus: 'approved', published: true });
+  });
+
+  test('lets the platform publish after its own rejection, but only once that is replaced', async () => {
+    const merchantId = await addMerchant({ status: 'registered', kycStatus: 'submitted' });
+    const kycCase = { kind: 'kyc', merchantId };
+    const publishedAt = (updatedAt) =>
+      ingest('merchants', aMerchant({ id: merchantId, published: true, updatedAt }));
+
+    await opened({ ...kycCase, status: 'rejected', submittedAt: minutesAgo(50) });
+    await publishedAt(minutesAgo(40));
+    expect(await merchantOf(kycCase)).toMatchObject({ kycStatus: 'rejected', published: false });
+    await opened({ ...kycCase, status: 'approved', submittedAt: minutesAgo(30) });
+    await publishedAt(minutesAgo(20));
+    expect(await merchantOf(kycCase)).toMatchObject({ kycStatus: 'approved', published: true });
+  });
+
   test('from a backfill opens nothing, and leaves an approved merchant approved', async () => {
     const counts = await officer.read('/compliance-counts');
     const merchantId = await addMerchant({ published: true });

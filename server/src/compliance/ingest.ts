@@ -67,12 +67,14 @@ function toCaseRow(record: CaseRecord, current: Row<'complianceCases'> | undefin
   // No case reopens, and an officer's decision stands.
   const { status, decisionReason, decidedBy, decidedAt } =
     current && (current.decidedHere || record.status === 'open') ? current : record;
+  // Without a time, a rejection of a case that was just open could pass for an old one.
+  const isNewlyDecided = current?.status === 'open' && status !== 'open';
   return {
     ...record,
     status,
     decisionReason,
     decidedBy,
-    decidedAt,
+    decidedAt: decidedAt ?? (isNewlyDecided ? record.updatedAt : (current?.decidedAt ?? null)),
     reasons: record.reasons ?? current?.reasons ?? [],
     documents: record.documents?.map(({ bytes: _, ...document }) => document) ?? current?.documents ?? [],
   };

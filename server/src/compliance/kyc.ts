@@ -4,7 +4,7 @@ import type { Context } from '../context';
 import { isAnyOf } from '../db/expressions';
 import type { Row, Tx } from '../db/tables';
 import { announceMerchant } from '../merchants/changes';
-import { keepUnpublished } from '../merchants/standing';
+import { unpublish } from '../merchants/standing';
 import { reindexMerchants } from '../search/reindex';
 
 type KycCase = Pick<Row<'complianceCases'>, 'status' | 'submittedAt' | 'decidedAt' | 'decidedHere'>;
@@ -21,6 +21,12 @@ const isOvertaken = (kycCase: KycCase, merchant: Row<'merchants'>): boolean =>
   !kycCase.decidedHere &&
   merchant.reportedKycStatus === 'approved' &&
   (kycCase.decidedAt ?? kycCase.submittedAt) < (merchant.updatedAt ?? '');
+
+function statusFrom(kycCase: KycCase, merchant: Row<'merchants'>): KycStatus | undefined {
+  if (!isOvertaken(kycCase, merchant)) return KYC_STATUS[kycCase.status];
+  // The case set this while it was open, and nothing else would ever clear it.
+  return merchant.kycStatus === 'submitted' ? 'approved' : undefined;
+}
 
 /** Sets each merchant's KYC status from its newest KYC case. A rejection unpublishes. */
 export async function followKycCases(
@@ -51,8 +57,8 @@ export async function followKycCases(
 
   const changed = merchants.flatMap((merchant) => {
     const kycCase = caseOf.get(merchant.id);
-    if (!kycCase || isOvertaken(kycCase, merchant)) return [];
-    const kycStatus = KYC_STATUS[kycCase.status];
+    const kycStatus = kycCase && statusFrom(kycCase, merchant);
+    if (!kycStatus) return [];
     return kycStatus === merchant.kycStatus && merchant.kycSetByCase ? [] : { merchant, kycStatus };
   });
   const changedIds = changed.map(({ merchant }) => merchant.id);
@@ -65,7 +71,7 @@ export async function followKycCases(
 
   for (const { merchant, kycStatus } of changed) {
     if (kycStatus === 'rejected')
-      await keepUnpublished(context, tx, admin, merchant, { reason: 'KYC was rejected' });
+      await unpublish(context, tx, admin, merchant, { reason: 'KYC was rejected' });
     // The platform knows of the cases that it sent, but not that one unpublished the merchant.
     if (admin || (kycStatus === 'rejected' && merchant.published))
       await announceMerchant(context, tx, merchant.id);

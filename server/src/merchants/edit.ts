@@ -75,7 +75,9 @@ export function editMerchant(
     if (values.planId && values.planId !== current.planId) await requireActivePlan(tx, values.planId);
     requireVersion(current, version);
 
-    const changes = await saveMerchant(context, tx, current, { ...values, phone });
+    // A region belongs to its country, and payments without one take the merchant's.
+    const region = values.country && values.country !== current.country ? null : undefined;
+    const changes = await saveMerchant(context, tx, current, { ...values, phone, region });
     if (!changes) return readMerchant(tx, id);
     await auditMerchant(context, tx, actor, { action: 'merchant.update', targetId: id, changes });
     if (changes.planId && values.planId) await followMerchantPlan(context, tx, actor, id, values.planId);

@@ -41,8 +41,10 @@ const sentOrKept = (sent: string | null | undefined, kept: string | null | undef
 
 /** The platform's record, less whatever would undo a decision made here. */
 function toMerchantRow(record: MerchantRecord, current: Row<'merchants'> | undefined) {
-  const status = current?.statusBeforeHold ? current.status : record.status;
-  const mayBePublished = !isOutOfService(status) && !current?.keptUnpublished;
+  // Closing a suspended merchant lifts nothing.
+  const status = current?.statusBeforeHold && record.status !== 'closed' ? current.status : record.status;
+  const isRejectedByCase = current?.kycSetByCase && current.kycStatus === 'rejected';
+  const mayBePublished = !isOutOfService(status) && !current?.keptUnpublished && !isRejectedByCase;
   const phone = sentOrKept(record.phone, current?.phone);
   const registrationStep = record.registrationStep ?? current?.registrationStep ?? 0;
   return {

@@ -1,6 +1,6 @@
 import { beforeEach, describe, expect, test } from 'vitest';
 import { refusal, startConsole } from '../../test/console';
-import { aMerchant, aPaymentSetup, aPlan, minutesAgo, uniqueId } from '../../test/records';
+import { aMerchant, aPayment, aPaymentSetup, aPlan, minutesAgo, uniqueId } from '../../test/records';
 
 const { clock, db, platform, signIn, ingest, addMerchant, runJobs } = await startConsole();
 const admin = await signIn(['merchants']);
@@ -95,6 +95,20 @@ describe('an edit', () => {
     expect((await read(id)).tradingName).toBe('Newer');
   });
 
+  test('of the country drops the region, which no payment then takes', async () => {
+    const id = await addMerchant({ region: 'England' });
+    expect((await admin.patch(`/merchants/${id}`, { version: 1, country: 'GB' })).body.region).toBe(
+      'England',
+    );
+    await admin.patch(`/merchants/${id}`, { version: 1, country: 'FR' });
+    await resend(id, { region: 'England', updatedAt: minutesAgo(30) });
+    expect(await read(id)).toMatchObject({ country: 'FR', region: null });
+
+    const payment = aPayment({ merchantId: id, country: 'FR' });
+    await ingest('transactions', payment);
+    expect(await admin.read(`/transactions/${payment.id}`)).toMatchObject({ country: 'FR', region: null });
+  });
+
   test('is not made stale by a record that changes nothing', async () => {
     const id = await addMerchant();
     await resend(id);
@@ -145,6 +159,13 @@ test.each([
     `merchant.${action}`,
     'merchant.unpublish',
   ]);
+});
+
+test('the platform can close a merchant that an admin suspended', async () => {
+  const id = await addMerchant();
+  await act(id, 'suspend');
+  await resend(id, { status: 'closed' });
+  expect((await read(id)).status).toBe('closed');
 });
 
 test('ingest reads countries and phones as platforms write them', async () => {

@@ -29,15 +29,19 @@ function requirePublishable(merchant: MerchantDetail): void {
   }
 }
 
-/** Unpublishes a locked merchant until an admin publishes it again, saving `alongside` in the same step. */
-export async function keepUnpublished(
+/**
+ * Unpublishes a locked merchant, saving `alongside` in the same step. If an admin did it, only an admin can publish
+ * it again.
+ */
+export async function unpublish(
   context: Context,
   tx: Tx,
   admin: AdminUser | null,
   merchant: MerchantRow,
   { reason, alongside }: { reason: string | null; alongside?: Partial<MerchantRow> },
 ): Promise<void> {
-  await saveMerchant(context, tx, merchant, { ...alongside, published: false, keptUnpublished: true });
+  const keptUnpublished = merchant.keptUnpublished || admin !== null;
+  await saveMerchant(context, tx, merchant, { ...alongside, published: false, keptUnpublished });
   if (merchant.published) {
     await auditMerchant(context, tx, admin, { action: 'merchant.unpublish', targetId: merchant.id, reason });
   }
@@ -59,7 +63,7 @@ export function setPublished(
       await saveMerchant(context, tx, current, { published, keptUnpublished: false, status: 'active' });
       await auditMerchant(context, tx, actor, { action: 'merchant.publish', targetId: id, reason });
     } else {
-      await keepUnpublished(context, tx, actor, current, { reason });
+      await unpublish(context, tx, actor, current, { reason });
     }
     return announceMerchant(context, tx, id);
   });
@@ -89,7 +93,7 @@ export function changeStanding(
     if (change === 'reinstate') {
       await saveMerchant(context, tx, current, { status, statusBeforeHold: null });
     } else {
-      await keepUnpublished(context, tx, actor, current, {
+      await unpublish(context, tx, actor, current, {
         reason,
         alongside: { status, statusBeforeHold: inService },
       });
