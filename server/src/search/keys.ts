@@ -24,7 +24,7 @@ export function hash(text: string, from = 0x811c9dc5): number {
   return result;
 }
 
-// Pieces of four letters are some ten times rarer than trigrams, and there are no more of them.
+// Pieces of four letters are far rarer than trigrams, and there are no more of them.
 const PIECE = 4;
 const MAX_PIECES = 6;
 const MAX_CLAUSES = 8;
@@ -110,17 +110,19 @@ function keysOfTest({ list, how }: WordTest, text: string): number[] {
 /** Whatever passes all the clauses of one option passes all of these. */
 function either(options: Clause[][]): Clause[] {
   const length = Math.max(...options.map((clauses) => clauses.length));
-  const merged = Array.from({ length }, (_, index) => [
+  return Array.from({ length }, (_, index) => [
     ...new Set(options.flatMap((clauses) => clauses[index % clauses.length] ?? [])),
   ]);
-  // The index spends time on every key of a clause at every step, so one wide clause is enough.
-  return merged.filter((clause, index) => index === 0 || clause.length < WIDE_CLAUSE);
 }
 
 /** The first clause of every part, then as many further ones as are worth checking. */
 function together(parts: Clause[][]): Clause[] {
+  // The index spends time on every key of a clause at every step, so a part gets only one wide clause.
+  const worthwhile = parts.map((clauses) =>
+    clauses.filter(({ length }, at) => at === 0 || length < WIDE_CLAUSE),
+  );
   const rounds = Array.from({ length: MAX_CLAUSES }, (_, round) =>
-    parts.flatMap((clauses) => clauses.slice(round, round + 1)),
+    worthwhile.flatMap((clauses) => clauses.slice(round, round + 1)),
   );
   return rounds.flat().slice(0, Math.max(parts.length, MAX_CLAUSES));
 }
