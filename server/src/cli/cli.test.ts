@@ -11,12 +11,17 @@ const SLOW = { timeout: 240_000 };
 
 test.skipIf(POSTGRES_URL)('serve stops with a line for each missing or bad setting', async () => {
   const { status, output } = await runCli(['serve'], {
-    ...liveSettings(''),
+    ...liveSettings('', 'https://user:password@platform.example'),
     SECRET_KEY: 'short',
     REPORTING_TIME_ZONE: 'London',
   });
   expect(status).toBe(1);
-  expect(output.match(/^\w+(?=:)/gm).sort()).toEqual(['DATABASE_URL', 'REPORTING_TIME_ZONE', 'SECRET_KEY']);
+  expect(output.match(/^\w+(?=:)/gm).sort()).toEqual([
+    'DATABASE_URL',
+    'PLATFORM_URL',
+    'REPORTING_TIME_ZONE',
+    'SECRET_KEY',
+  ]);
 });
 
 test.skipIf(POSTGRES_URL)(

@@ -37,7 +37,12 @@ export const AdminEnvironment = Shared.extend({
 
 export const LiveEnvironment = AdminEnvironment.extend({
   INGEST_KEY: secret,
-  PLATFORM_URL: required.pipe(z.url({ protocol: /^https?$/, error: 'must be an http or https URL' })),
+  PLATFORM_URL: required
+    .pipe(z.url({ protocol: /^https?$/, error: 'must be an http or https URL' }))
+    .refine(
+      (url) => !/^\w+:\/\/[^/?#]*@/.test(url),
+      'must not hold a user name or password: commands are signed',
+    ),
   PLATFORM_SECRET: required.refine(
     (value) => /^whsec_./.test(value) && z.base64().safeParse(value.slice('whsec_'.length)).success,
     'must be whsec_ followed by base64',

@@ -189,3 +189,15 @@ test('a document comes back byte for byte, uncached and unsniffed, and survives 
   expect(reply.bytes).toEqual(bytes);
   expect(reply.headers).toMatchObject({ 'cache-control': 'no-store', 'x-content-type-options': 'nosniff' });
 });
+
+test('a decided case stays decided when two batches create it at once', async () => {
+  const merchantId = await addMerchant();
+  const decided = Array.from({ length: 20 }, () => aCase({ merchantId, status: 'approved' }));
+  for (const record of decided) {
+    const first = ingest('compliance-cases', record);
+    const second = await ingest('compliance-cases', later(record, { status: 'open' }));
+    // When the open record lands first, the decision is the older word and is skipped.
+    const expected = (await first).written === 1 ? 'approved' : 'open';
+    expect([second.written, (await officer.read(`/compliance/${record.id}`)).status]).toEqual([1, expected]);
+  }
+});

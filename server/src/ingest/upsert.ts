@@ -29,6 +29,21 @@ export function latestByKey<Item extends IngestRecord>(
   return [...latest].sort(([a], [b]) => (a < b ? -1 : 1)).map(([, record]) => record);
 }
 
+/** Inserts rows, does `onConflict` with those whose key is taken, and returns the ones written. */
+async function writeRows<Table extends TableName, Item extends Incoming<Table>>(
+  tx: Tx,
+  target: { table: Table; key: Key<Table> },
+  rows: Item[],
+  onConflict: RawBuilder<unknown>,
+): Promise<Item[]> {
+  if (rows.length === 0) return [];
+  const key = sql.join(target.key.map((field) => sql.ref(field)));
+  const written = await sql<object>`
+    ${insertAll(target.table, rows)} on conflict (${key}) ${onConflict} returning ${key}`.execute(tx);
+  const writtenKeys = new Set(written.rows.map((row) => keyOf(target.key, row)));
+  return rows.filter((row) => writtenKeys.has(keyOf(target.key, row)));
+}
+
 /**
  * Stores the rows that are newer than what is stored, or for which `evenIfSameTime` holds between `stored` and
  * `excluded`. Every row must have the same fields. Returns the rows written.
@@ -46,19 +61,14 @@ export async function upsertNewer<Table extends TableWith<Ingested>, Item extend
   if (!rows[0]) return [];
 
   const stored = sql.table(target.table);
-  const key = sql.join(target.key.map((field) => sql.ref(field)));
   const assignments = Object.keys(rows[0]).map(
     (field) => sql`${sql.ref(field)} = excluded.${sql.ref(field)}`,
   );
-  const written = await sql<object>`
-    ${insertAll(target.table, rows)}
-    on conflict (${key}) do update set ${sql.join(assignments)}
+  const updateIfNewer = sql`
+    do update set ${sql.join(assignments)}
     where excluded.updated_at > coalesce(${stored}.updated_at, '-infinity')
-      or (excluded.updated_at = ${stored}.updated_at and ${target.evenIfSameTime?.(stored) ?? sql`false`})
-    returning ${key}`.execute(tx);
-
-  const writtenKeys = new Set(written.rows.map((row) => keyOf(target.key, row)));
-  return rows.filter((row) => writtenKeys.has(keyOf(target.key, row)));
+      or (excluded.updated_at = ${stored}.updated_at and ${target.evenIfSameTime?.(stored) ?? sql`false`})`;
+  return writeRows(tx, target, rows, updateIfNewer);
 }
 
 /**
@@ -88,10 +98,10 @@ export async function mergeNewer<
     order by ${sql.join(target.key.map((field) => sql.ref(field)))} for no key update`.execute(tx);
   const storedByKey = new Map(locked.map((row) => [keyOf(target.key, row), row]));
 
-  const rows = latestByKey(records, target.key).flatMap((record) => {
+  const latest = latestByKey(records, target.key);
+  const updates = latest.flatMap((record) => {
     const current = storedByKey.get(keyOf(target.key, record));
-    if (!current) return { ...toRow(record, undefined), version: 1 };
-    if (!isNewer(record, current)) return [];
+    if (!current || !isNewer(record, current)) return [];
 
     const laterEdits = Object.entries(current.editedAt)
       .filter(([field, editedAt]) => editedAt > record.updatedAt && field in record)
@@ -100,5 +110,14 @@ export async function mergeNewer<
     const differs = Object.keys(changesBetween<object>(current, row)).some((field) => field !== 'updatedAt');
     return { ...row, version: current.version + Number(differs) };
   });
-  return upsertNewer(tx, target, rows);
+  const updated = await upsertNewer(tx, target, updates);
+
+  const unseen = latest.filter((record) => !storedByKey.has(keyOf(target.key, record)));
+  const rows = unseen.map((record) => ({ ...toRow(record, undefined), version: 1 }));
+  const inserted = await writeRows(tx, target, rows, sql`do nothing`);
+
+  // A row that did not exist could not be locked. If another batch made it meanwhile, merge into that one.
+  const insertedKeys = new Set(inserted.map((row) => keyOf(target.key, row)));
+  const raced = unseen.filter((record) => !insertedKeys.has(keyOf(target.key, record)));
+  return [...updated, ...inserted, ...(raced.length > 0 ? await mergeNewer(tx, target, raced, toRow) : [])];
 }
