@@ -1,0 +1,46 @@
+import { readFile } from 'node:fs/promises';
+import pg from 'pg';
+import { describe, expect, test } from 'vitest';
+import { startConsole } from '../../test/console';
+import { createDatabase, POSTGRES_URL } from '../../test/databases';
+
+/** A database as a release left it, from `pg_dump --inserts --no-owner`. Add one per release; never edit one. */
+async function restore(version) {
+  const databaseUrl = await createDatabase();
+  const client = new pg.Client(databaseUrl);
+  await client.connect();
+  await client.query(await readFile(new URL(`../../test/releases/${version}.sql`, import.meta.url), 'utf8'));
+  await client.end();
+  return databaseUrl;
+}
+
+describe.skipIf(!POSTGRES_URL)('a database of release 0.1.0', async () => {
+  const server = POSTGRES_URL && (await startConsole({ databaseUrl: await restore('0.1.0') }));
+
+  test('opens with its records, figures, search index, history and waiting jobs', async () => {
+    const { read } = await server.signIn();
+    const itemsAt = async (path) => (await read(path)).items;
+
+    expect(await read('/metrics?period=30d')).toMatchObject({
+      volumeMinor: 5000,
+      refundedMinor: 2000,
+      mrrMinor: 4900,
+    });
+    expect(await itemsAt('/merchants?q=creperie')).toMatchObject([
+      { id: 'kept', tradingName: 'Crêperie Noël' },
+    ]);
+    expect(await read('/transactions/paid')).toMatchObject({
+      status: 'partially_refunded',
+      region: 'Scotland',
+    });
+    expect(await itemsAt('/audit?targetId=paid')).toMatchObject([{ action: 'refund.create' }]);
+    expect(await read('/compliance/alert')).toMatchObject({
+      status: 'approved',
+      documents: [{ sizeBytes: 4 }],
+    });
+    expect(await itemsAt('/conversations/kept/messages')).toMatchObject([{ body: 'Bonjour' }]);
+    expect(await itemsAt('/leads')).toMatchObject([{ id: 'asked', status: 'new' }]);
+    await server.runJobs();
+    expect(server.platform.received('case.decided', 'alert')).toHaveLength(1);
+  });
+});
