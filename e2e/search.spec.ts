@@ -1,10 +1,13 @@
-import { expect, test, uniqueId } from './support/test';
+import { daysAgo, expect, TABLET, test, uniqueId } from './support/test';
 
 const box = (page) => page.getByRole('searchbox', { name: 'Name, email, phone or ID' });
 const button = (scope, name) => scope.getByRole('button', { name, exact: true });
 const rows = (page) => page.getByRole('button').filter({ hasText: '· KYC' });
 const rowOf = (page, name) => rows(page).filter({ hasText: name });
 const marksIn = (scope) => scope.getByTestId('highlight');
+
+/** A link whose optional ID is left out may end its path in a slash. */
+const at = (link) => (url) => url.pathname.replace(/\/$/, '') + url.search === link;
 
 /** A word that no other test's merchants have, even with a slip. */
 const rareWord = () =>
@@ -126,4 +129,102 @@ test('filters count live, combine, come off as chips, and own up to what they hi
   await expect(page.getByText('1 hidden by filters')).toBeVisible();
   await button(page, 'Clear filters').click();
   await expect(rowOf(page, `${word} closed`)).toBeVisible();
+});
+
+test('Back keeps the search, filters and place, and an empty box offers them again', async ({
+  page,
+  backend,
+  openApp,
+}) => {
+  const word = rareWord();
+  const first = await backend.addMerchant({
+    tradingName: `${word} 0`,
+    legalName: 'Chain Ltd',
+    createdAt: daysAgo(1),
+  });
+  await backend.ingest(
+    'merchants',
+    Array.from({ length: 39 }, (_, n) => ({
+      ...first,
+      id: uniqueId('mer'),
+      tradingName: `${word} ${n + 1}`,
+    })),
+  );
+  const link = `/merchants?q=${word}&status=active`;
+  await openApp(link);
+  await expect(page.getByText('40 merchants')).toBeVisible();
+
+  const row = rowOf(page, `${word} 0`);
+  await rows(page).first().hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 2000);
+    await expect(row).toBeInViewport({ ratio: 1, timeout: 300 });
+  }).toPass();
+  await row.click();
+  await expect(page.getByRole('heading', { name: first.tradingName })).toBeVisible();
+  await page.goBack();
+  await expect(row).toBeInViewport();
+  await expect(box(page)).toHaveValue(word);
+  await expect(page).toHaveURL(at(link));
+
+  await button(page, 'Clear search').click();
+  await expect(page.getByRole('group', { name: 'Recently opened' })).toContainText(first.tradingName);
+  await button(page.getByRole('group', { name: 'Recent searches' }), word).click();
+  await expect(box(page)).toHaveValue(word);
+});
+
+test('offline, it searches the cached merchants and says so, then asks the server again', async ({
+  page,
+  context,
+  backend,
+  openApp,
+}) => {
+  const word = rareWord();
+  await backend.addMerchant({ tradingName: `Łódź ${word}`, legalName: 'Rowery SA' });
+  await openApp('/merchants');
+  await expect(rowOf(page, word)).toBeVisible();
+
+  await context.setOffline(true);
+  await backend.addMerchant({ tradingName: `Lodz Later ${word}` });
+  await box(page).fill(`lodz ${word}`);
+  const note = page.getByText(/Searched only the .* saved on this device/);
+  await expect(note).toBeVisible();
+  await expect(marksIn(rows(page))).toHaveText(['Łódź', word]);
+
+  await context.setOffline(false);
+  await expect(rows(page)).toHaveCount(2);
+  await expect(note).toBeHidden();
+});
+
+test('a keyboard alone finds and opens a merchant', async ({ page, backend, openApp }) => {
+  const word = rareWord();
+  const second = await backend.addMerchant({ tradingName: `${word} Annex` });
+  await backend.addMerchant({ tradingName: word });
+  await page.setViewportSize(TABLET);
+  await openApp('/merchants');
+  await expect(box(page)).toBeVisible();
+
+  await page.keyboard.press('/');
+  await page.keyboard.type(word);
+  await expect(page.getByText('2 merchants', { exact: true })).toBeVisible();
+  await expect(page).toHaveURL(at(`/merchants?q=${word}`));
+  await expect(marksIn(rows(page)).first()).toBeVisible();
+  for (const key of ['ArrowDown', 'ArrowDown', 'ArrowDown', 'ArrowUp', 'ArrowDown', 'Enter'])
+    await page.keyboard.press(key);
+  await expect(page).toHaveURL(`/merchants/${second.id}?q=${word}`);
+});
+
+test('a merchant picker uses the same search', async ({ page, backend, openApp }) => {
+  const word = rareWord();
+  const { id } = await backend.addMerchant({ tradingName: `Straße ${word}` });
+  await openApp('/transactions');
+  await button(page, 'Merchant').click();
+  const sheet = page.getByRole('dialog');
+
+  await sheet.getByRole('searchbox').fill(`strase ${word}`);
+  await expect(marksIn(sheet)).toHaveText(['Straße', word]);
+  await expect(sheet).toContainText('Close match');
+  await page.keyboard.press('ArrowDown');
+  await page.keyboard.press('Enter');
+  await expect(page).toHaveURL(at(`/transactions?merchantId=${id}`));
 });
