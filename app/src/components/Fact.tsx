@@ -36,7 +36,7 @@ export function Fact({ label, value, onPress, copyable }: FactProps) {
       {typeof shown === 'object' ? (
         <View className="shrink">{shown}</View>
       ) : (
-        <Text variant="label" color={onPress ? 'primary' : 'ink'} className="flex-1 text-right">
+        <Text variant="label" color={onPress ? 'primary' : 'ink'} className="min-w-0 flex-1 text-right">
           {shown}
         </Text>
       )}

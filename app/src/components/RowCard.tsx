@@ -54,7 +54,7 @@ export function RowCard({
           <Text
             variant="strong"
             weight={unread ? 'extrabold' : 'semibold'}
-            numberOfLines={1}
+            numberOfLines={2}
             className="flex-1"
           >
             {title}

@@ -18,7 +18,13 @@ export function Tabs<Value extends string>({ label, options, value, onChange }: 
     scroller.current?.scrollTo({ x: Math.max(0, (offsets.current.get(tab) ?? 0) - LEAD_IN), animated });
 
   return (
-    <ScrollView ref={scroller} horizontal showsHorizontalScrollIndicator={false} className="shrink-0 grow-0">
+    <ScrollView
+      ref={scroller}
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      className="shrink-0 grow-0"
+      onLayout={() => reveal(value, false)}
+    >
       <View role="tablist" aria-label={label} className="flex-row px-1">
         {options.map((option) => {
           const isChosen = option.value === value;

@@ -1,13 +1,21 @@
+import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BrandMark, Icon, outlined, SectionLabel, Text, Touchable } from '@/components';
 import { classes } from '@/lib/classes';
 import { type Destination, useDirectory } from './directory';
 import type { ScreenName } from './types';
+import { useKeepInView } from './useKeepInView';
 import { switchTo } from './useLinks';
 
-function SidebarLink({ destination, isActive }: { destination: Destination; isActive: boolean }) {
+interface SidebarLinkProps {
+  destination: Destination;
+  isActive: boolean;
+  onLayout: ViewProps['onLayout'];
+}
+
+function SidebarLink({ destination, isActive, onLayout }: SidebarLinkProps) {
   const { t } = useTranslation();
   const { name, label, icon, Badge } = destination;
   return (
@@ -17,6 +25,7 @@ function SidebarLink({ destination, isActive }: { destination: Destination; isAc
       aria-current={isActive ? 'page' : undefined}
       accessibilityState={{ selected: isActive }}
       onPress={() => switchTo(name)}
+      onLayout={onLayout}
       className={classes(
         'min-h-12 flex-row items-center gap-3 rounded-full px-4',
         isActive ? 'bg-info-wash' : 'bg-card',
@@ -40,6 +49,7 @@ export function Sidebar({ current }: { current: ScreenName }) {
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
   const { groups } = useDirectory();
+  const { scrollProps, onEntryLayout } = useKeepInView(current);
 
   return (
     <View
@@ -54,9 +64,12 @@ export function Sidebar({ current }: { current: ScreenName }) {
           {t('kit.appName')}
         </Text>
       </View>
-      <ScrollView contentContainerStyle={{ paddingHorizontal: 12, paddingBottom: bottom + 16 }}>
+      <ScrollView
+        {...scrollProps}
+        contentContainerStyle={{ paddingHorizontal: 12, paddingBottom: bottom + 16 }}
+      >
         {groups.map(({ group, destinations }) => (
-          <View key={group}>
+          <Fragment key={group}>
             {group !== 'main' && (
               <SectionLabel className="px-4 pb-1 pt-5">{t(`navigation.groups.${group}`)}</SectionLabel>
             )}
@@ -65,9 +78,10 @@ export function Sidebar({ current }: { current: ScreenName }) {
                 key={destination.name}
                 destination={destination}
                 isActive={destination.name === current}
+                onLayout={onEntryLayout(destination.name)}
               />
             ))}
-          </View>
+          </Fragment>
         ))}
       </ScrollView>
     </View>

@@ -12,6 +12,8 @@ import { switchTo } from './useLinks';
 
 const MORE: Destination = { name: 'More', label: 'navigation.more', icon: 'grid', group: 'main' };
 const PILL = { position: 'absolute', top: 8, left: -26, width: 52, height: 30, borderRadius: 15 } as const;
+// In a tab narrower than this, the longest label fits only with its letters drawn together.
+const ROOMY_TAB = 70;
 
 function Indicator({ centre }: { centre: number }) {
   const backgroundColor = useColors()['info-wash'];
@@ -28,6 +30,7 @@ export function TabBar({ current }: { current: ScreenName }) {
   const [width, setWidth] = useState(0);
   const tabs = [...useDirectory().tabs, MORE];
   const activeIndex = tabs.findIndex(({ name }) => name === current || name === MORE.name);
+  const tabWidth = width / tabs.length;
 
   return (
     <View className="border-t border-outline bg-card" style={{ paddingBottom: bottom }}>
@@ -37,7 +40,7 @@ export function TabBar({ current }: { current: ScreenName }) {
         className="flex-row"
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
       >
-        {width > 0 && <Indicator centre={(width / tabs.length) * (activeIndex + 0.5)} />}
+        {width > 0 && <Indicator centre={tabWidth * (activeIndex + 0.5)} />}
         {tabs.map(({ name, label, icon, Badge }, index) => {
           const isActive = index === activeIndex;
           return (
@@ -62,6 +65,7 @@ export function TabBar({ current }: { current: ScreenName }) {
                 color={isActive ? 'ink' : 'muted'}
                 numberOfLines={1}
                 maxFontSizeMultiplier={1.2}
+                style={{ letterSpacing: tabWidth < ROOMY_TAB ? -0.5 : 0 }}
               >
                 {t(label)}
               </Text>

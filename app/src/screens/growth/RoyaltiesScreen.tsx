@@ -110,6 +110,7 @@ function RoyaltyList() {
 
 function Franchise({ id }: { id: string }) {
   const { lines, summary } = useRoyalties({ franchiseId: id });
+  const [, setParams] = useLinkParams();
   return (
     <Screen title={lines.data?.[0]?.franchiseName ?? t('growth.royalties.franchise')}>
       <PagedList
@@ -118,7 +119,11 @@ function Franchise({ id }: { id: string }) {
         header={Boolean(lines.data?.length) && <Totals summary={summary} />}
         empty={<NoRoyalties />}
         renderItem={(line) => (
-          <RowCard title={periodName(line.period)} value={formatMoney(line.amountMinor, line.currency)} />
+          <RowCard
+            title={periodName(line.period)}
+            value={formatMoney(line.amountMinor, line.currency)}
+            onPress={() => setParams({ id: undefined, period: line.period })}
+          />
         )}
       />
     </Screen>

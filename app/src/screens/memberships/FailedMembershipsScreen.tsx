@@ -38,7 +38,7 @@ function MembershipCard({ membership, onEmail }: { membership: FailedMembership;
         <Avatar name={name} />
         <View className="flex-1 gap-0.5">
           <View className="flex-row items-center gap-2">
-            <Text variant="strong" numberOfLines={1} className="flex-1">
+            <Text variant="strong" numberOfLines={2} className="flex-1">
               {name}
             </Text>
             <StatusPill tone={TONES[problem]} label={t(`memberships.problem.${problem}`)} />
