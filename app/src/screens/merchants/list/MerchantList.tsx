@@ -119,7 +119,7 @@ export function MerchantList({ navigation, route: { params } }: ScreenProps<'Mer
         )}
         empty={q !== '' || chosenCount > 0 ? <NoMatches {...filtering} /> : noMerchants}
       />
-      {Boolean(search.list.data?.length) && (
+      {q === '' && Boolean(search.list.data?.length) && (
         <AddButton label={t('merchants.add')} onPress={() => setOpenSheet('add')} />
       )}
       {openSheet === 'add' && <AddMerchantSheet onClose={closeSheet} onAdded={select} />}
