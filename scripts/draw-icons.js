@@ -2,10 +2,14 @@
 //   node --import tsx scripts/draw-icons.js
 import { join } from 'node:path';
 import { chromium } from '@playwright/test';
-import mark from '../app/src/theme/mark.ts';
 import tokens from '../app/src/theme/tokens.ts';
 import playwright from '../e2e/playwright.config.ts';
 import { ROOT } from './files.js';
+
+/** A payment card with a pulse running through it, as strokes on a square of 64. */
+const MARK_PATH =
+  'M19 17h26a7 7 0 0 1 7 7v16a7 7 0 0 1-7 7H19a7 7 0 0 1-7-7V24a7 7 0 0 1 7-7zM12 32h12l4.5-7 7 14 4.5-7h12';
+const MARK_STROKE = 3.5;
 
 const colors = tokens.PALETTES.light;
 
@@ -15,7 +19,7 @@ const tile = (radius) => `
   </linearGradient>
   <rect width="64" height="64" rx="${radius}" fill="url(#sky)"/>`;
 
-const glyph = `<path d="${mark.MARK_PATH}" fill="none" stroke="${colors['on-hero']}" stroke-width="${mark.MARK_STROKE}" stroke-linejoin="round"/>`;
+const glyph = `<path d="${MARK_PATH}" fill="none" stroke="${colors['on-hero']}" stroke-width="${MARK_STROKE}" stroke-linejoin="round"/>`;
 
 const PICTURES = [
   // iOS rounds the corners itself.
