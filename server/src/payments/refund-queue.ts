@@ -18,8 +18,9 @@ import { DAY, secondsBefore } from '../time';
 import { lockPayments } from './ledger';
 import { newestRefundsFirst, readRefund, selectRefunds } from './refund-read';
 
-// An over-refunded payment is listed once, as its latest refund.
-const isTroubled = (now: Date): RawBuilder<boolean> => sql`not refunds.dismissed and refunds.id in (
+// An over-refunded payment is listed once, as its latest refund. The ids are gathered into an array first, because
+// the planner guesses that a third of all payments are over-refunded and would join them all.
+const isTroubled = (now: Date): RawBuilder<boolean> => sql`not refunds.dismissed and refunds.id = any(array(
   select id from refunds
   where status <> 'succeeded' and not dismissed
     and (status = 'failed' or refused or created_at <= ${secondsBefore(now, DAY)})
@@ -29,7 +30,7 @@ const isTroubled = (now: Date): RawBuilder<boolean> => sql`not refunds.dismissed
     order by created_at desc, id desc limit 1
   )
   from transactions where refunded_minor > amount_minor
-)`;
+))`;
 
 const trouble = sql<RefundTrouble>`case
   when refunds.status = 'failed' then 'failed'
