@@ -4,7 +4,9 @@ const { join } = require('node:path');
 const { promisify } = require('node:util');
 const { cssToReactNativeRuntimeOptions } = require('nativewind/dist/metro/common');
 const { cssToReactNativeRuntime } = require('react-native-css-interop/css-to-rn');
-const { startServer } = require('../../e2e/support/server');
+const { require: requireTypeScript } = require('tsx/cjs/api');
+
+const { startServer } = requireTypeScript('../../e2e/support/server.ts', __filename);
 
 const APP = join(__dirname, '..');
 
@@ -20,6 +22,6 @@ async function compileStyles() {
 }
 
 module.exports = async () => {
-  [globalThis.server] = await Promise.all([startServer(join(APP, '..')), compileStyles()]);
+  [globalThis.server] = await Promise.all([startServer(), compileStyles()]);
   process.env.TEST_SERVER_URL = globalThis.server.url;
 };

@@ -1,4 +1,5 @@
 // The server as a test reaches it: as the platform through ingest, and as an admin through the API.
+import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
 import { request } from 'node:http';
 import { text } from 'node:stream/consumers';
@@ -48,11 +49,13 @@ export function backendAt(url) {
 
   /** A new session, in the form that the app stores, with calls made as that admin. */
   async function signIn(email = ACCOUNTS.admin) {
-    const { challenge } = await call('POST', '/auth/login', { body: { email, password: 'demo' } });
-    const { accessToken, expiresAt, user } = await call('POST', '/auth/mfa', {
-      body: { challenge, code: DEMO_CODE },
-    });
-    const as = (method) => (path, body, headers) => call(method, path, { token: accessToken, body, headers });
+    // Each session is on a device of its own. From one address, a fast machine would pass the sign-in rate limit.
+    const device = { 'x-forwarded-for': [10, ...randomBytes(3)].join('.') };
+    const send = (path, body) => call('POST', path, { body, headers: device });
+    const { challenge } = await send('/auth/login', { email, password: 'demo' });
+    const { accessToken, expiresAt, user } = await send('/auth/mfa', { challenge, code: DEMO_CODE });
+    const as = (method) => (path, body, headers) =>
+      call(method, path, { token: accessToken, body, headers: { ...device, ...headers } });
     return {
       session: { accessToken, expiresAt, user, server: url, info: await call('GET', '/info') },
       /** Moves the session's last MFA five minutes into the past. */

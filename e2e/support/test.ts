@@ -1,4 +1,3 @@
-import { fileURLToPath } from 'node:url';
 import { test as base, expect } from '@playwright/test';
 import { backendAt } from './backend';
 import { startServer } from './server';
@@ -8,7 +7,6 @@ export { ACCOUNTS, daysAgo, DEMO_CODE, uniqueId } from './backend';
 
 export const TABLET = { width: 1180, height: 820 };
 
-const ROOT = fileURLToPath(new URL('../..', import.meta.url));
 const SERVER_START_MS = 180_000;
 
 export const test = base.extend({
@@ -30,8 +28,7 @@ export const test = base.extend({
 
   backend: [
     async ({ database, sharedServers }, use) => {
-      const server =
-        sharedServers.get(database) ?? (await startServer(ROOT, { sample: database === 'sample' }));
+      const server = sharedServers.get(database) ?? (await startServer({ sample: database === 'sample' }));
       if (database !== 'empty') sharedServers.set(database, server);
       await use(backendAt(server.url));
       if (database === 'empty') await server.stop();

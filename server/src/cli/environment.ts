@@ -23,6 +23,14 @@ const Shared = z.object({
     .default('Europe/London'),
   REPORTING_CURRENCY: Currency.default('GBP'),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info']).default('warn'),
+  TRUST_PROXY: z
+    .string()
+    .transform((list) => list.split(/[\s,]+/))
+    .refine(
+      (list) => Networks.safeParse(list).success,
+      'must list addresses or ranges, like 127.0.0.1,10.0.0.0/8',
+    )
+    .optional(),
 });
 
 export const DemoEnvironment = Shared.extend({
@@ -56,14 +64,6 @@ export const LiveEnvironment = AdminEnvironment.extend({
       'must be an address, like Billing <billing@example.com>',
     )
     .optional(),
-  TRUST_PROXY: z
-    .string()
-    .transform((list) => list.split(/[\s,]+/))
-    .refine(
-      (list) => Networks.safeParse(list).success,
-      'must list addresses or ranges, like 127.0.0.1,10.0.0.0/8',
-    )
-    .optional(),
 }).refine(({ SMTP_URL, MAIL_FROM }) => !SMTP_URL || MAIL_FROM, {
   path: ['MAIL_FROM'],
   error: 'is required with SMTP_URL',
@@ -86,4 +86,5 @@ export const settingsFrom = (environment: z.infer<typeof DemoEnvironment>) => ({
   currency: environment.REPORTING_CURRENCY,
   sessionTtlSeconds: environment.SESSION_TTL_SECONDS,
   ingestKey: environment.INGEST_KEY,
+  trustedProxies: environment.TRUST_PROXY,
 });

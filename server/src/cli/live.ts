@@ -28,7 +28,7 @@ export async function serve(address: Address): Promise<void> {
   const { SMTP_URL, MAIL_FROM } = environment;
   const server = await assembleServer(connection, {
     clock: systemClock,
-    settings: { ...settingsFrom(environment), trustedProxies: environment.TRUST_PROXY, demo: null },
+    settings: { ...settingsFrom(environment), demo: null },
     credentials: liveCredentials(environment.SECRET_KEY),
     platform: signedHttpPlatform(environment.PLATFORM_URL, environment.PLATFORM_SECRET),
     mailer: SMTP_URL && MAIL_FROM ? smtpMailer(SMTP_URL, MAIL_FROM) : null,
