@@ -190,6 +190,17 @@ test('a document comes back byte for byte, uncached and unsniffed, and survives 
   expect(reply.headers).toMatchObject({ 'cache-control': 'no-store', 'x-content-type-options': 'nosniff' });
 });
 
+test('evidence that came with an earlier record of the same batch is kept', async () => {
+  const document = { id: 'd1', name: 'Proof.pdf', contentType: 'application/pdf', contentBase64: 'AQID' };
+  const bare = later(await opened());
+  const first = { ...bare, documents: [document], reasons: ['Cash deposits'] };
+  await ingest('compliance-cases', later(bare, { score: 77 }), first);
+
+  const kept = { score: 77, documents: [{ id: 'd1' }], reasons: ['Cash deposits'] };
+  expect(await officer.read(`/compliance/${bare.id}`)).toMatchObject(kept);
+  expect((await officer.get(`/compliance/${bare.id}/documents/d1`)).bytes).toEqual(Buffer.from([1, 2, 3]));
+});
+
 test('a decided case stays decided when two batches create it at once', async () => {
   const merchantId = await addMerchant();
   const decided = Array.from({ length: 20 }, () => aCase({ merchantId, status: 'approved' }));

@@ -15,7 +15,7 @@ import { sql } from 'kysely';
 import { z } from 'zod';
 import type { Row, Tx } from '../db/tables';
 import { defineResource, IngestRecord } from '../ingest/resource';
-import { mergeNewer } from '../ingest/upsert';
+import { isNewer, latestByKey, mergeNewer } from '../ingest/upsert';
 import { notifyOfRiskyCases, type RiskyCase } from '../notifications/merchant-events';
 import { followKycCases } from './kyc';
 
@@ -80,6 +80,19 @@ function toCaseRow(record: CaseRecord, current: Row<'complianceCases'> | undefin
   };
 }
 
+/** A list that a case's last record leaves out may have come with an earlier one in the same batch. */
+function lastSent<Field extends 'reasons' | 'documents'>(records: CaseRecord[], field: Field) {
+  const senders = latestByKey(
+    records.filter((record) => record[field]),
+    ['id'],
+  );
+  const byId = new Map(senders.map((record) => [record.id, record]));
+  return (id: string, current?: Row<'complianceCases'>): CaseRecord[Field] | undefined => {
+    const sender = byId.get(id);
+    return sender && isNewer(sender, current) ? sender[field] : undefined;
+  };
+}
+
 async function storeContents(tx: Tx, documents: { sha256: string; bytes: Buffer }[]): Promise<void> {
   if (documents.length === 0) return;
   await sql`
@@ -94,12 +107,15 @@ export const caseResource = defineResource({
   references: { merchantId: 'merchants' },
   async write(tx, records, context) {
     const risky: RiskyCase[] = [];
+    const reasonsOf = lastSent(records, 'reasons');
+    const documentsOf = lastSent(records, 'documents');
     const written = await mergeNewer(
       tx,
       { table: 'complianceCases', key: ['id'] },
       records,
       (record, current) => {
-        const row = toCaseRow(record, current);
+        const lists = { reasons: reasonsOf(record.id, current), documents: documentsOf(record.id, current) };
+        const row = toCaseRow({ ...record, ...lists }, current);
         if (row.status === 'open' && row.riskTier === 'high' && current?.riskTier !== 'high') {
           risky.push({ ...row, at: current ? row.updatedAt : row.submittedAt });
         }

@@ -44,31 +44,27 @@ async function writeRows<Table extends TableName, Item extends Incoming<Table>>(
   return rows.filter((row) => writtenKeys.has(keyOf(target.key, row)));
 }
 
-/**
- * Stores the rows that are newer than what is stored, or for which `evenIfSameTime` holds between `stored` and
- * `excluded`. Every row must have the same fields. Returns the rows written.
- */
-export async function upsertNewer<Table extends TableWith<Ingested>, Item extends Incoming<Table>>(
+/** Stores rows, each over any stored one for which `condition` holds. Every row must have the same fields. */
+export function upsert<Table extends TableName, Item extends Incoming<Table>>(
   tx: Tx,
-  target: {
-    table: Table;
-    key: Key<Table>;
-    evenIfSameTime?: (stored: RawBuilder<unknown>) => RawBuilder<unknown>;
-  },
-  incoming: Item[],
+  target: { table: Table; key: Key<Table> },
+  rows: Item[],
+  condition: RawBuilder<unknown> = sql`true`,
 ): Promise<Item[]> {
-  const rows = latestByKey(incoming, target.key);
-  if (!rows[0]) return [];
-
-  const stored = sql.table(target.table);
-  const assignments = Object.keys(rows[0]).map(
+  const assignments = Object.keys(rows[0] ?? {}).map(
     (field) => sql`${sql.ref(field)} = excluded.${sql.ref(field)}`,
   );
-  const updateIfNewer = sql`
-    do update set ${sql.join(assignments)}
-    where excluded.updated_at > coalesce(${stored}.updated_at, '-infinity')
-      or (excluded.updated_at = ${stored}.updated_at and ${target.evenIfSameTime?.(stored) ?? sql`false`})`;
-  return writeRows(tx, target, rows, updateIfNewer);
+  return writeRows(tx, target, rows, sql`do update set ${sql.join(assignments)} where ${condition}`);
+}
+
+/** Stores the rows that are newer than what is stored, and returns them. */
+export function upsertNewer<Table extends TableWith<Ingested>, Item extends Incoming<Table>>(
+  tx: Tx,
+  target: { table: Table; key: Key<Table> },
+  incoming: Item[],
+): Promise<Item[]> {
+  const isNews = sql`excluded.updated_at > coalesce(${sql.table(target.table)}.updated_at, '-infinity')`;
+  return upsert(tx, target, latestByKey(incoming, target.key), isNews);
 }
 
 /**

@@ -33,7 +33,9 @@ export function createMerchant(
   const now = context.clock.now();
 
   return transact(context.db, async (tx) => {
-    if (values.planId) await requireActivePlan(tx, values.planId);
+    // A repeat is answered even if its plan has been withdrawn since.
+    const isRepeat = await tx.selectFrom('merchants').select('id').where('id', '=', id).executeTakeFirst();
+    if (values.planId && !isRepeat) await requireActivePlan(tx, values.planId);
     const created = await tx
       .insertInto('merchants')
       .values({

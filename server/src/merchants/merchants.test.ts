@@ -51,6 +51,20 @@ describe('creating', () => {
     expect(platform.received('merchant.updated', id)).toMatchObject([{ data: { version: 1 } }]);
   });
 
+  test('answers a repeat after its plan was withdrawn, which a new merchant cannot take', async () => {
+    const plan = aPlan();
+    const form = { ...FORM, planId: plan.id };
+    await ingest('plans', plan);
+    const { body } = await admin.post(`/merchants/${uniqueId('new')}`, form);
+    await ingest('plans', { ...plan, active: false, updatedAt: clock.now().toISOString() });
+
+    expect(await admin.post(`/merchants/${body.id}`, form)).toMatchObject({
+      status: 200,
+      body: { id: body.id },
+    });
+    expect(await admin.post(`/merchants/${uniqueId('new')}`, form)).toMatchObject(refusal(422, 'invalid'));
+  });
+
   test.each([
     ['legalName', '          '],
     ['legalName', 'Blue\0Fern'],

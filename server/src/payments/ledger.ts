@@ -8,14 +8,16 @@ import type { Row, Tx } from '../db/tables';
 import { notifyOfFailedRefunds } from '../notifications/merchant-events';
 
 /** Every change to a refund happens under its payment's lock. */
-export const lockPayments = (tx: Tx, ids: string[]): Promise<Row<'transactions'>[]> =>
-  tx
+export async function lockPayments(tx: Tx, ids: string[]): Promise<Row<'transactions'>[]> {
+  if (ids.length === 0) return [];
+  return tx
     .selectFrom('transactions')
     .selectAll()
     .where(isAnyOf('id', ids))
     .orderBy('id')
     .forNoKeyUpdate()
     .execute();
+}
 
 /** A pending refund may settle either way. Only ingest can later fail one that succeeded. */
 export function nextRefundStatus(

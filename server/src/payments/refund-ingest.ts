@@ -5,12 +5,11 @@ import {
   RefundStatus,
   TimestampInput,
 } from '@payments-admin/contract';
-import { sql } from 'kysely';
 import type { z } from 'zod';
 import { isAnyOf } from '../db/expressions';
 import type { Row } from '../db/tables';
 import { defineResource, IngestRecord, type RecordProblem, refuseProblems } from '../ingest/resource';
-import { latestByKey, upsertNewer } from '../ingest/upsert';
+import { latestByKey, upsert } from '../ingest/upsert';
 import { followRefunds, lockPayments, nextRefundStatus } from './ledger';
 import { isNewerOrSettles } from './settling';
 
@@ -66,17 +65,10 @@ export const refundResource = defineResource({
     const stored = new Map(rows.map((row) => [row.id, row]));
     refuseProblems(records.flatMap((record, index) => contradictions(record, index, stored.get(record.id))));
 
-    const written = await upsertNewer(
-      tx,
-      {
-        table: 'refunds',
-        key: ['id'],
-        evenIfSameTime: (stored) => sql`${stored}.status = 'pending' and excluded.status <> 'pending'`,
-      },
-      latestByKey(records, ['id'], isNewerOrSettles).map((record) =>
-        toRefundRow(record, stored.get(record.id)),
-      ),
-    );
+    const news = latestByKey(records, ['id'], isNewerOrSettles)
+      .filter((record) => isNewerOrSettles(record, stored.get(record.id)))
+      .map((record) => toRefundRow(record, stored.get(record.id)));
+    const written = await upsert(tx, { table: 'refunds', key: ['id'] }, news);
     await followRefunds(
       context,
       tx,

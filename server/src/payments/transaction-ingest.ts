@@ -16,7 +16,7 @@ import { insertAll } from '../db/bulk';
 import { isAnyOf } from '../db/expressions';
 import type { Tx } from '../db/tables';
 import { defineResource, IngestRecord } from '../ingest/resource';
-import { latestByKey, upsertNewer } from '../ingest/upsert';
+import { latestByKey, upsert } from '../ingest/upsert';
 import { readCountry } from '../places/countries';
 import { readRegion } from '../places/regions';
 import { lockPayments } from './ledger';
@@ -76,25 +76,18 @@ export const transactionResource = defineResource({
   async write(tx, records) {
     const rows = await toRows(tx, latestByKey(records, ['id'], isNewerOrSettles));
     // New payments go in first. Every other then exists, and can be locked and read before it is replaced.
-    const added = await sql<{
+    const addNew = sql<{
       id: string;
-    }>`${insertAll('transactions', rows)} on conflict do nothing returning id`.execute(tx);
-    const written = new Set(added.rows.map(({ id }) => id));
+    }>`${insertAll('transactions', rows)} on conflict do nothing returning id`;
+    const written = new Set((await addNew.execute(tx)).rows.map(({ id }) => id));
     const resent = rows.filter(({ id }) => !written.has(id));
     const before = await lockPayments(
       tx,
       resent.map(({ id }) => id),
     );
-    const replaced = await upsertNewer(
-      tx,
-      {
-        table: 'transactions',
-        key: ['id'],
-        evenIfSameTime: (stored) => sql`${stored}.outcome = 'pending' and excluded.outcome <> 'pending'`,
-      },
-      resent,
-    );
-    for (const { id } of replaced) written.add(id);
+    const held = new Map(before.map((row) => [row.id, { ...row, status: row.outcome }]));
+    const news = resent.filter((row) => isNewerOrSettles({ ...row, status: row.outcome }, held.get(row.id)));
+    for (const { id } of await upsert(tx, { table: 'transactions', key: ['id'] }, news)) written.add(id);
 
     await addEvents(
       tx,
