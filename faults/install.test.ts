@@ -3,6 +3,7 @@ import { execFileSync } from 'node:child_process';
 import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync, symlinkSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { VIEWER_PATH } from '@payments-admin/contract';
 import { expect, onTestFinished, test } from 'vitest';
 import { startPostgres } from '../server/test/postgres-cluster';
 import { enrolAdmin, httpClient, liveSettings, ROOT, startCli } from '../server/test/program';
@@ -39,6 +40,8 @@ test.each([
   const page = await (await fetch(`${demo.url}/merchants/any`)).text();
   const script = await fetch(demo.url + /<script src="(.+?)"/.exec(page)[1], { method: 'HEAD' });
   expect(script.headers.get('content-type')).toContain('javascript');
+  const pdfViewer = await fetch(`${demo.url}${VIEWER_PATH}build/pdf.min.mjs`, { method: 'HEAD' });
+  expect(pdfViewer.headers.get('content-type')).toContain('javascript');
   expect((await httpClient(demo.url).get('/info')).body.demo.code).toBe('123456');
   await demo.stop();
 

@@ -94,6 +94,16 @@ describe('places', () => {
     }
   });
 
+  test('a Japanese prefecture is one region, under its usual English spelling', async () => {
+    const regions = ['JP-07', 'Hukusima', 'fukushima', 'Tôkyô', 'Tokyo', 'JP-39'];
+    await pay('KRW', ...regions.map((region) => ({ country: 'JP', region })));
+    expect(await placesOf('KRW')).toEqual([
+      ['JP', 'Fukushima', 3],
+      ['JP', 'Tokyo', 2],
+      ['JP', 'Kochi', 1],
+    ]);
+  });
+
   test('Limburg is two regions, and NA is Namibia', async () => {
     await pay(
       'EUR',

@@ -4,18 +4,27 @@ import { isPlaceholder, spellingKey } from './spelling';
 /** ISO's names of each country's subdivisions, by the key of every spelling that is accepted. */
 const REGIONS = new Map<string, Map<string, string>>();
 
+const HEPBURN = { Hu: 'Fu', hu: 'fu', Si: 'Shi', si: 'shi', Ti: 'Chi', ti: 'chi', Ô: 'O', ô: 'o' };
+
+/** ISO spells Japan's prefectures as few readers do: Tôkyô for Tokyo, Hukusima for Fukushima. */
+const usualName = (code: string, name: string): string =>
+  code.startsWith('JP-')
+    ? Object.entries(HEPBURN).reduce((text, [iso, usual]) => text.replaceAll(iso, usual), name)
+    : name;
+
 // Codes go in first, so that where a code spells another region's name, the name wins.
 const SPELLINGS: ((code: string, name: string) => string)[] = [
   (code) => code.slice('GB-'.length),
   (code) => code,
   (_, name) => name.replace(/^(.+), (.+)$/, '$2 $1'),
   (_, name) => name,
+  usualName,
 ];
 for (const spell of SPELLINGS) {
   for (const { code, name } of iso31662) {
     const country = code.slice(0, 2);
     const regions = REGIONS.get(country) ?? new Map<string, string>();
-    REGIONS.set(country, regions.set(spellingKey(spell(code, name)), name));
+    REGIONS.set(country, regions.set(spellingKey(spell(code, name)), usualName(code, name)));
   }
 }
 
