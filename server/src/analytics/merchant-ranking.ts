@@ -8,10 +8,11 @@ import {
 import { sql } from 'kysely';
 import { z } from 'zod';
 import { readCursor, writeCursor } from '../db/paging';
+import { runPrepared } from '../db/prepared';
 import type { Db } from '../db/tables';
 import type { CellFilter } from './cell-filter';
-import { columnList } from './figures';
-import { merchantFigures } from './merchant-activity';
+import { columnList, summed } from './figures';
+import { merchantParts } from './merchant-activity';
 import type { PeriodWindow } from './periods';
 
 const RANKED_BY = {
@@ -39,15 +40,24 @@ export async function rankMerchants(
   const order = sql.join(keys.map((key) => sql`${sql.ref(key)} desc`));
   const after = cursor === undefined ? undefined : readCursor(cursor, `${list} by ${sort}`, Position);
 
-  const { rows } = await sql<PlaceMerchant>`
-    select page.*, merchants.trading_name as merchant_name from (
-      select merchant_id, volume_minor, tx_count, failed_count, isv_earnings_minor, no_fee_count
-      from ${merchantFigures(db, window, filter)} as figures
-      where ${capturedOnly ? sql`tx_count > 0` : sql`true`}
+  // Every merchant's sums are held in memory to be ranked, so the other figures wait until the page is known.
+  const rows = await runPrepared(
+    db,
+    sql<PlaceMerchant>`
+    select page.*, rest.*, (select trading_name from merchants where id = page.merchant_id) as merchant_name from (
+      select * from (
+        select merchant_id, ${summed(['volumeMinor', 'failedCount'])}
+        from (${merchantParts(window, filter)}) as parts group by merchant_id
+      ) as sums
+      where (volume_minor > 0 or ${capturedOnly ? sql`false` : sql`failed_count > 0`})
         and ${after ? sql`(${columnList(keys)}) < (${sql.join(after)})` : sql`true`}
       order by ${order} limit ${limit + 1}
-    ) as page join merchants on merchants.id = page.merchant_id
-    order by ${order}`.execute(db);
+    ) as page, lateral (
+      select ${summed(['txCount', 'isvEarningsMinor', 'noFeeCount'])}
+      from (${merchantParts(window, { ...filter, merchantId: sql.ref('page.merchantId') })}) as parts
+    ) as rest
+    order by ${order}`,
+  );
 
   const last = rows.length > limit ? rows[limit - 1] : undefined;
   return {

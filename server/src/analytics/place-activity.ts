@@ -1,6 +1,7 @@
 import { type Activity, type ComparedActivity, TransactionSource } from '@payments-admin/contract';
 import { sql } from 'kysely';
 import type { Context } from '../context';
+import { runPrepared } from '../db/prepared';
 import type { Db } from '../db/tables';
 import { coverWindow } from './buckets';
 import { type CellFilter, inCells } from './cell-filter';
@@ -20,7 +21,7 @@ interface Question<By, Wanted> {
 }
 
 /** The figures of each window, split by some columns. `slot` is the window's index; empty groups are left out. */
-export async function sumWindows<By extends keyof Cell, Wanted extends Figure>(
+export function sumWindows<By extends keyof Cell, Wanted extends Figure>(
   db: Db,
   { windows, now, filter, by, figures }: Question<By, Wanted>,
 ): Promise<({ slot: number } & Pick<Cell, By> & Record<Wanted, number>)[]> {
@@ -39,7 +40,7 @@ export async function sumWindows<By extends keyof Cell, Wanted extends Figure>(
   const groups = columnList(['slot', ...by]);
   const read = [...new Set<Figure>([...figures, 'txCount', 'failedCount'])];
   // `offset 0` makes each piece an index look-up of its own, whatever the planner guesses of their sizes.
-  const { rows } = await sql<{ slot: number } & Pick<Cell, By> & Record<Wanted, number>>`
+  const sums = sql<{ slot: number } & Pick<Cell, By> & Record<Wanted, number>>`
     select ${groups}, ${summed(figures)} from (
       select ${groups}, ${eachFigure(read, (column) => sql`sign * ${column}`)}
       from ${asRows(pieces.filter(({ grain }) => grain))}, lateral (
@@ -54,8 +55,8 @@ export async function sumWindows<By extends keyof Cell, Wanted extends Figure>(
         select * from transactions where created_at >= since and created_at < until and ${inCells(filter)}
         offset 0
       ) as payments
-    ) as parts group by ${groups} having ${hasActivity}`.execute(db);
-  return rows;
+    ) as parts group by ${groups} having ${hasActivity}`;
+  return runPrepared(db, sums);
 }
 
 function emptyGroup<By extends keyof Cell>(
@@ -92,8 +93,11 @@ export async function compareActivity<By extends keyof Cell>(
 
 /** The reporting currency, then every other that has had a captured or failed payment. */
 export async function currenciesInUse({ db, settings }: Context): Promise<string[]> {
-  const { rows } = await sql<{ currency: string }>`
+  const rows = await runPrepared(
+    db,
+    sql<{ currency: string }>`
     select currency from place_rollups where bucket = 'epoch' and grain = 'ever' and source is null
-    group by currency having ${hasActivity} order by currency`.execute(db);
+    group by currency having ${hasActivity} order by currency`,
+  );
   return [...new Set([settings.currency, ...rows.map(({ currency }) => currency)])];
 }

@@ -1,6 +1,8 @@
 import { type AdminUser, STEP_UP_SECONDS } from '@payments-admin/contract';
+import { sql } from 'kysely';
 import type { Clock, Context } from '../context';
 import { matching } from '../db/expressions';
+import { runPrepared } from '../db/prepared';
 import { Refusal } from '../refusal';
 import { secondsAfter } from '../time';
 import { hashToken } from './tokens';
@@ -13,16 +15,14 @@ export interface Actor extends AdminUser {
 }
 
 /** Read afresh for each request, so that a change of permissions applies at once. */
-export async function findActors({ db, clock }: Context, tokenHashes: string[]): Promise<Actor[]> {
-  const found = await db
-    .selectFrom('sessions')
-    .innerJoin('admins', 'admins.id', 'sessions.adminId')
-    .select(['id', 'email', 'name', 'permissions', 'tokenHash', 'expiresAt', 'lastMfaAt'])
-    .where(matching({ tokenHash: tokenHashes }))
-    .where('expiresAt', '>', clock.now().toISOString())
-    .where('enabled', '=', true)
-    .execute();
-  return found.map((actor) => ({ ...actor, mfaEnabled: true }));
+export function findActors({ db, clock }: Context, tokenHashes: string[]): Promise<Actor[]> {
+  return runPrepared(
+    db,
+    sql<Actor>`
+      select id, email, name, permissions, true as mfa_enabled, token_hash, expires_at, last_mfa_at
+      from sessions join admins on admins.id = admin_id
+      where ${matching({ tokenHash: tokenHashes })} and expires_at > ${clock.now()} and enabled`,
+  );
 }
 
 export const findActor = async (context: Context, accessToken: string): Promise<Actor | undefined> =>

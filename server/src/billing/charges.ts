@@ -1,5 +1,6 @@
 import { divideRounded } from '@payments-admin/contract';
 import { sql } from 'kysely';
+import { runPrepared } from '../db/prepared';
 import type { Db } from '../db/tables';
 
 /**
@@ -16,13 +17,13 @@ export const chargeMinor = sql<number>`(
 
 export async function monthlyRecurringMinor(db: Db): Promise<number> {
   const renewalsPerYear = sql`case plans."interval" when 'month' then 12 else 1 end`;
-  const { yearlyMinor } = await db
+  const yearly = db
     .selectFrom('subscriptionKinds as subscriptions')
     .innerJoin('plans', 'plans.id', 'subscriptions.planId')
     .leftJoin('coupons', 'coupons.id', 'subscriptions.couponId')
     .select(
       sql<number>`coalesce(sum(${chargeMinor}::numeric * holders * ${renewalsPerYear}), 0)`.as('yearlyMinor'),
-    )
-    .executeTakeFirstOrThrow();
-  return divideRounded(yearlyMinor, 12);
+    );
+  const [total] = await runPrepared(db, yearly);
+  return divideRounded(total?.yearlyMinor ?? 0, 12);
 }

@@ -1,6 +1,7 @@
 import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import type { Stop } from '../repeat';
+import { PreparingClient } from './prepared';
 import type { Db, Tables } from './tables';
 
 export interface Listener {
@@ -28,7 +29,7 @@ types.setTypeParser(DATE, String);
 types.setTypeParser(TIMESTAMPTZ, (text) => parseTime(text).toISOString());
 
 export function openPool(config: pg.PoolConfig): Pick<Connection, 'db' | 'pool'> {
-  const pool = new pg.Pool({ ...config, types });
+  const pool = new pg.Pool({ ...config, types, Client: PreparingClient });
   // A lost connection fails its query and leaves the pool; unheard, it would also end the process.
   pool.on('error', () => undefined);
   pool.on('connect', (client) => client.on('error', () => undefined));

@@ -1,6 +1,6 @@
 import {
   FunnelStage,
-  type HealthReason,
+  HealthReason,
   MerchantHealth,
   type MerchantOverview,
   NO_PLAN,
@@ -8,12 +8,14 @@ import {
   type SegmentMerchant,
   type SegmentQuery,
 } from '@payments-admin/contract';
-import { sql } from 'kysely';
-import { hasCapturedIn, merchantFigures } from '../analytics/merchant-activity';
-import { periodWindow } from '../analytics/periods';
+import { type RawBuilder, sql } from 'kysely';
+import { hasCapturedIn, merchantParts } from '../analytics/merchant-activity';
+import { type PeriodWindow, periodWindow } from '../analytics/periods';
 import type { Context } from '../context';
-import { countAll, matching } from '../db/expressions';
+import { countAll, isAnyOf, matching } from '../db/expressions';
 import { fetchPage } from '../db/paging';
+import type { Db } from '../db/tables';
+import { isUnpaid } from '../subscriptions/failed-memberships';
 
 const MIN_ATTEMPTS = 20;
 const MIN_SUCCESS_PERCENT = 80;
@@ -26,61 +28,68 @@ const stagesReached = sql<number>`case
   when merchants.status <> 'draft' then 1
   else 0 end`;
 
-const healthOfReason = sql<MerchantHealth | null>`case
-  when reason = 'trading' then 'healthy'
-  when reason in ('never_paid', 'no_recent_payment') then 'inactive'
-  when reason is not null then 'at_risk' end`;
+const HEALTH_OF_REASON: Record<HealthReason, MerchantHealth> = {
+  trading: 'healthy',
+  never_paid: 'inactive',
+  no_recent_payment: 'inactive',
+  subscription_failed: 'at_risk',
+  subscription_past_due: 'at_risk',
+  low_success_rate: 'at_risk',
+};
+
+const healthOf = (reason: HealthReason | null): MerchantHealth | null => reason && HEALTH_OF_REASON[reason];
+
+const mostlyFails = sql`
+  sum(tx_count + failed_count) >= ${MIN_ATTEMPTS}
+  and sum(tx_count) * 100 < sum(tx_count + failed_count) * ${MIN_SUCCESS_PERCENT}`;
+
+const recentWindow = ({ clock, settings }: Context): PeriodWindow =>
+  periodWindow('30d', clock.now(), settings.timeZone);
 
 /** Every merchant with what places it in the funnel, the plans and the health list. Counts and lists both read this. */
-function classified({ db, clock, settings }: Context) {
-  const window = periodWindow('30d', clock.now(), settings.timeZone);
-  const recent = db
-    .selectFrom(merchantFigures(db, window).as('figures'))
-    .select([
-      'merchantId',
-      sql<number>`sum(tx_count)`.as('txCount'),
-      sql<number>`sum(failed_count)`.as('failedCount'),
-    ])
-    .groupBy('merchantId');
-  const attempts = sql`(recent.tx_count + recent.failed_count)`;
+function classified(db: Db, window: PeriodWindow, hasLowSuccessRate: RawBuilder<unknown>) {
   const reason = sql<HealthReason | null>`case
     when merchants.status <> 'active' then null
     when merchant_captures.last_captured_at is null then 'never_paid'
     when not ${hasCapturedIn(window)} then 'no_recent_payment'
     when subscriptions.status = 'failed' then 'subscription_failed'
     when subscriptions.status = 'past_due' then 'subscription_past_due'
-    when ${attempts} >= ${MIN_ATTEMPTS} and recent.tx_count * 100 < ${attempts} * ${MIN_SUCCESS_PERCENT} then 'low_success_rate'
+    when ${hasLowSuccessRate} then 'low_success_rate'
     else 'trading' end`;
 
-  return db.selectFrom(
-    db
-      .selectFrom('merchants')
-      .leftJoin('plans', 'plans.id', 'merchants.planId')
-      .leftJoin('subscriptions', 'subscriptions.merchantId', 'merchants.id')
-      .leftJoin('merchantCaptures', 'merchantCaptures.merchantId', 'merchants.id')
-      .leftJoin(recent.as('recent'), 'recent.merchantId', 'merchants.id')
-      .select([
-        'merchants.id',
-        'merchants.tradingName as name',
-        'merchants.country',
-        'merchants.createdAt',
-        'merchants.planId',
-        'plans.name as planName',
-        'merchantCaptures.lastCapturedAt as lastPaymentAt',
-        sql<boolean>`merchants.status not in ('draft', 'closed')`.as('isMember'),
-        sql<number>`coalesce(recent.tx_count, 0)`.as('txCount'),
-        sql<number>`coalesce(recent.failed_count, 0)`.as('failedCount'),
-        stagesReached.as('stages'),
-        reason.as('reason'),
-      ])
-      .as('classified'),
-  );
+  return db
+    .selectFrom('merchants')
+    .leftJoin('subscriptions', (join) =>
+      join.onRef('subscriptions.merchantId', '=', 'merchants.id').on(isUnpaid),
+    )
+    .leftJoin('merchantCaptures', 'merchantCaptures.merchantId', 'merchants.id')
+    .select([
+      'merchants.id',
+      'merchants.tradingName as name',
+      'merchants.country',
+      'merchants.createdAt',
+      'merchants.planId',
+      'merchantCaptures.lastCapturedAt as lastPaymentAt',
+      sql<boolean>`merchants.status not in ('draft', 'closed')`.as('isMember'),
+      stagesReached.as('stages'),
+      reason.as('reason'),
+    ]);
 }
 
+const planName = sql<string | null>`(select name from plans where plans.id = plan_id)`.as('planName');
+
 export async function readOverview(context: Context): Promise<MerchantOverview> {
-  const groups = await classified(context)
-    .select(['stages', 'isMember', 'planId', 'planName', healthOfReason.as('health'), countAll])
-    .groupBy(['stages', 'isMember', 'planId', 'planName', 'reason'])
+  const window = recentWindow(context);
+  // Counting visits every merchant, so their success rates are worked out in one pass.
+  const hasLowSuccessRate = sql`merchants.id in (
+    select merchant_id from (${merchantParts(window)}) as parts group by merchant_id having ${mostlyFails}
+  )`;
+  // `offset 0` has each merchant classified once, and not again for the grouping.
+  const merchants = classified(context.db, window, hasLowSuccessRate).offset(sql.lit(0));
+  const groups = await context.db
+    .selectFrom(merchants.as('classified'))
+    .select(['stages', 'isMember', 'planId', planName, 'reason', countAll])
+    .groupBy(['stages', 'isMember', 'planId', 'reason'])
     .execute();
   const count = (counts: (group: (typeof groups)[number]) => boolean): number =>
     groups.filter(counts).reduce((sum, group) => sum + group.count, 0);
@@ -102,28 +111,48 @@ export async function readOverview(context: Context): Promise<MerchantOverview> 
       .sort((one, other) => other.count - one.count || (one.name ?? '').localeCompare(other.name ?? '')),
     health: MerchantHealth.options.map((health) => ({
       health,
-      count: count((group) => group.health === health),
+      count: count(({ reason }) => healthOf(reason) === health),
     })),
     generatedAt: context.clock.now().toISOString(),
   };
 }
 
-export function listSegment(
+export async function listSegment(
   context: Context,
   { stage, plan, health, ...page }: SegmentQuery,
 ): Promise<Page<SegmentMerchant>> {
-  let members = classified(context)
-    .select(['id', 'name', 'country', 'planName', 'reason', 'lastPaymentAt', 'txCount', 'failedCount'])
-    .select(healthOfReason.as('health'));
+  const window = recentWindow(context);
+  // A page visits few merchants, so each one's figures are looked up when it is reached.
+  const recent = <Value>(figure: RawBuilder<unknown>, id: string) =>
+    sql<Value>`(select ${figure} from (${merchantParts(window, { merchantId: sql.ref(id) })}) as parts)`;
+
+  const merchants = classified(context.db, window, recent(mostlyFails, 'merchants.id'));
+  let members = context.db
+    .selectFrom(merchants.as('classified'))
+    .select([
+      'id',
+      'name',
+      'country',
+      planName,
+      'reason',
+      'lastPaymentAt',
+      recent<number>(sql`coalesce(sum(tx_count), 0)`, 'classified.id').as('txCount'),
+      recent<number>(sql`coalesce(sum(failed_count), 0)`, 'classified.id').as('failedCount'),
+    ]);
   if (stage) members = members.where('stages', '>', FunnelStage.options.indexOf(stage));
-  if (health) members = members.where(healthOfReason, '=', health);
+  if (health) {
+    const reasons = HealthReason.options.filter((reason) => healthOf(reason) === health);
+    // The planner takes a bare comparison for a rare match, and would classify every merchant before sorting them.
+    members = members.where(sql<boolean>`coalesce(${isAnyOf('reason', reasons)}, false)`);
+  }
   if (plan) {
     const isOnPlan = plan === NO_PLAN ? sql<boolean>`plan_id is null` : matching({ planId: plan });
     members = members.where('isMember', '=', true).where(isOnPlan);
   }
-  return fetchPage(
+  const { items, nextCursor } = await fetchPage(
     members,
     { list: 'segment', direction: 'desc', by: { createdAt: 'timestamptz', id: 'text' } },
     page,
   );
+  return { items: items.map((item) => ({ ...item, health: healthOf(item.reason) })), nextCursor };
 }

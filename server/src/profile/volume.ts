@@ -1,5 +1,7 @@
 import type { MerchantVolume } from '@payments-admin/contract';
-import { merchantFigures } from '../analytics/merchant-activity';
+import { sql } from 'kysely';
+import { FIGURES, summed } from '../analytics/figures';
+import { merchantParts } from '../analytics/merchant-activity';
 import { periodWindow } from '../analytics/periods';
 import type { Context } from '../context';
 
@@ -9,6 +11,8 @@ export async function recentVolume(
   merchantId: string,
 ): Promise<MerchantVolume[]> {
   const window = periodWindow('30d', clock.now(), settings.timeZone);
-  const figures = await merchantFigures(db, window, { merchantId }).execute();
-  return figures.filter(({ txCount }) => txCount > 0).sort((a, b) => b.txCount - a.txCount);
+  const { rows } = await sql<MerchantVolume>`
+    select currency, ${summed(FIGURES)} from (${merchantParts(window, { merchantId })}) as parts
+    group by currency having sum(tx_count) > 0 order by tx_count desc, currency`.execute(db);
+  return rows;
 }

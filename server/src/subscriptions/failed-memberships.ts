@@ -8,15 +8,14 @@ import { DAY, secondsBefore } from '../time';
 const LIST = 'failed-memberships';
 const STALLED_AFTER = 7 * DAY;
 
-const isUnpaid = sql<boolean>`subscriptions.status in ('past_due', 'failed')`;
+export const isUnpaid = sql<boolean>`subscriptions.status in ('past_due', 'failed')`;
 
 // Nobody can win back a closed account.
 const unpaid = ({ db }: Context) =>
   db
     .selectFrom('subscriptions')
-    .innerJoin('merchants', 'merchants.id', 'subscriptions.merchantId')
     .where(isUnpaid)
-    .where('merchants.status', '<>', 'closed');
+    .where(sql<boolean>`not exists (select from merchants where id = merchant_id and status = 'closed')`);
 
 // Less those who are also unpaid, so that no merchant is listed twice.
 const stalled = ({ db, clock }: Context) =>
@@ -28,8 +27,10 @@ const stalled = ({ db, clock }: Context) =>
       sql<boolean>`not exists (select from subscriptions where merchant_id = merchants.id and ${isUnpaid})`,
     );
 
-export const countFailedMemberships = async (context: Context): Promise<number> =>
-  (await countRows(unpaid(context))) + (await countRows(stalled(context)));
+export async function countFailedMemberships(context: Context): Promise<number> {
+  const counts = await Promise.all([countRows(unpaid(context)), countRows(stalled(context))]);
+  return counts[0] + counts[1];
+}
 
 const MERCHANT_COLUMNS = [
   'merchants.id as merchantId',
@@ -57,6 +58,7 @@ export async function listFailedMemberships(
   const pages: Page<FailedMembership>[] = await Promise.all([
     fetchPage(
       unpaid(context)
+        .innerJoin('merchants', 'merchants.id', 'subscriptions.merchantId')
         .select([...MERCHANT_COLUMNS, 'subscriptions.planId', 'renewsAt as since'])
         .select(sql<MembershipProblem>`subscriptions.status`.as('problem')),
       newestFirst('renewsAt', 'subscriptions.merchantId'),

@@ -37,6 +37,7 @@ create table merchant_rollups (
   source text collate "C" not null,
   unique nulls not distinct (period, currency, country, region, merchant_id, source)
 ) with (fillfactor = 80);
+create index on merchant_rollups (merchant_id, period);
 
 create table merchant_captures (
   merchant_id record_id primary key,

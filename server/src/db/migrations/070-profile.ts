@@ -55,6 +55,7 @@ create table payment_links (
 create index on payment_links (merchant_id, created_at, id);
 
 create index on subscriptions (renews_at, merchant_id) where status in ('past_due', 'failed');
+create index on merchants (id) where status = 'closed';
 create index on merchants (step_changed_at, id) where status in ('draft', 'registered');
 
 create table health_checks (
