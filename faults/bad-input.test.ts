@@ -3,7 +3,8 @@ import { faker } from '@faker-js/faker/locale/en';
 import { afterAll, expect, test } from 'vitest';
 import { startPostgres } from '../server/test/postgres-cluster';
 import { httpClient, startCli } from '../server/test/program';
-import { openSocket, query } from './deployment';
+import { query } from '../server/test/databases';
+import { dialAs } from '../server/test/socket-client';
 import { corrupt, inventFrom, NASTY_VALUES } from './invent';
 
 const TRIES_PER_ROUTE = 60;
@@ -97,7 +98,7 @@ test('no socket frame harms the server or is answered as its fault', async () =>
     'x'.repeat(50_000_000),
   ];
   for (const frame of frames) {
-    const { socket, frames: heard, closed, ask } = await openSocket(server.url, accessToken);
+    const { socket, frames: heard, closed, ask } = await dialAs(server.url, accessToken);
     socket.send(frame);
     const probe = send();
     await ask(probe, ({ clientId }) => clientId === probe.clientId).catch(() => undefined);

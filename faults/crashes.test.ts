@@ -2,7 +2,8 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { faker } from '@faker-js/faker/locale/en';
 import { expect, test } from 'vitest';
 import { aCase, aMerchant, aPayment, uniqueId } from '../server/test/records';
-import { deploy, justNow, openSocket } from './deployment';
+import { dialAs } from '../server/test/socket-client';
+import { deploy, justNow } from './deployment';
 
 const KILLS = 20;
 
@@ -85,7 +86,7 @@ test(`nothing acknowledged is lost or doubled across ${KILLS} kills`, async () =
   async function chat() {
     const clientId = uniqueId('client');
     const reply = await untilAnswered(async (at) => {
-      const { socket, ask } = await openSocket(urls[at], token);
+      const { socket, ask } = await dialAs(urls[at], token);
       const frame = { type: 'send', conversationId, body: clientId, clientId };
       return ask(frame, (heard) => heard.clientId === clientId).finally(() => socket.close());
     });

@@ -1,45 +1,8 @@
-import { once } from 'node:events';
-import pg from 'pg';
 import { afterAll } from 'vitest';
-import WebSocket from 'ws';
+import { query } from '../server/test/databases';
 import { startTestPlatform } from '../server/test/platform';
 import { freePort, startPostgres } from '../server/test/postgres-cluster';
 import { enrolAdmin, httpClient, liveSettings, startCli } from '../server/test/program';
-
-export async function query(url, text) {
-  const client = new pg.Client(url);
-  await client.connect();
-  return client
-    .query(text)
-    .then(({ rows }) => rows)
-    .finally(() => client.end());
-}
-
-/** A signed-in socket that keeps what it hears. */
-export async function openSocket(url, accessToken) {
-  const socket = new WebSocket(`${url.replace('http', 'ws')}/api/ws`);
-  const frames = [];
-  socket.on('error', () => undefined);
-  socket.on('message', (data) => frames.push(JSON.parse(data)));
-  await once(socket, 'open');
-  const closed = new Promise((resolve) => socket.once('close', resolve));
-
-  /** Sends a frame and gives the first reply that `isReply` accepts. Fails if the socket closes first. */
-  const ask = (frame, isReply) =>
-    new Promise((resolve, reject) => {
-      socket.on('message', function hear(data) {
-        const reply = JSON.parse(data);
-        if (!isReply(reply)) return;
-        socket.off('message', hear);
-        resolve(reply);
-      });
-      closed.then((code) => reject(new Error(`The socket closed with ${code}`)));
-      socket.send(JSON.stringify(frame));
-    });
-
-  await ask({ type: 'auth', accessToken }, ({ type }) => type === 'ready');
-  return { socket, frames, closed, ask };
-}
 
 /** PostgreSQL, a test platform and two live instances started at once on the empty database, all on loopback. */
 export async function deploy(env = {}) {

@@ -6,7 +6,8 @@ import { createDatabase } from '../server/test/databases';
 import { postgresProgram } from '../server/test/postgres-cluster';
 import { httpClient, runCli, startCli } from '../server/test/program';
 import { aMerchant, aPayment } from '../server/test/records';
-import { deploy, justNow, openSocket } from './deployment';
+import { dialAs } from '../server/test/socket-client';
+import { deploy, justNow } from './deployment';
 
 const { postgres, platform, settings, instances, urls, token, start, sql, admin, ingest, staySteppedUp } =
   await deploy();
@@ -36,7 +37,7 @@ test.each(['fast', 'immediate'])(
   async (mode) => {
     platform.answer = () => ({ status: 500 });
     const pending = (await refundNewPayment()).body;
-    let listener = await openSocket(urls[1], token);
+    let listener = await dialAs(urls[1], token);
 
     postgres.stop(mode);
     for (const index of [0, 1]) {
@@ -60,7 +61,7 @@ test.each(['fast', 'immediate'])(
     await sleep(3000);
     if (listener.socket.readyState !== listener.socket.OPEN) {
       expect(await listener.closed).not.toBe(4401);
-      listener = await openSocket(urls[1], token);
+      listener = await dialAs(urls[1], token);
     }
     const times = justNow();
     await ingest(0, 'messages', {
@@ -76,7 +77,7 @@ test.each(['fast', 'immediate'])(
 );
 
 test('SIGTERM lets a refund in flight finish, with a socket open', async () => {
-  const { closed } = await openSocket(urls[0], token);
+  const { closed } = await dialAs(urls[0], token);
   let stopped;
   platform.answer = async () => {
     stopped ??= instances[0].stop('SIGTERM');

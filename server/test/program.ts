@@ -82,6 +82,12 @@ export function httpClient(url, token) {
   };
 }
 
+export async function signInToDemo(url) {
+  const { post } = httpClient(url);
+  const { challenge } = (await post('/auth/login', { email: 'admin@example.com', password: 'any' })).body;
+  return (await post('/auth/mfa', { challenge, code: '123456' })).body;
+}
+
 /** Adds an admin with every permission through the command line. Gives a function that signs them in. */
 export async function enrolAdmin(env, email = 'ops@example.com', program = FROM_SOURCE) {
   const password = 'a long enough password';

@@ -14,7 +14,7 @@ export interface Cell {
 export interface RollupTables {
   placeRollups: Figures &
     Omit<Cell, 'source'> & {
-      /** `ever` has a single bucket. */
+      /** `ever` has a single bucket, split only by currency. */
       grain: Grain | 'ever';
       bucket: Time;
       /** Null in the row that sums all sources. */

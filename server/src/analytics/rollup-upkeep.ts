@@ -3,6 +3,7 @@ import { type RawBuilder, sql } from 'kysely';
 import type { Context } from '../context';
 import { recordSet } from '../db/bulk';
 import { isAnyOf } from '../db/expressions';
+import { runPrepared } from '../db/prepared';
 import type { Row, Tx } from '../db/tables';
 import { transact } from '../db/transact';
 import { DAY, secondsAfter } from '../time';
@@ -60,7 +61,7 @@ export async function addToRollups(tx: Tx, signedPayments: RawBuilder<unknown>):
     from changes join trailing_starts on created_at >= since
     group by ${columnList(MERCHANT_KEY)}`;
 
-  await sql`
+  const addAll = sql`
     with changes as (
       select created_at, merchant_id, source, currency, country, region, ${paymentFigures(FIGURES, sql`sign`)}
       from (${signedPayments}) as payments where status <> 'pending'
@@ -68,14 +69,18 @@ export async function addToRollups(tx: Tx, signedPayments: RawBuilder<unknown>):
     hours as (${regroup('changes', 'hour', sql`date_bin('1 hour', created_at, 'epoch')`, sql`rollup (source)`)}),
     days as (${regroup('hours', 'day', sql`date_bin('1 day', bucket, 'epoch')`)}),
     months as (${regroup('days', 'month', sql`date_trunc('month', bucket, 'UTC')`)}),
-    ever as (${regroup('months', 'ever', sql`timestamptz 'epoch'`)}),
+    ever as (
+      select timestamptz 'epoch', 'ever', null::text, currency, null::text, null::text, ${summed(FIGURES)}
+      from months where source is null group by currency
+    ),
     places as (${addTo('placeRollups', PLACE_KEY, byPlace)}),
     merchants as (${addTo('merchantRollups', MERCHANT_KEY, byMerchant)})
     insert into merchant_captures as held
     select merchant_id, min(created_at), max(created_at) from changes where tx_count <> 0 group by 1 order by 1
     on conflict (merchant_id) do update set
       first_captured_at = least(held.first_captured_at, excluded.first_captured_at),
-      last_captured_at = greatest(held.last_captured_at, excluded.last_captured_at)`.execute(tx);
+      last_captured_at = greatest(held.last_captured_at, excluded.last_captured_at)`;
+  await runPrepared(tx, addAll);
 }
 
 /** A first or last time cannot be subtracted from. `addToRollups` has locked these merchants' rows. */

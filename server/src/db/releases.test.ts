@@ -1,16 +1,15 @@
 import { readFile } from 'node:fs/promises';
-import pg from 'pg';
 import { describe, expect, test } from 'vitest';
 import { startConsole } from '../../test/console';
-import { createDatabase, POSTGRES_URL } from '../../test/databases';
+import { createDatabase, POSTGRES_URL, query } from '../../test/databases';
 
 /** A database as a release left it, from `pg_dump --inserts --no-owner`. Add one per release; never edit one. */
 async function restore(version) {
   const databaseUrl = await createDatabase();
-  const client = new pg.Client(databaseUrl);
-  await client.connect();
-  await client.query(await readFile(new URL(`../../test/releases/${version}.sql`, import.meta.url), 'utf8'));
-  await client.end();
+  await query(
+    databaseUrl,
+    await readFile(new URL(`../../test/releases/${version}.sql`, import.meta.url), 'utf8'),
+  );
   return databaseUrl;
 }
 

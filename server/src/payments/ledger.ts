@@ -42,44 +42,40 @@ const EVENT_TYPES: Record<RefundStatus, string> = {
   failed: 'refund_failed',
 };
 
-/** Brings timelines, payments' totals and the rollups up to refunds that were just written. */
-export async function followRefunds(context: Context, tx: Tx, steps: RefundStep[]): Promise<void> {
-  const moved = steps.filter(({ refund, previousStatus }) => refund.status !== previousStatus);
-  if (moved.length > 0) {
-    const events = moved.map(({ refund, previousStatus, at }) => ({
-      transactionId: refund.transactionId,
-      type: EVENT_TYPES[refund.status],
-      at,
-      detail: refund.detail ?? (previousStatus ? null : refund.reason) ?? '',
-      amountMinor: refund.amountMinor,
-    }));
-    await insertAll('timelineEvents', events).execute(tx);
-    const failed = moved.flatMap(({ refund, at }) => (refund.status === 'failed' ? { ...refund, at } : []));
-    await notifyOfFailedRefunds(context, tx, failed);
+/** Puts each change of status on its payment's timeline, and in front of staff. */
+async function reportMoves(context: Context, tx: Tx, moved: RefundStep[]): Promise<void> {
+  const events = moved.map(({ refund, previousStatus, at }) => ({
+    transactionId: refund.transactionId,
+    type: EVENT_TYPES[refund.status],
+    at,
+    detail: refund.detail ?? (previousStatus ? null : refund.reason) ?? '',
+    amountMinor: refund.amountMinor,
+  }));
+  await insertAll('timelineEvents', events).execute(tx);
+  const failed = moved.flatMap(({ refund, at }) => (refund.status === 'failed' ? { ...refund, at } : []));
+  await notifyOfFailedRefunds(context, tx, failed);
 
-    // A dismissal was of the earlier trouble, not of this outcome.
-    await tx
-      .updateTable('refunds')
-      .set({ dismissed: false })
-      .where(
-        isAnyOf(
-          'id',
-          moved.map(({ refund }) => refund.id),
-        ),
-      )
-      .where('dismissed', '=', true)
-      .execute();
-  }
+  // A dismissal was of the earlier trouble, not of this outcome.
+  const known = moved.flatMap(({ refund, previousStatus }) => (previousStatus ? refund.id : []));
+  if (known.length === 0) return;
+  await tx
+    .updateTable('refunds')
+    .set({ dismissed: false })
+    .where(isAnyOf('id', known))
+    .where('dismissed', '=', true)
+    .execute();
+}
 
-  const succeededMinor = sql<number>`(
-    select coalesce(sum(amount_minor), 0) from refunds where transaction_id = transactions.id and status = 'succeeded'
-  )`;
-  const ids = steps.map(({ refund }) => refund.transactionId);
-  const before = await lockPayments(tx, ids);
+const succeededMinor = sql<number>`(
+  select coalesce(sum(amount_minor), 0) from refunds where transaction_id = transactions.id and status = 'succeeded'
+)`;
+
+async function recomputeRefunded(tx: Tx, paymentIds: string[]): Promise<void> {
+  const before = await lockPayments(tx, paymentIds);
   const changed = await tx
     .updateTable('transactions')
     .set({ refundedMinor: succeededMinor })
-    .where(isAnyOf('id', ids))
+    .where(isAnyOf('id', paymentIds))
     .where('refundedMinor', '<>', succeededMinor)
     .returning('id')
     .execute();
@@ -88,4 +84,15 @@ export async function followRefunds(context: Context, tx: Tx, steps: RefundStep[
     changed.map(({ id }) => id),
     before,
   );
+}
+
+/** Brings timelines, payments' totals and the rollups up to refunds that were just written. */
+export async function followRefunds(context: Context, tx: Tx, steps: RefundStep[]): Promise<void> {
+  const moved = steps.filter(({ refund, previousStatus }) => refund.status !== previousStatus);
+  if (moved.length > 0) await reportMoves(context, tx, moved);
+
+  const paymentIds = steps.flatMap(({ refund, previousStatus }) =>
+    [refund.status, previousStatus].includes('succeeded') ? refund.transactionId : [],
+  );
+  if (paymentIds.length > 0) await recomputeRefunded(tx, paymentIds);
 }
