@@ -1,4 +1,4 @@
-import { daysAgo, expect, test } from './support/test';
+import { daysAgo, expect, test, uniqueId } from './support/test';
 
 const tile = (page, label) => page.getByRole('group').filter({ hasText: label });
 
@@ -41,6 +41,34 @@ test.describe('on a database of its own', () => {
     await expect(page.getByText('¥700').first()).toBeVisible();
     await expect(page).toHaveURL(/period=30d&currency=JPY/);
   });
+});
+
+test('a phone shows the urgent queues and the revenue at once, and the rest on a tap', async ({
+  page,
+  backend,
+  openApp,
+}) => {
+  const { id: merchantId } = await backend.addMerchant();
+  await backend.addCase({ merchantId, kind: 'aml', riskTier: 'high', score: 90 });
+  await backend.addCase({ merchantId });
+  await backend.addMessage({ merchantId });
+  await backend.ingest('leads', {
+    id: uniqueId('lead'),
+    source: 'demo',
+    name: 'Ada',
+    email: 'ada@example.com',
+    status: 'new',
+  });
+  await openApp('/home');
+
+  const queues = page.getByRole('button', { name: /waiting, priority/ });
+  await expect(queues).toHaveCount(3);
+  await expect(queues.first()).toContainText('High-risk AML');
+  for (const part of [queues.last(), page.getByText(/by this time yesterday/)])
+    await expect(part).toBeInViewport();
+
+  await page.getByRole('button', { name: /^Show all/ }).click();
+  await expect(queues.last()).toContainText('New leads');
 });
 
 test('Home refreshes itself every 30 seconds', async ({ page, backend, openApp }) => {

@@ -177,7 +177,12 @@ test('a stalled registration is reached from Home and sent the subscription emai
     updatedAt: daysAgo(8),
   });
   await openApp('/');
-  await page.getByRole('button', { name: /^Failed memberships/ }).click();
+  const queue = page.getByRole('button', { name: /^Failed memberships/ });
+  // Other tests on this server may have filled more urgent queues, which fold this one away.
+  const showAll = page.getByRole('button', { name: /^Show all/ });
+  await expect(queue.or(showAll)).toBeVisible();
+  if (await showAll.isVisible()) await showAll.click();
+  await queue.click();
 
   const card = page.getByRole('group', { name: merchant.tradingName });
   await expect(card).toContainText('Step 2 of 5: Details');

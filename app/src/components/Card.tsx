@@ -35,7 +35,9 @@ export const Labelled = ({
   children: ReactNode;
 }) => (
   <View className="gap-2">
-    <View className={classes('flex-row items-center justify-between pl-1', Boolean(action) && 'min-h-8')}>
+    <View
+      className={classes('flex-row items-center justify-between pl-1', action !== undefined && 'min-h-8')}
+    >
       <SectionLabel className="shrink">{label}</SectionLabel>
       {action && <View className="-my-3">{action}</View>}
     </View>

@@ -24,6 +24,7 @@ export function Icon({
 }
 
 const TILES = {
+  tiny: { box: 'h-6 w-6 rounded-full', icon: 14 },
   small: { box: 'h-8 w-8 rounded-full', icon: 16 },
   medium: { box: 'h-10 w-10 rounded-xl', icon: 20 },
   large: { box: 'h-20 w-20 rounded-3xl', icon: 34 },

@@ -20,8 +20,12 @@ export const home = {
     '12m': 'vs {{amount}} in the 12 months before',
   },
   actionCentre: 'Action centre',
+  showAll: 'Show all {{total}}',
+  showFewer: 'Show fewer',
   allClear: 'All clear',
   allClearHint: 'No queue needs attention.',
+  unchecked: 'Can’t check the queues',
+  uncheckedHint: 'They appear once the server answers.',
   queueLabel: '{{queue}}, {{waiting}} waiting, priority {{priority}}',
   queueHint: 'Priority {{priority}} · {{hint}}',
   queues: {

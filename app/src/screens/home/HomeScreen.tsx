@@ -10,6 +10,7 @@ import {
   QueryView,
   Screen,
   ScrollBody,
+  StaleBanner,
   useIsStale,
 } from '@/components';
 import { useLayout } from '@/hooks/useLayout';
@@ -58,7 +59,11 @@ export function HomeScreen({ navigation, route }: ScreenProps<'Home'>) {
     >
       <ScrollBody wide onRefresh={() => Promise.all([metrics.refetch(), actions.refetch()])}>
         <UnsettledRefunds />
-        <View className={classes('gap-5', isSplit && 'flex-row items-start')}>
+        <StaleBanner query={metrics} />
+        <View className={classes('gap-4', isSplit && 'flex-row-reverse items-start')}>
+          <View className={classes(isSplit && 'flex-[2]')}>
+            <ActionCentre actions={actions} quiet={areMetricsStale} folds={!isSplit} />
+          </View>
           <View className={classes('gap-3', isSplit && 'flex-[3]')}>
             <Labelled
               label={t('home.overview')}
@@ -72,13 +77,10 @@ export function HomeScreen({ navigation, route }: ScreenProps<'Home'>) {
             >
               <PeriodControl value={period} onChange={(chosen) => navigation.setParams({ period: chosen })} />
             </Labelled>
-            <QueryView query={metrics} skeleton={<BlocksSkeleton heights={[196, 102, 78, 78]} />}>
+            <QueryView quiet query={metrics} skeleton={<BlocksSkeleton heights={[196, 102, 78, 78]} />}>
               {(snapshot) => <MetricTiles snapshot={snapshot} isReloading={metrics.isPlaceholderData} />}
             </QueryView>
             <InsightLinks />
-          </View>
-          <View className={classes(isSplit && 'flex-[2]')}>
-            <ActionCentre actions={actions} quiet={areMetricsStale} />
           </View>
         </View>
       </ScrollBody>

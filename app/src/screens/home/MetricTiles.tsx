@@ -3,13 +3,15 @@ import round from 'lodash/round';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Card, ChangePill, Hero, Icon, type IconName, Text } from '@/components';
+import { Card, ChangePill, Hero, type IconName, IconTile, Text } from '@/components';
 import { classes } from '@/lib/classes';
 import { formatCount, formatPercent } from '@/lib/numbers';
 import { dotted } from '@/lib/text';
+import type { Tone } from '@/theme';
 
 interface TileProps {
   icon: IconName;
+  tone?: Tone;
   label: string;
   value: string;
   /** How it compares with the previous period, where there is one. */
@@ -17,12 +19,12 @@ interface TileProps {
   previous?: string;
 }
 
-function Tile({ icon, label, value, change, previous }: TileProps) {
+function Tile({ icon, tone, label, value, change, previous }: TileProps) {
   const { t } = useTranslation();
   return (
-    <Card flush accessible role="group" className="min-w-[140px] grow basis-[40%] gap-1 px-3.5 py-3">
+    <Card flush accessible role="group" className="min-w-[140px] grow basis-[40%] gap-1 p-3">
       <View className="flex-row items-center gap-1.5">
-        <Icon name={icon} size={15} color="primary" />
+        <IconTile name={icon} tone={tone} size="tiny" />
         <Text variant="meta" className="shrink">
           {label}
         </Text>
@@ -84,6 +86,7 @@ export function MetricTiles({ snapshot, isReloading }: { snapshot: MetricSnapsho
         />
         <Tile
           icon="checkmark-circle-outline"
+          tone="success"
           label={t('home.successRate')}
           value={formatPercent(successRate)}
           previous={previous.successRate === null ? undefined : formatPercent(previous.successRate)}
@@ -91,6 +94,7 @@ export function MetricTiles({ snapshot, isReloading }: { snapshot: MetricSnapsho
         />
         <Tile
           icon="storefront-outline"
+          tone="warning"
           label={t('home.activeMerchants')}
           value={formatCount(snapshot.activeMerchants)}
         />
@@ -101,6 +105,7 @@ export function MetricTiles({ snapshot, isReloading }: { snapshot: MetricSnapsho
         />
         <Tile
           icon="repeat-outline"
+          tone="success"
           label={t('home.mrr')}
           value={formatMoney(snapshot.mrrMinor, snapshot.mrrCurrency)}
         />
