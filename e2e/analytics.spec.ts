@@ -93,6 +93,38 @@ test('sorts, finds and downloads the view, with a place beside it on a tablet', 
   ]);
 });
 
+test('a failed or offline read is never shown as no payments', async ({
+  page,
+  context,
+  backend,
+  openApp,
+}) => {
+  const sale = { merchantId: (await backend.addMerchant()).id, currency: 'NAD' };
+  await backend.ingest('transactions', payments(2, sale));
+  const country = button(page, /^United Kingdom: NAD.20\.00/);
+  const failure = page.getByText('Couldn’t load this');
+
+  await page.route('**/api/analytics/geo?*', (route) => route.fulfill({ status: 500 }));
+  await openApp('/analytics?currency=NAD');
+  await expect(failure).toBeVisible();
+  await expect(button(page, /^Total/)).toBeHidden();
+  await expect(button(page, 'Share as CSV')).toBeDisabled();
+
+  await page.unrouteAll();
+  await button(page, 'Retry').click();
+  await expect(country).toBeInViewport();
+
+  await context.setOffline(true);
+  await expect(page.getByText(/Offline.*as of \d\d:\d\d/)).toBeVisible();
+  await expect(country).toBeVisible();
+  await page.getByRole('radio', { name: '7 days' }).click();
+  await expect(failure).toBeVisible();
+  await expect(country).toBeHidden();
+
+  await context.setOffline(false);
+  await expect(country).toBeVisible();
+});
+
 test('earnings list each merchant, and count the payments that had no fee', async ({
   page,
   backend,

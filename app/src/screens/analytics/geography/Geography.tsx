@@ -1,11 +1,21 @@
+import { formatMoney } from '@payments-admin/contract';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { BlocksSkeleton, EmptyState, QueryView, ScrollBody, shownData, useBottomInset } from '@/components';
+import {
+  BlocksSkeleton,
+  EmptyState,
+  QueryView,
+  ScrollBody,
+  shownData,
+  Text,
+  useBottomInset,
+} from '@/components';
 import { useGeography } from '@/hooks/useGeography';
 import { useLayout } from '@/hooks/useLayout';
 import { classes } from '@/lib/classes';
 import { breakDown } from '@/lib/geo/places';
+import { comparisonText } from '@/lib/geo/wording';
 import { useGeographyView } from '../view';
 import { PlaceRow, useTableLayout } from './PlaceRow';
 import { PlaceTable } from './PlaceTable';
@@ -20,8 +30,11 @@ export function Geography() {
   const query = useGeography(scope);
   const report = shownData(query);
   const { total, countries } = useMemo(() => breakDown(report?.rows ?? [], currency), [report, currency]);
-  const isRoomy = useLayout().isSplit && !place;
-  const layout = useTableLayout(place !== undefined);
+  const { isTablet, isSplit } = useLayout();
+  const isRoomy = isSplit && !place;
+  // The pinned total carries the same figure, so the hero gives way where the table needs the room.
+  const hasHero = isTablet && !place;
+  const layout = useTableLayout(place !== undefined, formatMoney(total.figures.volumeMinor, currency));
   const bottomInset = useBottomInset();
   const dimming = query.isPlaceholderData ? 'opacity-50' : 'opacity-100';
 
@@ -31,18 +44,18 @@ export function Geography() {
         <View className="-mb-2">
           <ScopeControls currencies={report?.currencies ?? []} />
         </View>
-        <QueryView query={query} skeleton={<BlocksSkeleton heights={[150, 130, 48, 260]} />}>
+        <QueryView query={query} skeleton={<BlocksSkeleton heights={[isTablet ? 190 : 84, 48, 320]} />}>
           {(dates) => (
             <View aria-busy={query.isPlaceholderData} className={classes('grow gap-5', dimming)}>
               <View className={classes('gap-5', isRoomy && 'flex-row items-start')}>
-                {!place && (
+                {hasHero && (
                   <View className={classes(isRoomy && 'flex-1')}>
                     <VolumeHero figures={total.figures} currency={currency} dates={dates} />
                   </View>
                 )}
                 {countries.length > 0 && (
                   <View className={classes(isRoomy && 'flex-1')}>
-                    <WhatChanged countries={countries} />
+                    <WhatChanged countries={countries} sideways={!isTablet} />
                   </View>
                 )}
               </View>
@@ -54,6 +67,11 @@ export function Geography() {
                   title={t('geography.empty', { currency })}
                   hint={t('geography.emptyHint')}
                 />
+              )}
+              {!isTablet && (
+                <Text variant="caption" className="-mt-3 pl-1">
+                  {comparisonText(dates)}
+                </Text>
               )}
             </View>
           )}

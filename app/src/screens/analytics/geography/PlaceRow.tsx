@@ -10,6 +10,8 @@ import { cellTexts, type FigureColumn, rowSentence } from '@/lib/geo/wording';
 import { flagOf } from '@/lib/text';
 
 const LARGE_TEXT = 1.3;
+const NARROW_PHONE = 360;
+const LONG_AMOUNT = '£999,999.99'.length;
 
 export interface TableLayout {
   columns: FigureColumn[];
@@ -17,18 +19,31 @@ export interface TableLayout {
   isStacked: boolean;
 }
 
-export function useTableLayout(isBesidePane: boolean): TableLayout {
+/** `longestAmount` is the total's volume, as it reads. */
+export function useTableLayout(isBesidePane: boolean, longestAmount: string): TableLayout {
   const { isTablet, isSplit } = useLayout();
-  const isLargeText = useWindowDimensions().fontScale >= LARGE_TEXT;
-  if (!isTablet || isLargeText) return { columns: ['volume', 'success'], isStacked: isLargeText };
+  const { width, fontScale } = useWindowDimensions();
+  const isCramped = fontScale >= LARGE_TEXT || (width < NARROW_PHONE && longestAmount.length > LONG_AMOUNT);
+  if (!isTablet || isCramped) return { columns: ['volume', 'success'], isStacked: isCramped };
   return {
     columns: ['volume', 'share', 'payments', 'average', 'success', 'refunds', 'change'],
     isStacked: !isSplit || isBesidePane,
   };
 }
 
-export const nameCell = ({ isStacked }: TableLayout): string => (isStacked ? 'w-full' : 'flex-[2.7]');
-export const figureCell = (column: FigureColumn): string => (column === 'volume' ? 'flex-[1.7]' : 'flex-1');
+const WIDE_CELLS: { [Column in FigureColumn]?: string } = {
+  volume: 'flex-[2]',
+  average: 'flex-[1.3]',
+  change: 'flex-[1.2]',
+};
+
+export const nameCell = ({ isStacked }: TableLayout): string => (isStacked ? 'w-full' : 'flex-[2.9]');
+
+export function figureCell(column: FigureColumn, { columns, isStacked }: TableLayout): string {
+  if (isStacked || columns.length > 2) return WIDE_CELLS[column] ?? 'flex-1';
+  // On a phone the amount takes the width that it needs, and the name has the rest.
+  return column === 'volume' ? 'shrink-0' : 'w-16';
+}
 
 export function colorOf(column: FigureColumn, figures: Figures): TextColor {
   if (column === 'success' && hasSuccessFallen(figures)) return 'danger';
@@ -91,14 +106,14 @@ export function PlaceRow({ place, level, currency, layout, isExpanded, isSelecte
             <Icon name={isExpanded === undefined ? 'chevron-forward' : foldIcon} size={13} />
           </View>
           {level !== 'total' && (
-            <View className={classes(layout.isStacked && 'w-[45%]')}>
+            <View className={layout.isStacked ? 'w-[40%]' : 'w-20 md:w-36'}>
               <ShareBar percent={figures.share} />
             </View>
           )}
         </View>
       </View>
       {layout.columns.map((column) => (
-        <View key={column} className={classes('items-end pl-1', figureCell(column))}>
+        <View key={column} className={classes('items-end pl-1', figureCell(column, layout))}>
           <Text
             variant={size}
             weight={column === 'volume' ? weight : 'medium'}

@@ -37,7 +37,7 @@ export function ColumnHeadings({ layout }: { layout: TableLayout }) {
             onPress={() => sortBy(column)}
             className={classes(
               'min-h-12 flex-row items-center gap-0.5',
-              column === 'place' ? nameCell(layout) : `justify-end pl-1 ${figureCell(column)}`,
+              column === 'place' ? nameCell(layout) : `justify-end pl-1 ${figureCell(column, layout)}`,
             )}
           >
             {isSorted && <Icon name={ARROWS[order]} size={12} color="primary" />}

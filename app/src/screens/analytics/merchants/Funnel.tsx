@@ -18,11 +18,13 @@ export function Funnel({ funnel }: Pick<MerchantOverview, 'funnel'>) {
 
   return (
     <Card className="gap-2">
-      <Stepper
-        labels={labels}
-        done={funnel.filter(({ count }) => count > 0).length}
-        aria-label={labels.join(', ')}
-      />
+      <View className="-mx-3">
+        <Stepper
+          labels={labels}
+          done={funnel.filter(({ count }) => count > 0).length}
+          aria-label={labels.join(', ')}
+        />
+      </View>
       {funnel.map(({ stage, count }, index) => {
         const label = t(`analytics.stages.${stage}`);
         const converted = percentOf(count, funnel[index - 1]?.count ?? 0);

@@ -63,8 +63,10 @@ export function TrendChart({ trend, measure }: { trend: PlaceTrend; measure: 'vo
         <Text variant="caption" tabular className="grow">
           {amount(top)}
         </Text>
-        <Legend label={t('geography.place.current')} color={color} />
-        <Legend label={t('geography.place.previous')} color={colors.muted} dashes={DASHES} />
+        <View className="flex-row gap-3">
+          <Legend label={t('geography.place.current')} color={color} />
+          <Legend label={t('geography.place.previous')} color={colors.muted} dashes={DASHES} />
+        </View>
       </View>
       <Svg width="100%" height={HEIGHT}>
         {[top, 0].map((level, index) => (
