@@ -41,9 +41,9 @@ test('Acceptance 8: rejecting an AML case cannot be saved without a reason', asy
     reasons: ['Structured deposits'],
   });
   await expect(page.getByText('Structured deposits')).toBeVisible();
-  await button(page, 'Reject: concern confirmed').click();
+  await button(page, 'Reject').click();
 
-  const save = button(sheet(page), 'Reject: concern confirmed');
+  const save = button(sheet(page), 'Reject');
   await expect(save).toBeDisabled();
   for (const weak of [' '.repeat(10), 'Too short']) {
     await reasonField(page).fill('Funds of unknown origin');

@@ -31,18 +31,18 @@ export const compliance = {
   noOtherCases: 'This is the merchant’s only case.',
   approve: {
     action: 'Approve',
-    aml: 'Approve: clear alert',
     question: 'Approve this case?',
     done: 'Case approved',
   },
   reject: {
     action: 'Reject',
-    aml: 'Reject: concern confirmed',
     question: 'Reject this case?',
     done: 'Case rejected',
   },
   effect: {
-    aml: 'The merchant is neither told nor suspended. A decision cannot be undone.',
+    approveAml: 'Approving clears the alert. The merchant is not told. A decision cannot be undone.',
+    rejectAml:
+      'Rejecting confirms the concern. The merchant is neither told nor suspended. A decision cannot be undone.',
     approveKyc:
       'If this is the merchant’s newest KYC case, their KYC becomes approved. A decision cannot be undone.',
     rejectKyc:

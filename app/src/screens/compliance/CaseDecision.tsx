@@ -13,12 +13,9 @@ import { dotted } from '@/lib/text';
 
 type Decision = DecisionRequest['decision'];
 
-const labelOf = (decision: Decision, kind: CaseKind) =>
-  `compliance.${decision}.${kind === 'aml' ? 'aml' : 'action'}` as const;
-
 function effectOf(decision: Decision, kind: CaseKind) {
   if (kind === 'kyc') return `compliance.effect.${decision}Kyc` as const;
-  return kind === 'aml' ? 'compliance.effect.aml' : 'compliance.effect.other';
+  return kind === 'aml' ? (`compliance.effect.${decision}Aml` as const) : 'compliance.effect.other';
 }
 
 interface DecisionSheetProps {
@@ -54,7 +51,7 @@ function DecisionSheet({ record, decision, draft, onOvertaken, onClose }: Decisi
       destructive={isRejection}
       title={t(`compliance.${decision}.question`)}
       subtitle={dotted(t(`compliance.kind.${record.kind}`), record.merchantName)}
-      submitLabel={t(labelOf(decision, record.kind))}
+      submitLabel={t(`compliance.${decision}.action`)}
       savedMessage={t(`compliance.${decision}.done`)}
       onSubmit={submit}
       onClose={onClose}
@@ -86,13 +83,13 @@ export function CaseDecision({ record }: { record: CaseDetail }) {
           <Button
             writes
             variant="dangerTonal"
-            label={t(labelOf('reject', record.kind))}
+            label={t('compliance.reject.action')}
             onPress={() => setDecision('reject')}
             className="flex-1"
           />
           <Button
             writes
-            label={t(labelOf('approve', record.kind))}
+            label={t('compliance.approve.action')}
             onPress={() => setDecision('approve')}
             className="flex-1"
           />
