@@ -1,5 +1,5 @@
 import { staffAt } from './support/records';
-import { daysAgo, expect, TABLET, test, uniqueId } from './support/test';
+import { ACCOUNTS, daysAgo, expect, TABLET, test, uniqueId } from './support/test';
 
 test.use({ viewport: TABLET });
 
@@ -83,4 +83,28 @@ test('an edit keeps what a colleague changed meanwhile, and a listed record open
   await row(other).click();
   await expect(page.getByText(other)).toHaveCount(2);
   await expect(button('Edit')).toBeDisabled();
+});
+
+test('an admin without `merchants` picks one by name, and cannot find it by its contact details', async ({
+  page,
+  backend,
+  openApp,
+}) => {
+  const { button, sheet, fill, pick, submit } = staffAt(page);
+  const { tradingName, email } = await backend.addMerchant({ email: `${uniqueId('private')}@example.com` });
+  await openApp('/installations', ACCOUNTS.operations);
+  await button('Add installation').click();
+
+  await button('Merchant').click();
+  await sheet.getByRole('searchbox').fill(email);
+  await expect(sheet.getByText('No matches')).toBeVisible();
+  await button('Close', sheet).click();
+  await expect(page.getByRole('dialog')).toHaveCount(1);
+
+  await pick('Merchant', tradingName);
+  await fill({ Date: '2099-08-01' });
+  await submit();
+  await expect(page.getByRole('heading', { name: 'Installation', exact: true })).toBeVisible();
+  await expect(page.getByText(tradingName).last()).toBeVisible();
+  await expect(page.getByRole('link', { name: tradingName })).toBeHidden();
 });

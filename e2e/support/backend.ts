@@ -8,6 +8,7 @@ export const ACCOUNTS = {
   admin: 'admin@example.com',
   compliance: 'compliance@example.com',
   support: 'support@example.com',
+  operations: 'operations@example.com',
   notAdmin: 'merchant@example.com',
 };
 export const DEMO_CODE = '123456';
