@@ -19,24 +19,24 @@ interface FactProps {
   copyable?: boolean;
 }
 
-/** A label and its value, as a row of a `RowGroup`. */
+/** A label and its value, as a row of a `RowGroup`. A long value goes beneath its label. */
 export function Fact({ label, value, onPress, copyable }: FactProps) {
   const { t } = useTranslation();
   const shown = value ?? NO_VALUE;
   const canCopy = copyable && typeof value === 'string';
   const row = classes(
-    'min-h-12 flex-1 flex-row items-center justify-between gap-4 py-2.5 pl-4',
+    'min-h-12 flex-1 flex-row flex-wrap content-center items-center justify-between gap-x-4 gap-y-0.5 py-2.5 pl-4',
     !canCopy && 'pr-4',
   );
   const content = (
     <>
-      <Text variant="label" weight="medium" color="muted" className="max-w-[50%]">
+      <Text variant="label" weight="medium" color="muted">
         {label}
       </Text>
       {typeof shown === 'object' ? (
         <View className="shrink">{shown}</View>
       ) : (
-        <Text variant="label" color={onPress ? 'primary' : 'ink'} className="min-w-0 flex-1 text-right">
+        <Text variant="label" color={onPress ? 'primary' : 'ink'} className="shrink text-left">
           {shown}
         </Text>
       )}

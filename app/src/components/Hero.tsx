@@ -2,6 +2,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useColors } from '@/theme';
+import { Figure } from './Figure';
 import { Text } from './Text';
 
 interface HeroProps {
@@ -27,6 +28,7 @@ export function Hero({ label, figure, title, caption, badge, children }: HeroPro
         end={{ x: 1, y: 1 }}
         style={StyleSheet.absoluteFill}
       />
+      <View className="absolute -right-10 -top-12 h-36 w-36 rounded-full bg-on-hero/5" />
       <View className="flex-row items-center justify-between gap-3">
         <Text variant="overline" color="on-hero-muted" className="shrink">
           {label}
@@ -34,18 +36,14 @@ export function Hero({ label, figure, title, caption, badge, children }: HeroPro
         {badge}
       </View>
       <View className="gap-1">
-        {figure ? (
-          <Text variant="figure" color="on-hero" tabular numberOfLines={1} adjustsFontSizeToFit>
-            {figure}
-          </Text>
-        ) : null}
+        {figure ? <Figure color="on-hero">{figure}</Figure> : null}
         {title ? (
-          <Text variant="title" color="on-hero">
+          <Text variant="title" color="on-hero" className="text-left">
             {title}
           </Text>
         ) : null}
         {caption ? (
-          <Text variant="meta" color="on-hero-muted">
+          <Text variant="meta" color="on-hero-muted" className="text-left">
             {caption}
           </Text>
         ) : null}

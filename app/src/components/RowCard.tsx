@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { classes } from '@/lib/classes';
+import { SHADOWS } from '@/theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -16,6 +17,8 @@ interface RowCardProps {
   badge?: ReactNode;
   /** Further lines. */
   children?: ReactNode;
+  /** The line that is never cut short, since a search matched it. */
+  inFull?: 'title' | 'meta';
   selected?: boolean;
   /** The arrow keys have reached it. */
   pointed?: boolean;
@@ -24,6 +27,10 @@ interface RowCardProps {
   'aria-label'?: string;
 }
 
+// What stands opposite the text drops to a line of its own before it would squeeze the text out.
+const LINE = 'flex-row flex-wrap items-center gap-x-2 gap-y-1';
+const LINE_TEXT = 'min-w-[84px] flex-1';
+
 export function RowCard({
   leading,
   title,
@@ -31,6 +38,7 @@ export function RowCard({
   meta,
   badge,
   children,
+  inFull,
   selected,
   pointed,
   unread,
@@ -50,12 +58,12 @@ export function RowCard({
       {unread && <View className="absolute bottom-0 left-0 top-0 w-1 bg-primary" />}
       {leading}
       <View className="flex-1 gap-1">
-        <View className="flex-row items-center gap-2">
+        <View className={LINE}>
           <Text
             variant="strong"
             weight={unread ? 'extrabold' : 'semibold'}
-            numberOfLines={2}
-            className="flex-1"
+            numberOfLines={inFull === 'title' ? undefined : 2}
+            className={LINE_TEXT}
           >
             {title}
           </Text>
@@ -68,8 +76,8 @@ export function RowCard({
           )}
         </View>
         {Boolean(meta || (badge && !isBadgeOnTop)) && (
-          <View className="flex-row items-center gap-2">
-            <Text variant="meta" numberOfLines={1} className="flex-1">
+          <View className={LINE}>
+            <Text variant="meta" numberOfLines={inFull === 'meta' ? undefined : 1} className={LINE_TEXT}>
               {meta}
             </Text>
             {!isBadgeOnTop && badge}
@@ -80,7 +88,12 @@ export function RowCard({
     </>
   );
 
-  if (!onPress) return <View className={box}>{content}</View>;
+  if (!onPress)
+    return (
+      <View className={box} style={SHADOWS.card}>
+        {content}
+      </View>
+    );
   return (
     <Touchable
       aria-label={spokenLabel}
@@ -88,6 +101,7 @@ export function RowCard({
       accessibilityState={{ selected }}
       onPress={() => onPress()}
       className={box}
+      style={SHADOWS.card}
     >
       {content}
     </Touchable>

@@ -38,7 +38,7 @@ export function MatchReason({ match, typed }: MatchReasonProps) {
   return (
     <>
       {field !== 'tradingName' && field !== 'legalName' && (
-        <Text variant="meta" color="ink" numberOfLines={2}>
+        <Text variant="meta" color="ink">
           {t(`search.matchedBy.${field}`)}
           {': '}
           <Highlighted text={field === 'phone' ? formatPhone(text) : text} typed={typed} />

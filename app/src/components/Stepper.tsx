@@ -50,7 +50,8 @@ export function Stepper({ labels, done, 'aria-label': spokenLabel }: StepperProp
         }
         renderLabel={({ position, label }) => (
           <Text
-            variant="caption"
+            variant="micro"
+            weight="medium"
             color={position === done ? 'primary' : 'muted'}
             className="pt-1 text-center"
           >

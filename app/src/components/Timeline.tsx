@@ -29,8 +29,8 @@ export const Timeline = ({ steps }: { steps: TimelineStep[] }) => (
             {!isLast && <View className="my-1 w-0.5 flex-1 rounded-full bg-outline" />}
           </View>
           <View className={classes('flex-1 gap-0.5', !isLast && 'pb-5')}>
-            <View className="flex-row gap-2">
-              <Text variant="label" className="flex-1">
+            <View className="flex-row flex-wrap gap-x-2">
+              <Text variant="label" className="min-w-20 flex-1">
                 {title}
               </Text>
               {value ? (

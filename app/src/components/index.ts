@@ -14,6 +14,7 @@ export * from './CountBadge';
 export * from './CrashBoundary';
 export * from './EmptyState';
 export * from './Fact';
+export * from './Figure';
 export * from './Hero';
 export * from './History';
 export * from './Icon';

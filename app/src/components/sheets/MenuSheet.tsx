@@ -3,11 +3,19 @@ import { RowGroup } from '../Card';
 import { MenuRow } from '../MenuRow';
 import { Sheet, useSheet } from './Sheet';
 
-type MenuItem = ComponentProps<typeof MenuRow>;
+type SheetAction = ComponentProps<typeof MenuRow>;
 
 /** A list of actions. The chosen one runs after `onClose`, so it may open another sheet. */
-export function MenuSheet({ title, items, onClose }: { title: string; items: MenuItem[]; onClose(): void }) {
-  const [chosen, setChosen] = useState<MenuItem>();
+export function MenuSheet({
+  title,
+  items,
+  onClose,
+}: {
+  title: string;
+  items: SheetAction[];
+  onClose(): void;
+}) {
+  const [chosen, setChosen] = useState<SheetAction>();
   const sheet = useSheet(() => {
     onClose();
     chosen?.onPress?.();

@@ -50,6 +50,7 @@ export function MerchantPickerSheet({ onChoose, onClose }: MerchantPickerSheetPr
             leading={<Avatar name={merchant.name} />}
             title={<Highlighted text={merchant.name} typed={typed} />}
             meta={dotted(countryName(merchant.country), merchant.match?.field !== 'id' && merchant.id)}
+            inFull={merchant.match?.field === 'tradingName' ? 'title' : undefined}
             pointed={merchant.id === pointedId}
             onPress={() => choose(merchant)}
           >

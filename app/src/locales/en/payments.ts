@@ -1,6 +1,6 @@
 export const payments = {
   tab: 'Payments',
-  title: 'Transactions',
+  title: 'Payment transactions',
   transaction: 'Transaction',
   search: 'Transaction ID',
   empty: 'No transactions yet',

@@ -37,6 +37,7 @@ export const search = {
     plan: 'Plan',
     kyc: 'KYC',
     country: 'Country',
+    anyCountry: 'Choose a country',
     otherCountry: 'Another country',
   },
   recent: { merchants: 'Recently opened', searches: 'Recent searches', clear: 'Clear' },

@@ -12,7 +12,7 @@ export const signIn = {
   refusals: { invalid_credentials: 'Wrong email or password', not_admin: 'No admin access' },
   code: {
     title: 'Enter your code',
-    hint: 'Open your authenticator app for the 6-digit code of {{email}}.',
+    hint: 'Your authenticator app shows six digits for {{email}}.',
     back: 'Back to sign-in',
   },
   demo: { title: 'Demo accounts', hint: 'Tap one to sign in. Any password works.' },

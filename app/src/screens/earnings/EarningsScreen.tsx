@@ -67,11 +67,13 @@ export function EarningsScreen({ navigation, route }: ScreenProps<'Earnings'>) {
     <Screen
       title={t('earnings.title')}
       actions={
-        <CurrencyControl
-          currencies={page?.currencies ?? []}
-          value={currency}
-          onChange={(chosen) => navigation.setParams({ currency: chosen })}
-        />
+        <View className="mr-2">
+          <CurrencyControl
+            currencies={page?.currencies ?? []}
+            value={currency}
+            onChange={(chosen) => navigation.setParams({ currency: chosen })}
+          />
+        </View>
       }
     >
       <PagedList

@@ -1,4 +1,4 @@
-import type { ConversationDetail } from '@payments-admin/contract';
+import { type ConversationDetail, formatPhone } from '@payments-admin/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Fact, MerchantStatusPill, RowGroup, Sheet, useSheet } from '@/components';
@@ -39,7 +39,11 @@ export function CorrespondentSheet({ conversation, onClose }: CorrespondentSheet
         <Fact label={t('inbox.merchant.status')} value={<MerchantStatusPill status={merchant.status} />} />
         <Fact label={t('inbox.merchant.plan')} value={merchant.planName} />
         <Fact copyable label={t('inbox.merchant.email')} value={merchant.email} />
-        <Fact copyable label={t('inbox.merchant.phone')} value={merchant.phone} />
+        <Fact
+          copyable
+          label={t('inbox.merchant.phone')}
+          value={merchant.phone && formatPhone(merchant.phone)}
+        />
         <Fact copyable label={t('inbox.merchant.id')} value={merchantId} />
       </RowGroup>
     </Sheet>

@@ -36,18 +36,18 @@ function MembershipCard({ membership, onEmail }: { membership: FailedMembership;
         className="flex-row items-center gap-3 p-3.5"
       >
         <Avatar name={name} />
-        <View className="flex-1 gap-0.5">
-          <View className="flex-row items-center gap-2">
-            <Text variant="strong" numberOfLines={2} className="flex-1">
-              {name}
-            </Text>
-            <StatusPill tone={TONES[problem]} label={t(`memberships.problem.${problem}`)} />
-          </View>
-          <Text variant="meta">
-            {t(isStalled ? 'memberships.stalledSince' : 'memberships.due', {
-              date: formatDate(membership.since),
-            })}
+        <View className="flex-1 gap-1">
+          <Text variant="strong" numberOfLines={2}>
+            {name}
           </Text>
+          <View className="flex-row flex-wrap items-center gap-x-2 gap-y-0.5">
+            <StatusPill tone={TONES[problem]} label={t(`memberships.problem.${problem}`)} />
+            <Text variant="meta">
+              {t(isStalled ? 'memberships.stalledSince' : 'memberships.due', {
+                date: formatDate(membership.since),
+              })}
+            </Text>
+          </View>
           {step < LAST_STEP && <Text variant="meta">{describeStep(step)}</Text>}
         </View>
       </Touchable>

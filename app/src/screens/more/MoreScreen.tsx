@@ -1,8 +1,22 @@
 import { useTranslation } from 'react-i18next';
 import { Labelled, MenuRow, outlined, RowGroup, Screen, ScrollBody } from '@/components';
 import { useDirectory } from '@/navigation/directory';
+import type { MenuEntry } from '@/navigation/types';
 import { useLinks } from '@/navigation/useLinks';
 import { useSignedIn } from '@/stores/session';
+import type { Tone } from '@/theme';
+
+// Neighbouring groups differ, so that a long menu has landmarks.
+const TONES: Record<MenuEntry['group'], Tone> = {
+  main: 'info',
+  queues: 'warning',
+  insights: 'info',
+  growth: 'success',
+  billing: 'info',
+  referrals: 'success',
+  operations: 'info',
+  account: 'neutral',
+};
 
 export function MoreScreen() {
   const { t } = useTranslation();
@@ -23,7 +37,7 @@ export function MoreScreen() {
                   <MenuRow
                     key={name}
                     icon={outlined(icon)}
-                    tone={group === 'account' ? 'neutral' : 'info'}
+                    tone={TONES[group]}
                     title={t(label)}
                     trailing={Badge && <Badge />}
                     onPress={() => open(name)}

@@ -38,6 +38,9 @@ const TILES: Record<Permission, { name: IconName; tone: Tone }> = {
 
 export const NotificationsBadge = () => <CountBadge count={useUnreadNotifications()} />;
 
+// A sentence that begins with an Arabic or Hebrew name is still an English one.
+const LEFT_TO_RIGHT = { writingDirection: 'ltr' } as const;
+
 const showFailure = { onError: (error: Error) => showToast(messageOf(error), 'error') };
 
 function NotificationRow({ notification }: { notification: AdminNotification }) {
@@ -63,7 +66,7 @@ function NotificationRow({ notification }: { notification: AdminNotification }) 
         openTarget?.();
       }}
     >
-      <Text variant="meta" numberOfLines={3}>
+      <Text variant="meta" numberOfLines={3} style={LEFT_TO_RIGHT}>
         {body}
       </Text>
     </RowCard>

@@ -25,7 +25,7 @@ export function SignInScreen() {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ flexGrow: 1, paddingBottom: bottom }}
       >
-        <View role="main" className="w-full max-w-[440px] gap-6 self-center px-5 pb-6 pt-8 md:pt-16">
+        <View role="main" className="w-full max-w-[440px] gap-6 self-center px-4 pb-6 pt-8 md:pt-16">
           <View className="flex-row items-center gap-3">
             <BrandMark size={44} />
             <Text variant="heading" className="flex-1">

@@ -1,4 +1,5 @@
 import { countryName, MerchantStatus } from '@payments-admin/contract';
+import sortBy from 'lodash/sortBy';
 import { useTranslation } from 'react-i18next';
 import { Chip, ChipRow } from '@/components';
 import { useAllPlans } from '@/hooks/useAllPlans';
@@ -32,9 +33,12 @@ export function FacetChip({ facet, value, label, filters, search: { facets }, on
   );
 }
 
-export function StatusChips(props: FilterProps) {
+export function StatusChips({
+  statuses = MerchantStatus.options,
+  ...props
+}: FilterProps & { statuses?: MerchantStatus[] }) {
   const { t } = useTranslation();
-  return MerchantStatus.options.map((status) => (
+  return statuses.map((status) => (
     <FacetChip
       key={status}
       facet="status"
@@ -66,12 +70,13 @@ function ChosenChips({ filters, onChange }: FilterProps) {
   );
 }
 
-/** The filters in force or, while there are none, the statuses as a shortcut. */
+/** The filters in force or, while there are none, the statuses as a shortcut, those with matches first. */
 export function FilterBar(props: FilterProps) {
   if (countChosen(props.filters) > 0) return <ChosenChips {...props} />;
+  const statuses = sortBy(MerchantStatus.options, (status) => !props.search.facets?.counts.status[status]);
   return (
     <ChipRow>
-      <StatusChips {...props} />
+      <StatusChips statuses={statuses} {...props} />
     </ChipRow>
   );
 }

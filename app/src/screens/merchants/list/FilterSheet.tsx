@@ -50,7 +50,11 @@ function CountryChips(props: FilterProps) {
       {countries.map((country) => (
         <FacetChip key={country} facet="country" value={country} label={countryName(country)} {...props} />
       ))}
-      <Chip opens label={t('search.filters.otherCountry')} onPress={() => setPicking(true)} />
+      <Chip
+        opens
+        label={t(countries.length > 0 ? 'search.filters.otherCountry' : 'search.filters.anyCountry')}
+        onPress={() => setPicking(true)}
+      />
       {isPicking && (
         <OptionSheet
           title={t('search.filters.country')}

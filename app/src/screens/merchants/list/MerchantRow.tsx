@@ -1,7 +1,17 @@
-import { countryName, type FoundMerchant, type TypedSearch } from '@payments-admin/contract';
+import {
+  countryName,
+  type FoundMerchant,
+  type SearchMatch,
+  type TypedSearch,
+} from '@payments-admin/contract';
 import { useTranslation } from 'react-i18next';
 import { Avatar, Highlighted, MatchReason, MerchantStatusPill, RowCard, Text } from '@/components';
 import { dotted } from '@/lib/text';
+
+const MATCHED_LINES: Partial<Record<SearchMatch['field'], 'title' | 'meta'>> = {
+  tradingName: 'title',
+  legalName: 'meta',
+};
 
 interface MerchantRowProps {
   merchant: FoundMerchant;
@@ -19,6 +29,7 @@ export function MerchantRow({ merchant, typed, selected, pointed, onOpen }: Merc
       title={<Highlighted text={merchant.tradingName} typed={typed} />}
       badge={<MerchantStatusPill status={merchant.status} />}
       meta={<Highlighted text={merchant.legalName} typed={typed} />}
+      inFull={merchant.match && MATCHED_LINES[merchant.match.field]}
       selected={selected}
       pointed={pointed}
       onPress={() => onOpen(merchant)}

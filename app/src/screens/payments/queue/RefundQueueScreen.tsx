@@ -54,24 +54,26 @@ function TroubleCard({ refund, onAct }: { refund: TroubledRefund; onAct(action: 
           onPress={() => open('Transactions', { id: refund.transactionId })}
           className="-ml-3.5 mr-auto"
         />
-        <Button
-          compact
-          writes
-          variant="outlined"
-          {...labelled(t('refunds.queue.dismiss'))}
-          onPress={() => onAct('dismiss')}
-        />
-        {trouble === 'failed' && (
+        <View className="flex-row gap-2">
           <Button
             compact
             writes
-            variant="tonal"
-            icon="refresh"
-            {...labelled(t('kit.retry'))}
-            disabled={!attempts}
-            onPress={() => onAct('retry')}
+            variant="outlined"
+            {...labelled(t('refunds.queue.dismiss'))}
+            onPress={() => onAct('dismiss')}
           />
-        )}
+          {trouble === 'failed' && (
+            <Button
+              compact
+              writes
+              variant="tonal"
+              icon="refresh"
+              {...labelled(t('kit.retry'))}
+              disabled={!attempts}
+              onPress={() => onAct('retry')}
+            />
+          )}
+        </View>
       </View>
     </RowCard>
   );

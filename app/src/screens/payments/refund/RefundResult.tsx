@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, ActivityIndicator, Platform, View } from 'react-native';
-import { Banner, IconTile, Text } from '@/components';
+import { Banner, Figure, IconTile, Text } from '@/components';
 import { haptics } from '@/lib/haptics';
 import { useColors } from '@/theme';
 import { OUTCOME_LOOKS, type OutcomeName } from './outcomes';
@@ -36,9 +36,7 @@ export function RefundResult({ name, amount, detail }: RefundResultProps) {
             <ActivityIndicator aria-hidden size="large" color={colors.primary} />
           )}
         </View>
-        <Text variant="figure" tabular numberOfLines={1} adjustsFontSizeToFit>
-          {amount}
-        </Text>
+        <Figure className="text-center">{amount}</Figure>
         <Text role="heading" variant="heading" className="text-center">
           {title}
         </Text>

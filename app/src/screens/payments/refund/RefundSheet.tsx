@@ -69,7 +69,7 @@ export function RefundSheet({ transactionId, title, merchantName, drafting, onCl
       <OfflineNote />
       <ButtonRow>
         {decline}
-        <Button writes label={send} onPress={onSend} className="flex-1" />
+        <Button writes label={send} onPress={onSend} className="flex-[1.5]" />
       </ButtonRow>
     </>
   );
