@@ -2,7 +2,6 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
-import { Permission } from '@payments-admin/contract';
 import { URI } from 'otpauth';
 
 export const ROOT = fileURLToPath(new URL('../..', import.meta.url));
@@ -90,6 +89,8 @@ export async function signInToDemo(url) {
 
 /** Adds an admin with every permission through the command line. Gives a function that signs them in. */
 export async function enrolAdmin(env, email = 'ops@example.com', program = FROM_SOURCE) {
+  // Playwright loads this file too, and its loader cannot read the contract's JSON imports.
+  const { Permission } = await import('@payments-admin/contract');
   const password = 'a long enough password';
   const args = ['admin', 'add', email, '--name', 'On Call', '--permissions', Permission.options.join()];
   const { output } = await runCli(args, env, `${password}\n`, program);
