@@ -5,7 +5,16 @@ import { join } from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
 import { createDatabase, POSTGRES_URL } from '../../test/databases';
 import { freePort } from '../../test/postgres-cluster';
-import { enrolAdmin, httpClient, launch, liveSettings, runCli, startCli } from '../../test/program';
+import { aMerchant } from '../../test/records';
+import {
+  enrolAdmin,
+  httpClient,
+  launch,
+  liveSettings,
+  runCli,
+  signInToDemo,
+  startCli,
+} from '../../test/program';
 
 const SLOW = { timeout: 240_000 };
 
@@ -55,6 +64,16 @@ test.skipIf(POSTGRES_URL)(
       status: 1,
       output: expect.stringContaining('Another demo is using'),
     });
+
+    // A payment link leads to the name by which the app reached the server.
+    const named = demo.url.replace('127.0.0.1', 'localhost');
+    const merchant = aMerchant({ updatedAt: plan.updatedAt });
+    await httpClient(named, 'demo-ingest-key').post('/ingest/merchants', { records: [merchant] });
+    const admin = httpClient(named, (await signInToDemo(named)).accessToken);
+    const link = { id: 'link', amountMinor: 100, description: 'Reader' };
+    expect((await admin.post(`/merchants/${merchant.id}/payment-links`, link)).body.url).toBe(
+      `${named}/demo/pay/link`,
+    );
 
     await demo.stop('SIGKILL');
     demo = await startCli(args);
