@@ -14,22 +14,32 @@ export interface Searchable {
   team?: { name: string; email: string }[];
 }
 
-/** A merchant as lists of folded words. Each list has a space before and after every word. */
-export interface SearchDocument {
+const EMPTY_DOCUMENT = {
+  /** The words of the trading name. */
+  trading: ' ',
+  /** How many of them there are. */
+  size: ' ',
+  /** The trading name as one word. */
+  title: ' ',
   /** The words of both names. */
-  names: string;
+  names: ' ',
   /** Neighbouring words of a name, run together. */
-  runs: string;
-  /** Each whole name as one word. */
-  titles: string;
+  runs: ' ',
+  /** Each name as one word. */
+  titles: ' ',
   /** The words of the team's names. */
-  people: string;
-  ids: string;
+  people: ' ',
+  /** `names` and `people` together. */
+  words: ' ',
+  ids: ' ',
   /** Email addresses, their domains and the processor account ID. */
-  contacts: string;
+  contacts: ' ',
   /** The phone number's digits, in its international and national forms. */
-  phones: string;
-}
+  phones: ' ',
+};
+
+/** A merchant as lists of folded words. Each list has a space before and after every word. */
+export type SearchDocument = typeof EMPTY_DOCUMENT;
 export type SearchList = keyof SearchDocument;
 
 export interface FieldValue {
@@ -56,14 +66,20 @@ function listsOf({ field, text }: FieldValue): Partial<Record<SearchList, string
     case 'tradingName':
     case 'legalName': {
       const words = wordsOf(text);
-      return {
-        names: [...words, ...words.flatMap((word) => otherForm(word) ?? [])],
-        runs: words.slice(0, -1).map((_, start) => words.slice(start, start + MAX_RUN_WORDS).join('')),
-        titles: [titleOf(words)],
+      const names = [...words, ...words.flatMap((word) => otherForm(word) ?? [])];
+      const runs = words.slice(0, -1).map((_, start) => words.slice(start, start + MAX_RUN_WORDS).join(''));
+      const titles = [titleOf(words)];
+      const ofTrading = field === 'tradingName' && {
+        trading: names,
+        size: [`${words.length}`],
+        title: titles,
       };
+      return { ...ofTrading, names, runs, titles, words: names };
     }
-    case 'teamMemberName':
-      return { people: wordsOf(text) };
+    case 'teamMemberName': {
+      const words = wordsOf(text);
+      return { people: words, words };
+    }
     case 'id':
       return { ids: [foldHandle(text)] };
     case 'processorAccountId':
@@ -79,7 +95,7 @@ function listsOf({ field, text }: FieldValue): Partial<Record<SearchList, string
 }
 
 export function documentOf(fields: FieldValue[]): SearchDocument {
-  const document = { names: ' ', runs: ' ', titles: ' ', people: ' ', ids: ' ', contacts: ' ', phones: ' ' };
+  const document = { ...EMPTY_DOCUMENT };
   const seen = new Set<string>();
   for (const field of fields) {
     for (const [list, words] of Object.entries(listsOf(field))) {

@@ -27,6 +27,7 @@ test.each([
   ['Jo <JO@zoe.example>', '[jo@zoe.example]'],
   ['@zoe.example', 'jo[@zoe.example]'],
   [' MER_ab ', '[mer_AB]12'],
+  ['see mer-ab12.', '[mer-AB12]'],
   ['deli', 'Blue Fern'],
 ])('%j is highlighted as %s', (q, expected) => {
   expect(marked(expected.replace(/[[\]]/g, ''), q)).toBe(expected);

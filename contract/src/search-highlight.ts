@@ -58,9 +58,9 @@ function findNumber(folded: string, numbers: string[]): TextRange[] {
   return number ? sourceOf(digits, digits.text.indexOf(number), number.length) : [];
 }
 
-function findTyped(folded: string, { handle, numbers, words }: TypedSearch): TextRange[] {
-  const isHandle = handle !== undefined && handle !== words[0] && folded.includes(handle);
-  if (isHandle) return [{ start: folded.indexOf(handle), end: folded.indexOf(handle) + handle.length }];
+function findTyped(folded: string, { handle, mentions, numbers, words }: TypedSearch): TextRange[] {
+  const found = [handle, ...mentions].find((text) => text && !words.includes(text) && folded.includes(text));
+  if (found) return [{ start: folded.indexOf(found), end: folded.indexOf(found) + found.length }];
   const number = findNumber(folded, numbers);
   return number.length > 0 ? number : words.flatMap((word) => findWord(folded, word));
 }

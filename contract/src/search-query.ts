@@ -1,14 +1,18 @@
 import { readPhone } from './phones';
-import { foldText, isSpellable, wordsOf } from './search-text';
+import { foldText, isSpellable, titleOf, wordsOf } from './search-text';
 
 /** The ways in which typed text can be read. A merchant needs to match only one. */
 export interface TypedSearch {
   /** As a name. */
   words: string[];
+  /** As a whole name, which may look like an address. */
+  title: string;
   /** The words that are forgiven a slip. */
   spellable: string[];
   /** As an ID, an email address or a domain, or a part of one. */
   handle?: string;
+  /** As a message or a link: the whole IDs and addresses that may be in it. */
+  mentions: string[];
   /** As a phone number: its digits, with and without what is dialled before them. */
   numbers: string[];
   /** Nothing but a number was typed, so it may be a part of one. */
@@ -17,11 +21,14 @@ export interface TypedSearch {
 
 const MAX_SPELLABLE_WORDS = 8;
 
-const ADDRESS = /[^\s<>()[\],;:"“”«»@]*@[^\s<>()[\],;:"“”«»@?!]*/g;
+// Chinese and Japanese put no space around an address.
+const ADDRESS = /[^\s<>()[\],;:"“”«»@\u3000-\u9fff]*@[^\s<>()[\],;:"“”«»@\u3000-\u9fff?!]*/g;
+const ID = /[\w-]+(?:\.[\w-]+)*/g;
 const WRAPPING = /^[\s<(["“«#]+|[\s>)\]"”»,;:!?]+$/g;
 const WEB_ADDRESS = /^(?:https?:\/\/(?:www\.)?|www\.)([^/?#]+).*/;
-const ONLY_NUMBER = /^[+(\d][\d\s\p{Pd}()./+]*$/u;
-const NUMBER_IN_TEXT = /(?:^|[\s:<"])([+(]*\d(?:[\s\p{Pd}()./]*\d){6,})(?![\d_a-wyz])/u;
+// A Japanese keyboard gives "−" or "ー" for a dash.
+const ONLY_NUMBER = /^[+(\d][\d\s\p{Pd}−ー()./+]*$/u;
+const NUMBER_IN_TEXT = /(?:^|[^\w-])([+(]*\d(?:[\s\p{Pd}−ー()./]*\d){6,})(?![\d_a-wyz])/u;
 
 export const digitsOf = (text: string): string => text.replace(/\D/g, '');
 
@@ -40,18 +47,28 @@ function readHandle(text: string): string | undefined {
   return bare === '' || /\s/.test(bare) ? undefined : foldHandle(bare);
 }
 
+const addressesIn = (text: string): string[] =>
+  (text.match(ADDRESS) ?? [])
+    .filter((found) => /@[^.]+\.[^.]/.test(found))
+    .map((found) => foldHandle(found.replace(/\.+$/, '')));
+
+// A plain word or number in a sentence is not taken for an ID.
+const idsIn = (text: string): string[] =>
+  (text.replace(ADDRESS, ' ').match(ID) ?? []).filter((found) => /[a-z]/.test(found) && /[\d_]/.test(found));
+
 export function readSearch(q: string): TypedSearch {
   const text = foldText(q).trim();
-  const addresses: string[] = text.match(ADDRESS) ?? [];
-  const address = addresses.find((found) => /@[^.]+\.[^.]/.test(found))?.replace(/\.+$/, '');
-  if (address) {
-    return { words: [], spellable: [], handle: foldHandle(address), numbers: [], isOnlyNumber: false };
+  const words = wordsOf(text);
+  const addresses = addressesIn(text);
+  const whole = { title: titleOf(words), mentions: [...addresses, ...idsIn(text)] };
+  if (addresses.length > 0) {
+    return { ...whole, words: [], spellable: [], handle: addresses[0], numbers: [], isOnlyNumber: false };
   }
 
-  const words = wordsOf(text);
   const isOnlyNumber = ONLY_NUMBER.test(text);
   const number = isOnlyNumber ? text : NUMBER_IN_TEXT.exec(text)?.[1];
   return {
+    ...whole,
     words,
     spellable: words.length > MAX_SPELLABLE_WORDS ? [] : [...new Set(words.filter(isSpellable))],
     handle: readHandle(text),

@@ -13,7 +13,15 @@ const UNPLAIN = new RegExp(`[${Object.keys(PLAIN_LETTERS).join('')}]`, 'g');
 
 const KATAKANA = /[\u30a1-\u30f6]/g;
 const KATAKANA_TO_HIRAGANA = -0x60;
-const ARABIC_DIGITS = /[\u0660-\u0669\u06f0-\u06f9]/g;
+const OTHER_DIGITS = /[^\P{Nd}0-9]/gu;
+
+// Unicode keeps each script's digits in a row, from zero.
+function plainDigit(digit: string): string {
+  const code = digit.codePointAt(0) ?? 0;
+  let zero = code;
+  while (/\p{Nd}/u.test(String.fromCodePoint(zero - 1))) zero--;
+  return String((code - zero) % 10);
+}
 
 /** Text without the differences that people do not type: case, accents, width and apostrophes. */
 export function foldText(text: string): string {
@@ -26,7 +34,7 @@ export function foldText(text: string): string {
     .normalize('NFC')
     .replace(UNPLAIN, (letter) => PLAIN_LETTERS[letter] ?? letter)
     .replace(KATAKANA, (kana) => String.fromCharCode(kana.charCodeAt(0) + KATAKANA_TO_HIRAGANA))
-    .replace(ARABIC_DIGITS, (digit) => String(digit.charCodeAt(0) % 16));
+    .replace(OTHER_DIGITS, plainDigit);
 }
 
 /** In folded text, a run of letters and digits, or one symbol. Punctuation only separates. */

@@ -30,31 +30,42 @@ const MAX_PIECES = 6;
 const MAX_CLAUSES = 8;
 const WIDE_CLAUSE = 16;
 
+/** Which keys the words of a list have. */
 interface Layout {
-  seeds: Record<WordTest['how'], number>;
-  /** The lengths of the word starts that have keys. */
-  starts: number[];
-  /** The lengths of the inner pieces that have keys. */
-  pieces: number[];
+  /** Lists that share a space share their keys. */
+  space: string;
+  whole?: true;
+  /** The lengths of the word starts. */
+  starts?: number[];
+  /** The lengths of the inner pieces. */
+  pieces?: number[];
+  /** Every piece of a word in a script without spaces. */
+  unspaced?: true;
+  end?: true;
 }
 
-const layout = (space: string, starts: number[], pieces: number[]): Layout => ({
-  seeds: { is: hash(`${space}=`), starts: hash(`${space}^`), contains: hash(`${space}*`) },
-  starts,
-  pieces,
-});
+const NAME: Omit<Layout, 'space'> = { whole: true, starts: [1, 2, 3, 4], pieces: [3, PIECE], unspaced: true };
 
 // Each list has keys for the tests that the ranking puts to it, and no others.
 const LAYOUTS: Record<SearchList, Layout> = {
-  names: layout('names', [1, 2, 3, 4], [3, PIECE]),
-  runs: layout('names', [2, 3, 4], [PIECE]),
-  titles: layout('titles', [1, 2, 3, 4], []),
-  people: layout('people', [1, 2, 3, 4, 5, 6], []),
-  ids: layout('ids', [3, 4], [PIECE]),
-  contacts: layout('contacts', [3, 4], [PIECE]),
-  phones: layout('phones', [4], [PIECE]),
+  trading: { space: 'trading', ...NAME },
+  size: { space: 'size', whole: true },
+  title: { space: 'title', whole: true, starts: [1, 2, 3, 4] },
+  names: { space: 'names', ...NAME },
+  runs: { space: 'names', starts: [2, 3, 4], pieces: [PIECE] },
+  titles: { space: 'titles', whole: true },
+  people: { space: 'people', starts: [1, 2, 3, 4, 5, 6], unspaced: true },
+  words: { space: 'words', whole: true },
+  ids: { space: 'ids', whole: true, starts: [3, 4], pieces: [PIECE] },
+  contacts: { space: 'contacts', whole: true, starts: [3, 4], pieces: [PIECE] },
+  phones: { space: 'phones', whole: true, starts: [4], pieces: [PIECE], end: true },
 };
 export const LISTS = Object.keys(LAYOUTS) as SearchList[];
+
+const seedsOf = (space: string): Record<WordTest['how'], number> => {
+  const seed = hash(space);
+  return { is: hash('=', seed), starts: hash('^', seed), ends: hash('$', seed), contains: hash('*', seed) };
+};
 
 const UNSPACED_PIECES = [1, 2, 3, PIECE];
 
@@ -71,14 +82,15 @@ export function entryKeys(seq: number, document: SearchDocument, facets: FacetVa
     ...FACETS.map((facet) => facetKey(facet, facets[facet])),
   ]);
   for (const list of LISTS) {
-    const { seeds, starts, pieces } = LAYOUTS[list];
+    const { space, whole, starts = [], pieces = [], unspaced, end } = LAYOUTS[list];
+    const seeds = seedsOf(space);
     for (const word of wordsIn(document[list])) {
-      if (list !== 'runs') keys.add(hash(word, seeds.is));
+      if (whole) keys.add(hash(word, seeds.is));
+      if (end) keys.add(hash(word.slice(-PIECE), seeds.ends));
       for (const length of starts) {
         if (length <= word.length) keys.add(hash(word.slice(0, length), seeds.starts));
       }
-      const hasShortPieces = (list === 'names' || list === 'people') && isUnspaced(word);
-      for (const length of hasShortPieces ? UNSPACED_PIECES : pieces) {
+      for (const length of unspaced && isUnspaced(word) ? UNSPACED_PIECES : pieces) {
         for (let at = 0; at + length <= word.length; at++) {
           keys.add(hash(word.slice(at, at + length), seeds.contains));
         }
@@ -99,12 +111,14 @@ function spreadPieces(text: string): string[] {
 
 /** Keys that an entry has, every one, if it passes the test with this text. */
 function keysOfTest({ list, how }: WordTest, text: string): number[] {
-  const { seeds, starts, pieces } = LAYOUTS[list];
+  const { space, starts = [], pieces } = LAYOUTS[list];
+  const seeds = seedsOf(space);
   if (how === 'is') return [hash(text, seeds.is)];
   const inner = spreadPieces(text).map((piece) => hash(piece, seeds.contains));
   if (how === 'contains') return inner;
+  if (how === 'ends') return [hash(text.slice(-PIECE), seeds.ends), ...inner.slice(0, -1)];
   // The start goes last, since every ID may share it and the index tries clauses in order.
-  return [...(pieces.length > 0 ? inner.slice(1) : []), hash(text.slice(0, starts.at(-1)), seeds.starts)];
+  return [...(pieces ? inner.slice(1) : []), hash(text.slice(0, starts.at(-1)), seeds.starts)];
 }
 
 /** Whatever passes all the clauses of one option passes all of these. */

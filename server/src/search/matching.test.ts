@@ -12,7 +12,7 @@ const named = (tradingName, fields) =>
 await ingest('merchants', [
   ...['Crêperie Noël', 'Łódź Bikes', 'Straße 9', 'ПЕКАРНЯ №1', "Nia's Deli", 'Smith & Sons Ltd', 'H&M', 'Fernhill',
     '東京ラーメン', 'Harbour Bakery', '100% Juice', 'Plan B', 'Luigi 🍕', 'A_B Tests', 'Axb Audio', 'Ταβέρνα Οδυσσέας',
-    'مَطعم أحمد', 'चाय वाला', 'Smørrebrød', 'Chocolaterie', 'Cat Cafe', 'Unit 4471'].map((name) => named(name)),
+    'مَطعم أحمد', 'चाय वाला', 'Smørrebrød', 'Chocolaterie', 'Cat Cafe', 'Unit 4471', 'Bar@St.James'].map((name) => named(name)),
   named('Blue Fern', { legalName: 'BF Holdings' }),
   named('Zoe Prints', { id: 'mer_Zx81Qk', email: 'jo@zoe.example', phone: '07400 123456' }),
   named('Ops Desk', { email: 'ops+uk@zoe.example' }),
@@ -68,6 +68,7 @@ test.each([
   ['chokolatrie', 'Chocolaterie', 'tradingName', 'typo'],
   ...['07400 123456', '+44 (0)7400-123456', '0044 7400 123456', '447400123456', '+44 07400 123456']
     .concat('tel:+447400123456', 'call me on 07400 123456, thanks', '\u202a+44 7400 123456\u202c')
+    .concat('Tel.07400 123456', '電話０７４００ー１２３４５６', '07400−123456', '०७४०० १२३४५६', '۰۷۴۰۰۱۲۳۴۵۶')
     .map((q) => [q, 'Zoe Prints', 'phone', 'exact']),
   ['123456', 'Zoe Prints', 'phone', 'substring'],
   ['06 6982 0001', 'Roma', 'phone', 'exact'],
@@ -82,6 +83,16 @@ test.each([
     'email',
     'exact',
   ]),
+  ['メールはjo@zoe.exampleです。', 'Zoe Prints', 'email', 'exact'],
+  ['From: nobody@else.example Cc: jo@zoe.example', 'Zoe Prints', 'email', 'exact'],
+  ['bar@st.james', 'Bar@St.James', 'tradingName', 'exact'],
+  ...[
+    'Merchant ID: mer_Zx81Qk',
+    'mer_Zx81Qk.',
+    'https://admin.example/merchants/mer_Zx81Qk?tab=team',
+    '{"id":"mer_Zx81Qk"}',
+  ].map((q) => [q, 'Zoe Prints', 'id', 'exact']),
+  ['payout failed for acct_1Nv0FG', 'Zoe Prints', 'processorAccountId', 'exact'],
   ['jo@zo', 'Zoe Prints', 'email', 'prefix'],
   [' MER_ZX81QK\n', 'Zoe Prints', 'id', 'exact'],
   ['mer_zx', 'Zoe Prints', 'id', 'prefix'],
@@ -119,6 +130,27 @@ test('ranks an ID, a whole name, whole words, prefixes, substrings, then slips',
   expect(await names('moss')).toEqual(inOrder);
 });
 
+test.each([
+  ['a whole name', 'quince', ['Quince'], ['Jam', 'Quince']],
+  ['words', 'walnut', ['Old Walnut Tree'], ['Jam', 'Walnut Holdings']],
+  ['word starts', 'damso', ['Old Damson Tree'], ['Jam', 'Damson Holdings']],
+  ['inner pieces', 'edla', ['Old Medlar Tree'], ['Jam', 'Medlar Holdings']],
+  ['slips', 'mulbery', ['Old Mulberry Tree'], ['Jam', 'Mulberry Holdings']],
+  ['words, with none left over', 'elm ash', ['Ash Elm'], ['Elm Ash Yard']],
+  ['word starts, with none left over', 'lar bee', ['Larch Beech'], ['Larch Beech Yard']],
+  ['inner pieces, with none left over', 'illo azel', ['Willow Hazel'], ['Willow Hazel Yard']],
+  ['slips, with none left over', 'cedra mapel', ['Cedar Maple'], ['Cedar Maple Yard']],
+])('a trading name beats a newer merchant on %s', async (_, q, ...merchants) => {
+  for (const [name, legalName = name] of merchants) await ingest('merchants', named(name, { legalName }));
+  expect(await names(q)).toEqual(merchants.map(([name]) => name));
+});
+
+test('the end of a number beats its start and its middle', async () => {
+  const phones = { End: '+447400007911', Start: '+447911123000', Middle: '+447400791100' };
+  for (const [name, phone] of Object.entries(phones)) await ingest('merchants', named(name, { phone }));
+  expect(await names('7911')).toEqual(Object.keys(phones));
+});
+
 test('a picker matches only names and IDs for an admin without the merchants permission', async () => {
   const refunder = await signIn(['payments.refund']);
   const pick = (q, as) => search(q, '/merchant-options', as);
@@ -126,7 +158,7 @@ test('a picker matches only names and IDs for an admin without the merchants per
     { id: 'mer_Zx81Qk', name: 'Zoe Prints', country: 'GB', match: { field: 'tradingName', kind: 'typo' } },
   ]);
   expect(await pick('mer_zx8', refunder)).toHaveLength(1);
-  for (const q of ['jo@zoe.example', '07400 123456', 'acct_1Nv0FG', 'priya', 'ramanatan']) {
+  for (const q of ['jo@zoe.example', '07400 123456', '0123456', 'see acct_1Nv0FG', 'priya', 'ramanatan']) {
     expect(await pick(q, refunder)).toEqual([]);
     expect(await pick(q, admin)).toHaveLength(1);
   }

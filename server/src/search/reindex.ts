@@ -68,7 +68,7 @@ export async function reindexMerchants(tx: Tx, ids: string[]): Promise<void> {
     where (${columnsOf('search_entries')}) <> (${columnsOf('excluded')})`.execute(tx);
   await learnWords(
     tx,
-    entries.flatMap(({ names, people }) => wordsIn(names + people)),
+    entries.flatMap(({ words }) => wordsIn(words)),
   );
   await moveTallies(tx, moves);
 }

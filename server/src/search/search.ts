@@ -1,14 +1,15 @@
 import {
   explainMatch,
   type FoundMerchant,
-  meets,
   type MerchantCounts,
   type MerchantPage,
   type PageQuery,
+  rankerFor,
   rankingFor,
   readSearch,
   SEARCH_COUNT_CAP,
   type SearchScope,
+  spellingsAmong,
 } from '@payments-admin/contract';
 import { sql } from 'kysely';
 import { z } from 'zod';
@@ -19,7 +20,7 @@ import { selectMerchants } from '../merchants/read';
 import { activeFacets, countsFrom, type FacetFilters, sumOf, without } from './facets';
 import { RELATED_FIELDS } from './reindex';
 import { type Hit, type Position, scanRanks, type Scope, type Survey, survey } from './scan';
-import { spellingsAmong, wordsLike } from './spellings';
+import { wordsLike } from './spellings';
 
 export interface SearchRequest extends PageQuery {
   q: string;
@@ -48,11 +49,9 @@ const inOrder = (a: Position, b: Position): number => a.rank - b.rank || b.seq -
 /** Ranks the entries of a survey that found them all, or else has the index find the next ones. */
 async function nextHits(db: Db, scope: Scope, { entries }: Survey, after: Position, limit: number) {
   if (!entries) return scanRanks(db, scope, after, limit);
+  const rankOf = rankerFor(scope.ranking.ranks);
   return entries
-    .map((entry): Hit => {
-      const rank = scope.ranking.ranks.findIndex(({ condition }) => meets(entry, condition));
-      return { rank, seq: entry.seq, merchantId: entry.merchantId };
-    })
+    .map((entry): Hit => ({ rank: rankOf(entry), seq: entry.seq, merchantId: entry.merchantId }))
     .filter((hit) => inOrder(after, hit) < 0)
     .sort(inOrder)
     .slice(0, limit);

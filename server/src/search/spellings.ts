@@ -1,6 +1,6 @@
 // Two words that are a slip apart become the same when a letter is dropped from each, or from one. So each known
 // word has a key for every way of dropping letters, and a typed word looks up its own.
-import { isNearSpelling, isSpellable, type Spellings, TWO_SLIPS_FROM } from '@payments-admin/contract';
+import { isSpellable, TWO_SLIPS_FROM } from '@payments-admin/contract';
 import { type RawBuilder, sql } from 'kysely';
 import { insertAll } from '../db/bulk';
 import type { Tx } from '../db/tables';
@@ -33,6 +33,3 @@ export async function learnWords(tx: Tx, words: string[]): Promise<void> {
 /** Known words that may be near the typed ones, for `spellingsAmong` to sift. */
 export const wordsLike = (typed: string[]): RawBuilder<string[]> =>
   sql`to_json(array(select word from search_words where ${passes(typed.flatMap(spellingKeys))}))`;
-
-export const spellingsAmong = (typed: string[], known: string[]): Spellings =>
-  new Map(typed.map((word) => [word, known.filter((other) => isNearSpelling(word, other))]));
