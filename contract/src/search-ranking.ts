@@ -66,7 +66,7 @@ function asName({ words, title }: TypedSearch, spellings: Spellings, test: Test)
     word: isInitial
       ? []
       : [
-          all(hasNoOtherWords, everyWord(trading.is)),
+          words.length > 1 ? all(hasNoOtherWords, everyWord(trading.is)) : undefined,
           all(test('title', 'starts', titles), everyWord(trading.is)),
           everyWord(trading.is),
           everyWord(names.is),

@@ -79,17 +79,25 @@ const SPELLABLE = /^[\p{L}\p{M}]{3,40}$/u;
 export const isSpellable = (word: string): boolean => SPELLABLE.test(word);
 
 function isWithinSlips(a: string[], b: string[], slips: number, i = 0, j = 0): boolean {
-  while (i < a.length && a[i] === b[j]) [i, j] = [i + 1, j + 1];
+  while (i < a.length && a[i] === b[j]) {
+    i++;
+    j++;
+  }
   if (i >= a.length || j >= b.length) return Math.max(a.length - i, b.length - j) <= slips;
   if (slips === 0) return false;
-  const after = (inA: number, inB: number): boolean => isWithinSlips(a, b, slips - 1, i + inA, j + inB);
-  return after(1, 1) || after(1, 0) || after(0, 1) || (a[i] === b[j + 1] && a[i + 1] === b[j] && after(2, 2));
+  const isSwap = a[i] === b[j + 1] && a[i + 1] === b[j];
+  return (
+    isWithinSlips(a, b, slips - 1, i + 1, j + 1) ||
+    isWithinSlips(a, b, slips - 1, i + 1, j) ||
+    isWithinSlips(a, b, slips - 1, i, j + 1) ||
+    (isSwap && isWithinSlips(a, b, slips - 1, i + 2, j + 2))
+  );
 }
 
 /** Whether one word is the other with a slip or two: a letter added, dropped, changed or swapped with the next. */
 export function isNearSpelling(typed: string, word: string): boolean {
-  if (typed === word || !isSpellable(typed) || !isSpellable(word)) return false;
   const [a, b] = [[...typed], [...word]];
   const length = Math.max(a.length, b.length);
-  return length >= ONE_SLIP_FROM && isWithinSlips(a, b, length >= TWO_SLIPS_FROM ? 2 : 1);
+  const isNear = length >= ONE_SLIP_FROM && isWithinSlips(a, b, length >= TWO_SLIPS_FROM ? 2 : 1);
+  return isNear && typed !== word && isSpellable(typed) && isSpellable(word);
 }

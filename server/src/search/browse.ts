@@ -13,6 +13,9 @@ const NEWEST_FIRST: ListOrder = {
   by: { 'merchants.createdAt': 'timestamptz', 'merchants.id': 'text' },
 };
 
+/** Fetching a merchant through the search index takes as long as walking past this many. */
+const FETCH_COST = 16;
+
 /** The list without a search, newest first. Its facets are exact at any size. */
 export async function browseMerchants(db: Db, filters: FacetFilters, page: PageQuery): Promise<MerchantPage> {
   const tallies = await db.selectFrom('merchantTallies').selectAll().where('count', '>', 0).execute();
@@ -23,7 +26,7 @@ export async function browseMerchants(db: Db, filters: FacetFilters, page: PageQ
   // fetch all that it keeps.
   const kept = sumOf(passing(tallies, filters));
   const clauses = filterClauses(filters).map(passes);
-  if (clauses.length > 0 && kept * kept < sumOf(tallies) * page.limit) {
+  if (clauses.length > 0 && kept * kept * FETCH_COST < sumOf(tallies) * page.limit) {
     const ids = sql`array(select merchant_id from search_entries where ${sql.join(clauses, sql` and `)})`;
     merchants = merchants.where(sql<boolean>`merchants.id = any(${ids}::text[])`);
   }

@@ -17,8 +17,11 @@ export const without = (filters: FacetFilters, facet: Facet): FacetFilters => ({
   [facet]: undefined,
 });
 
-export const passing = <Item extends FacetValues>(items: Item[], filters: FacetFilters): Item[] =>
-  items.filter((item) => FACETS.every((facet) => filters[facet]?.includes(item[facet]) ?? true));
+export const passing = (tallies: Tally[], filters: FacetFilters): Tally[] =>
+  activeFacets(filters).reduce(
+    (kept, facet) => kept.filter((tally) => filters[facet]?.includes(tally[facet])),
+    tallies,
+  );
 
 export const sumOf = (tallies: Tally[]): number => tallies.reduce((sum, { count }) => sum + count, 0);
 

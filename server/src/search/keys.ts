@@ -27,7 +27,6 @@ export function hash(text: string, from = 0x811c9dc5): number {
 // Pieces of four letters are far rarer than trigrams, and there are no more of them.
 const PIECE = 4;
 const MAX_PIECES = 6;
-const MAX_CLAUSES = 8;
 const WIDE_CLAUSE = 16;
 
 /** Which keys the words of a list have. */
@@ -70,9 +69,19 @@ const seedsOf = (space: string): Record<WordTest['how'], number> => {
 const UNSPACED_PIECES = [1, 2, 3, PIECE];
 
 /** Entries fall into blocks of these sizes by `seq`, so that a search can keep to the newest. */
-export const BLOCK_SIZES = [2 ** 9, 2 ** 12, 2 ** 15, 2 ** 18];
+const BLOCK_SIZES = [2 ** 9, 2 ** 12, 2 ** 15, 2 ** 18];
 
-export const blockKey = (size: number, block: number): number => hash(`block ${size} ${block}`);
+const blockKey = (size: number, block: number): number => hash(`block ${size} ${block}`);
+
+const MAX_BLOCKS = 8;
+
+/** A clause for the entries in a range of `seq`, and where its first block really starts. */
+export function blocksCovering(low: number, high: number): { low: number; clause: Clause } {
+  const size = BLOCK_SIZES.find((each) => each * MAX_BLOCKS >= high - low) ?? Math.max(...BLOCK_SIZES);
+  const [first, last] = [Math.floor(low / size), Math.floor(high / size)];
+  const clause = Array.from({ length: last - first + 1 }, (_, index) => blockKey(size, first + index));
+  return { low: first * size, clause };
+}
 
 const facetKey = (facet: string, value: string): number => hash(`${facet}:${value}`);
 
@@ -116,9 +125,8 @@ function keysOfTest({ list, how }: WordTest, text: string): number[] {
   if (how === 'is') return [hash(text, seeds.is)];
   const inner = spreadPieces(text).map((piece) => hash(piece, seeds.contains));
   if (how === 'contains') return inner;
-  if (how === 'ends') return [hash(text.slice(-PIECE), seeds.ends), ...inner.slice(0, -1)];
-  // The start goes last, since every ID may share it and the index tries clauses in order.
-  return [...(pieces ? inner.slice(1) : []), hash(text.slice(0, starts.at(-1)), seeds.starts)];
+  if (how === 'ends') return [...inner.slice(0, -1), hash(text.slice(-PIECE), seeds.ends)];
+  return [hash(text.slice(0, starts.at(-1)), seeds.starts), ...(pieces ? inner.slice(1) : [])];
 }
 
 /** Whatever passes all the clauses of one option passes all of these. */
@@ -129,23 +137,24 @@ function either(options: Clause[][]): Clause[] {
   ]);
 }
 
-/** The first clause of every part, then as many further ones as are worth checking. */
-function together(parts: Clause[][]): Clause[] {
-  // The index spends time on every key of a clause at every step, so a part gets only one wide clause.
-  const worthwhile = parts.map((clauses) =>
-    clauses.filter(({ length }, at) => at === 0 || length < WIDE_CLAUSE),
-  );
-  const rounds = Array.from({ length: MAX_CLAUSES }, (_, round) =>
-    worthwhile.flatMap((clauses) => clauses.slice(round, round + 1)),
-  );
-  return rounds.flat().slice(0, Math.max(parts.length, MAX_CLAUSES));
-}
+/** The index spends time on every key of a clause at every step, so only the first clause may be wide. */
+const worthwhile = (clauses: Clause[]): Clause[] =>
+  clauses.filter(({ length }, at) => at === 0 || length < WIDE_CLAUSE);
 
 /** Clauses that every entry meeting the condition passes, and few others do. */
 export function clausesFor(condition: Condition): Clause[] {
-  if ('all' in condition) return together(condition.all.map(clausesFor));
+  if ('all' in condition) return condition.all.map(clausesFor).flatMap(worthwhile);
   if ('any' in condition) return either(condition.any.map(clausesFor));
   return either(condition.texts.map((text) => keysOfTest(condition, text).map((key) => [key])));
+}
+
+/** Keys that are each enough to meet the condition, short of a collision. */
+export function sureKeysFor(condition: Condition): number[] {
+  if ('all' in condition) return [];
+  if ('any' in condition) return condition.any.flatMap(sureKeysFor);
+  return condition.texts
+    .filter((text) => condition.how === 'is' || text.length <= PIECE)
+    .flatMap((text) => keysOfTest(condition, text));
 }
 
 export const filterClauses = (filters: FacetFilters): Clause[] =>

@@ -1,7 +1,8 @@
-// The two ways to read the index. Both look at ever larger windows of the newest entries and stop when they have
-// enough, so a word that half of all merchants have costs no more than a rare one.
+// The two ways to read the index. Both stop when they have enough, so a word that half of all merchants have costs
+// little more than a rare one.
 import {
   type Condition,
+  isLookup,
   needleFor,
   type Ranking,
   SEARCH_COUNT_CAP,
@@ -11,13 +12,15 @@ import { type RawBuilder, sql } from 'kysely';
 import { matching } from '../db/expressions';
 import type { Db } from '../db/tables';
 import { type FacetFilters, FACETS, type Tally } from './facets';
-import { BLOCK_SIZES, blockKey, type Clause, clausesFor, filterClauses, LISTS } from './keys';
+import { clausesFor, filterClauses, LISTS, sureKeysFor } from './keys';
+import { expectedShare, type KeyShares, planSteps, type Step } from './plan';
 
 export interface Scope {
   ranking: Ranking;
   filters: FacetFilters;
   /** The highest `seq` when the search began. */
   newest: number;
+  shares: KeyShares;
 }
 
 /** A place in the results, which run by rank and then from the newest entry to the oldest. */
@@ -28,23 +31,13 @@ export interface Position {
 
 export type Hit = Position & { merchantId: string };
 
-interface Step {
-  rank?: number;
-  low: number;
-  high: number;
-  clauses: Clause[];
-}
+const stepsFor = ({ shares, filters }: Scope, condition: Condition, count: number, top: number): Step[] =>
+  planSteps(shares, { text: clausesFor(condition), filters: filterClauses(filters), count, top });
 
-function stepsDownFrom(top: number, sizes: number[], clauses: Clause[]): Step[] {
-  const steps: Step[] = [];
-  let high = top;
-  for (const size of sizes.filter((each) => each * 6 < top)) {
-    const block = Math.floor(top / size);
-    const low = (block - 1) * size;
-    steps.push({ low, high, clauses: [[blockKey(size, block), blockKey(size, block - 1)], ...clauses] });
-    high = low - 1;
-  }
-  return [...steps, { low: 0, high, clauses }];
+/** Whether the matches are all but sure to pass the cap. */
+export function looksBroad({ ranking, filters, newest, shares }: Scope): boolean {
+  const sure = ranking.ranks.flatMap(({ condition }) => sureKeysFor(condition));
+  return newest * expectedShare(shares, [sure], filterClauses(filters)) > 2 * SEARCH_COUNT_CAP;
 }
 
 /** The steps as the rows of `step`, and the test for an entry that the index finds in one of them. */
@@ -53,8 +46,8 @@ function walk(steps: Step[]): { from: RawBuilder<unknown>; isInStep: RawBuilder<
   const columns = Array.from({ length: width }, (_, index) => `keys${index}`);
   const rows = steps.map(({ clauses, ...step }) => {
     // A step with fewer clauses than the others repeats its narrowest.
-    const sorted = clauses.toSorted((a, b) => a.length - b.length);
-    return { ...step, ...Object.fromEntries(columns.map((column, at) => [column, sorted[at] ?? sorted[0]])) };
+    const spare = clauses.reduce((a, b) => (b.length < a.length ? b : a));
+    return { ...step, ...Object.fromEntries(columns.map((column, at) => [column, clauses[at] ?? spare])) };
   });
   const types = sql.raw(columns.map((column) => `${column} integer[]`).join());
   return {
@@ -69,51 +62,62 @@ function walk(steps: Step[]): { from: RawBuilder<unknown>; isInStep: RawBuilder<
 function toSql(condition: Condition): RawBuilder<boolean> {
   if ('all' in condition) return sql`(${sql.join(condition.all.map(toSql), sql` and `)})`;
   if ('any' in condition) return sql`(${sql.join(condition.any.map(toSql), sql` or `)})`;
+  const list = sql.raw(condition.list);
+  if (isLookup(condition)) {
+    const wanted = JSON.stringify(Object.fromEntries(condition.texts.map((text) => [text, 0])));
+    return sql`${wanted}::jsonb ?| string_to_array(${list}, ' ')`;
+  }
   const patterns = condition.texts.map(
     (text) => `%${needleFor(condition.how, text).replace(/[\\%_]/g, '\\$&')}%`,
   );
-  const list = sql.raw(condition.list);
-  // The subquery spares the planner from weighing each of what may be hundreds of spellings.
-  return patterns.length === 1
-    ? sql`${list} like ${patterns[0]}`
-    : sql`${list} like any((select ${patterns}::text[])::text[])`;
+  return patterns.length === 1 ? sql`${list} like ${patterns[0]}` : sql`${list} like any(${patterns})`;
 }
+
+export type Entry = SearchDocument & { seq: number; merchantId: string };
 
 export interface Survey {
   /** Of every match, or of the first that were found if they are more than the cap. */
   tallies: Tally[];
   /** Null when there are more matches than the cap. */
-  entries: (SearchDocument & { seq: number; merchantId: string })[] | null;
+  entries: Entry[] | null;
 }
 
 const FACET_COLUMNS = sql.raw(FACETS.join());
 const LIST_COLUMNS = sql.raw(LISTS.join());
 
+// A thousand entries are sent and read much sooner as lines than as JSON. No list has a tab or a line break.
+const ENTRY_LINE = sql`concat_ws(E'\\t', seq, merchant_id, ${LIST_COLUMNS})`;
+
+function readEntry(line: string): Entry {
+  const [seq, merchantId, ...lists] = line.split('\t');
+  const entry: Record<string, unknown> = { seq: Number(seq), merchantId };
+  LISTS.forEach((list, at) => (entry[list] = lists[at]));
+  return entry as Entry;
+}
+
 /** Counts the matches up to the cap. If that is all of them, also gives those that pass `wanted`. */
 export async function survey(db: Db, scope: Scope, wanted?: FacetFilters): Promise<Survey> {
   const { ranking, filters, newest } = scope;
-  const clauses = [...clausesFor(ranking.matches), ...filterClauses(filters)];
-  // The smallest window could not reach the cap.
-  const { from, isInStep } = walk(stepsDownFrom(newest, BLOCK_SIZES.slice(1), clauses));
-  const entries = sql`
+  const { from, isInStep } = walk(stepsFor(scope, ranking.matches, SEARCH_COUNT_CAP, newest));
+  const lines = sql`
     case when (select count(*) from found) <= ${sql.lit(SEARCH_COUNT_CAP)} then (
-      select coalesce(json_agg(entry), '[]') from (
-        select seq, merchant_id as "merchantId", ${LIST_COLUMNS} from found where ${matching(wanted ?? {})}
-      ) entry
+      select coalesce(string_agg(${ENTRY_LINE}, E'\\n'), '') from search_entries
+      where ctid = any(array(select ctid from found where ${matching(wanted ?? {})}))
     ) end`;
-  const { rows } = await sql<Survey>`
+  const { rows } = await sql<{ lines: string | null; tallies: Tally[] }>`
     with found as materialized (
       select entry.* from ${from}, lateral (
-        select seq, merchant_id, ${FACET_COLUMNS}, ${LIST_COLUMNS} from search_entries
+        select ctid, ${FACET_COLUMNS} from search_entries
         where ${isInStep} and ${matching(filters)} and ${toSql(ranking.matches)} offset 0
       ) entry
       limit ${sql.lit(SEARCH_COUNT_CAP + 1)}
     )
-    select ${wanted ? entries : sql`null`} as entries, (
+    select ${wanted ? lines : sql`null`} as lines, (
       select coalesce(json_agg(tally), '[]')
       from (select ${FACET_COLUMNS}, count(*) from found group by ${FACET_COLUMNS}) tally
     ) as tallies`.execute(db);
-  return rows[0] as Survey;
+  const [found] = rows as [(typeof rows)[number]];
+  return { tallies: found.tallies, entries: found.lines?.split('\n').filter(Boolean).map(readEntry) ?? null };
 }
 
 /** The next matches in order, found rank by rank, for a search with too many to fetch them all. */
@@ -122,8 +126,7 @@ export async function scanRanks(db: Db, scope: Scope, after: Position, limit: nu
   const steps = ranking.ranks.flatMap(({ condition }, rank) => {
     if (rank < after.rank) return [];
     const top = rank === after.rank ? Math.min(after.seq - 1, newest) : newest;
-    const clauses = [...clausesFor(condition), ...filterClauses(filters)];
-    return stepsDownFrom(top, BLOCK_SIZES, clauses).map((step) => ({ ...step, rank }));
+    return stepsFor(scope, condition, limit, top).map((step) => ({ ...step, rank }));
   });
   if (steps.length === 0) return [];
 

@@ -15,11 +15,13 @@ import { sql } from 'kysely';
 import { z } from 'zod';
 import { isAnyOf } from '../db/expressions';
 import { readCursor, writeCursor } from '../db/paging';
+import { runPrepared } from '../db/prepared';
 import type { Db } from '../db/tables';
 import { selectMerchants } from '../merchants/read';
 import { activeFacets, countsFrom, type FacetFilters, sumOf, without } from './facets';
+import { keyShares } from './plan';
 import { RELATED_FIELDS } from './reindex';
-import { type Hit, type Position, scanRanks, type Scope, type Survey, survey } from './scan';
+import { type Entry, type Hit, looksBroad, type Position, scanRanks, type Scope, survey } from './scan';
 import { wordsLike } from './spellings';
 
 export interface SearchRequest extends PageQuery {
@@ -34,20 +36,19 @@ const START: Position = { rank: -1, seq: 0 };
 
 async function prepare(db: Db, { q, filters, scope }: SearchRequest): Promise<Scope | undefined> {
   const typed = readSearch(q);
-  const { newest, known } = await db
-    .selectNoFrom([
-      sql<number>`(select coalesce(max(seq), 0) from search_entries)`.as('newest'),
-      (typed.spellable.length > 0 ? wordsLike(typed.spellable) : sql<string[]>`'[]'::json`).as('known'),
-    ])
-    .executeTakeFirstOrThrow();
+  const [{ newest = 0, known = [] } = {}] = await runPrepared(
+    db,
+    sql<{ newest: number; known: string[] }>`
+      select (select coalesce(max(seq), 0) from search_entries) as newest, ${wordsLike(typed.spellable)} as known`,
+  );
   const ranking = rankingFor(typed, spellingsAmong(typed.spellable, known), scope);
-  return ranking && { ranking, filters, newest };
+  return ranking && { ranking, filters, newest, shares: await keyShares(db, newest) };
 }
 
 const inOrder = (a: Position, b: Position): number => a.rank - b.rank || b.seq - a.seq;
 
 /** Ranks the entries of a survey that found them all, or else has the index find the next ones. */
-async function nextHits(db: Db, scope: Scope, { entries }: Survey, after: Position, limit: number) {
+async function nextHits(db: Db, scope: Scope, entries: Entry[] | null, after: Position, limit: number) {
   if (!entries) return scanRanks(db, scope, after, limit);
   const rankOf = rankerFor(scope.ranking.ranks);
   return entries
@@ -57,15 +58,21 @@ async function nextHits(db: Db, scope: Scope, { entries }: Survey, after: Positi
     .slice(0, limit);
 }
 
-async function pageFrom(db: Db, scope: Scope, found: Survey, after: Position, request: SearchRequest) {
-  const next = await nextHits(db, scope, found, after, request.limit + 1);
+async function pageFrom(
+  db: Db,
+  scope: Scope,
+  entries: Entry[] | null,
+  after: Position,
+  request: SearchRequest,
+) {
+  const next = await nextHits(db, scope, entries, after, request.limit + 1);
   const hits = next.slice(0, request.limit);
   const last = next.length > hits.length && hits.at(-1);
   const ids = hits.map(({ merchantId }) => merchantId);
   const rows =
     hits.length === 0
       ? []
-      : await selectMerchants(db).select(RELATED_FIELDS).where(isAnyOf('merchants.id', ids)).execute();
+      : await runPrepared(db, selectMerchants(db).select(RELATED_FIELDS).where(isAnyOf('merchants.id', ids)));
 
   const items = hits.flatMap(({ merchantId, rank }): FoundMerchant | [] => {
     const [row, earned] = [rows.find(({ id }) => id === merchantId), scope.ranking.ranks[rank]];
@@ -81,7 +88,8 @@ export async function searchMerchants(db: Db, request: SearchRequest): Promise<M
   const after = request.cursor === undefined ? START : readCursor(request.cursor, LIST, Position);
   const scope = await prepare(db, request);
   if (!scope) return { items: [], nextCursor: null };
-  return pageFrom(db, scope, await survey(db, scope, scope.filters), after, request);
+  const entries = looksBroad(scope) ? null : (await survey(db, scope, scope.filters)).entries;
+  return pageFrom(db, scope, entries, after, request);
 }
 
 /** The first page, with its counts. */
@@ -90,18 +98,20 @@ export async function searchAndCount(db: Db, request: SearchRequest): Promise<Me
   const scope = await prepare(db, request);
   if (!scope) return { items: [], nextCursor: null, ...countsFrom([[]], filters, false) };
 
-  // Most searches have few matches, and then this one survey tells everything.
-  const unfiltered = await survey(db, { ...scope, filters: {} }, filters);
-  const capped = sumOf(unfiltered.tallies) > SEARCH_COUNT_CAP;
-  const narrowing = capped ? activeFacets(filters) : [];
-  const filtered = narrowing.length > 0 ? survey(db, scope, filters) : Promise.resolve(unfiltered);
+  // Most searches have few matches, and then this one survey tells everything. A broad one need not wait for it.
+  const isBroad = looksBroad(scope);
+  const unfiltered = survey(db, { ...scope, filters: {} }, filters);
+  const narrowing = isBroad || !(await unfiltered).entries ? activeFacets(filters) : [];
+  const filtered = narrowing.length > 0 ? survey(db, scope, isBroad ? undefined : filters) : unfiltered;
+  const entries = isBroad ? Promise.resolve(null) : filtered.then((found) => found.entries);
   const [page, ...surveys] = await Promise.all([
-    filtered.then((found) => pageFrom(db, scope, found, START, request)),
+    entries.then((found) => pageFrom(db, scope, found, START, request)),
+    unfiltered,
     filtered,
     ...(narrowing.length > 1 ? narrowing : []).map((facet) =>
       survey(db, { ...scope, filters: without(filters, facet) }),
     ),
   ]);
-  const samples = [unfiltered, ...surveys].map(({ tallies }) => tallies);
-  return { ...page, ...countsFrom(samples, filters, capped) };
+  const samples = surveys.map(({ tallies }) => tallies);
+  return { ...page, ...countsFrom(samples, filters, sumOf(surveys[0].tallies) > SEARCH_COUNT_CAP) };
 }
