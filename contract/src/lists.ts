@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-export const DEFAULT_PAGE_SIZE = 25;
+const DEFAULT_PAGE_SIZE = 25;
 const PAGE_SIZE_RULE = 'Use a whole number from 1 to 100';
 
 export const PageQuery = z.object({

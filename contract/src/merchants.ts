@@ -45,7 +45,7 @@ export const MerchantOption = z.object({ id: z.string(), name: z.string(), count
 export type MerchantOption = z.infer<typeof MerchantOption>;
 
 export const MAX_SEARCH_LENGTH = 200;
-export const SearchText = z.string().max(MAX_SEARCH_LENGTH, `Use at most ${MAX_SEARCH_LENGTH} characters`);
+const SearchText = z.string().max(MAX_SEARCH_LENGTH, `Use at most ${MAX_SEARCH_LENGTH} characters`);
 
 export const MerchantOptionQuery = PageQuery.extend({ q: SearchText.optional() });
 export type MerchantOptionQuery = z.infer<typeof MerchantOptionQuery>;

@@ -92,7 +92,10 @@ function StatusSheet({ record: lead, onClose }: RecordProps<Lead> & { onClose():
 const LeadActions = ({ record }: RecordProps<Lead>) => (
   <RecordActions
     actions={[
-      { label: t('growth.leads.changeStatus'), sheet: (sheet) => <StatusSheet record={record} {...sheet} /> },
+      {
+        label: t('growth.leads.changeStatus'),
+        sheet: ({ onClose }) => <StatusSheet record={record} onClose={onClose} />,
+      },
     ]}
   />
 );

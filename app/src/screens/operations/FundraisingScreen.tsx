@@ -8,7 +8,15 @@ import { decideFundraiser, fundraisers } from '@/api/operations/operations.api';
 import { Avatar, Fact, Hero, ReasonSheet, RowGroup, StatusPill } from '@/components';
 import { useRecordWrite } from '@/hooks/useRecords';
 import { formatDate, formatDay } from '@/lib/dates';
-import { labelled, MerchantFact, Passage, RecordActions, type RecordProps, RecordsScreen } from '../records';
+import {
+  labelled,
+  MerchantFact,
+  Passage,
+  type RecordAction,
+  RecordActions,
+  type RecordProps,
+  RecordsScreen,
+} from '../records';
 
 const TONES = { pending: 'warning', verified: 'success', rejected: 'danger' } as const;
 
@@ -36,13 +44,12 @@ function FundraiserActions({ record }: RecordProps<FundraisingVerification>) {
   const decide = useRecordWrite(fundraisers, (decision: FundraisingDecision) =>
     decideFundraiser(record.id, decision),
   );
-  const action = (verb: 'verify' | 'reject', status: FundraisingDecision['status']) => ({
+  const action = (verb: 'verify' | 'reject', status: FundraisingDecision['status']): RecordAction => ({
     label: t(`operations.fundraising.${verb}`),
-    sheet: (sheet: { onClose(): void }) => (
+    destructive: verb === 'reject',
+    sheet: (sheet) => (
       <ReasonSheet
         optional={verb === 'verify'}
-        destructive={verb === 'reject'}
-        title={t(`operations.fundraising.${verb}`)}
         message={t(`operations.fundraising.${verb}Message`, { merchant: record.merchantName })}
         confirmLabel={t(`operations.fundraising.${verb}`)}
         savedMessage={statusName(status)}
@@ -54,7 +61,7 @@ function FundraiserActions({ record }: RecordProps<FundraisingVerification>) {
   return (
     <RecordActions
       when={record.status === 'pending'}
-      actions={[{ ...action('reject', 'rejected'), variant: 'dangerTonal' }, action('verify', 'verified')]}
+      actions={[action('reject', 'rejected'), action('verify', 'verified')]}
     />
   );
 }

@@ -21,6 +21,7 @@ import {
   labelled,
   MerchantFact,
   Passage,
+  type RecordAction,
   RecordActions,
   RecordField,
   RecordForm,
@@ -60,12 +61,11 @@ function InstallationActions({ record: visit }: RecordProps<Installation>) {
   const end = useRecordWrite(installations, (status: Status) =>
     installations.edit(visit.id, { status, version: visit.version }),
   );
-  const action = (verb: 'complete' | 'cancel', status: Status) => ({
+  const action = (verb: 'complete' | 'cancel', status: Status): RecordAction => ({
     label: t(`operations.installations.${verb}`),
-    sheet: (sheet: { onClose(): void }) => (
+    destructive: verb === 'cancel',
+    sheet: (sheet) => (
       <ConfirmSheet
-        destructive={verb === 'cancel'}
-        title={t(`operations.installations.${verb}`)}
         message={t(`operations.installations.${verb}Message`, { merchant: visit.merchantName })}
         confirmLabel={t('records.confirm')}
         savedMessage={statusName(status)}
@@ -77,7 +77,7 @@ function InstallationActions({ record: visit }: RecordProps<Installation>) {
   return (
     <RecordActions
       when={visit.status === 'scheduled'}
-      actions={[{ ...action('cancel', 'cancelled'), variant: 'dangerTonal' }, action('complete', 'done')]}
+      actions={[action('cancel', 'cancelled'), action('complete', 'done')]}
     />
   );
 }

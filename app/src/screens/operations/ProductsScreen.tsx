@@ -46,7 +46,7 @@ const ProductActions = ({ record }: RecordProps<Product>) => (
     actions={[
       {
         label: t('operations.products.adjust'),
-        sheet: (sheet) => <StockSheet product={record} {...sheet} />,
+        sheet: ({ onClose }) => <StockSheet product={record} onClose={onClose} />,
       },
     ]}
   />

@@ -4,7 +4,7 @@ import { fraudFlags, resolveFlag } from '@/api/referrals/referrals.api';
 import { Hero, IconTile, ReasonSheet, RowGroup, StatusPill } from '@/components';
 import { useRecordWrite } from '@/hooks/useRecords';
 import { formatDate, formatDay } from '@/lib/dates';
-import { Passage, RecordActions, type RecordProps, RecordsScreen } from '../records';
+import { Passage, type RecordAction, RecordActions, type RecordProps, RecordsScreen } from '../records';
 import { PartnerFact } from './PartnerFact';
 
 const pill = ({ resolved }: FraudFlag) => (
@@ -32,9 +32,8 @@ const FlagFacts = ({ record: flag }: RecordProps<FraudFlag>) => (
 function FlagActions({ record: flag }: RecordProps<FraudFlag>) {
   const resolve = useRecordWrite(fraudFlags, (reason: string) => resolveFlag(flag.id, reason));
   const label = t('referrals.flags.resolve');
-  const sheet = (props: { onClose(): void }) => (
+  const sheet: RecordAction['sheet'] = (props) => (
     <ReasonSheet
-      title={label}
       message={t('referrals.flags.resolveMessage', { partner: flag.partnerName })}
       confirmLabel={label}
       savedMessage={t('referrals.flags.resolved')}

@@ -76,7 +76,7 @@ const PartnerActions = ({ record: partner }: RecordProps<Partner>) => (
       {
         label: t('referrals.payouts.record'),
         disabled: partner.openFlags > 0 || partner.balanceMinor <= 0,
-        sheet: (sheet) => <PayoutForm partner={partner} {...sheet} />,
+        sheet: ({ onClose }) => <PayoutForm partner={partner} onClose={onClose} />,
       },
     ]}
   />

@@ -24,6 +24,7 @@ import { formatDate, formatDateTime } from '@/lib/dates';
 import {
   chosen,
   labelled,
+  type RecordAction,
   RecordActions,
   RecordField,
   RecordForm,
@@ -57,12 +58,11 @@ function PayoutFacts({ record: payout }: RecordProps<Payout>) {
 function PayoutActions({ record: payout }: RecordProps<Payout>) {
   const { money } = useMoney();
   const settle = useRecordWrite(payouts, (outcome: PayoutOutcome) => settlePayout(payout.id, outcome));
-  const action = (verb: 'pay' | 'cancel', status: PayoutOutcome['status']) => ({
+  const action = (verb: 'pay' | 'cancel', status: PayoutOutcome['status']): RecordAction => ({
     label: t(`referrals.payouts.${verb}`),
-    sheet: (sheet: { onClose(): void }) => (
+    destructive: verb === 'cancel',
+    sheet: (sheet) => (
       <ConfirmSheet
-        destructive={verb === 'cancel'}
-        title={t(`referrals.payouts.${verb}`)}
         message={t(`referrals.payouts.${verb}Message`, {
           amount: money(payout.amountMinor),
           partner: payout.partnerName,
@@ -77,7 +77,7 @@ function PayoutActions({ record: payout }: RecordProps<Payout>) {
   return (
     <RecordActions
       when={payout.status === 'pending'}
-      actions={[{ ...action('cancel', 'cancelled'), variant: 'dangerTonal' }, action('pay', 'paid')]}
+      actions={[action('cancel', 'cancelled'), action('pay', 'paid')]}
     />
   );
 }
