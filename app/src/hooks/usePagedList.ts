@@ -1,9 +1,7 @@
 import type { Page } from '@payments-admin/contract';
 import { type InfiniteData, keepPreviousData, type QueryKey, useInfiniteQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { STORED_FOR_MS } from '@/services/query-cache';
-
-const STORED_PAGES = 2;
+import { firstPagesOf, STORED_FOR_MS } from '@/services/query-cache';
 
 type ItemOf<Reply extends Page<unknown>> = Reply['items'][number];
 
@@ -46,13 +44,13 @@ export function usePagedList<Reply extends Page<unknown>>({
   refetchInterval,
   ...options
 }: PagedListOptions<Reply>): PagedRead<ItemOf<Reply>, Reply> {
-  function trimForStorage({ pages, pageParams }: InfiniteData<Reply>): InfiniteData<Reply> {
-    const kept = pages.slice(0, STORED_PAGES);
-    if (typeof persist !== 'function') return { pages: kept, pageParams: pageParams.slice(0, STORED_PAGES) };
+  function trimForStorage(loaded: InfiniteData<Reply>): InfiniteData<Reply> {
+    const kept = firstPagesOf(loaded);
+    if (typeof persist !== 'function') return kept;
     // No cursor is kept, since one may point at an item that was left out.
-    const items = kept.flatMap((page) => page.items).filter(persist);
+    const items = kept.pages.flatMap((page) => page.items).filter(persist);
     return {
-      pages: kept.slice(0, 1).map((page) => ({ ...page, items, nextCursor: null })),
+      pages: kept.pages.slice(0, 1).map((page) => ({ ...page, items, nextCursor: null })),
       pageParams: [null],
     };
   }
@@ -74,6 +72,12 @@ export function usePagedList<Reply extends Page<unknown>>({
   const data = useMemo(() => pages?.flatMap((page) => page.items), [pages]);
   const { error, dataUpdatedAt, isFetching, isPlaceholderData, refetch, hasNextPage } = query;
 
+  // By default the next page cancels a reread that is under way, and the old rows then pass for fresh ones.
+  async function readNextPage(): Promise<void> {
+    if (isFetching) await refetch({ cancelRefetch: false });
+    await query.fetchNextPage({ cancelRefetch: false });
+  }
+
   return {
     data,
     error,
@@ -85,7 +89,7 @@ export function usePagedList<Reply extends Page<unknown>>({
     hasMore: hasNextPage,
     isLoadingMore: query.isFetchingNextPage,
     loadMore() {
-      if (hasNextPage && !isPlaceholderData && !query.isFetchingNextPage) void query.fetchNextPage();
+      if (hasNextPage && !isPlaceholderData && !query.isFetchingNextPage) void readNextPage();
     },
   };
 }

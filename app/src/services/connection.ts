@@ -6,9 +6,6 @@ import { onNetworkChange } from './network-changes';
 
 const OFFLINE_PING_MS = 3000;
 
-// "Online" means that our server answers, which the API client reports after every call.
-onlineManager.setEventListener(() => noop);
-
 export const checkConnection = (): void => void pingServer().catch(noop);
 
 /** Asks the server whenever the network changes, and keeps asking while it is silent. */

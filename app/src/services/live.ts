@@ -1,6 +1,5 @@
 import type { Message, Page, ServerFrame } from '@payments-admin/contract';
 import type { InfiniteData } from '@tanstack/react-query';
-import throttle from 'lodash/throttle';
 import { showToast } from '@/components/Toast';
 import type { Unsent } from '@/stores/outbox';
 import type { DeviceSession } from '@/stores/session';
@@ -8,10 +7,9 @@ import { reportCrash } from './crash-reports';
 import { sendOutbox, storeOutbox } from './outbox';
 import { pushService } from './push';
 import { queryClient } from './query-cache';
+import { startRereads } from './rereads';
 import { endSession } from './session';
 import { keepSocket } from './socket';
-
-const REREAD_EVERY_MS = 500;
 
 /** The reads that each frame outdates. After a break, anything may have been missed. */
 const OUTDATES: Partial<Record<ServerFrame['type'], string[]>> = {
@@ -35,7 +33,10 @@ function addToThread({ user }: DeviceSession, { conversationId, body, clientId }
     state: 'sent',
     sentAt: new Date().toISOString(),
   };
-  queryClient.setQueryData<InfiniteData<Page<Message>>>(['inbox', 'messages', conversationId], (thread) => {
+  const queryKey = ['inbox', 'messages', conversationId];
+  // A read that is under way may lack it.
+  void queryClient.cancelQueries({ queryKey });
+  queryClient.setQueryData<InfiniteData<Page<Message>>>(queryKey, (thread) => {
     if (!thread || thread.pages.some(({ items }) => items.some((message) => message.id === id)))
       return undefined;
     const pages = thread.pages.map((page, index) =>
@@ -47,21 +48,7 @@ function addToThread({ user }: DeviceSession, { conversationId, body, clientId }
 
 /** Keeps the inbox and notifications live, and the outbox moving. Returns a function that stops it. */
 export function watchLiveEvents(session: DeviceSession): () => void {
-  const outdated = new Set<string>();
-  const reread = throttle(() => {
-    for (const key of outdated) {
-      const reads = { queryKey: [key] };
-      // A first load that is still under way would be left to finish, though it may have missed the event.
-      void queryClient.cancelQueries(reads).then(() => queryClient.invalidateQueries(reads));
-    }
-    outdated.clear();
-  }, REREAD_EVERY_MS);
-
-  function outdate(keys: string[]): void {
-    keys.forEach((key) => outdated.add(key));
-    if (keys.length > 0) reread();
-  }
-
+  const rereads = startRereads();
   const stopStoring = storeOutbox(session);
   const sender = sendOutbox(
     (frame) => socket.send(frame),
@@ -70,7 +57,7 @@ export function watchLiveEvents(session: DeviceSession): () => void {
   const socket = keepSocket(session, {
     onFrame(frame) {
       sender.onFrame(frame);
-      outdate(OUTDATES[frame.type] ?? []);
+      rereads.outdate(OUTDATES[frame.type] ?? []);
     },
     onDrop: sender.onDrop,
     onSessionEnd: () => void endSession('expired'),
@@ -79,7 +66,7 @@ export function watchLiveEvents(session: DeviceSession): () => void {
   pushService.register().catch(reportCrash);
   const stopReceiving = pushService.onReceive(({ title }) => {
     showToast(title, 'info');
-    outdate(['notifications']);
+    rereads.outdate(['notifications']);
   });
 
   return () => {
@@ -87,6 +74,6 @@ export function watchLiveEvents(session: DeviceSession): () => void {
     sender.stop();
     socket.close();
     stopStoring();
-    reread.cancel();
+    rereads.stop();
   };
 }

@@ -6,7 +6,8 @@ const query = (name, dataUpdatedAt, data, persist = true) => ({
   state: { data, dataUpdatedAt, status: 'error', error: new Error('Offline') },
 });
 
-const stored = (...queries) => JSON.parse(serializeCache({ clientState: { queries } })).clientState.queries;
+const stored = (...queries) =>
+  JSON.parse(serializeCache({ timestamp: 0, buster: '', clientState: { queries } })).clientState.queries;
 
 test('keeps the newest queries that fit', () => {
   const large = 'x'.repeat(250_000);

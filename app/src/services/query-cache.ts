@@ -1,5 +1,5 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { QueryClient } from '@tanstack/react-query';
+import { type InfiniteData, onlineManager, QueryClient } from '@tanstack/react-query';
 import type { PersistedClient, PersistQueryClientOptions } from '@tanstack/react-query-persist-client';
 import type { DeviceSession } from '@/stores/session';
 import { version } from '../../package.json';
@@ -10,6 +10,9 @@ export const STORED_FOR_MS = 24 * 60 * 60 * 1000;
 // Android cannot read back an AsyncStorage value of over 2 MB, and a character takes up to three bytes.
 const MAX_STORED_CHARACTERS = 600_000;
 
+// "Online" means that our server answers, which the API client reports after every call.
+onlineManager.setEventListener(() => undefined);
+
 export const queryClient = new QueryClient({
   defaultOptions: {
     // The API client retries, and an offline call must fail rather than wait to be sent unasked.
@@ -18,24 +21,38 @@ export const queryClient = new QueryClient({
   },
 });
 
+const KEPT_PAGES = 2;
+
+export const firstPagesOf = <Reply>({ pages, pageParams }: InfiniteData<Reply>): InfiniteData<Reply> => ({
+  pages: pages.slice(0, KEPT_PAGES),
+  pageParams: pageParams.slice(0, KEPT_PAGES),
+});
+
+// A list opens at its top. Left whole, it would show old rows until every page once scrolled to had been reread.
+queryClient.getQueryCache().subscribe(({ type, query }) => {
+  if (type !== 'observerAdded' || query.getObserversCount() > 1 || !onlineManager.isOnline()) return;
+  const { data } = query.state;
+  if (data?.pages?.length > KEPT_PAGES) query.setState({ data: firstPagesOf(data) });
+});
+
 /** Keeps the newest queries that fit, each cut down by its own `persist` function if it has one. */
-export function serializeCache({ clientState, ...client }: PersistedClient): string {
+export function serializeCache({ timestamp, buster, clientState }: PersistedClient): string {
   let room = MAX_STORED_CHARACTERS;
   const queries = [...clientState.queries]
     .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
     .flatMap(({ meta, state, ...query }) => {
       const data: unknown = typeof meta?.persist === 'function' ? meta.persist(state.data) : state.data;
-      const stored = {
+      const stored = JSON.stringify({
         ...query,
         meta: { persist: true },
         state: { ...state, data, status: 'success', error: null, fetchFailureReason: null },
-      };
-      const size = JSON.stringify(stored).length;
-      if (size > room) return [];
-      room -= size;
+      });
+      if (stored.length > room) return [];
+      room -= stored.length;
       return [stored];
     });
-  return JSON.stringify({ ...client, clientState: { mutations: [], queries } });
+  // This runs every second while a list scrolls, so each query is turned into text only once.
+  return `{"timestamp":${timestamp},"buster":${JSON.stringify(buster)},"clientState":{"mutations":[],"queries":[${queries.join()}]}}`;
 }
 
 export const persistenceFor = (session: DeviceSession): Omit<PersistQueryClientOptions, 'queryClient'> => ({
