@@ -11,6 +11,7 @@ import {
   openApp,
   setAppState,
   signInAs,
+  storeSession,
 } from '../jest/app';
 
 const MINUTE = 60_000;
@@ -118,7 +119,7 @@ test('a cancel ends the session, and the next one starts unlocked', async () => 
 
 test('a session that expired in the background ends at sign-in, not at the lock', async () => {
   const { session } = await backend.signIn();
-  keychain.set('session', JSON.stringify({ ...session, expiresAt: new Date(Date.now() + MINUTE) }));
+  await storeSession({ ...session, expiresAt: new Date(Date.now() + MINUTE) });
   await launchApp('/settings');
   act(() => void useSettings.setState({ usesBiometrics: true }));
 

@@ -1,6 +1,16 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { ACCOUNTS, backend, DEMO_CODE, keychain, launchApp, network, openApp, openLink } from '../jest/app';
+import {
+  ACCOUNTS,
+  backend,
+  DEMO_CODE,
+  keychain,
+  launchApp,
+  network,
+  openApp,
+  openLink,
+  storeSession,
+} from '../jest/app';
 
 const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
 const press = async (name) => fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
@@ -34,7 +44,7 @@ async function refundWithLostReply() {
 
 async function restartAfterExpiry() {
   const session = JSON.parse(keychain.get('session'));
-  keychain.set('session', JSON.stringify({ ...session, expiresAt: new Date(0).toISOString() }));
+  await storeSession({ ...session, expiresAt: new Date(0).toISOString() });
   await launchApp();
   network.losesReply = null;
   await screen.findByText(/Session expired/);
@@ -81,4 +91,20 @@ test('an unsettled refund is wiped when another admin signs in', async () => {
   expect(await storedAttempts()).toHaveLength(1);
   await signIn(ACCOUNTS.compliance);
   expect(await storedAttempts()).toEqual([]);
+});
+
+test('a refund that reaches the server after the app has given up on it is still found', async () => {
+  const { link, admin } = await openPayment();
+  await press('Refund');
+  await type('Amount', '20');
+  const send = await screen.findByRole('button', { name: 'Refund £20.00' });
+  network.isOffline = true;
+  fireEvent.press(send);
+  await screen.findByText('Checking whether this refund went through');
+  network.isOffline = false;
+  await screen.findByText('This refund was not made');
+
+  const { key, amountMinor, reason } = JSON.parse(await AsyncStorage.getItem((await storedAttempts())[0]));
+  await admin.post(`${link}/refunds`, { amountMinor, reason }, { 'idempotency-key': key });
+  expect(await screen.findByText('Refund went through')).toBeVisible();
 });

@@ -1,6 +1,16 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { ACCOUNTS, backend, DEMO_CODE, keychain, launchApp, openApp, setAppState } from '../jest/app';
+import {
+  ACCOUNTS,
+  backend,
+  DEMO_CODE,
+  keychain,
+  launchApp,
+  openApp,
+  quitApp,
+  setAppState,
+  storeSession,
+} from '../jest/app';
 
 function enterCredentials(email) {
   fireEvent.changeText(screen.getByLabelText('Email'), email);
@@ -43,19 +53,24 @@ test('a token that the server no longer accepts ends the session and clears the 
 
 test('a cold start after the expiry time goes to sign-in', async () => {
   const { session } = await backend.signIn();
-  keychain.set('session', JSON.stringify({ ...session, expiresAt: new Date().toISOString() }));
+  await storeSession({ ...session, expiresAt: new Date().toISOString() });
   await launchApp();
   expect(screen.getByText('Session expired')).toBeVisible();
 });
 
 test('permissions are reread, so a withdrawn one closes its screen', async () => {
   const { session } = await backend.signIn(ACCOUNTS.support);
-  keychain.set(
-    'session',
-    JSON.stringify({ ...session, user: { ...session.user, permissions: ['dashboard', 'support'] } }),
-  );
+  await storeSession({ ...session, user: { ...session.user, permissions: ['dashboard', 'support'] } });
   await launchApp('/home');
 
   await waitFor(() => expect(screen.queryByRole('tab', { name: 'Home' })).not.toBeOnTheScreen());
   expect(screen.getByText('No access')).toBeVisible();
+});
+
+test('the session that the keychain kept is not restored once the app has been deleted', async () => {
+  await openApp('/settings');
+  await quitApp();
+  await AsyncStorage.clear();
+  await launchApp();
+  expect(screen.getByRole('heading', { name: 'Sign in' })).toBeVisible();
 });

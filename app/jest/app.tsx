@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager, timeoutManager } from '@tanstack/react-query';
 import { cleanupAsync, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { queryClient } from '@/services/query-cache';
+import { secureStorage } from '@/services/secure-storage';
 import { useLock } from '@/stores/lock';
 import { useSession } from '@/stores/session';
 import { useSettings } from '@/stores/settings';
@@ -42,10 +43,12 @@ export async function launchApp(path, wrapper) {
   await waitFor(() => expect(screen.getAllByRole('heading')).not.toHaveLength(0));
 }
 
+export const storeSession = (session) => secureStorage.setItem('session', JSON.stringify(session));
+
 /** Starts the app at a path, already signed in. Gives the API as that same session. */
 export async function openApp(path, account, wrapper) {
   const admin = await backend.signIn(account);
-  keychain.set('session', JSON.stringify(admin.session));
+  await storeSession(admin.session);
   await launchApp(path, wrapper);
   return admin;
 }

@@ -55,8 +55,8 @@ export function useRefundOutcome(attempt: RefundAttempt | undefined): RefundOutc
     key: outcomeKey(attempt),
     read: async (signal) => (attempt ? findRefund(attempt.transactionId, attempt.key, signal) : null),
     enabled: attempt !== undefined,
-    refetchInterval: ({ state: { data } }) =>
-      data === undefined || data?.status === 'pending' ? LOOK_UP_EVERY_MS : false,
+    // "None" is not final: a request that the app gave up on may still be on its way to the server.
+    refetchInterval: ({ state: { data } }) => (!data || data.status === 'pending') && LOOK_UP_EVERY_MS,
   });
 
   const status = outcome?.status;
