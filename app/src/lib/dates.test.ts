@@ -1,5 +1,7 @@
+import '@/locales';
+import range from 'lodash/range';
 import { useSession } from '@/stores/session';
-import { formatDateTime, instantOf } from './dates';
+import { formatDateTime, formatDay, instantOf } from './dates';
 
 test.each([
   ['Europe/London', '2026-07-01T23:30:00Z', '2 Jul 2026, 00:30'],
@@ -19,4 +21,36 @@ test.each([
 ])('reporting in %s, %s at %s is %s', (timeZone, day, time, at) => {
   useSession.setState({ session: { info: { timeZone } } });
   expect(instantOf(day, time)).toBe(at);
+});
+
+test.each(['Europe/London', 'Australia/Lord_Howe', 'America/Santiago', 'Pacific/Kiritimati'])(
+  'reporting in %s agrees with Intl all year, through the changes of the clocks',
+  (timeZone) => {
+    useSession.setState({ session: { info: { timeZone } } });
+    const clock = new Intl.DateTimeFormat('en-GB', {
+      timeZone,
+      day: 'numeric',
+      hour: '2-digit',
+      minute: '2-digit',
+    });
+    const instants = range(Date.UTC(2026, 0), Date.UTC(2027, 0), 173 * 60_000 + 1234);
+    const differs = (at) => formatDateTime(at).replace(/ \w+ \d+/, '') !== clock.format(at);
+    expect(instants.filter(differs)).toEqual([]);
+  },
+);
+
+test('the name of a day moves on at midnight in the reporting time zone', () => {
+  useSession.setState({ session: { info: { timeZone: 'Asia/Tokyo' } } });
+  const nameAt = (now) => {
+    jest.useFakeTimers({ now: new Date(now) });
+    return formatDay('2026-12-29T03:00:00Z');
+  };
+  const nows = [
+    '2026-12-29T14:59:00Z',
+    '2026-12-29T15:00:00Z',
+    '2026-12-31T14:59:00Z',
+    '2026-12-31T15:00:00Z',
+  ];
+  expect(nows.map(nameAt)).toEqual(['Today', 'Yesterday', 'Tue 29 Dec', '29 Dec 2026']);
+  jest.useRealTimers();
 });

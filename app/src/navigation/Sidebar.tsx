@@ -1,6 +1,6 @@
-import { Fragment } from 'react';
+import { Fragment, memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View, type ViewProps } from 'react-native';
+import { type LayoutRectangle, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BrandMark, Icon, outlined, SectionLabel, Text, Touchable } from '@/components';
 import { classes } from '@/lib/classes';
@@ -12,10 +12,10 @@ import { switchTo } from './useLinks';
 interface SidebarLinkProps {
   destination: Destination;
   isActive: boolean;
-  onLayout: ViewProps['onLayout'];
+  onLayout(name: ScreenName, layout: LayoutRectangle): void;
 }
 
-function SidebarLink({ destination, isActive, onLayout }: SidebarLinkProps) {
+const SidebarLink = memo(function SidebarLink({ destination, isActive, onLayout }: SidebarLinkProps) {
   const { t } = useTranslation();
   const { name, label, icon, Badge } = destination;
   return (
@@ -25,7 +25,7 @@ function SidebarLink({ destination, isActive, onLayout }: SidebarLinkProps) {
       aria-current={isActive ? 'page' : undefined}
       accessibilityState={{ selected: isActive }}
       onPress={() => switchTo(name)}
-      onLayout={onLayout}
+      onLayout={({ nativeEvent }) => onLayout(name, nativeEvent.layout)}
       className={classes(
         'min-h-12 flex-row items-center gap-3 rounded-full px-4',
         isActive ? 'bg-info-wash' : 'bg-card',
@@ -43,7 +43,7 @@ function SidebarLink({ destination, isActive, onLayout }: SidebarLinkProps) {
       {Badge && <Badge />}
     </Touchable>
   );
-}
+});
 
 export function Sidebar({ current }: { current: ScreenName }) {
   const { t } = useTranslation();
@@ -78,7 +78,7 @@ export function Sidebar({ current }: { current: ScreenName }) {
                 key={destination.name}
                 destination={destination}
                 isActive={destination.name === current}
-                onLayout={onEntryLayout(destination.name)}
+                onLayout={onEntryLayout}
               />
             ))}
           </Fragment>

@@ -1,5 +1,5 @@
-import { useEffect, useRef, useState } from 'react';
-import type { LayoutChangeEvent, LayoutRectangle, ScrollView, ScrollViewProps } from 'react-native';
+import { useCallback, useEffect, useRef, useState } from 'react';
+import type { LayoutRectangle, ScrollView, ScrollViewProps } from 'react-native';
 
 /** Centres the current entry of a `ScrollView` when it is out of sight. Entries must be its direct children. */
 export function useKeepInView(current: string) {
@@ -23,10 +23,10 @@ export function useKeepInView(current: string) {
     },
     onLayout: ({ nativeEvent }) => setHeight(nativeEvent.layout.height),
   };
-  const onEntryLayout =
-    (name: string) =>
-    ({ nativeEvent: { layout } }: LayoutChangeEvent) =>
-      setEntries((known) => ({ ...known, [name]: layout }));
+  const onEntryLayout = useCallback(
+    (name: string, layout: LayoutRectangle) => setEntries((known) => ({ ...known, [name]: layout })),
+    [],
+  );
 
   return { scrollProps: { ref, ...listeners }, onEntryLayout };
 }

@@ -1,5 +1,6 @@
-import { formatMoney } from '@payments-admin/contract';
+import { formatMoney, type Transaction } from '@payments-admin/contract';
 import mapValues from 'lodash/mapValues';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Avatar, Button, EmptyState, PagedList, RowCard, Screen, SearchField } from '@/components';
@@ -34,6 +35,28 @@ function NoTransactions({ filters, onChange }: FilterProps) {
   );
 }
 
+interface TransactionRowProps {
+  payment: Transaction;
+  selected: boolean;
+  onOpen(id: string): void;
+}
+
+// The list draws again as each page is asked for and as it arrives, in the middle of a scroll.
+const TransactionRow = memo(function TransactionRow({ payment, selected, onOpen }: TransactionRowProps) {
+  const { t } = useTranslation();
+  return (
+    <RowCard
+      leading={<Avatar name={payment.merchantName} />}
+      title={payment.merchantName}
+      value={formatMoney(payment.amountMinor, payment.currency)}
+      meta={dotted(formatTime(payment.createdAt), t(`payments.source.${payment.source}`))}
+      badge={<TransactionPill status={payment.status} />}
+      selected={selected}
+      onPress={() => onOpen(payment.id)}
+    />
+  );
+});
+
 export function TransactionList({ filters, onChange }: FilterProps) {
   const { t } = useTranslation();
   const { selectedId, select } = useSelection();
@@ -60,15 +83,7 @@ export function TransactionList({ filters, onChange }: FilterProps) {
         list={transactions}
         groupOf={({ createdAt }) => formatDay(createdAt)}
         renderItem={(payment) => (
-          <RowCard
-            leading={<Avatar name={payment.merchantName} />}
-            title={payment.merchantName}
-            value={formatMoney(payment.amountMinor, payment.currency)}
-            meta={dotted(formatTime(payment.createdAt), t(`payments.source.${payment.source}`))}
-            badge={<TransactionPill status={payment.status} />}
-            selected={payment.id === selectedId}
-            onPress={() => select(payment.id)}
-          />
+          <TransactionRow payment={payment} selected={payment.id === selectedId} onOpen={select} />
         )}
         empty={<NoTransactions filters={filters} onChange={onChange} />}
       />
