@@ -1,10 +1,10 @@
 import './global.css';
 import '@/locales';
+import '@/navigation/incoming-links';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
-import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { Concealed, CrashBoundary, ToastHost } from '@/components';
+import { Concealed, CrashBoundary, KeyboardProvider, ToastHost } from '@/components';
 import { useStartUp } from '@/hooks/useStartUp';
 import { Console } from '@/navigation/Console';
 import { SignInScreen } from '@/screens/sign-in/SignInScreen';

@@ -1,10 +1,12 @@
 // Exports the app: `web` into app/dist/web if it is stale, or `native` to prove that both phone bundles build.
 import { execSync } from 'node:child_process';
-import { readdirSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { gzipSync } from 'node:zlib';
 import { ROOT, whenChanged } from './files.js';
 
 const APP = join(ROOT, 'app');
+const MAX_SCRIPT_KB = 900;
 
 function expoExport(flags) {
   execSync(`npx expo export ${flags}`, {
@@ -12,6 +14,14 @@ function expoExport(flags) {
     stdio: 'inherit',
     env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
   });
+}
+
+function checkScriptSize() {
+  const folder = join(APP, 'dist/web/_expo/static/js/web');
+  const sizes = readdirSync(folder).map((name) => gzipSync(readFileSync(join(folder, name))).length);
+  const kilobytes = Math.ceil(sizes.reduce((sum, size) => sum + size) / 1000);
+  console.log(`The web script is ${kilobytes} kB gzipped.`);
+  if (kilobytes > MAX_SCRIPT_KB) throw new Error(`The web script is over its limit of ${MAX_SCRIPT_KB} kB.`);
 }
 
 if (process.argv[2] === 'native') {
@@ -24,5 +34,6 @@ if (process.argv[2] === 'native') {
   whenChanged([...appFiles, 'contract/src', 'package-lock.json'], 'app/dist/web/.built', () => {
     console.log('Building the web app. The first build takes a minute or two.');
     expoExport('--platform web --output-dir dist/web');
+    checkScriptSize();
   });
 }

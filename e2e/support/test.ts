@@ -41,8 +41,12 @@ export const test = base.extend({
   page: async ({ page }, use) => {
     const crashes = [];
     page.on('pageerror', (error) => crashes.push(error.message));
+    page.on('console', (message) => {
+      // Only `console.error` has arguments; the browser's own notes of refused requests have none.
+      if (message.type() === 'error' && message.args().length > 0) crashes.push(message.text());
+    });
     await use(page);
-    expect(crashes, 'uncaught errors in the page').toEqual([]);
+    expect(crashes, 'errors in the page').toEqual([]);
   },
 
   /** Opens the app at a path, already signed in. Gives the API as that same session. */

@@ -19,6 +19,7 @@ export * from './Hero';
 export * from './History';
 export * from './Icon';
 export * from './IconButton';
+export * from './keyboard';
 export * from './MenuRow';
 export * from './MerchantPills';
 export * from './PagedList';

@@ -6,9 +6,7 @@ import { restoreSession } from '@/services/session';
 import { useSettings } from '@/stores/settings';
 import { FONT_FILES } from '@/theme/font-files';
 
-void SplashScreen.preventAutoHideAsync();
-
-/** Holds the splash screen until fonts, settings and any stored session are read. */
+/** Lifts the splash screen once fonts, settings and any stored session are read. */
 export function useStartUp(): boolean {
   const [hasFonts, fontError] = useFonts(FONT_FILES);
   const [isRestored, setRestored] = useState(false);

@@ -56,7 +56,11 @@ export function Navigator() {
         )}
       >
         {SCREEN_NAMES.map((name) => (
-          <Stack.Screen key={name} name={name} component={registry[name].component as ComponentType} />
+          <Stack.Screen
+            key={name}
+            name={name}
+            getComponent={registry[name].getComponent as () => ComponentType}
+          />
         ))}
       </Stack.Navigator>
     </NavigationContainer>

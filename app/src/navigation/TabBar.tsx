@@ -1,7 +1,6 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
+import { Animated, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, outlined, Text, Touchable } from '@/components';
 import { haptics } from '@/lib/haptics';
@@ -17,11 +16,17 @@ const ROOMY_TAB = 70;
 
 function Indicator({ centre }: { centre: number }) {
   const backgroundColor = useColors()['info-wash'];
-  const slide = useAnimatedStyle(
-    () => ({ transform: [{ translateX: withSpring(centre, { duration: 300, dampingRatio: 0.8 }) }] }),
-    [centre],
-  );
-  return <Animated.View style={[PILL, { backgroundColor }, slide]} />;
+  const [translateX] = useState(() => new Animated.Value(centre));
+  useEffect(() => {
+    const slide = Animated.spring(translateX, {
+      toValue: centre,
+      bounciness: 4,
+      useNativeDriver: Platform.OS !== 'web',
+    });
+    slide.start();
+    return slide.stop;
+  }, [centre, translateX]);
+  return <Animated.View style={[PILL, { backgroundColor, transform: [{ translateX }] }]} />;
 }
 
 export function TabBar({ current }: { current: ScreenName }) {

@@ -40,7 +40,8 @@ export interface MenuEntry {
 export interface ScreenEntry<Name extends ScreenName = ScreenName> {
   /** As in `merchants/:id?`. Other parameters go in the query string. */
   path: string;
-  component: ComponentType<ScreenProps<Name>>;
+  /** A function, so that the screen's module is not run until the screen is opened. */
+  getComponent(): ComponentType<ScreenProps<Name>>;
   /** Without one, every admin may open the screen. */
   audience?: Audience;
   menu?: MenuEntry;

@@ -2,7 +2,6 @@ import noop from 'lodash/noop';
 import { createContext, type ReactNode, useContext, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Platform, ScrollView, useWindowDimensions, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLayout } from '@/hooks/useLayout';
@@ -12,6 +11,7 @@ import { useColors } from '@/theme';
 import { Button } from '../Button';
 import { Concealed } from '../Concealed';
 import { IconButton } from '../IconButton';
+import { KeyboardAvoidingView } from '../keyboard';
 import { Text } from '../Text';
 
 // The library passes these on to React Native's modal, though its types lack the second.

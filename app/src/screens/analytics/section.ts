@@ -14,13 +14,13 @@ declare module '@/navigation/types' {
 export const analyticsSection = {
   Analytics: {
     path: 'analytics',
-    component: AnalyticsScreen,
+    getComponent: () => AnalyticsScreen,
     audience: ACCESS.dashboard,
     menu: { label: 'analytics.title', icon: 'stats-chart', group: 'insights' },
   },
   Segment: {
     path: 'analytics/merchants',
-    component: SegmentScreen,
+    getComponent: () => SegmentScreen,
     audience: ACCESS.dashboard,
     parent: 'Analytics',
   },

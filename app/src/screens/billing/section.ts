@@ -19,31 +19,31 @@ declare module '@/navigation/types' {
 export const billingSection = {
   Plans: {
     path: 'plans/:id?',
-    component: PlansScreen,
+    getComponent: () => PlansScreen,
     audience: ACCESS.growth,
     menu: { label: 'things.plan.title', icon: 'layers', group: 'billing' },
   },
   Coupons: {
     path: 'coupons/:id?',
-    component: CouponsScreen,
+    getComponent: () => CouponsScreen,
     audience: ACCESS.growth,
     menu: { label: 'things.coupon.title', icon: 'pricetag', group: 'billing' },
   },
   AddOns: {
     path: 'add-ons/:id?',
-    component: AddOnsScreen,
+    getComponent: () => AddOnsScreen,
     audience: ACCESS.growth,
     menu: { label: 'things.add_on.title', icon: 'extension-puzzle', group: 'billing' },
   },
   Renewals: {
     path: 'renewals/:id?',
-    component: RenewalsScreen,
+    getComponent: () => RenewalsScreen,
     audience: ACCESS.growth,
     menu: { label: 'things.renewal.title', icon: 'repeat', group: 'billing' },
   },
   Agreements: {
     path: 'agreements/:id?',
-    component: AgreementsScreen,
+    getComponent: () => AgreementsScreen,
     audience: ACCESS.growth,
     menu: { label: 'growth.agreements.menu', icon: 'document-text', group: 'billing' },
   },

@@ -13,13 +13,13 @@ declare module '@/navigation/types' {
 export const complianceSection = {
   Compliance: {
     path: 'compliance/:id?',
-    component: ComplianceScreen,
+    getComponent: () => ComplianceScreen,
     audience: ACCESS.compliance,
     menu: { label: 'compliance.title', icon: 'shield-checkmark', group: 'main', tabRank: 4 },
   },
   CaseDocument: {
     path: 'compliance/:id/documents/:documentId',
-    component: DocumentScreen,
+    getComponent: () => DocumentScreen,
     audience: ACCESS.compliance,
     parent: 'Compliance',
   },

@@ -11,7 +11,7 @@ declare module '@/navigation/types' {
 export const earningsSection = {
   Earnings: {
     path: 'earnings',
-    component: EarningsScreen,
+    getComponent: () => EarningsScreen,
     audience: ACCESS.dashboard,
     menu: { label: 'earnings.title', icon: 'cash', group: 'insights' },
   },

@@ -13,13 +13,13 @@ declare module '@/navigation/types' {
 export const growthSection = {
   Leads: {
     path: 'leads/:id?',
-    component: LeadsScreen,
+    getComponent: () => LeadsScreen,
     audience: ACCESS.growth,
     menu: { label: 'things.lead.title', icon: 'magnet', group: 'growth' },
   },
   Royalties: {
     path: 'royalties/:id?',
-    component: RoyaltiesScreen,
+    getComponent: () => RoyaltiesScreen,
     audience: ACCESS.growth,
     menu: { label: 'growth.royalties.title', icon: 'ribbon', group: 'growth' },
   },

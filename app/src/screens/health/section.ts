@@ -11,7 +11,7 @@ declare module '@/navigation/types' {
 export const healthSection = {
   Health: {
     path: 'health',
-    component: HealthScreen,
+    getComponent: () => HealthScreen,
     audience: ACCESS.dashboard,
     menu: { label: 'health.title', icon: 'pulse', group: 'insights' },
   },

@@ -11,7 +11,7 @@ declare module '@/navigation/types' {
 export const homeSection = {
   Home: {
     path: 'home',
-    component: HomeScreen,
+    getComponent: () => HomeScreen,
     audience: ACCESS.dashboard,
     menu: { label: 'home.title', icon: 'home', group: 'main', tabRank: 1 },
   },

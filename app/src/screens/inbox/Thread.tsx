@@ -1,9 +1,8 @@
 import { countryName } from '@payments-admin/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { isRefusal } from '@/api/refusal';
-import { IconButton, Screen, useBottomInset } from '@/components';
+import { IconButton, KeyboardAvoidingView, Screen, useBottomInset } from '@/components';
 import { useConversation, useConversations, useMarkReadInView, useMessages } from '@/hooks/useInbox';
 import { dotted } from '@/lib/text';
 import { CorrespondentSheet } from './CorrespondentSheet';

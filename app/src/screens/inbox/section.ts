@@ -11,7 +11,7 @@ declare module '@/navigation/types' {
 export const inboxSection = {
   Inbox: {
     path: 'inbox/:id?',
-    component: InboxScreen,
+    getComponent: () => InboxScreen,
     audience: ACCESS.support,
     menu: { label: 'inbox.title', icon: 'chatbubbles', group: 'main', tabRank: 5, Badge: InboxBadge },
   },

@@ -11,7 +11,7 @@ declare module '@/navigation/types' {
 export const membershipsSection = {
   FailedMemberships: {
     path: 'failed-memberships',
-    component: FailedMembershipsScreen,
+    getComponent: () => FailedMembershipsScreen,
     audience: ACCESS.merchants,
     menu: { label: 'memberships.title', icon: 'person-remove', group: 'queues' },
   },

@@ -12,7 +12,7 @@ declare module '@/navigation/types' {
 export const merchantsSection = {
   Merchants: {
     path: 'merchants/:id?',
-    component: MerchantsScreen,
+    getComponent: () => MerchantsScreen,
     audience: ACCESS.merchants,
     menu: { label: 'merchants.title', icon: 'storefront', group: 'main', tabRank: 2 },
   },

@@ -1,4 +1,4 @@
 import type { Section } from '@/navigation/types';
 import { MoreScreen } from './MoreScreen';
 
-export const moreSection = { More: { path: 'more', component: MoreScreen } } satisfies Section;
+export const moreSection = { More: { path: 'more', getComponent: () => MoreScreen } } satisfies Section;

@@ -7,4 +7,6 @@ declare module '@/navigation/types' {
   }
 }
 
-export const notFoundSection = { NotFound: { path: '*', component: NotFoundScreen } } satisfies Section;
+export const notFoundSection = {
+  NotFound: { path: '*', getComponent: () => NotFoundScreen },
+} satisfies Section;

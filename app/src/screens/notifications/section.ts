@@ -10,7 +10,7 @@ declare module '@/navigation/types' {
 export const notificationsSection = {
   Notifications: {
     path: 'notifications',
-    component: NotificationsScreen,
+    getComponent: () => NotificationsScreen,
     menu: { label: 'notifications.title', icon: 'notifications', group: 'main', Badge: NotificationsBadge },
   },
 } satisfies Section;

@@ -21,37 +21,37 @@ declare module '@/navigation/types' {
 export const operationsSection = {
   Products: {
     path: 'products/:id?',
-    component: ProductsScreen,
+    getComponent: () => ProductsScreen,
     audience: ACCESS.operations,
     menu: { label: 'things.product.title', icon: 'cube', group: 'operations' },
   },
   Devices: {
     path: 'devices/:id?',
-    component: DevicesScreen,
+    getComponent: () => DevicesScreen,
     audience: ACCESS.operations,
     menu: { label: 'things.device.title', icon: 'phone-portrait', group: 'operations' },
   },
   Installations: {
     path: 'installations/:id?',
-    component: InstallationsScreen,
+    getComponent: () => InstallationsScreen,
     audience: ACCESS.operations,
     menu: { label: 'things.installation.title', icon: 'calendar', group: 'operations' },
   },
   Technicians: {
     path: 'technicians/:id?',
-    component: TechniciansScreen,
+    getComponent: () => TechniciansScreen,
     audience: ACCESS.operations,
     menu: { label: 'things.technician.title', icon: 'construct', group: 'operations' },
   },
   Fundraising: {
     path: 'fundraising/:id?',
-    component: FundraisingScreen,
+    getComponent: () => FundraisingScreen,
     audience: ACCESS.operations,
     menu: { label: 'things.fundraiser.title', icon: 'heart', group: 'operations' },
   },
   Releases: {
     path: 'releases/:id?',
-    component: ReleasesScreen,
+    getComponent: () => ReleasesScreen,
     audience: ACCESS.operations,
     menu: { label: 'things.release.title', icon: 'rocket', group: 'operations' },
   },

@@ -14,13 +14,13 @@ declare module '@/navigation/types' {
 export const paymentsSection = {
   Transactions: {
     path: 'transactions/:id?',
-    component: TransactionsScreen,
+    getComponent: () => TransactionsScreen,
     audience: ACCESS.readTransactions,
     menu: { label: 'payments.tab', icon: 'card', group: 'main', tabRank: 3 },
   },
   FailedRefunds: {
     path: 'failed-refunds',
-    component: RefundQueueScreen,
+    getComponent: () => RefundQueueScreen,
     audience: ACCESS.refund,
     menu: { label: 'refunds.queue.title', icon: 'arrow-undo', group: 'queues' },
   },

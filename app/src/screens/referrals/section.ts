@@ -21,37 +21,37 @@ declare module '@/navigation/types' {
 export const referralsSection = {
   Partners: {
     path: 'partners/:id?',
-    component: PartnersScreen,
+    getComponent: () => PartnersScreen,
     audience: ACCESS.growth,
     menu: { label: 'things.partner.title', icon: 'people', group: 'referrals' },
   },
   Payouts: {
     path: 'payouts/:id?',
-    component: PayoutsScreen,
+    getComponent: () => PayoutsScreen,
     audience: ACCESS.growth,
     menu: { label: 'things.payout.title', icon: 'cash', group: 'referrals' },
   },
   Campaigns: {
     path: 'campaigns/:id?',
-    component: CampaignsScreen,
+    getComponent: () => CampaignsScreen,
     audience: ACCESS.growth,
     menu: { label: 'things.campaign.title', icon: 'megaphone', group: 'referrals' },
   },
   Tiers: {
     path: 'tiers/:id?',
-    component: TiersScreen,
+    getComponent: () => TiersScreen,
     audience: ACCESS.growth,
     menu: { label: 'things.tier.title', icon: 'podium', group: 'referrals' },
   },
   ReferralRules: {
     path: 'referral-rules/:id?',
-    component: ReferralRulesScreen,
+    getComponent: () => ReferralRulesScreen,
     audience: ACCESS.growth,
     menu: { label: 'things.referral_rule.title', icon: 'git-branch', group: 'referrals' },
   },
   FraudFlags: {
     path: 'fraud-flags/:id?',
-    component: FraudFlagsScreen,
+    getComponent: () => FraudFlagsScreen,
     audience: ACCESS.growth,
     menu: { label: 'things.fraud_flag.title', icon: 'flag', group: 'referrals' },
   },

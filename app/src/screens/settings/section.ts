@@ -10,7 +10,7 @@ declare module '@/navigation/types' {
 export const settingsSection = {
   Settings: {
     path: 'settings',
-    component: SettingsScreen,
+    getComponent: () => SettingsScreen,
     menu: { label: 'settings.title', icon: 'settings', group: 'account' },
   },
 } satisfies Section;

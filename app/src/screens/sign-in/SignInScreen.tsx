@@ -1,9 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { BrandMark, Button, CodeEntry, StatusPill, Text } from '@/components';
+import { BrandMark, Button, CodeEntry, KeyboardAwareScrollView, StatusPill, Text } from '@/components';
 import { useServerInfo } from '@/hooks/useServerInfo';
 import { startSession } from '@/services/session';
 import { CredentialsForm } from './CredentialsForm';
