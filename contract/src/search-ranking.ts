@@ -50,6 +50,11 @@ function asName({ words, title }: TypedSearch, spellings: Spellings, test: Test)
   const titles = title === '' ? [] : [title];
   const hasNoOtherWords = test('size', 'is', [`${words.length}`]);
   const beginsWithFirst = test('title', 'starts', words.slice(0, 1));
+  const hasOneSlip = any(
+    ...[...spellings.keys()].map((slipped) =>
+      everyWord((word) => (word === slipped ? trading.near(word) : trading.is(word))),
+    ),
+  );
   const nearNames = everyWord(names.has, startsRun, names.near);
   const nearAnyone = everyWord(
     names.has,
@@ -87,7 +92,8 @@ function asName({ words, title }: TypedSearch, spellings: Spellings, test: Test)
     ],
     typo: hasSlips
       ? [
-          all(hasNoOtherWords, everyWord(trading.is, trading.near)),
+          all(hasNoOtherWords, hasOneSlip),
+          words.length > 1 ? all(hasNoOtherWords, everyWord(trading.is, trading.near)) : undefined,
           everyWord(trading.has, trading.near),
           nearNames,
           nearAnyone,

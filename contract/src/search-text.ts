@@ -71,7 +71,7 @@ export const lengthOf = (text: string): number => [...text].length;
 /** Whether enough was typed to look for it in the middle of a name's words. */
 export const isFragment = (text: string): boolean => lengthOf(text) >= 3 || isUnspaced(text);
 
-export const ONE_SLIP_FROM = 4;
+const ONE_SLIP_FROM = 4;
 export const TWO_SLIPS_FROM = 9;
 const SPELLABLE = /^[\p{L}\p{M}]{3,40}$/u;
 

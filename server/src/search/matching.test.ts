@@ -140,6 +140,7 @@ test.each([
   ['word starts, with none left over', 'lar bee', ['Larch Beech'], ['Larch Beech Yard']],
   ['inner pieces, with none left over', 'illo azel', ['Willow Hazel'], ['Willow Hazel Yard']],
   ['slips, with none left over', 'cedra mapel', ['Cedar Maple'], ['Cedar Maple Yard']],
+  ['one slip against two', 'rowan aldre', ['Rowan Alder'], ['Roman Alder']],
 ])('a trading name beats a newer merchant on %s', async (_, q, ...merchants) => {
   for (const [name, legalName = name] of merchants) await ingest('merchants', named(name, { legalName }));
   expect(await names(q)).toEqual(merchants.map(([name]) => name));

@@ -23,14 +23,18 @@ async function sampleKeys(db: Db, newest: number): Promise<KeyShares> {
 
 const samples = new WeakMap<Db, { newest: number; shares: KeyShares }>();
 
-export async function keyShares(db: Db, newest: number): Promise<KeyShares> {
-  const { newest: sampledAt = 0, shares = new Map() } = samples.get(db) ?? {};
-  if (newest <= sampledAt * RESAMPLE_AT_GROWTH) return shares;
-  // Other searches go on with the old sample meanwhile.
-  samples.set(db, { newest, shares });
-  const fresh = await sampleKeys(db, newest);
-  samples.set(db, { newest, shares: fresh });
-  return fresh;
+/** The latest sample. It takes a new one when that is due, and no search waits for it. */
+export function keyShares(db: Db, newest: number): KeyShares {
+  const last = samples.get(db) ?? { newest: 0, shares: new Map() };
+  if (newest > last.newest * RESAMPLE_AT_GROWTH) {
+    samples.set(db, { ...last, newest });
+    sampleKeys(db, newest).then(
+      (shares) => samples.set(db, { newest, shares }),
+      // The next search tries again.
+      () => samples.set(db, last),
+    );
+  }
+  return last.shares;
 }
 
 /** A look at the entries from `high` down to `low` that pass all the clauses. */

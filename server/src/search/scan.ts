@@ -75,7 +75,7 @@ function toSql(condition: Condition): RawBuilder<boolean> {
 
 export type Entry = SearchDocument & { seq: number; merchantId: string };
 
-export interface Survey {
+interface Survey {
   /** Of every match, or of the first that were found if they are more than the cap. */
   tallies: Tally[];
   /** Null when there are more matches than the cap. */

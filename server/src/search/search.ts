@@ -24,7 +24,7 @@ import { RELATED_FIELDS } from './reindex';
 import { type Entry, type Hit, looksBroad, type Position, scanRanks, type Scope, survey } from './scan';
 import { wordsLike } from './spellings';
 
-export interface SearchRequest extends PageQuery {
+interface SearchRequest extends PageQuery {
   q: string;
   filters: FacetFilters;
   scope: SearchScope;
@@ -42,7 +42,7 @@ async function prepare(db: Db, { q, filters, scope }: SearchRequest): Promise<Sc
       select (select coalesce(max(seq), 0) from search_entries) as newest, ${wordsLike(typed.spellable)} as known`,
   );
   const ranking = rankingFor(typed, spellingsAmong(typed.spellable, known), scope);
-  return ranking && { ranking, filters, newest, shares: await keyShares(db, newest) };
+  return ranking && { ranking, filters, newest, shares: keyShares(db, newest) };
 }
 
 const inOrder = (a: Position, b: Position): number => a.rank - b.rank || b.seq - a.seq;
