@@ -151,4 +151,13 @@ test(`nothing acknowledged is lost or doubled across ${KILLS} kills`, async () =
     from transactions group by 1, 2`);
   expect(rows).toEqual(expect.arrayContaining(raw.map((row) => expect.objectContaining(row))));
   expect(rows).toHaveLength(raw.length);
+
+  const earnings = (await admin(0).get('/earnings?period=12m&limit=100')).body.items;
+  expect(earnings).toMatchObject(
+    await sql(`
+      select merchant_id as "merchantId", count(*)::int as "txCount", sum(amount_minor)::int as "volumeMinor"
+      from transactions where currency = 'GBP' group by 1 order by 3 desc, 1 desc limit 100`),
+  );
+  const [{ sellers }] = await sql('select count(distinct merchant_id)::int as sellers from transactions');
+  expect((await admin(0).get('/metrics?period=12m')).body.activeMerchants).toBe(sellers);
 });

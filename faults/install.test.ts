@@ -79,5 +79,10 @@ test.each([false, true])('expo prebuild succeeds; Firebase files present: %s', (
   const generated = (path) => readFileSync(join(app, path), 'utf8');
   expect(generated('android/app/build.gradle').includes('crashlytics')).toBe(withFirebase);
   expect(generated('android/app/src/main/AndroidManifest.xml')).toContain('android:allowBackup="false"');
-  expect(existsSync(join(app, 'ios/Podfile'))).toBe(true);
+  const made = [
+    'ios/Podfile',
+    'android/app/src/main/res/mipmap-xxhdpi/ic_launcher_foreground.webp',
+    'android/app/src/main/res/drawable-xxhdpi/splashscreen_logo.png',
+  ];
+  expect(made.filter((path) => !existsSync(join(app, path)))).toEqual([]);
 });

@@ -22,11 +22,15 @@ export interface Page<Item> {
 export const pageOf = <Item extends z.ZodType>(item: Item) =>
   z.object({ items: z.array(item), nextCursor: z.string().nullable() });
 
-/** A filter that takes several values, separated by commas. */
+/** A filter that takes several values, separated by commas. Fixed choices may come in any case. */
 export const anyOf = <Value extends z.ZodType<unknown, string>>(value: Value) =>
   z
     .string()
-    .transform((list) => list.split(',').flatMap((part) => part.trim() || []))
+    .transform((list) =>
+      (value instanceof z.ZodEnum ? list.toLowerCase() : list)
+        .split(',')
+        .flatMap((part) => part.trim() || []),
+    )
     .pipe(z.array(value).min(1).max(250))
     .optional();
 

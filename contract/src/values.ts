@@ -35,9 +35,24 @@ export const Email = requiredText(254)
 /** A time in a reply: ISO 8601 in UTC. */
 export const Timestamp = z.string().meta({ format: 'date-time' });
 
+const TIME_RULE = 'Use an ISO 8601 time with its offset, like 2026-07-01T09:30:00Z';
+const TIME_PARTS = /^(.{10})[T ](\d\d:\d\d)(:[\d.]+)?(?:Z|([+-]\d\d):?(\d\d)?)$/i;
+
+/** Java writes an offset as +0100, and PostgreSQL as +01 after a space. */
+const inFull = (time: string): string =>
+  time
+    .trim()
+    .replace(
+      TIME_PARTS,
+      (_, day, minute, seconds = ':00', hours, minutes = '00') =>
+        `${day}T${minute}${seconds}${hours ? `${hours}:${minutes}` : 'Z'}`,
+    );
+
 /** A time in a request: ISO 8601 with any offset, read as UTC. */
-export const TimestampInput = z.iso
-  .datetime({ offset: true, error: 'Use an ISO 8601 time with its offset, like 2026-07-01T09:30:00Z' })
+export const TimestampInput = z
+  .string(TIME_RULE)
+  .overwrite(inFull)
+  .check(z.iso.datetime({ offset: true, error: TIME_RULE }))
   .transform((value) => new Date(value).toISOString())
   .refine((value) => value >= '1970' && value < '3000', 'Must lie between the years 1970 and 2999');
 

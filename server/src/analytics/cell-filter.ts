@@ -13,4 +13,4 @@ export interface CellFilter {
 
 /** Holds for `transactions` and for the rollups alike. */
 export const inCells = ({ currency, source, country, region }: CellFilter): RawBuilder<boolean> =>
-  sql`${matching({ currency, source })} and ${inPlace({ country: country ? [country] : undefined, region })}`;
+  sql`${matching({ currency, source })} and ${inPlace({ country: country?.split(','), region })}`;

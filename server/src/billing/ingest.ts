@@ -13,7 +13,7 @@ import {
   TimestampInput,
 } from '@payments-admin/contract';
 import { z } from 'zod';
-import { defineResource, IngestRecord } from '../ingest/resource';
+import { defineResource, IngestRecord, orDefault } from '../ingest/resource';
 import { mergeNewer } from '../ingest/upsert';
 import { type FailedMembership, notifyOfFailedMemberships } from '../notifications/merchant-events';
 import { keepingUnique, mergeKept } from '../records/ingest';
@@ -31,7 +31,7 @@ export const planResource = defineResource({
 
 export const addOnResource = defineResource({
   name: 'add-ons',
-  record: PricedRecord.extend({ active: z.boolean().default(true) }),
+  record: PricedRecord.extend({ active: orDefault(z.boolean(), true) }),
   write: async (tx, records) => (await mergeKept(tx, ADD_ONS, records)).length,
 });
 
@@ -51,7 +51,7 @@ export const couponResource = defineResource({
     percentOff: PercentOff.nullable().default(null),
     amountOffMinor: AmountMinor.nullable().default(null),
     expiresAt: TimestampInput.nullable().default(null),
-    active: z.boolean().default(true),
+    active: orDefault(z.boolean(), true),
   }).refine(({ percentOff, amountOffMinor }) => (percentOff === null) !== (amountOffMinor === null), {
     path: ['percentOff'],
     error: ONE_DISCOUNT_RULE,
@@ -69,7 +69,7 @@ export const subscriptionResource = defineResource({
     planId: RecordId,
     status: SubscriptionStatus,
     renewsAt: TimestampInput,
-    addOnIds: z.array(RecordId).max(50).default([]),
+    addOnIds: orDefault(z.array(RecordId).max(50), []),
     couponId: RecordId.nullable().default(null),
   }),
   references: { merchantId: 'merchants', planId: 'plans', addOnIds: 'addOns', couponId: 'coupons' },

@@ -35,7 +35,7 @@ async function printEnrolment(uri: string): Promise<void> {
 
 async function asOperator(task: (operator: Operator) => Promise<void>): Promise<void> {
   const environment = readEnvironment(AdminEnvironment);
-  const { db, close } = await openLiveDatabase(environment);
+  const { db, close } = await openLiveDatabase(environment.DATABASE_URL);
   await task({ db, clock: systemClock, secretKey: environment.SECRET_KEY }).finally(close);
 }
 

@@ -38,12 +38,13 @@ export const DemoEnvironment = Shared.extend({
   SESSION_TTL_SECONDS: seconds.default(HOUR),
 });
 
-export const AdminEnvironment = Shared.extend({
+export const AdminEnvironment = z.object({
   DATABASE_URL: required.regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
   SECRET_KEY: secret,
 });
 
-export const LiveEnvironment = AdminEnvironment.extend({
+export const LiveEnvironment = Shared.extend({
+  ...AdminEnvironment.shape,
   INGEST_KEY: secret,
   PLATFORM_URL: required
     .pipe(z.url({ protocol: /^https?$/, error: 'must be an http or https URL' }))

@@ -1,4 +1,3 @@
-import type { z } from 'zod';
 import { requireRightKey } from '../auth/admins';
 import { liveCredentials } from '../auth/credentials';
 import { systemClock } from '../context';
@@ -9,18 +8,18 @@ import { createLog } from '../log';
 import { smtpMailer } from '../mail/smtp';
 import { signedHttpPlatform } from '../platform/signed-http';
 import { assembleServer } from '../server';
-import { type AdminEnvironment, LiveEnvironment, readEnvironment, settingsFrom } from './environment';
+import { LiveEnvironment, readEnvironment, settingsFrom } from './environment';
 import { type Address, listenUntilStopped } from './listen';
 
-export async function openLiveDatabase(environment: z.infer<typeof AdminEnvironment>): Promise<Connection> {
-  const connection = await connectPostgres(environment.DATABASE_URL);
-  await prepareDatabase(connection.db, { mode: 'live', currency: environment.REPORTING_CURRENCY });
+export async function openLiveDatabase(url: string, currency?: string): Promise<Connection> {
+  const connection = await connectPostgres(url);
+  await prepareDatabase(connection.db, { mode: 'live', currency });
   return connection;
 }
 
 export async function serve(address: Address): Promise<void> {
   const environment = readEnvironment(LiveEnvironment);
-  const connection = await openLiveDatabase(environment);
+  const connection = await openLiveDatabase(environment.DATABASE_URL, environment.REPORTING_CURRENCY);
 
   // A wrong key would otherwise show only as every sign-in failing.
   await requireRightKey({ db: connection.db, secretKey: environment.SECRET_KEY });

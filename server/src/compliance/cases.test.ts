@@ -192,13 +192,39 @@ test('a document comes back byte for byte, uncached and unsniffed, and survives 
 
 test('evidence that came with an earlier record of the same batch is kept', async () => {
   const document = { id: 'd1', name: 'Proof.pdf', contentType: 'application/pdf', contentBase64: 'AQID' };
-  const bare = later(await opened());
+  const bare = aCase({ merchantId: await addMerchant() });
   const first = { ...bare, documents: [document], reasons: ['Cash deposits'] };
-  await ingest('compliance-cases', later(bare, { score: 77 }), first);
+  await ingest('compliance-cases', first, later(bare, { score: 77 }));
 
   const kept = { score: 77, documents: [{ id: 'd1' }], reasons: ['Cash deposits'] };
   expect(await officer.read(`/compliance/${bare.id}`)).toMatchObject(kept);
   expect((await officer.get(`/compliance/${bare.id}/documents/d1`)).bytes).toEqual(Buffer.from([1, 2, 3]));
+});
+
+test('what an officer decided on cannot be rewritten, only added to', async () => {
+  const document = (id, contentBase64) => ({
+    id,
+    name: 'Proof.pdf',
+    contentType: 'application/pdf',
+    contentBase64,
+  });
+  const record = await opened({ reasons: ['Cash deposits'], documents: [document('d1', 'AQID')] });
+  const decided = (await officer.post(`/compliance/${record.id}/decision`, { decision: 'approve' })).body;
+  const rewritten = { merchantId: await addMerchant(), kind: 'charity', score: 3, reasons: [] };
+  await ingest(
+    'compliance-cases',
+    later(record, { ...rewritten, documents: [document('d1', 'BAUG'), document('d2', 'Bw==')] }),
+  );
+
+  const { merchantId, kind, score, reasons } = decided;
+  expect(await officer.read(`/compliance/${record.id}`)).toMatchObject({
+    merchantId,
+    kind,
+    score,
+    reasons,
+    documents: [{ id: 'd1' }, { id: 'd2' }],
+  });
+  expect((await officer.get(`/compliance/${record.id}/documents/d1`)).bytes).toEqual(Buffer.from([1, 2, 3]));
 });
 
 test('a decided case stays decided when two batches create it at once', async () => {

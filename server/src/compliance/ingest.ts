@@ -14,8 +14,8 @@ import {
 import { sql } from 'kysely';
 import { z } from 'zod';
 import type { Row, Tx } from '../db/tables';
-import { defineResource, IngestRecord } from '../ingest/resource';
-import { isNewer, latestByKey, mergeNewer } from '../ingest/upsert';
+import { defineResource, IngestRecord, orDefault } from '../ingest/resource';
+import { mergeNewer } from '../ingest/upsert';
 import { notifyOfRiskyCases, type RiskyCase } from '../notifications/merchant-events';
 import { followKycCases } from './kyc';
 
@@ -47,7 +47,7 @@ const CaseRecord = IngestRecord.extend({
   riskTier: RiskTier,
   score: z.int().min(0).max(100),
   submittedAt: TimestampInput,
-  status: CaseStatus.default('open'),
+  status: orDefault(CaseStatus, 'open'),
   decisionReason: OptionalReason,
   decidedBy: optionalText(200),
   decidedAt: TimestampInput.nullable().default(null),
@@ -63,12 +63,20 @@ const CaseRecord = IngestRecord.extend({
 });
 type CaseRecord = z.infer<typeof CaseRecord>;
 
+/** What an officer decided on stays on record. Later documents join it. */
+function asDecided(decided: Row<'complianceCases'>, sent: typeof decided.documents = []) {
+  const { merchantId, kind, riskTier, score, submittedAt, reasons, documents } = decided;
+  const later = sent.filter(({ id }) => !documents.some((document) => document.id === id));
+  return { merchantId, kind, riskTier, score, submittedAt, reasons, documents: [...documents, ...later] };
+}
+
 function toCaseRow(record: CaseRecord, current: Row<'complianceCases'> | undefined) {
   // No case reopens, and an officer's decision stands.
   const { status, decisionReason, decidedBy, decidedAt } =
     current && (current.decidedHere || record.status === 'open') ? current : record;
   // Without a time, a rejection of a case that was just open could pass for an old one.
   const isNewlyDecided = current?.status === 'open' && status !== 'open';
+  const documents = record.documents?.map(({ bytes: _, ...document }) => document);
   return {
     ...record,
     status,
@@ -76,20 +84,8 @@ function toCaseRow(record: CaseRecord, current: Row<'complianceCases'> | undefin
     decidedBy,
     decidedAt: decidedAt ?? (isNewlyDecided ? record.updatedAt : (current?.decidedAt ?? null)),
     reasons: record.reasons ?? current?.reasons ?? [],
-    documents: record.documents?.map(({ bytes: _, ...document }) => document) ?? current?.documents ?? [],
-  };
-}
-
-/** A list that a case's last record leaves out may have come with an earlier one in the same batch. */
-function lastSent<Field extends 'reasons' | 'documents'>(records: CaseRecord[], field: Field) {
-  const senders = latestByKey(
-    records.filter((record) => record[field]),
-    ['id'],
-  );
-  const byId = new Map(senders.map((record) => [record.id, record]));
-  return (id: string, current?: Row<'complianceCases'>): CaseRecord[Field] | undefined => {
-    const sender = byId.get(id);
-    return sender && isNewer(sender, current) ? sender[field] : undefined;
+    documents: documents ?? current?.documents ?? [],
+    ...(current?.decidedHere && asDecided(current, documents)),
   };
 }
 
@@ -107,15 +103,12 @@ export const caseResource = defineResource({
   references: { merchantId: 'merchants' },
   async write(tx, records, context) {
     const risky: RiskyCase[] = [];
-    const reasonsOf = lastSent(records, 'reasons');
-    const documentsOf = lastSent(records, 'documents');
     const written = await mergeNewer(
       tx,
       { table: 'complianceCases', key: ['id'] },
       records,
       (record, current) => {
-        const lists = { reasons: reasonsOf(record.id, current), documents: documentsOf(record.id, current) };
-        const row = toCaseRow({ ...record, ...lists }, current);
+        const row = toCaseRow(record, current);
         if (row.status === 'open' && row.riskTier === 'high' && current?.riskTier !== 'high') {
           risky.push({ ...row, at: current ? row.updatedAt : row.submittedAt });
         }

@@ -5,7 +5,8 @@ import type { Db } from './tables';
 
 export interface Stamp {
   mode: 'demo' | 'live';
-  currency: string;
+  /** Left out by commands that deal in no prices, which then neither check nor fix it. */
+  currency?: string;
 }
 
 const STAMP_LOCK = 1;
@@ -24,8 +25,8 @@ async function checkStamp(db: Db, wanted: Stamp): Promise<void> {
           'This database holds tables that the demo did not make. Give the demo an empty one.',
         );
       }
-      await sql`create table database_stamp (mode text not null, currency text not null)`.execute(tx);
-      await tx.insertInto('databaseStamp').values(wanted).execute();
+      await sql`create table database_stamp (mode text not null, currency text)`.execute(tx);
+      await tx.insertInto('databaseStamp').values({ mode: wanted.mode }).execute();
     }
 
     const stamp = await tx.selectFrom('databaseStamp').selectAll().executeTakeFirstOrThrow();
@@ -34,7 +35,9 @@ async function checkStamp(db: Db, wanted: Stamp): Promise<void> {
         `This is a ${stamp.mode} database, so it cannot be opened in ${wanted.mode} mode.`,
       );
     }
-    if (stamp.currency !== wanted.currency) {
+    if (!wanted.currency) return;
+    if (!stamp.currency) await tx.updateTable('databaseStamp').set({ currency: wanted.currency }).execute();
+    else if (stamp.currency !== wanted.currency) {
       throw new SetupError(`REPORTING_CURRENCY: this database's prices are in ${stamp.currency}.`);
     }
   });

@@ -85,7 +85,7 @@ export const leadResource = defineResource({
     company: optionalText(200),
     message: optionalText(5000),
     status: LeadStatus,
-    createdAt: TimestampInput.optional(),
+    createdAt: TimestampInput.nullish(),
   }),
   async write(tx, records, context) {
     const written = await mergeKept(tx, LEADS, records, (record, current) => ({

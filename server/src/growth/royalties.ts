@@ -65,7 +65,7 @@ export const royaltyResource = defineResource({
     period: RoyaltyPeriod,
     // A correction can leave a period below zero.
     amountMinor: wholeNumber(-MAX_AMOUNT_MINOR, MAX_AMOUNT_MINOR),
-    currency: Currency.optional(),
+    currency: Currency.nullish(),
   }),
   async write(tx, records, { settings }) {
     const lines = records.map((line) => ({

@@ -75,6 +75,16 @@ test('payments follows the platform’s answers', async () => {
   expect(await healthOf('payments')).toMatchObject({ status: 'up' });
 });
 
+test('one command that the platform keeps turning down is no outage', async () => {
+  platform.answer = () => ({ status: 422 });
+  await askForLink();
+  await runJobs();
+  await runJobs();
+  expect(await healthOf('payments')).toMatchObject({ status: 'up' });
+  platform.behave();
+  await runJobs();
+});
+
 test('email is down while the mail server is, and each outage is notified once across instances', async () => {
   for (const outages of [1, 2]) {
     await mailServer.stop();

@@ -1,6 +1,13 @@
 import { sql } from 'kysely';
 import type { Context } from '../context';
-import type { Platform } from '../platform/platform';
+import { type Platform, PlatformStatusError } from '../platform/platform';
+
+// These turn down one command, which is retried for ever; the platform itself is answering.
+const ABOUT_THE_COMMAND = [400, 402, 409, 410, 422];
+
+const isAnswer = (outcome: PromiseSettledResult<unknown>): boolean =>
+  outcome.status === 'fulfilled' ||
+  (outcome.reason instanceof PlatformStatusError && ABOUT_THE_COMMAND.includes(outcome.reason.code));
 
 /** The same platform, noting how each call went for the payments check. */
 export function watchPlatform(
@@ -21,7 +28,7 @@ export function watchPlatform(
 
   async function watch<Answer>(call: Promise<Answer>): Promise<Answer> {
     const [outcome] = await Promise.allSettled([call]);
-    await note(outcome.status === 'fulfilled');
+    await note(isAnswer(outcome));
     return call;
   }
 

@@ -16,6 +16,7 @@ test.each([
   [{ currency: 'POUNDS' }, 'currency'],
   [{ id: 'has space' }, 'id'],
   [{ createdAt: '15/07/2026' }, 'createdAt'],
+  [{ createdAt: '2026-07-15T10:00:00' }, 'createdAt'],
   [{ region: 'Nul\0' }, 'region'],
   [{ merchantId: 'missing' }, 'merchantId'],
   [{ updatedAt: minutesAgo(-6) }, 'updatedAt'],
@@ -24,6 +25,17 @@ test.each([
   const { status, body } = await tryIngest('transactions', good, payment(fields));
   expect([status, Object.keys(body.fields)]).toEqual([422, [`records.1.${field}`]]);
   expect((await stored(good)).status).toBe(404);
+});
+
+test.each([
+  '2026-07-15T10:00:00+0100',
+  '2026-07-15 10:00:00.000+01',
+  '2026-07-15T14:30+05:30',
+  ' 2026-07-15t09:00z',
+])('the time %j is read', async (createdAt) => {
+  const record = payment({ createdAt });
+  await ingest('transactions', record);
+  expect((await stored(record)).body.createdAt).toBe('2026-07-15T09:00:00.000Z');
 });
 
 test('one refusal names problems of every kind', async () => {

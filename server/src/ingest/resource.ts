@@ -10,6 +10,10 @@ import { MINUTE, secondsAfter } from '../time';
 export const IngestRecord = z.object({ updatedAt: TimestampInput });
 export type IngestRecord = z.infer<typeof IngestRecord>;
 
+/** An optional field, for which null says the same as leaving it out. */
+export const orDefault = <Value>(schema: z.ZodType<Value>, fallback: NoInfer<Value>) =>
+  schema.nullish().transform((value) => value ?? fallback);
+
 export interface Resource<Schema extends z.ZodType<IngestRecord> = z.ZodType<IngestRecord>> {
   /** The last part of its address. */
   name: string;

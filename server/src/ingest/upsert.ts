@@ -15,19 +15,37 @@ const keyOf = (key: string[], record: object): string =>
 export const isNewer = (record: IngestRecord, than: { updatedAt: string | null } | undefined): boolean =>
   record.updatedAt > (than?.updatedAt ?? '');
 
-/** The last word on each key, in key order, so that concurrent batches take their locks alike. */
-export function latestByKey<Item extends IngestRecord>(
+/**
+ * Takes a batch's records one by one, as if each had come alone. `step` gives the row that a record makes of what is
+ * held by then, or nothing to skip it. Returns each key's last row, in key order, so that batches take locks alike.
+ */
+export function replay<Item extends object, Held extends object, Made extends Partial<Held>>(
+  records: Item[],
+  key: string[],
+  stored: Held[],
+  step: (record: Item, held: Held | undefined) => Made | undefined,
+): Made[] {
+  const held = new Map(stored.map((row) => [keyOf(key, row), row]));
+  const made = new Map<string, Made>();
+  for (const record of records) {
+    const id = keyOf(key, record);
+    const row = step(record, held.get(id));
+    if (!row) continue;
+    made.set(id, row);
+    held.set(id, Object.assign({}, held.get(id), row));
+  }
+  return [...made].sort(([a], [b]) => (a < b ? -1 : 1)).map(([, row]) => row);
+}
+
+/** The last word on each key, for records that replace one another whole. */
+export const latestByKey = <Item extends IngestRecord>(
   records: Item[],
   key: string[],
   supersedes: (record: Item, held: Item | undefined) => boolean = isNewer,
-): Item[] {
-  const latest = new Map<string, Item>();
-  for (const record of records) {
-    const id = keyOf(key, record);
-    if (supersedes(record, latest.get(id))) latest.set(id, record);
-  }
-  return [...latest].sort(([a], [b]) => (a < b ? -1 : 1)).map(([, record]) => record);
-}
+): Item[] =>
+  replay<Item, Item, Item>(records, key, [], (record, held) =>
+    supersedes(record, held) ? record : undefined,
+  );
 
 /** Inserts rows, does `onConflict` with those whose key is taken, and returns the ones written. */
 async function writeRows<Table extends TableName, Item extends Incoming<Table>>(
@@ -94,26 +112,34 @@ export async function mergeNewer<
     order by ${sql.join(target.key.map((field) => sql.ref(field)))} for no key update`.execute(tx);
   const storedByKey = new Map(locked.map((row) => [keyOf(target.key, row), row]));
 
-  const latest = latestByKey(records, target.key);
-  const updates = latest.flatMap((record) => {
-    const current = storedByKey.get(keyOf(target.key, record));
-    if (!current || !isNewer(record, current)) return [];
-
-    const laterEdits = Object.entries(current.editedAt)
+  const merged = replay(records, target.key, locked, (record, held) => {
+    if (!isNewer(record, held)) return undefined;
+    // A row that this batch made has had no edits.
+    const current = held && { ...held, editedAt: held.editedAt ?? {} };
+    const laterEdits = Object.entries<string>(current?.editedAt ?? {})
       .filter(([field, editedAt]) => editedAt > record.updatedAt && field in record)
-      .map(([field]) => [field, current[field as keyof Stored]]);
-    const row = toRow({ ...record, ...Object.fromEntries(laterEdits) }, current);
-    const differs = Object.keys(changesBetween<object>(current, row)).some((field) => field !== 'updatedAt');
-    return { ...row, version: current.version + Number(differs) };
+      .map(([field]) => [field, current?.[field as keyof Stored]]);
+    return toRow({ ...record, ...Object.fromEntries(laterEdits) }, current) as Merged & Partial<Stored>;
   });
-  const updated = await upsertNewer(tx, target, updates);
 
-  const unseen = latest.filter((record) => !storedByKey.has(keyOf(target.key, record)));
-  const rows = unseen.map((record) => ({ ...toRow(record, undefined), version: 1 }));
-  const inserted = await writeRows(tx, target, rows, sql`do nothing`);
+  const updates = merged.flatMap((row) => {
+    const stored = storedByKey.get(keyOf(target.key, row));
+    if (!stored) return [];
+    const differs = Object.keys(changesBetween<object>(stored, row)).some((field) => field !== 'updatedAt');
+    return { ...row, version: stored.version + Number(differs) };
+  });
+  const updated = await upsert(tx, target, updates);
+
+  const unseen = merged.filter((row) => !storedByKey.has(keyOf(target.key, row)));
+  const inserted = await writeRows(
+    tx,
+    target,
+    unseen.map((row) => ({ ...row, version: 1 })),
+    sql`do nothing`,
+  );
 
   // A row that did not exist could not be locked. If another batch made it meanwhile, merge into that one.
-  const insertedKeys = new Set(inserted.map((row) => keyOf(target.key, row)));
-  const raced = unseen.filter((record) => !insertedKeys.has(keyOf(target.key, record)));
+  const settled = new Set([...locked, ...inserted].map((row) => keyOf(target.key, row)));
+  const raced = records.filter((record) => !settled.has(keyOf(target.key, record)));
   return [...updated, ...inserted, ...(raced.length > 0 ? await mergeNewer(tx, target, raced, toRow) : [])];
 }

@@ -12,7 +12,7 @@ import type { Context } from '../context';
 import { countRows, matching } from '../db/expressions';
 import { fetchPage } from '../db/paging';
 import type { Routes } from '../http/routing';
-import { defineResource, IngestRecord } from '../ingest/resource';
+import { defineResource, IngestRecord, orDefault } from '../ingest/resource';
 import { firstKnownAt, mergeKept } from '../records/ingest';
 import type { RecordKind } from '../records/kind';
 import { routeOptions } from '../records/route-options';
@@ -72,8 +72,8 @@ export const fundraisingResource = defineResource({
     merchantId: RecordId,
     cause: optionalText(500),
     charityNumber: optionalText(100),
-    status: FundraisingStatus.default('pending'),
-    submittedAt: TimestampInput.optional(),
+    status: orDefault(FundraisingStatus, 'pending'),
+    submittedAt: TimestampInput.nullish(),
   }),
   references: { merchantId: 'merchants' },
   async write(tx, records) {

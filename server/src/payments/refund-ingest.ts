@@ -9,7 +9,7 @@ import type { z } from 'zod';
 import { isAnyOf } from '../db/expressions';
 import type { Row } from '../db/tables';
 import { defineResource, IngestRecord, type RecordProblem, refuseProblems } from '../ingest/resource';
-import { latestByKey, upsert } from '../ingest/upsert';
+import { replay, upsert } from '../ingest/upsert';
 import { followRefunds, lockPayments, nextRefundStatus } from './ledger';
 import { isNewerOrSettles } from './settling';
 
@@ -24,11 +24,15 @@ const RefundRecord = IngestRecord.extend({
 });
 type RefundRecord = z.infer<typeof RefundRecord>;
 
-function contradictions(record: RefundRecord, index: number, current?: Row<'refunds'>): RecordProblem[] {
-  if (current && current.transactionId !== record.transactionId) {
+function contradictions(
+  record: RefundRecord,
+  index: number,
+  current: Pick<Row<'refunds'>, 'transactionId' | 'amountMinor'> & { adminId?: string | null },
+): RecordProblem[] {
+  if (current.transactionId !== record.transactionId) {
     return [[index, 'transactionId', `This refund belongs to ${current.transactionId}`]];
   }
-  if (current?.adminId && current.amountMinor !== record.amountMinor) {
+  if (current.adminId && current.amountMinor !== record.amountMinor) {
     return [[index, 'amountMinor', `This refund was requested for ${current.amountMinor}`]];
   }
   return [];
@@ -63,11 +67,16 @@ export const refundResource = defineResource({
       )
       .execute();
     const stored = new Map(rows.map((row) => [row.id, row]));
-    refuseProblems(records.flatMap((record, index) => contradictions(record, index, stored.get(record.id))));
+    const firstSent = new Map(records.toReversed().map((record) => [record.id, record]));
+    refuseProblems(
+      records.flatMap((record, index) =>
+        contradictions(record, index, stored.get(record.id) ?? firstSent.get(record.id) ?? record),
+      ),
+    );
 
-    const news = latestByKey(records, ['id'], isNewerOrSettles)
-      .filter((record) => isNewerOrSettles(record, stored.get(record.id)))
-      .map((record) => toRefundRow(record, stored.get(record.id)));
+    const news = replay(records, ['id'], rows, (record, held) =>
+      isNewerOrSettles(record, held) ? toRefundRow(record, held) : undefined,
+    );
     const written = await upsert(tx, { table: 'refunds', key: ['id'] }, news);
     await followRefunds(
       context,

@@ -15,7 +15,7 @@ import { followPayments } from '../analytics/rollup-upkeep';
 import { insertAll } from '../db/bulk';
 import { isAnyOf } from '../db/expressions';
 import type { Tx } from '../db/tables';
-import { defineResource, IngestRecord } from '../ingest/resource';
+import { defineResource, IngestRecord, orDefault } from '../ingest/resource';
 import { latestByKey, upsert } from '../ingest/upsert';
 import { readCountry } from '../places/countries';
 import { readRegion } from '../places/regions';
@@ -34,7 +34,7 @@ const TransactionRecord = IngestRecord.extend({
   isvFeeMinor: PriceMinor.nullable().default(null),
   createdAt: TimestampInput,
   events: z
-    .array(z.object({ type: requiredText(100), at: TimestampInput, detail: anyText(1000).default('') }))
+    .array(z.object({ type: requiredText(100), at: TimestampInput, detail: orDefault(anyText(1000), '') }))
     .max(100)
     .nullish(),
 });
@@ -61,7 +61,7 @@ async function toRows(tx: Tx, records: TransactionRecord[]) {
   });
 }
 
-/** Events only accumulate, so the platform may send all of them each time, or only the new ones. */
+/** Events only accumulate, from late records too, so the platform may send all each time or only the new ones. */
 async function addEvents(tx: Tx, records: TransactionRecord[]): Promise<void> {
   const events = records.flatMap(({ id, events }) =>
     (events ?? []).map((event) => ({ transactionId: id, ...event })),
@@ -89,10 +89,7 @@ export const transactionResource = defineResource({
     const news = resent.filter((row) => isNewerOrSettles({ ...row, status: row.outcome }, held.get(row.id)));
     for (const { id } of await upsert(tx, { table: 'transactions', key: ['id'] }, news)) written.add(id);
 
-    await addEvents(
-      tx,
-      records.filter(({ id }) => written.has(id)),
-    );
+    await addEvents(tx, records);
     await followPayments(tx, [...written], before);
     return written.size;
   },

@@ -23,7 +23,7 @@ export const featureResource = defineResource({
       .length,
 });
 
-const withoutSeparators = (number: string): string => number.toUpperCase().replace(/[\s-]/g, '');
+const withoutSeparators = (number: string): string => number.toUpperCase().replace(/[\s./-]/g, '');
 
 /** Keeps at most the last four characters, whether or not the platform masked the rest. */
 const mask = (number: string): string => `••••${/[0-9A-Z]{0,4}$/.exec(withoutSeparators(number))?.[0]}`;

@@ -10,21 +10,20 @@ type Sent<Table extends KeptTable> = Partial<Row<Table>> & IngestRecord & { id: 
 /** An optional time: as sent, or as stored, or else when the platform first wrote the record. */
 export const firstKnownAt = <Field extends string>(
   field: Field,
-  record: IngestRecord & { [Name in NoInfer<Field>]?: string },
+  record: IngestRecord & { [Name in NoInfer<Field>]?: string | null },
   current: Record<NoInfer<Field>, string> | undefined,
 ): string => record[field] ?? current?.[field] ?? record.updatedAt;
 
 /** `mergeNewer` by id. A record from before an admin deleted it stays deleted. */
 export async function mergeKept<
   Table extends KeptTable,
-  Item extends Sent<Table>,
-  Merged extends Sent<Table> = Item,
+  Item extends IngestRecord & { id: string },
+  Merged extends Sent<Table> = Item & Sent<Table>,
 >(
   tx: Tx,
   { table, thing }: { table: Table; thing: string },
   records: Item[],
-  toRow: (record: Item, current: Row<Table> | undefined) => Merged = (record) =>
-    record as Sent<Table> as Merged,
+  toRow: (record: Item, current: Row<Table> | undefined) => Merged = (record) => record as Item & Merged,
 ): Promise<Merged[]> {
   const deletions = await tx
     .selectFrom('auditEntries')

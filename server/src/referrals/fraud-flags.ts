@@ -12,7 +12,7 @@ import type { Context } from '../context';
 import { countRows, matching } from '../db/expressions';
 import { fetchPage } from '../db/paging';
 import type { Routes } from '../http/routing';
-import { defineResource, IngestRecord } from '../ingest/resource';
+import { defineResource, IngestRecord, orDefault } from '../ingest/resource';
 import { firstKnownAt, mergeKept } from '../records/ingest';
 import type { RecordKind } from '../records/kind';
 import { routeOptions } from '../records/route-options';
@@ -61,8 +61,8 @@ export const fraudFlagResource = defineResource({
     id: RecordId,
     partnerId: RecordId,
     reason: Reason,
-    resolved: z.boolean().default(false),
-    createdAt: TimestampInput.optional(),
+    resolved: orDefault(z.boolean(), false),
+    createdAt: TimestampInput.nullish(),
   }),
   references: { partnerId: 'partners' },
   async write(tx, records) {

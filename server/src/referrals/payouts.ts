@@ -84,7 +84,7 @@ export const payoutResource = defineResource({
     id: RecordId,
     ...PayoutFields.shape,
     status: PayoutStatus,
-    createdAt: TimestampInput.optional(),
+    createdAt: TimestampInput.nullish(),
   }),
   references: { partnerId: 'partners' },
   async write(tx, records) {
