@@ -44,7 +44,6 @@ export const kit = {
   notFound: 'Not found',
   noAccess: 'No access',
   noAccessHint: 'Your account lacks the permission for this. An administrator can grant it.',
-  offline: 'Offline',
   offlineAsOf: 'Offline and read-only. Data as of {{time}}.',
   offlineQueuingAsOf: 'Offline. Data as of {{time}}.',
   staleAsOf: 'Couldn’t refresh. Showing data as of {{time}}.',

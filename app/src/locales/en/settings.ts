@@ -1,6 +1,5 @@
 export const settings = {
   title: 'Settings',
-  account: 'Account',
   appearance: 'Appearance',
   theme: { label: 'Theme', system: 'System', light: 'Light', dark: 'Dark' },
   about: 'About',
