@@ -37,7 +37,7 @@ test('follows a fall in success from Home down to a failed payment, and back', a
   await expect(page.getByRole('img', { name: /Failed payments trend\. Highest: 20/ })).toBeVisible();
   await button(page, /^POS: .*290\.00 from 29 payments/).click();
   await button(page, new RegExp(`${merchant.tradingName}.*29 payments · 20 failed`)).click();
-  await expect(page).toHaveURL(/\/transactions\/?\?/);
+  await expect(page).toHaveURL(/\/transactions\?/);
   expect(Object.fromEntries(new URL(page.url()).searchParams)).toEqual({
     ...scotland,
     country: 'GB',
@@ -48,7 +48,7 @@ test('follows a fall in success from Home down to a failed payment, and back', a
   await button(page, /7\.77/).first().click();
   await expect(page).toHaveURL(/\/transactions\/txn_/);
 
-  for (const url of [/\/transactions\/?\?/, /region=Scotland/, /\/analytics\?currency=BWP$/]) {
+  for (const url of [/\/transactions\?/, /region=Scotland/, /\/analytics\?currency=BWP$/]) {
     await button(page, 'Back').click();
     await expect(page).toHaveURL(url);
   }

@@ -7,7 +7,7 @@ const rowOf = (page, name) => rows(page).filter({ hasText: name });
 const marksIn = (scope) => scope.getByTestId('highlight');
 
 /** A link whose optional ID is left out may end its path in a slash. */
-const at = (link) => (url) => url.pathname.replace(/\/$/, '') + url.search === link;
+const at = (link) => (url) => url.pathname + url.search === link;
 
 /** A word that no other test's merchants have, even with a slip. */
 const rareWord = () =>

@@ -1,4 +1,4 @@
-import type { LinkingOptions } from '@react-navigation/native';
+import { getPathFromState, type LinkingOptions } from '@react-navigation/native';
 import { useSession } from '@/stores/session';
 import type { Routes } from './types';
 
@@ -7,4 +7,7 @@ useSession.subscribe(({ ending }) => {
   if (ending === 'signed_out') window.history.replaceState(null, '', '/');
 });
 
-export const incomingLinks: Partial<LinkingOptions<Routes>> = {};
+export const incomingLinks: Partial<LinkingOptions<Routes>> = {
+  // An optional `:id?` that is left out would leave its slash behind, as in `/merchants/?q=`.
+  getPathFromState: (state, config) => getPathFromState(state, config).replace(/(.)\/\?/, '$1?'),
+};
