@@ -1,5 +1,5 @@
 import { createContext, type ReactNode, useContext, useState } from 'react';
-import { RefreshControl, ScrollView, View } from 'react-native';
+import { Platform, RefreshControl, ScrollView, View } from 'react-native';
 import { classes } from '@/lib/classes';
 import { useColors } from '@/theme';
 import { AppBar, type AppBarProps } from './AppBar';
@@ -50,6 +50,8 @@ export function ScrollBody({ children, onRefresh, wide }: ScrollBodyProps) {
   return (
     <ScrollView
       className="flex-1"
+      // So that a keyboard can scroll a body with no control in it.
+      tabIndex={Platform.OS === 'web' ? 0 : undefined}
       keyboardShouldPersistTaps="handled"
       refreshControl={usePullToRefresh(onRefresh)}
       contentContainerStyle={{ flexGrow: 1, paddingBottom: useBottomInset() + 8 }}

@@ -155,10 +155,14 @@ export function Sheet({ control, title, subtitle, children, footer, dirty, busy,
             {!isTablet && <View className="mt-2.5 h-1 w-10 self-center rounded-full bg-outline" />}
             <View className="flex-row items-start gap-2 pb-2 pl-5 pr-3 pt-1">
               <View className="flex-1 gap-0.5 pt-2.5">
-                <Text role="heading" variant="title">
+                <Text role="heading" variant="title" numberOfLines={3}>
                   {title}
                 </Text>
-                {subtitle ? <Text variant="meta">{subtitle}</Text> : null}
+                {subtitle ? (
+                  <Text variant="meta" numberOfLines={3}>
+                    {subtitle}
+                  </Text>
+                ) : null}
               </View>
               <IconButton
                 filled

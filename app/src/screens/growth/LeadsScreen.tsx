@@ -1,4 +1,4 @@
-import { type Lead, LeadFields, LeadSource, LeadStatus } from '@payments-admin/contract';
+import { formatPhone, type Lead, LeadFields, LeadSource, LeadStatus } from '@payments-admin/contract';
 import { t } from 'i18next';
 import { useController } from 'react-hook-form';
 import { Linking, View } from 'react-native';
@@ -57,7 +57,7 @@ const LeadFacts = ({ record: lead }: RecordProps<Lead>) => (
     </View>
     <RowGroup>
       <Fact copyable label={t('records.email')} value={lead.email} />
-      <Fact copyable label={t('growth.leads.phone')} value={lead.phone} />
+      <Fact copyable label={t('growth.leads.phone')} value={lead.phone && formatPhone(lead.phone)} />
       <Fact label={t('growth.leads.received')} value={formatDateTime(lead.createdAt)} />
     </RowGroup>
     <Passage label={t('growth.leads.message')} text={lead.message} />
