@@ -64,7 +64,8 @@ test('Acceptance 11: with an expired token, any screen leads to sign-in with "Se
   await expect.poll(() => storedKeys(page)).toContainEqual(expect.stringMatching(/^cache/));
 
   await admin.post('/auth/logout');
-  await page.getByRole('tab', { name: 'Merchants' }).click();
+  // Not a tap on a tab: the socket may learn of it first, and take the tab bar away.
+  await page.goto('/merchants');
 
   await expect(page.getByText('Session expired')).toBeVisible();
   await expect(page.getByRole('heading', { name: 'Sign in' })).toBeVisible();
