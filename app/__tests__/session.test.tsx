@@ -51,6 +51,18 @@ test('a token that the server no longer accepts ends the session and clears the 
   expect(keychain.size).toBe(0);
 });
 
+test('a release build sends no password to a server that is not HTTPS', async () => {
+  await launchApp();
+  const release = jest.replaceProperty(globalThis, '__DEV__', false);
+  try {
+    enterCredentials(ACCOUNTS.admin);
+    expect(await screen.findByText(/https/i)).toBeVisible();
+  } finally {
+    release.restore();
+  }
+  expect(screen.queryByLabelText('6-digit code')).not.toBeOnTheScreen();
+});
+
 test('a cold start after the expiry time goes to sign-in', async () => {
   const { session } = await backend.signIn();
   await storeSession({ ...session, expiresAt: new Date().toISOString() });

@@ -14,7 +14,8 @@ export async function startServer({ sample = false } = {}) {
   return {
     url: server.url,
     async stop() {
-      await server.stop();
+      const { output } = await server.stop();
+      for (const logged of output.match(/^\{.*/gm) ?? []) console.error(logged);
       await rm(data, { recursive: true, force: true });
     },
   };

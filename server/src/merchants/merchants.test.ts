@@ -194,6 +194,11 @@ test('ingest reads countries and phones as platforms write them', async () => {
   });
 });
 
+test('filters read a country and a status in any spelling', async () => {
+  const id = await addMerchant({ country: 'NZ', status: 'draft' });
+  expect((await admin.read('/merchants?country=nzl,Iceland&status=DRAFT')).items).toMatchObject([{ id }]);
+});
+
 test('the database refuses to change the audit log', async () => {
   await expect(db.deleteFrom('auditEntries').execute()).rejects.toThrow('append-only');
   await expect(db.updateTable('auditEntries').set({ reason: 'x' }).execute()).rejects.toThrow('append-only');

@@ -1,5 +1,6 @@
 import {
   ACCESS,
+  anyOf,
   FoundMerchantOption,
   isAllowed,
   MerchantOptionQuery,
@@ -8,6 +9,7 @@ import {
   pageOf,
 } from '@payments-admin/contract';
 import type { Routes } from '../http/routing';
+import { CountryInput } from '../places/countries';
 import { browseMerchants } from './browse';
 import { searchAndCount, searchMerchants } from './search';
 
@@ -16,7 +18,10 @@ export const searchRoutes: Routes = (api, { db }) => {
     '/merchants',
     {
       config: { access: ACCESS.merchants },
-      schema: { querystring: MerchantQuery, response: { 200: MerchantPage } },
+      schema: {
+        querystring: MerchantQuery.extend({ country: anyOf(CountryInput) }),
+        response: { 200: MerchantPage },
+      },
     },
     ({ query: { q, cursor, limit, ...filters } }) => {
       if (!q?.trim()) return browseMerchants(db, filters, { cursor, limit });
