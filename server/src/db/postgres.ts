@@ -40,6 +40,8 @@ export async function connectPostgres(url: string): Promise<Connection> {
   const config = { connectionString: url, connectionTimeoutMillis: 10_000, keepAlive: true };
   const { db, pool } = openPool({
     ...config,
+    // A search or Home asks several things at once, and a new connection's first queries are slow.
+    min: 6,
     max: 16,
     // Compiling a query costs more than any of ours takes to run. Ranking every merchant spills at 4 MB.
     onConnect: (client) => client.query("set jit = off; set work_mem = '32MB'"),
