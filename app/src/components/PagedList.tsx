@@ -1,4 +1,4 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { type ReactNode, type Ref, useEffect, useImperativeHandle, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
@@ -6,6 +6,7 @@ import type { PagedRead } from '@/hooks/usePagedList';
 import { classes } from '@/lib/classes';
 import { useColors } from '@/theme';
 import { QueryView, shownData, StaleBanner, useIsStale } from './QueryView';
+import { RecyclingList } from './RecyclingList';
 import { ScrollBody, useBottomInset, usePullToRefresh } from './Screen';
 import { RowsSkeleton } from './Skeleton';
 import { SectionLabel } from './Text';
@@ -73,7 +74,7 @@ export function PagedList<Item>({
           <StaleBanner query={list} />
         </View>
       )}
-      <FlashList
+      <RecyclingList
         ref={rows}
         data={items}
         keyExtractor={keyOf}

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -6,6 +5,7 @@ import { haptics } from '@/lib/haptics';
 import { containsLoosely } from '@/lib/text';
 import { EmptyState } from '../EmptyState';
 import { Icon } from '../Icon';
+import { RecyclingList } from '../RecyclingList';
 import { SearchField } from '../SearchField';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
@@ -95,7 +95,7 @@ export function OptionSheet<Value>({ title, options, value, onChoose, onClose }:
       <View className="px-5 pb-2">
         <SearchField label={t('kit.search')} value={search} onSearch={setSearch} delayMs={0} />
       </View>
-      <FlashList
+      <RecyclingList
         data={options.filter(({ label, hint = '', keywords = '' }) =>
           containsLoosely(`${label} ${hint} ${keywords}`, search),
         )}
