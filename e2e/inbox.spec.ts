@@ -88,3 +88,34 @@ test('a failed refund rings the bell, and its notification opens the payment', a
   await expect(page.getByText('This is a test notification')).toBeVisible();
   await expect(page.getByText('Biometric unlock')).toBeHidden();
 });
+
+test('a message queued in one tab outlives what is typed in another', async ({
+  page,
+  context,
+  backend,
+  openApp,
+}) => {
+  const [one, other] = [await backend.addMerchant(), await backend.addMerchant()];
+  for (const { id } of [one, other]) await backend.addMessage({ merchantId: id });
+  const admin = await openApp(`/inbox/${other.id}`);
+  await expect(page.getByRole('textbox')).toBeVisible();
+
+  const cutOff = await context.newPage();
+  await cutOff.routeWebSocket(/ws$/, (socket) => socket.close());
+  await cutOff.addInitScript(
+    (session) => sessionStorage.setItem('session', session),
+    JSON.stringify(admin.session),
+  );
+  await cutOff.goto(`/inbox/${one.id}`);
+  await cutOff.getByRole('textbox').fill('On its way');
+  await cutOff.getByRole('button', { name: 'Send', exact: true }).click();
+  await expect(cutOff.getByText(/queued/i)).toBeVisible();
+  await cutOff.close();
+
+  await page.getByRole('textbox').fill('A draft');
+  await page.reload();
+  await expect(page.getByRole('textbox')).toHaveValue('A draft');
+  await expect
+    .poll(async () => (await admin.get(`/conversations/${one.id}/messages`)).items[0].body)
+    .toBe('On its way');
+});

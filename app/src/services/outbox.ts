@@ -1,49 +1,9 @@
 import type { RefusalCode, SendFrame, ServerFrame } from '@payments-admin/contract';
-import { t } from 'i18next';
-import { showToast } from '@/components/Toast';
-import { Outbox, removeUnsent, type Unsent, updateUnsent, useOutbox } from '@/stores/outbox';
-import type { DeviceSession } from '@/stores/session';
-import { adminStorage } from './admin-storage';
-import { reportCrash } from './crash-reports';
+import { removeUnsent, type Unsent, updateUnsent, useOutbox } from '@/stores/outbox';
 import { ANSWER_WITHIN_MS, backoffMs } from './socket';
 
-const STORAGE_KEY = 'outbox';
 const MAX_ATTEMPTS = 5;
 const PASSING_TROUBLE: RefusalCode[] = ['rate_limited', 'internal', 'unavailable'];
-
-/** Fills the outbox from the admin's storage, then stores every change. Returns a function that stops it. */
-export function storeOutbox(session: DeviceSession): () => void {
-  const storage = adminStorage('unsent', session);
-  let isStopped = false;
-  let isLoaded = false;
-
-  const save = (outbox: Outbox): void => {
-    if (isLoaded)
-      storage
-        .setItem(STORAGE_KEY, JSON.stringify(outbox))
-        .catch(() => showToast(t('inbox.notStored'), 'error'));
-  };
-  const stopSaving = useOutbox.subscribe(save);
-
-  void storage
-    .getItem(STORAGE_KEY)
-    .then((stored) => (stored ? Outbox.parse(JSON.parse(stored)) : undefined))
-    .catch(reportCrash)
-    .then((stored) => {
-      isLoaded = true;
-      if (isStopped || !stored) return;
-      useOutbox.setState(({ messages, drafts }) => ({
-        messages: [...stored.messages, ...messages],
-        drafts: { ...stored.drafts, ...drafts },
-      }));
-    });
-
-  return () => {
-    isStopped = true;
-    stopSaving();
-    useOutbox.setState(useOutbox.getInitialState());
-  };
-}
 
 export interface OutboxSender {
   onFrame(frame: ServerFrame): void;

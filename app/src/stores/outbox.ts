@@ -3,13 +3,15 @@ import { z } from 'zod';
 import { create } from 'zustand';
 import { newId } from '@/lib/ids';
 
-/** Keeps the stored outbox within what Android can read back. */
+/** Keeps the stored outbox well within Android's storage. */
 export const MAX_UNSENT_MESSAGES = 100;
 
-const Unsent = z.object({
+export const Unsent = z.object({
   clientId: z.string(),
   conversationId: z.string(),
   body: z.string(),
+  /** Rises with each message, so that stored ones go back in order. */
+  position: z.number(),
   state: z.enum(['queued', 'failed']),
   /** Sends that a connected socket carried, and that got no `ack`. */
   attempts: z.int(),
@@ -18,15 +20,14 @@ const Unsent = z.object({
 });
 export type Unsent = z.infer<typeof Unsent>;
 
-export const Outbox = z.object({
+export interface Outbox {
   /** Oldest first. */
-  messages: z.array(Unsent),
+  messages: Unsent[];
   /** What is typed in each conversation's send box. */
-  drafts: z.record(z.string(), z.string()),
-});
-export type Outbox = z.infer<typeof Outbox>;
+  drafts: Record<string, string>;
+}
 
-/** The signed-in admin's. `services/outbox` stores it and sends it. */
+/** The signed-in admin's. `services/outbox-storage` stores it, and `services/outbox` sends it. */
 export const useOutbox = create<Outbox>()(() => ({ messages: [], drafts: {} }));
 
 export const setDraft = (conversationId: string, text: string): void =>
@@ -35,9 +36,18 @@ export const setDraft = (conversationId: string, text: string): void =>
   }));
 
 export const queueMessage = (conversationId: string, body: string): void =>
-  useOutbox.setState(({ messages }) => ({
-    messages: [...messages, { clientId: newId('chat'), conversationId, body, state: 'queued', attempts: 0 }],
-  }));
+  useOutbox.setState(({ messages }) => {
+    const position = Math.max(Date.now(), (messages.at(-1)?.position ?? 0) + 1);
+    const message: Unsent = {
+      clientId: newId('chat'),
+      conversationId,
+      body,
+      position,
+      state: 'queued',
+      attempts: 0,
+    };
+    return { messages: [...messages, message] };
+  });
 
 export const updateUnsent = (clientId: string, change: Partial<Unsent>): void =>
   useOutbox.setState(({ messages }) => ({
