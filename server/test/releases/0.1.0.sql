@@ -337,7 +337,7 @@ CREATE TABLE public.coupons (
 );
 CREATE TABLE public.database_stamp (
     mode text NOT NULL,
-    currency text NOT NULL
+    currency text
 );
 CREATE TABLE public.demo_progress (
     part text NOT NULL,
@@ -824,40 +824,39 @@ END) STORED NOT NULL,
     CONSTRAINT transactions_amount_minor_check CHECK ((amount_minor > 0))
 );
 ALTER TABLE ONLY pgboss.job ATTACH PARTITION pgboss.j652598d3533b39a6cfe013bb6d81d2149dcf9c21ea4ab9fd77a4ee3e FOR VALUES IN ('work');
-INSERT INTO pgboss.j652598d3533b39a6cfe013bb6d81d2149dcf9c21ea4ab9fd77a4ee3e VALUES ('cf047193-7e9c-4244-b551-e3edab1dee97', 'work', 0, '{"job": "chase-refund", "data": {"refundId": "re_985d3e9a99f323ecd6d3af53"}, "attempt": 1}', 'created', 1000000, 0, 0, false, '2027-01-06 10:43:31.318522+00', NULL, NULL, NULL, '00:00:25', '2027-01-06 10:43:23.318522+00', NULL, '2037-01-03 10:43:31.318522+00', NULL, NULL, 'standard');
-INSERT INTO pgboss.j652598d3533b39a6cfe013bb6d81d2149dcf9c21ea4ab9fd77a4ee3e VALUES ('a1e8381f-1a7e-4f13-ad5f-0b255a29cdd4', 'work', 0, '{"job": "deliver-command", "data": {"id": "cmd_af606226815ac7fc37279513", "data": {"id": "alert", "kind": "aml", "score": 50, "status": "approved", "version": 2, "riskTier": "high", "decidedAt": "2026-07-15T13:00:00.000Z", "decidedBy": "adm_stored", "merchantId": "kept", "submittedAt": "2026-07-15T12:00:00.000Z", "merchantName": "Crêperie Noël", "decidedByName": "Test Admin", "decisionReason": null}, "type": "case.decided"}, "attempt": 1}', 'created', 1000000, 0, 0, false, '2027-01-06 10:43:23.464177+00', NULL, NULL, NULL, '00:00:25', '2027-01-06 10:43:23.464177+00', NULL, '2037-01-03 10:43:23.464177+00', NULL, NULL, 'standard');
-INSERT INTO pgboss.queue VALUES ('work', 'standard', NULL, NULL, NULL, NULL, NULL, NULL, 'j652598d3533b39a6cfe013bb6d81d2149dcf9c21ea4ab9fd77a4ee3e', '2027-01-06 10:43:22.464184+00', '2027-01-06 10:43:22.464184+00');
+INSERT INTO pgboss.j652598d3533b39a6cfe013bb6d81d2149dcf9c21ea4ab9fd77a4ee3e VALUES ('d5af18a4-1f5b-4579-b133-02997a5a7b81', 'work', 0, '{"job": "chase-refund", "data": {"refundId": "re_b10efc3a9cad01eff10b6a35"}, "attempt": 1}', 'created', 1000000, 0, 0, false, '2027-01-06 11:35:20.121383+00', NULL, NULL, NULL, '00:00:25', '2027-01-06 11:35:12.121383+00', NULL, '2037-01-03 11:35:20.121383+00', NULL, NULL, 'standard');
+INSERT INTO pgboss.j652598d3533b39a6cfe013bb6d81d2149dcf9c21ea4ab9fd77a4ee3e VALUES ('e7bd2866-54a2-4d49-9392-ab65c90a165a', 'work', 0, '{"job": "deliver-command", "data": {"id": "cmd_3fb16e19ad5b03ccad19718a", "data": {"id": "alert", "kind": "aml", "score": 50, "status": "approved", "version": 2, "riskTier": "high", "decidedAt": "2026-07-15T13:00:00.000Z", "decidedBy": "adm_stored", "merchantId": "kept", "submittedAt": "2026-07-15T12:00:00.000Z", "merchantName": "Crêperie Noël", "decidedByName": "Test Admin", "decisionReason": null}, "type": "case.decided"}, "attempt": 1}', 'created', 1000000, 0, 0, false, '2027-01-06 11:35:12.179991+00', NULL, NULL, NULL, '00:00:25', '2027-01-06 11:35:12.179991+00', NULL, '2037-01-03 11:35:12.179991+00', NULL, NULL, 'standard');
+INSERT INTO pgboss.queue VALUES ('work', 'standard', NULL, NULL, NULL, NULL, NULL, NULL, 'j652598d3533b39a6cfe013bb6d81d2149dcf9c21ea4ab9fd77a4ee3e', '2027-01-06 11:35:11.649022+00', '2027-01-06 11:35:11.649022+00');
 INSERT INTO pgboss.version VALUES (24, NULL, NULL, NULL);
 INSERT INTO public.admins VALUES ('adm_stored', 'adm_stored@example.com', 'Test Admin', '{dashboard,merchants,payments.refund,compliance,support,growth,operations}', true, NULL, NULL, 0, 0, NULL);
-INSERT INTO public.audit_entries OVERRIDING SYSTEM VALUE VALUES (1, 'adm_stored', 'Test Admin', 'refund.create', 'transaction', 'paid', NULL, NULL, '{"currency": "GBP", "refundId": "re_985d3e9a99f323ecd6d3af53", "amountMinor": 2000}', '{merchants,payments.refund}', '2026-07-15 13:00:00+00');
+INSERT INTO public.audit_entries OVERRIDING SYSTEM VALUE VALUES (1, 'adm_stored', 'Test Admin', 'refund.create', 'transaction', 'paid', NULL, NULL, '{"currency": "GBP", "refundId": "re_b10efc3a9cad01eff10b6a35", "amountMinor": 2000}', '{merchants,payments.refund}', '2026-07-15 13:00:00+00');
 INSERT INTO public.audit_entries OVERRIDING SYSTEM VALUE VALUES (2, 'adm_stored', 'Test Admin', 'case.approve', 'case', 'alert', NULL, NULL, NULL, '{compliance}', '2026-07-15 13:00:00+00');
 INSERT INTO public.compliance_cases VALUES ('alert', 'kept', 'aml', 'high', 50, DEFAULT, 'approved', '[]', '[{"id": "d", "name": "Proof.pdf", "sha256": "315d429b7714cedb6ad04ac31240145257692630457f3c88253c5beceac76027", "sizeBytes": 4, "contentType": "application/pdf"}]', '2026-07-15 12:00:00+00', NULL, 'adm_stored', '2026-07-15 13:00:00+00', true, 2, '{}', '2026-07-15 12:00:00+00');
 INSERT INTO public.conversations VALUES ('kept', '2026-07-15 12:55:00+00', 1, 0, 1);
 INSERT INTO public.database_stamp VALUES ('live', 'GBP');
 INSERT INTO public.document_contents VALUES ('315d429b7714cedb6ad04ac31240145257692630457f3c88253c5beceac76027', '\x25504446');
 INSERT INTO public.known_addresses VALUES ('adm_stored@example.com', 'fd00:1::1', '2026-07-15 13:00:00+00');
-INSERT INTO public.kysely_migration VALUES ('010-admins', '2027-01-06T10:43:22.275Z');
-INSERT INTO public.kysely_migration VALUES ('020-merchants', '2027-01-06T10:43:22.291Z');
-INSERT INTO public.kysely_migration VALUES ('030-payments', '2027-01-06T10:43:22.306Z');
-INSERT INTO public.kysely_migration VALUES ('040-compliance', '2027-01-06T10:43:22.313Z');
-INSERT INTO public.kysely_migration VALUES ('050-search', '2027-01-06T10:43:22.323Z');
-INSERT INTO public.kysely_migration VALUES ('060-rollups', '2027-01-06T10:43:22.340Z');
-INSERT INTO public.kysely_migration VALUES ('070-profile', '2027-01-06T10:43:22.371Z');
-INSERT INTO public.kysely_migration VALUES ('080-inbox', '2027-01-06T10:43:22.383Z');
-INSERT INTO public.kysely_migration VALUES ('090-growth', '2027-01-06T10:43:22.416Z');
-INSERT INTO public.kysely_migration VALUES ('095-operations', '2027-01-06T10:43:22.435Z');
+INSERT INTO public.kysely_migration VALUES ('010-admins', '2027-01-06T11:35:11.506Z');
+INSERT INTO public.kysely_migration VALUES ('020-merchants', '2027-01-06T11:35:11.524Z');
+INSERT INTO public.kysely_migration VALUES ('030-payments', '2027-01-06T11:35:11.534Z');
+INSERT INTO public.kysely_migration VALUES ('040-compliance', '2027-01-06T11:35:11.539Z');
+INSERT INTO public.kysely_migration VALUES ('050-search', '2027-01-06T11:35:11.549Z');
+INSERT INTO public.kysely_migration VALUES ('060-rollups', '2027-01-06T11:35:11.557Z');
+INSERT INTO public.kysely_migration VALUES ('070-profile', '2027-01-06T11:35:11.570Z');
+INSERT INTO public.kysely_migration VALUES ('080-inbox', '2027-01-06T11:35:11.580Z');
+INSERT INTO public.kysely_migration VALUES ('090-growth', '2027-01-06T11:35:11.607Z');
+INSERT INTO public.kysely_migration VALUES ('095-operations', '2027-01-06T11:35:11.621Z');
 INSERT INTO public.kysely_migration_lock VALUES ('migration_lock', 0);
 INSERT INTO public.leads VALUES ('asked', 'demo', 'Blue Fern', 'hello@fern.example', NULL, NULL, NULL, 'new', '2026-07-15 12:55:00+00', 1, '{}', '2026-07-15 12:55:00+00');
 INSERT INTO public.merchant_captures VALUES ('kept', '2026-07-15 12:00:00+00', '2026-07-15 12:00:00+00');
 INSERT INTO public.merchant_tallies VALUES ('active', 'standard', 'approved', 'GB', 1);
 INSERT INTO public.merchants VALUES ('kept', 'Crêperie Noël Ltd', 'Crêperie Noël', 'hello@harbour.example', NULL, 'GB', NULL, 'active', false, 'standard', 'approved', 0, '2026-07-15 12:00:00+00', NULL, false, false, 'approved', '2025-06-10 13:00:00+00', 1, '{}', '2026-07-15 12:00:00+00');
 INSERT INTO public.messages OVERRIDING SYSTEM VALUE VALUES ('hi', 1, 'kept', 'merchant', 'Bonjour', '2026-07-15 12:55:00+00', NULL, NULL, '2026-07-15 12:55:00+00');
-INSERT INTO public.notifications VALUES ('ntf_a69a0f857e52d33d8f63ca60', 'case:alert', 'High-risk AML case', 'Crêperie Noël: scored 50 out of 100', '/compliance/alert', '{compliance}', '2026-07-15 12:00:00+00');
-INSERT INTO public.notifications VALUES ('ntf_1efad4e0aeedbf4630f7a1a8', 'lead:asked', 'New demo request', 'Blue Fern', '/leads/asked', '{growth}', '2026-07-15 12:55:00+00');
+INSERT INTO public.notifications VALUES ('ntf_2e40d76e6cda852e0316d648', 'case:alert', 'High-risk AML case', 'Crêperie Noël: scored 50 out of 100', '/compliance/alert', '{compliance}', '2026-07-15 12:00:00+00');
+INSERT INTO public.notifications VALUES ('ntf_1b62dd6f00ddc99bf020bb99', 'lead:asked', 'New demo request', 'Blue Fern', '/leads/asked', '{growth}', '2026-07-15 12:55:00+00');
 INSERT INTO public.password_attempts VALUES ('adm_stored@example.com', '*', 0, '2026-07-15 13:30:00+00');
 INSERT INTO public.password_attempts VALUES ('adm_stored@example.com', 'fd00:1::1', 0, '2026-07-15 13:30:00+00');
-INSERT INTO public.place_rollups VALUES ('1970-01-01 00:00:00+00', 5000, 2000, 0, 1, 0, 1, 0, 'ever', 'pos', 'GBP', 'GB', 'Scotland');
-INSERT INTO public.place_rollups VALUES ('1970-01-01 00:00:00+00', 5000, 2000, 0, 1, 0, 1, 0, 'ever', NULL, 'GBP', 'GB', 'Scotland');
+INSERT INTO public.place_rollups VALUES ('1970-01-01 00:00:00+00', 5000, 2000, 0, 1, 0, 1, 0, 'ever', NULL, 'GBP', NULL, NULL);
 INSERT INTO public.place_rollups VALUES ('2026-07-01 00:00:00+00', 5000, 2000, 0, 1, 0, 1, 0, 'month', 'pos', 'GBP', 'GB', 'Scotland');
 INSERT INTO public.place_rollups VALUES ('2026-07-01 00:00:00+00', 5000, 2000, 0, 1, 0, 1, 0, 'month', NULL, 'GBP', 'GB', 'Scotland');
 INSERT INTO public.place_rollups VALUES ('2026-07-15 00:00:00+00', 5000, 2000, 0, 1, 0, 1, 0, 'day', 'pos', 'GBP', 'GB', 'Scotland');
@@ -866,13 +865,13 @@ INSERT INTO public.place_rollups VALUES ('2026-07-15 12:00:00+00', 5000, 2000, 0
 INSERT INTO public.place_rollups VALUES ('2026-07-15 12:00:00+00', 5000, 2000, 0, 1, 0, 1, 0, 'hour', NULL, 'GBP', 'GB', 'Scotland');
 INSERT INTO public.plans VALUES ('standard', 'Standard', 4900, 'month', true, 1, '{}', '2026-07-15 12:00:00+00');
 INSERT INTO public.platform_outcomes VALUES (0, NULL, '2026-07-15 13:00:00+00');
-INSERT INTO public.refunds VALUES ('re_985d3e9a99f323ecd6d3af53', 'paid', 2000, NULL, 'succeeded', NULL, 'adm_stored', 'k', NULL, false, false, '2026-07-15 13:00:00+00', NULL);
+INSERT INTO public.refunds VALUES ('re_b10efc3a9cad01eff10b6a35', 'paid', 2000, NULL, 'succeeded', NULL, 'adm_stored', 'k', NULL, false, false, '2026-07-15 13:00:00+00', NULL);
 INSERT INTO public.search_entries VALUES (1, 'kept', 'active', 'standard', 'approved', 'GB', ' creperie noel ', ' 2 ', ' creperienoel ', ' creperie noel ltd limited ', ' creperienoel creperienoelltd noelltd ', ' creperienoel creperienoelltd ', ' ', ' creperie noel ltd limited ', ' kept ', ' hello@harbour.example harbour.example ', ' ', '{552368174,250618973,2133943454,-1768547785,-1578578351,663006669,-772752229,174385216,-471662032,2055702733,-1571011411,1598047960,-1708180872,651060700,-2025138565,309526152,-1246400185,309231962,2053587992,-1024848444,416223546,84370318,983640938,1123382829,889058947,1837593686,-1522797125,-77329286,-729872734,-378709458,693374732,-1188751898,726864915,-1629283677,-271564510,-724119312,-1557505393,-626180243,648870627,1392237344,-193314282,1333173001,-1867071621,356535573,-1485743086,1281061965,-2036336338,1146546823,-997323827,-650521089,242519893,1928855341,886401733,1993589190,1177267012,1610346391,295355240,-1012855433,294101377,1154320819,-486469671,781191693,1940768638,1643901629,144650859,-1583624803,588671161,-655528100,329204668,-1263025661,-414774050,634325591,-1887626340,-760011173,1737369029,-430541336,-1024647270,-906826184,-301648998,-1513800589,245125529,1843496378,-1180314168,262912495,-2051403394,-715545713,753446706,-2009918550,-1711732752,-1987322813,-943958789,2080804469,1737955548,-1088057881,2065555049,-1758565155,2144285518,-2003730545,-536063399,-902504171,-1632833542,-1235796743,-1914757413,590740086,1130438101,-369491047,-470681722,848246342,-88265286,1641703754,839847616,548604587,-226238484,513460489,1026267172,1334339364,227748064,1613395854,1989931157,-1367583531}');
 INSERT INTO public.search_words VALUES ('creperie', '{1965017573,-428811366,-160540857,-390416470,-1977416921,-615095524,-1284773261,-865332786,-1606702038,-1376826425,210070858,1034043437,1031924866,880926295,-1478447864,-4924739,1898017082,1363251845,1715581844,-106102118,-2009147107,-2006042798,-1620157561,-640867355,-288537356,-172918404,-256806499,-105807928}');
 INSERT INTO public.search_words VALUES ('limited', '{1140218277,783893047,-1976691826,1253929834,1025981150,1683968393,1585715440,1602493059,1130446556,-2475280,-1667254476,1226897095,994423190,1011200809,521173559,1445742883,846608568,949981233,933203614,-719728060,-621475107,-638252726,1120953608,1219206561,1202428942,584761348,601538967,853203252}');
 INSERT INTO public.search_words VALUES ('ltd', '{1049900459,1027948613,1295110589,1563552493}');
 INSERT INTO public.search_words VALUES ('noel', '{-2034022157,-1555903433,765042160,833726754,984725325}');
-INSERT INTO public.sessions VALUES ('nAraiwj_TkUuv_HQfiIFI7dPp2-CibZWaAAar26_z74', 'adm_stored', '2058-03-23 14:46:40+00', '2026-07-15 13:00:00+00');
+INSERT INTO public.sessions VALUES ('NxBvUqsMwFp8v_0X3UkBDFfzhaqz1YsVgagueXYk1hk', 'adm_stored', '2058-03-23 14:46:40+00', '2026-07-15 13:00:00+00');
 INSERT INTO public.subscription_kinds VALUES ('standard', '{}', NULL, 1);
 INSERT INTO public.subscriptions VALUES ('kept', 'standard', 'active', '2026-07-24 13:00:00+00', '{}', NULL, 1, '{}', '2026-07-15 12:55:00+00');
 INSERT INTO public.timeline_events OVERRIDING SYSTEM VALUE VALUES (1, 'paid', 'refund_requested', '2026-07-15 13:00:00+00', '', 2000);
