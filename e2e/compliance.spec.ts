@@ -41,7 +41,7 @@ test('Acceptance 8: rejecting an AML case cannot be saved without a reason', asy
     reasons: ['Structured deposits'],
   });
   await expect(page.getByText('Structured deposits')).toBeVisible();
-  await button(page, 'Reject').click();
+  await button(page, 'Reject: concern confirmed').click();
 
   const save = button(sheet(page), 'Reject');
   await expect(save).toBeDisabled();

@@ -16,7 +16,7 @@ async function openCase(fields) {
 test('rejects a case with a reason and a fresh code, and stores none of it on the device', async () => {
   const { record, officer } = await openCase({ kind: 'aml', reasons: ['Structured deposits'] });
   await officer.ageMfa();
-  await press('Reject');
+  await press('Reject: concern confirmed');
   const save = () => screen.getAllByRole('button', { name: 'Reject' }).at(-1);
   await screen.findByLabelText('Reason');
   expect(save()).toBeDisabled();

@@ -20,6 +20,8 @@ const DISABLED = { box: 'border-transparent bg-neutral-wash', color: 'muted' } a
 
 export interface ButtonProps {
   label: string;
+  /** A smaller second line. */
+  note?: string;
   onPress(): void;
   variant?: keyof typeof VARIANTS;
   icon?: IconName;
@@ -37,6 +39,7 @@ export interface ButtonProps {
 
 export function Button({
   label,
+  note,
   onPress,
   variant = 'filled',
   icon,
@@ -58,7 +61,7 @@ export function Button({
 
   return (
     <Touchable
-      aria-label={spokenLabel ?? shownLabel}
+      aria-label={spokenLabel ?? (note ? `${shownLabel}: ${note}` : shownLabel)}
       aria-busy={busy}
       accessibilityHint={isOffline ? t('kit.offlineWrite') : undefined}
       disabled={isDisabled || busy}
@@ -68,7 +71,8 @@ export function Button({
       <View
         className={classes(
           'flex-row items-center justify-center border',
-          compact ? 'min-h-9 gap-1.5 rounded-full px-3.5' : 'min-h-[50px] grow gap-2 rounded-2xl px-4 py-2',
+          compact ? 'min-h-9 gap-1.5 rounded-full px-3.5' : 'min-h-[50px] grow gap-2 rounded-2xl py-2',
+          !compact && (note ? 'px-2' : 'px-4'),
           box,
         )}
       >
@@ -84,6 +88,7 @@ export function Button({
           className="shrink text-center"
         >
           {shownLabel}
+          {note && <Text variant="caption" color={color}>{`\n${note}`}</Text>}
         </Text>
       </View>
     </Touchable>

@@ -31,11 +31,13 @@ export const compliance = {
   noOtherCases: 'This is the merchant’s only case.',
   approve: {
     action: 'Approve',
+    aml: 'clear alert',
     question: 'Approve this case?',
     done: 'Case approved',
   },
   reject: {
     action: 'Reject',
+    aml: 'concern confirmed',
     question: 'Reject this case?',
     done: 'Case rejected',
   },

@@ -75,6 +75,8 @@ export function CaseDecision({ record }: { record: CaseDetail }) {
   const { t } = useTranslation();
   const [decision, setDecision] = useState<Decision>();
   const [drafts, setDrafts] = useState({ approve: '', reject: '' });
+  // Approving an alert could be read as agreeing with it.
+  const noteOf = (choice: Decision) => (record.kind === 'aml' ? t(`compliance.${choice}.aml`) : undefined);
 
   return (
     <>
@@ -84,12 +86,14 @@ export function CaseDecision({ record }: { record: CaseDetail }) {
             writes
             variant="dangerTonal"
             label={t('compliance.reject.action')}
+            note={noteOf('reject')}
             onPress={() => setDecision('reject')}
             className="flex-1"
           />
           <Button
             writes
             label={t('compliance.approve.action')}
+            note={noteOf('approve')}
             onPress={() => setDecision('approve')}
             className="flex-1"
           />
