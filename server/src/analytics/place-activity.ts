@@ -12,6 +12,9 @@ import type { Cell } from './rollup-tables';
 export const NO_ACTIVITY: Activity = { volumeMinor: 0, txCount: 0, failedCount: 0, refundedMinor: 0 };
 export const ACTIVITY = Object.keys(NO_ACTIVITY) as (keyof Activity)[];
 
+// Times travel as milliseconds: writing out a trend's hundreds of dates would take as long as its query.
+const timeAt = (column: string) => sql`timestamptz 'epoch' + ${sql.ref(column)} * interval '1 millisecond'`;
+
 interface Question<By, Wanted> {
   windows: Window[];
   now: Date;
@@ -31,28 +34,32 @@ export function sumWindows<By extends keyof Cell, Wanted extends Figure>(
   const asRows = (chosen: typeof pieces) => sql`unnest(
     ${chosen.map(({ slot }) => slot)}::int[], ${chosen.map(({ sign }) => sign)}::int[],
     ${chosen.map(({ grain }) => grain)}::text[],
-    ${chosen.map(({ from }) => new Date(from).toISOString())}::timestamptz[],
-    ${chosen.map(({ to }) => new Date(to).toISOString())}::timestamptz[]
+    ${chosen.map(({ from }) => from)}::bigint[], ${chosen.map(({ to }) => to)}::bigint[]
   ) as piece (slot, sign, grain, since, until)`;
 
-  const source =
+  const sources =
     filter.source ?? (by.some((column) => column === 'source') ? TransactionSource.options : undefined);
+  // With `= any`, the index would be read for every place of the bucket.
+  const [eachSource, inSource] = sources
+    ? [sql`, unnest(${[...new Set(sources)]}::text[]) as wanted`, sql`source = wanted`]
+    : [sql``, sql`source is null`];
   const groups = columnList(['slot', ...by]);
   const read = [...new Set<Figure>([...figures, 'txCount', 'failedCount'])];
   // `offset 0` makes each piece an index look-up of its own, whatever the planner guesses of their sizes.
   const sums = sql<{ slot: number } & Pick<Cell, By> & Record<Wanted, number>>`
     select ${groups}, ${summed(figures)} from (
       select ${groups}, ${eachFigure(read, (column) => sql`sign * ${column}`)}
-      from ${asRows(pieces.filter(({ grain }) => grain))}, lateral (
+      from ${asRows(pieces.filter(({ grain }) => grain))} ${eachSource}, lateral (
         select * from place_rollups
-        where bucket = since and grain = piece.grain and ${inCells({ ...filter, source })}
-          ${source ? sql`` : sql`and source is null`}
+        where bucket = ${timeAt('since')} and grain = piece.grain and ${inSource}
+          and ${inCells({ ...filter, source: undefined })}
         offset 0
       ) as rollups
       union all
       select ${groups}, ${paymentFigures(read, sql`sign`)}
       from ${asRows(pieces.filter(({ grain }) => !grain))}, lateral (
-        select * from transactions where created_at >= since and created_at < until and ${inCells(filter)}
+        select * from transactions
+        where created_at >= ${timeAt('since')} and created_at < ${timeAt('until')} and ${inCells(filter)}
         offset 0
       ) as payments
     ) as parts group by ${groups} having ${hasActivity}`;
