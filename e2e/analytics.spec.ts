@@ -93,6 +93,30 @@ test('sorts, finds and downloads the view, with a place beside it on a tablet', 
   ]);
 });
 
+test('a tablet keeps every figure on one line, and moves the columns that do not fit into the opened row', async ({
+  page,
+  backend,
+  openApp,
+}) => {
+  const sale = { merchantId: (await backend.addMerchant()).id, currency: 'IDR', country: 'ID' };
+  await backend.ingest('transactions', [
+    ...payments(400, { ...sale, amountMinor: 25_000_000 }),
+    ...payments(1, { ...sale, amountMinor: 25_000_000, createdAt: daysAgo(40) }),
+  ]);
+  await page.setViewportSize(TABLET);
+  await openApp('/analytics?currency=IDR&open=ID');
+  const figures = button(page, /^Indonesia: /).getByText(/\d/);
+  const lineHeight = 20;
+  const tallest = () => figures.evaluateAll((cells) => Math.max(...cells.map((cell) => cell.offsetHeight)));
+  await expect(figures).toHaveCount(7);
+  expect(await tallest()).toBeLessThanOrEqual(lineHeight);
+
+  await page.setViewportSize({ width: 768, height: 1024 });
+  await expect(button(page, 'Sort by Average')).toBeHidden();
+  expect(await tallest()).toBeLessThanOrEqual(lineHeight);
+  await expect(page.getByText(/^IDR.250,000\.00$/)).toBeVisible();
+});
+
 test('a failed or offline read is never shown as no payments', async ({
   page,
   context,

@@ -1,5 +1,4 @@
-import { formatMoney } from '@payments-admin/contract';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import {
@@ -17,9 +16,10 @@ import { classes } from '@/lib/classes';
 import { breakDown } from '@/lib/geo/places';
 import { comparisonText } from '@/lib/geo/wording';
 import { useGeographyView } from '../view';
-import { PlaceRow, useTableLayout } from './PlaceRow';
+import { PlaceRow } from './PlaceRow';
 import { PlaceTable } from './PlaceTable';
 import { ScopeControls } from './ScopeControls';
+import { useTableLayout } from './table-layout';
 import { VolumeHero } from './VolumeHero';
 import { WhatChanged } from './WhatChanged';
 
@@ -29,17 +29,22 @@ export function Geography() {
   const { currency } = scope;
   const query = useGeography(scope);
   const report = shownData(query);
-  const { total, countries } = useMemo(() => breakDown(report?.rows ?? [], currency), [report, currency]);
+  const breakdown = useMemo(() => breakDown(report?.rows ?? [], currency), [report, currency]);
+  const { total, countries } = breakdown;
   const { isTablet, isSplit } = useLayout();
   const isRoomy = isSplit && !place;
   // The pinned total carries the same figure, so the hero gives way where the table needs the room.
   const hasHero = isTablet && !place;
-  const layout = useTableLayout(place !== undefined, formatMoney(total.figures.volumeMinor, currency));
+  const [paneWidth, setPaneWidth] = useState(Infinity);
+  const layout = useTableLayout(breakdown, paneWidth);
   const bottomInset = useBottomInset();
   const dimming = query.isPlaceholderData ? 'opacity-50' : 'opacity-100';
 
   return (
-    <>
+    <View
+      className="flex-1"
+      onLayout={({ nativeEvent }) => setPaneWidth(nativeEvent.layout.width || Infinity)}
+    >
       <ScrollBody wide onRefresh={query.refetch}>
         <View className="-mb-2">
           <ScopeControls currencies={report?.currencies ?? []} />
@@ -90,6 +95,6 @@ export function Geography() {
           </View>
         </View>
       )}
-    </>
+    </View>
   );
 }

@@ -1,49 +1,13 @@
 import { UNKNOWN_PLACE } from '@payments-admin/contract';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { Icon, ShareBar, Text, type TextColor, Touchable } from '@/components';
-import { useLayout } from '@/hooks/useLayout';
 import { classes } from '@/lib/classes';
 import { hasSuccessFallen } from '@/lib/geo/changes';
 import type { Figures } from '@/lib/geo/figures';
 import { fullPlaceName, type Place } from '@/lib/geo/places';
 import { cellTexts, type FigureColumn, rowSentence } from '@/lib/geo/wording';
 import { flagOf } from '@/lib/text';
-
-const LARGE_TEXT = 1.3;
-const NARROW_PHONE = 360;
-const LONG_AMOUNT = '£999,999.99'.length;
-
-export interface TableLayout {
-  columns: FigureColumn[];
-  /** The name has a line to itself, above the figures. */
-  isStacked: boolean;
-}
-
-/** `longestAmount` is the total's volume, as it reads. */
-export function useTableLayout(isBesidePane: boolean, longestAmount: string): TableLayout {
-  const { isTablet, isSplit } = useLayout();
-  const { width, fontScale } = useWindowDimensions();
-  const isCramped = fontScale >= LARGE_TEXT || (width < NARROW_PHONE && longestAmount.length > LONG_AMOUNT);
-  if (!isTablet || isCramped) return { columns: ['volume', 'success'], isStacked: isCramped };
-  return {
-    columns: ['volume', 'share', 'payments', 'average', 'success', 'refunds', 'change'],
-    isStacked: !isSplit || isBesidePane,
-  };
-}
-
-const WIDE_CELLS: { [Column in FigureColumn]?: string } = {
-  volume: 'flex-[2]',
-  average: 'flex-[1.3]',
-  change: 'flex-[1.2]',
-};
-
-export const nameCell = ({ isStacked }: TableLayout): string => (isStacked ? 'w-full' : 'flex-[2.9]');
-
-export function figureCell(column: FigureColumn, { columns, isStacked }: TableLayout): string {
-  if (isStacked || columns.length > 2) return WIDE_CELLS[column] ?? 'flex-1';
-  // On a phone the amount takes the width that it needs, and the name has the rest.
-  return column === 'volume' ? 'shrink-0' : 'w-16';
-}
+import { cellStyle, type TableLayout } from './table-layout';
 
 export function colorOf(column: FigureColumn, figures: Figures): TextColor {
   if (column === 'success' && hasSuccessFallen(figures)) return 'danger';
@@ -83,7 +47,7 @@ export function PlaceRow({ place, level, currency, layout, isExpanded, isSelecte
         isSelected && 'bg-primary/5',
       )}
     >
-      <View className={classes('flex-row items-center gap-2', nameCell(layout))}>
+      <View className="flex-row items-center gap-2" style={cellStyle('place', layout)}>
         <View aria-hidden className="w-5 items-center">
           {level === 'country' &&
             (country === UNKNOWN_PLACE ? (
@@ -113,7 +77,7 @@ export function PlaceRow({ place, level, currency, layout, isExpanded, isSelecte
         </View>
       </View>
       {layout.columns.map((column) => (
-        <View key={column} className={classes('items-end pl-1', figureCell(column, layout))}>
+        <View key={column} className="items-end pl-1" style={cellStyle(column, layout)}>
           <Text
             variant={size}
             weight={column === 'volume' ? weight : 'medium'}

@@ -9,8 +9,9 @@ import type { FigureColumn } from '@/lib/geo/wording';
 import { toListParam } from '@/lib/link-params';
 import { useGeographyView } from '../view';
 import { FigureGrid } from './FigureGrid';
-import { PlaceRow, type TableLayout } from './PlaceRow';
+import { PlaceRow } from './PlaceRow';
 import { ColumnHeadings, SortChip } from './Sorting';
+import type { TableLayout } from './table-layout';
 
 const SECONDARY: FigureColumn[] = ['share', 'payments', 'average', 'refunds'];
 

@@ -5,7 +5,7 @@ import { Chip, Icon, OptionSheet, Text, Touchable } from '@/components';
 import { classes } from '@/lib/classes';
 import { type Column, COLUMNS, nextSort } from '@/lib/geo/places';
 import { useGeographyView } from '../view';
-import { figureCell, nameCell, type TableLayout } from './PlaceRow';
+import { cellStyle, type TableLayout } from './table-layout';
 
 const ARROWS = { asc: 'arrow-up', desc: 'arrow-down' } as const;
 
@@ -37,8 +37,9 @@ export function ColumnHeadings({ layout }: { layout: TableLayout }) {
             onPress={() => sortBy(column)}
             className={classes(
               'min-h-12 flex-row items-center gap-0.5',
-              column === 'place' ? nameCell(layout) : `justify-end pl-1 ${figureCell(column, layout)}`,
+              column !== 'place' && 'justify-end pl-1',
             )}
+            style={cellStyle(column, layout)}
           >
             {isSorted && <Icon name={ARROWS[order]} size={12} color="primary" />}
             <Text variant="micro" color={isSorted ? 'primary' : 'muted'}>
