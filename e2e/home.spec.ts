@@ -5,6 +5,23 @@ const tile = (page, label) => page.getByRole('group').filter({ hasText: label })
 test.describe('on a database of its own', () => {
   test.use({ database: 'empty' });
 
+  test('an open case does not read as all clear after a restart with no server', async ({
+    page,
+    backend,
+    openApp,
+  }) => {
+    const { id: merchantId } = await backend.addMerchant();
+    await backend.addCase({ merchantId, kind: 'aml', riskTier: 'high', score: 91 });
+    await openApp('/home');
+    await expect(page.getByText('High-risk AML')).toBeVisible();
+    await expect.poll(() => page.evaluate(() => Object.values(localStorage).join())).toContain('["actions"');
+
+    await page.route('**/api/**', (route) => route.abort());
+    await page.reload();
+    await expect(page.getByText('Can’t check the queues')).toBeVisible();
+    await expect(page.getByText('All clear')).toBeHidden();
+  });
+
   test('Acceptance 2: choosing 30 days reloads every tile with 30-day values', async ({
     page,
     backend,
