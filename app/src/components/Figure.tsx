@@ -1,5 +1,5 @@
-import { useState } from 'react';
 import { View } from 'react-native';
+import { useWidth } from '@/hooks/useWidth';
 import { Text, type TextProps } from './Text';
 
 const FULL_SIZE = 32;
@@ -8,10 +8,10 @@ const CHARACTER_WIDTH = 0.57;
 
 /** A headline amount, drawn smaller rather than cut short. A browser ignores `adjustsFontSizeToFit`. */
 export function Figure({ children, ...props }: TextProps & { children: string }) {
-  const [width, setWidth] = useState(Infinity);
-  const fontSize = Math.min(FULL_SIZE, width / (children.length * CHARACTER_WIDTH));
+  const [width, onLayout] = useWidth();
+  const fontSize = Math.min(FULL_SIZE, (width || Infinity) / (children.length * CHARACTER_WIDTH));
   return (
-    <View className="w-full" onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || Infinity)}>
+    <View className="w-full" onLayout={onLayout}>
       <Text variant="figure" tabular numberOfLines={1} adjustsFontSizeToFit style={{ fontSize }} {...props}>
         {children}
       </Text>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Animated, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, outlined, Text, Touchable } from '@/components';
+import { useWidth } from '@/hooks/useWidth';
 import { haptics } from '@/lib/haptics';
 import { useColors } from '@/theme';
 import { type Destination, useDirectory } from './directory';
@@ -32,19 +33,14 @@ function Indicator({ centre }: { centre: number }) {
 export function TabBar({ current }: { current: ScreenName }) {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
-  const [width, setWidth] = useState(0);
+  const [width, onLayout] = useWidth();
   const tabs = [...useDirectory().tabs, MORE];
   const activeIndex = tabs.findIndex(({ name }) => name === current || name === MORE.name);
   const tabWidth = width / tabs.length;
 
   return (
     <View className="border-t border-outline bg-card" style={{ paddingBottom: bottom }}>
-      <View
-        role="tablist"
-        aria-label={t('navigation.sections')}
-        className="flex-row"
-        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-      >
+      <View role="tablist" aria-label={t('navigation.sections')} className="flex-row" onLayout={onLayout}>
         {width > 0 && <Indicator centre={tabWidth * (activeIndex + 0.5)} />}
         {tabs.map(({ name, label, icon, Badge }, index) => {
           const isActive = index === activeIndex;

@@ -3,7 +3,7 @@ import mapValues from 'lodash/mapValues';
 import max from 'lodash/max';
 import sumBy from 'lodash/sumBy';
 import without from 'lodash/without';
-import type { Breakdown, Column } from './places';
+import { type Breakdown, type Column, COLUMNS } from './places';
 import { cellTexts, type FigureColumn } from './wording';
 
 export type ColumnWidths = Record<FigureColumn, number>;
@@ -14,7 +14,7 @@ const HEADING_CHARACTER = 6.8;
 const SORT_ARROW = 14;
 const GAP = 8;
 
-const ALL: FigureColumn[] = ['volume', 'share', 'payments', 'average', 'success', 'refunds', 'change'];
+const ALL = COLUMNS.filter((column) => column !== 'place');
 const FIRST_TO_GO: FigureColumn[] = ['average', 'share', 'refunds', 'payments', 'change'];
 
 /** What each column needs for its heading and its longest figure to stay on one line. */

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import {
@@ -12,6 +12,7 @@ import {
 } from '@/components';
 import { useGeography } from '@/hooks/useGeography';
 import { useLayout } from '@/hooks/useLayout';
+import { useWidth } from '@/hooks/useWidth';
 import { classes } from '@/lib/classes';
 import { breakDown } from '@/lib/geo/places';
 import { comparisonText } from '@/lib/geo/wording';
@@ -35,16 +36,13 @@ export function Geography() {
   const isRoomy = isSplit && !place;
   // The pinned total carries the same figure, so the hero gives way where the table needs the room.
   const hasHero = isTablet && !place;
-  const [paneWidth, setPaneWidth] = useState(Infinity);
-  const layout = useTableLayout(breakdown, paneWidth);
+  const [paneWidth, onLayout] = useWidth();
+  const layout = useTableLayout(breakdown, paneWidth || Infinity);
   const bottomInset = useBottomInset();
   const dimming = query.isPlaceholderData ? 'opacity-50' : 'opacity-100';
 
   return (
-    <View
-      className="flex-1"
-      onLayout={({ nativeEvent }) => setPaneWidth(nativeEvent.layout.width || Infinity)}
-    >
+    <View className="flex-1" onLayout={onLayout}>
       <ScrollBody wide onRefresh={query.refetch}>
         <View className="-mb-2">
           <ScopeControls currencies={report?.currencies ?? []} />

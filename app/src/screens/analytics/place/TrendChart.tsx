@@ -1,11 +1,11 @@
 import { formatMoney, type PlaceTrend, type TrendPoint } from '@payments-admin/contract';
 import maxBy from 'lodash/maxBy';
 import moment from 'moment';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg, { Circle, Line, Polygon, Polyline } from 'react-native-svg';
 import { Text } from '@/components';
+import { useWidth } from '@/hooks/useWidth';
 import { formatCount } from '@/lib/numbers';
 import { useColors } from '@/theme';
 
@@ -28,7 +28,7 @@ function Legend({ label, color, dashes }: { label: string; color: string; dashes
 export function TrendChart({ trend, measure }: { trend: PlaceTrend; measure: 'volume' | 'failed' }) {
   const { t } = useTranslation();
   const colors = useColors();
-  const [width, setWidth] = useState(0);
+  const [width, onLayout] = useWidth();
   const { points, previousPoints, step, currency } = trend;
   const isVolume = measure === 'volume';
   const color = isVolume ? colors.primary : colors.danger;
@@ -57,7 +57,7 @@ export function TrendChart({ trend, measure }: { trend: PlaceTrend; measure: 'vo
         before: amount(valueOf(previousPeak)),
       })}
       className="gap-1"
-      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+      onLayout={onLayout}
     >
       <View className="flex-row flex-wrap items-center gap-x-3">
         <Text variant="caption" tabular className="grow">
