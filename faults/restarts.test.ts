@@ -1,7 +1,7 @@
 import { execFileSync } from 'node:child_process';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { expect, onTestFinished, test } from 'vitest';
-import { MIGRATIONS } from '../server/src/db/migrations';
+import { MIGRATIONS } from '../server/src/start/migrations';
 import { createDatabase } from '../server/test/databases';
 import { postgresProgram } from '../server/test/postgres-cluster';
 import { httpClient, runCli, startCli } from '../server/test/program';

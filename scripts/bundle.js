@@ -20,7 +20,7 @@ if (!isCheckoutInstall) {
   rmSync(join(ROOT, 'server/dist'), { recursive: true, force: true });
   await build({
     absWorkingDir: ROOT,
-    entryPoints: ['server/src/cli/main.ts'],
+    entryPoints: ['server/src/start/cli/main.ts'],
     outdir: 'server/dist/cli',
     external: Object.keys(dependencies),
     bundle: true,

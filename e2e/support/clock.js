@@ -1,7 +1,7 @@
 // Loaded into the test server. A request can set the clock back for itself alone, so tests can share the server.
 import { AsyncLocalStorage } from 'node:async_hooks';
 import { Server } from 'node:http';
-import { systemClock } from '../../server/src/context';
+import { systemClock } from '../../server/src/core/context';
 
 const minutesAgo = new AsyncLocalStorage();
 

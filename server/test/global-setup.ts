@@ -2,8 +2,8 @@
 import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { connectPglite, createPglite } from '../src/db/embedded';
-import { prepareDatabase } from '../src/db/prepare';
+import { connectPglite, createPglite } from '../src/core/db/embedded';
+import { prepareDatabase } from '../src/start/prepare';
 
 export default async function setup(project) {
   if (process.env.TEST_DATABASE_URL) return;

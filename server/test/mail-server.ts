@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 import { afterAll } from 'vitest';
-import { smtpMailer } from '../src/mail/smtp';
+import { smtpMailer } from '../src/core/mail/smtp';
 
 /** A real SMTP server that keeps what it is sent, and a mailer that sends to it. */
 export async function startMailServer() {

@@ -5,7 +5,7 @@ import { fileURLToPath } from 'node:url';
 import { URI } from 'otpauth';
 
 export const ROOT = fileURLToPath(new URL('../..', import.meta.url));
-export const FROM_SOURCE = ['--import', 'tsx', 'server/src/cli/main.ts'];
+export const FROM_SOURCE = ['--import', 'tsx', 'server/src/start/cli/main.ts'];
 
 export const liveSettings = (
   databaseUrl,

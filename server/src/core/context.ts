@@ -1,0 +1,39 @@
+import type { ServerInfo } from '@payments-admin/contract';
+import type { FastifyBaseLogger } from 'fastify';
+import type { Credentials } from './sessions/credentials';
+import type { Connection } from './db/connection';
+import type { Db } from './db/tables';
+import type { JobQueue } from './jobs/queue';
+import type { Mailer } from './mail/mailer';
+import type { Platform } from './platform/platform';
+
+export interface Clock {
+  now(): Date;
+}
+
+export const systemClock: Clock = { now: () => new Date() };
+
+export interface Settings {
+  timeZone: string;
+  currency: string;
+  sessionTtlSeconds: number;
+  ingestKey: string;
+  /** Addresses and ranges whose `X-Forwarded-For` is believed. */
+  trustedProxies?: string[];
+  /** What the sign-in screen shows of a demo. */
+  demo: ServerInfo['demo'];
+}
+
+/** All that a domain may use. Only start-up knows which mode filled it. */
+export interface Context {
+  db: Db;
+  listen: Connection['listen'];
+  clock: Clock;
+  settings: Settings;
+  credentials: Credentials;
+  platform: Platform;
+  /** Null where no mail server is set up. */
+  mailer: Mailer | null;
+  jobs: JobQueue;
+  log: FastifyBaseLogger;
+}

@@ -1,0 +1,39 @@
+import { timingSafeEqual } from 'node:crypto';
+import { isAllowed } from '@payments-admin/contract';
+import type { FastifyRequest } from 'fastify';
+import { findActor } from '../sessions/sessions';
+import { hashToken } from '../sessions/tokens';
+import type { Context } from '../context';
+import { Refusal } from '../refusal';
+import type { Api } from './routing';
+
+const bearerToken = (request: FastifyRequest): string =>
+  /^Bearer +(.+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '';
+
+/** Checks the token and permission of every route before its body is read. A route must say who may call it. */
+export function guardRoutes(api: Api, context: Context): void {
+  const ingestKeyHash = Buffer.from(hashToken(context.settings.ingestKey));
+
+  api.decorateRequest('actor');
+
+  api.addHook('onRoute', ({ config, url }) => {
+    if (!config?.access) throw new Error(`${url} does not say who may call it`);
+  });
+
+  api.addHook('onRequest', async (request, reply) => {
+    void reply.header('cache-control', 'no-store');
+    const { access = [] } = request.routeOptions.config;
+    if (access === 'public') return;
+
+    if (access === 'platform') {
+      if (timingSafeEqual(Buffer.from(hashToken(bearerToken(request))), ingestKeyHash)) return;
+      throw new Refusal('invalid_ingest_key', 'The ingest key is missing or wrong');
+    }
+
+    const actor = await findActor(context, bearerToken(request));
+    if (!actor) throw new Refusal('session_expired', 'Session expired');
+    if (access !== 'admin' && !isAllowed(actor.permissions, access))
+      throw new Refusal('no_access', 'No access');
+    request.actor = actor;
+  });
+}

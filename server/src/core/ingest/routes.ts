@@ -1,0 +1,54 @@
+import { z } from 'zod';
+import type { Context } from '../context';
+import type { Routes } from '../http/routing';
+import { invalidField } from '../refusal';
+import { RESOURCES } from '../../start/resources';
+import {
+  ingest,
+  type IngestRecord,
+  IngestReply,
+  problemsIn,
+  type RecordProblem,
+  refuseProblems,
+  type Resource,
+} from './resource';
+
+const MAX_BYTES = 20 * 1024 * 1024;
+const MAX_PROBLEMS = 10_000;
+
+const Batch = z.object({ records: z.array(z.unknown()) });
+
+/** Parses record by record, so that a batch of rubbish is given up before its problems fill the memory. */
+async function readBatch(context: Context, resource: Resource, body: unknown): Promise<IngestRecord[]> {
+  const batch = Batch.safeParse(body);
+  if (!batch.success) throw invalidField('records', 'Send { "records": [...] }');
+
+  const records: (IngestRecord | undefined)[] = [];
+  const problems: RecordProblem[] = [];
+  for (const [index, sent] of batch.data.records.entries()) {
+    const { data, error } = resource.record.safeParse(sent);
+    records.push(data);
+    for (const { path, message } of error?.issues ?? []) problems.push([index, path.join('.'), message]);
+    if (problems.length >= MAX_PROBLEMS) break;
+  }
+  // The other records' problems are named too, so that one correction is enough.
+  if (problems.length > 0)
+    refuseProblems(problems.concat(await problemsIn(context, context.db, resource, records)));
+  return records.filter((record) => record !== undefined);
+}
+
+export const ingestRoutes: Routes = (api, context) => {
+  for (const resource of RESOURCES) {
+    api.post(
+      `/ingest/${resource.name}`,
+      {
+        config: { access: 'platform' },
+        bodyLimit: MAX_BYTES,
+        // The schema describes the body, which `readBatch` checks.
+        validatorCompiler: () => () => true,
+        schema: { body: z.object({ records: z.array(resource.record) }), response: { 200: IngestReply } },
+      },
+      async ({ body }) => ingest(context, resource, await readBatch(context, resource, body)),
+    );
+  }
+};

@@ -1,5 +1,0 @@
-import type { Ingested, Time } from '../db/columns';
-
-export interface DeviceTables {
-  devices: Ingested & { serial: string; merchantId: string; online: boolean; lastSeenAt: Time };
-}

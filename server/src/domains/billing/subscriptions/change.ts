@@ -1,0 +1,100 @@
+import type { Subscription, SubscriptionEdit } from '@payments-admin/contract';
+import type { Actor } from '../../../core/sessions/sessions';
+import type { Context } from '../../../core/context';
+import { requireVersion, saveEdit } from '../../../core/db/edits';
+import type { Row, Tx } from '../../../core/db/tables';
+import { transact } from '../../../core/db/transact';
+import { announceMerchant, auditMerchant, saveMerchant } from '../../merchants/changes';
+import { lockMerchant } from '../../merchants/read';
+import { tellPlatform } from '../../../core/platform/commands';
+import { notFound, Refusal } from '../../../core/refusal';
+import { requireActiveAddOns, requireActivePlan, requireUsableCoupon } from './offers';
+import { selectSubscription } from './read';
+
+type SubscriptionRow = Row<'subscriptions'>;
+
+const lockSubscription = (tx: Tx, merchantId: string): Promise<SubscriptionRow | undefined> =>
+  tx
+    .selectFrom('subscriptions')
+    .selectAll()
+    .where('merchantId', '=', merchantId)
+    .forUpdate()
+    .executeTakeFirst();
+
+async function lockRunning(tx: Tx, merchantId: string): Promise<SubscriptionRow> {
+  const current = await lockSubscription(tx, merchantId);
+  if (!current) throw notFound('subscription');
+  if (current.status === 'cancelled') throw new Refusal('conflict', 'This subscription has been cancelled');
+  return current;
+}
+
+async function saveSubscription(
+  context: Context,
+  tx: Tx,
+  actor: Actor,
+  current: SubscriptionRow,
+  { values, reason }: { values: Partial<SubscriptionRow>; reason?: string | null },
+): Promise<Subscription> {
+  const at = context.clock.now();
+  const changes = await saveEdit(tx, { table: 'subscriptions', key: ['merchantId'], current, values, at });
+  const subscription = await selectSubscription(tx, current.merchantId).executeTakeFirstOrThrow();
+  if (changes) {
+    const action = changes.status ? 'subscription.cancel' : 'subscription.update';
+    await auditMerchant(context, tx, actor, { action, targetId: current.merchantId, changes, reason });
+    await tellPlatform(context, tx, 'subscription.updated', subscription);
+  }
+  return subscription;
+}
+
+/** What the merchant already has may stay, even if it has since expired or been withdrawn. */
+export const changeSubscription = (
+  context: Context,
+  actor: Actor,
+  merchantId: string,
+  { version, planId, couponId, ...edit }: SubscriptionEdit,
+): Promise<Subscription> =>
+  transact(context.db, async (tx) => {
+    const merchant = await lockMerchant(tx, merchantId);
+    const current = await lockRunning(tx, merchantId);
+    const wanted = new Set(edit.addOnIds ?? current.addOnIds);
+    const added = [...wanted].filter((id) => !current.addOnIds.includes(id));
+    const addOnIds = [...current.addOnIds.filter((id) => wanted.has(id)), ...added];
+    const isNewPlan = planId !== undefined && planId !== current.planId;
+
+    if (isNewPlan) await requireActivePlan(tx, planId);
+    await requireActiveAddOns(tx, added);
+    if (couponId && couponId !== current.couponId)
+      await requireUsableCoupon(tx, couponId, context.clock.now());
+    requireVersion(current, version);
+
+    if (isNewPlan && (await saveMerchant(context, tx, merchant, { planId }))) {
+      await announceMerchant(context, tx, merchantId);
+    }
+    return saveSubscription(context, tx, actor, current, { values: { planId, addOnIds, couponId } });
+  });
+
+export const cancelSubscription = (
+  context: Context,
+  actor: Actor,
+  merchantId: string,
+  reason: string | null,
+): Promise<Subscription> =>
+  transact(context.db, async (tx) =>
+    saveSubscription(context, tx, actor, await lockRunning(tx, merchantId), {
+      values: { status: 'cancelled' },
+      reason,
+    }),
+  );
+
+/** Moves a running subscription to the plan just set on its merchant, so that the two agree. */
+export async function followMerchantPlan(
+  context: Context,
+  tx: Tx,
+  actor: Actor,
+  merchantId: string,
+  planId: string,
+): Promise<void> {
+  const current = await lockSubscription(tx, merchantId);
+  if (!current || current.status === 'cancelled') return;
+  await saveSubscription(context, tx, actor, current, { values: { planId } });
+}

@@ -1,0 +1,70 @@
+import { ACCESS, Partner, PartnerFields, PartnerQuery, PriceMinor, RecordId } from '@payments-admin/contract';
+import { sql } from 'kysely';
+import { containing, matching } from '../../../core/db/expressions';
+import { fetchPage } from '../../../core/db/paging';
+import type { Routes } from '../../../core/http/routing';
+import { defineResource, IngestRecord } from '../../../core/ingest/resource';
+import { mergeKept } from '../../../core/records/ingest';
+import type { RecordKind } from '../../../core/records/kind';
+import { routeOptions } from '../../../core/records/route-options';
+import { recordStore } from '../../../core/records/store';
+
+const balanceMinor = sql<number>`partners.earned_minor - (
+  select coalesce(sum(amount_minor), 0) from payouts where partner_id = partners.id and status <> 'cancelled'
+)`;
+const openFlags = sql<number>`(select count(*) from fraud_flags where partner_id = partners.id and not resolved)`;
+
+export const PARTNERS: RecordKind<'partners', Partner> = {
+  table: 'partners',
+  thing: 'partner',
+  audience: ACCESS.growth,
+  select: (db) =>
+    db
+      .selectFrom('partners')
+      .leftJoin('tiers', 'tiers.id', 'partners.tierId')
+      .select([
+        'partners.id',
+        'partners.name',
+        'email',
+        'tierId',
+        'tiers.name as tierName',
+        'partners.version',
+      ])
+      .select(['earnedMinor', balanceMinor.as('balanceMinor'), openFlags.as('openFlags')]),
+  tellsPlatform: true,
+  constraints: { partners_tier_id_fkey: ['tierId', 'No such tier'] },
+};
+
+export const partnerRoutes: Routes = (api, context) => {
+  const partners = recordStore(context, PARTNERS);
+  const route = routeOptions(context.db, PARTNERS, Partner);
+
+  api.get('/partners', route.list(PartnerQuery), ({ query }) =>
+    fetchPage(
+      partners
+        .all()
+        .where(matching({ tierId: query.tierId }))
+        .where(containing(query.q, 'partners.name', 'email')),
+      { list: 'partners', direction: 'asc', by: { 'partners.name': 'text', 'partners.id': 'text' } },
+      query,
+    ),
+  );
+  api.get('/partners/:id', route.read, ({ params }) => partners.read(params.id));
+  api.post('/partners', route.create(PartnerFields), ({ actor, body }) => partners.create(actor, body));
+  api.patch('/partners/:id', route.edit(PartnerFields), ({ actor, params, body }) =>
+    partners.edit(actor, params.id, body),
+  );
+};
+
+export const partnerResource = defineResource({
+  name: 'partners',
+  record: IngestRecord.extend({ id: RecordId, ...PartnerFields.shape, earnedMinor: PriceMinor }),
+  references: { tierId: 'tiers' },
+  async write(tx, records) {
+    const written = await mergeKept(tx, PARTNERS, records, (record, current) => {
+      const { email = current?.email ?? null, tierId = current?.tierId ?? null } = record;
+      return { ...record, email, tierId };
+    });
+    return written.length;
+  },
+});

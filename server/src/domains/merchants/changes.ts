@@ -1,0 +1,37 @@
+import { ACCESS, type AdminUser, type MerchantDetail } from '@payments-admin/contract';
+import { type AuditNote, writeAudit } from '../../core/audit/log';
+import type { Context } from '../../core/context';
+import { type Changes, saveEdit } from '../../core/db/edits';
+import type { Row, Tx } from '../../core/db/tables';
+import { tellPlatform } from '../../core/platform/commands';
+import { reindexMerchants } from './search/reindex';
+import { readMerchant } from './read';
+
+type MerchantRow = Row<'merchants'>;
+
+export async function saveMerchant(
+  { clock }: Context,
+  tx: Tx,
+  current: MerchantRow,
+  values: Partial<MerchantRow>,
+): Promise<Changes | null> {
+  const changes = await saveEdit(tx, { table: 'merchants', key: ['id'], current, values, at: clock.now() });
+  if (changes) await reindexMerchants(tx, [current.id]);
+  return changes;
+}
+
+/** Adds an entry to the merchant's History. */
+export const auditMerchant = (
+  context: Context,
+  tx: Tx,
+  admin: AdminUser | null,
+  note: Omit<AuditNote, 'audience' | 'targetType'>,
+): Promise<void> =>
+  writeAudit(context, tx, admin, { ...note, targetType: 'merchant', audience: ACCESS.merchants });
+
+/** Tells the platform how the merchant now stands, and returns that. */
+export async function announceMerchant(context: Context, tx: Tx, id: string): Promise<MerchantDetail> {
+  const merchant = await readMerchant(tx, id);
+  await tellPlatform(context, tx, 'merchant.updated', merchant);
+  return merchant;
+}

@@ -1,0 +1,88 @@
+import {
+  type MerchantDetail,
+  type MerchantEdit,
+  type NewMerchant,
+  PHONE_PROBLEM,
+  readPhone,
+} from '@payments-admin/contract';
+import type { Actor } from '../../core/sessions/sessions';
+import type { Context } from '../../core/context';
+import { changesBetween, requireVersion } from '../../core/db/edits';
+import { transact } from '../../core/db/transact';
+import { invalidField, Refusal } from '../../core/refusal';
+import { reindexMerchants } from './search/reindex';
+import { followMerchantPlan } from '../billing/subscriptions/change';
+import { requireActivePlan } from '../billing/subscriptions/offers';
+import { announceMerchant, auditMerchant, saveMerchant } from './changes';
+import { lockMerchant, readMerchant } from './read';
+
+function toE164(phone: string, country: string): string {
+  const number = readPhone(phone, country);
+  if (!number) throw invalidField('phone', PHONE_PROBLEM);
+  return number;
+}
+
+/** The app chooses the id, so a request that is sent twice makes one merchant. */
+export function createMerchant(
+  context: Context,
+  actor: Actor,
+  id: string,
+  form: NewMerchant,
+): Promise<MerchantDetail> {
+  const values = { ...form, phone: toE164(form.phone, form.country), planId: form.planId ?? null };
+  const now = context.clock.now();
+
+  return transact(context.db, async (tx) => {
+    // A repeat is answered even if its plan has been withdrawn since.
+    const isRepeat = await tx.selectFrom('merchants').select('id').where('id', '=', id).executeTakeFirst();
+    if (values.planId && !isRepeat) await requireActivePlan(tx, values.planId);
+    const created = await tx
+      .insertInto('merchants')
+      .values({
+        id,
+        ...values,
+        status: 'draft',
+        kycStatus: 'not_started',
+        createdAt: now,
+        stepChangedAt: now,
+      })
+      .onConflict((conflict) => conflict.column('id').doNothing())
+      .returning('id')
+      .executeTakeFirst();
+
+    if (!created) {
+      const existing = await readMerchant(tx, id);
+      if (Object.keys(changesBetween(existing, values)).length === 0) return existing;
+      throw new Refusal('conflict', 'A merchant with this ID already exists, with other details');
+    }
+    await reindexMerchants(tx, [id]);
+    await auditMerchant(context, tx, actor, { action: 'merchant.create', targetId: id });
+    return announceMerchant(context, tx, id);
+  });
+}
+
+export function editMerchant(
+  context: Context,
+  actor: Actor,
+  id: string,
+  { version, ...values }: MerchantEdit,
+): Promise<MerchantDetail> {
+  return transact(context.db, async (tx) => {
+    const current = await lockMerchant(tx, id);
+    // An ingested number that does not parse may stay as it is.
+    const phone =
+      values.phone === undefined || values.phone === current.phone
+        ? undefined
+        : toE164(values.phone, values.country ?? current.country);
+    if (values.planId && values.planId !== current.planId) await requireActivePlan(tx, values.planId);
+    requireVersion(current, version);
+
+    // A region belongs to its country, and payments without one take the merchant's.
+    const region = values.country && values.country !== current.country ? null : undefined;
+    const changes = await saveMerchant(context, tx, current, { ...values, phone, region });
+    if (!changes) return readMerchant(tx, id);
+    await auditMerchant(context, tx, actor, { action: 'merchant.update', targetId: id, changes });
+    if (changes.planId && values.planId) await followMerchantPlan(context, tx, actor, id, values.planId);
+    return announceMerchant(context, tx, id);
+  });
+}

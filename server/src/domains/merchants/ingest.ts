@@ -1,0 +1,94 @@
+import {
+  anyText,
+  Email,
+  isOutOfService,
+  KycStatus,
+  MerchantName,
+  MerchantStatus,
+  readPhone,
+  RecordId,
+  requiredText,
+  TimestampInput,
+} from '@payments-admin/contract';
+import { z } from 'zod';
+import type { Row } from '../../core/db/tables';
+import { defineResource, IngestRecord } from '../../core/ingest/resource';
+import { mergeNewer, upsertNewer } from '../../core/ingest/upsert';
+import { CountryInput } from '../places/countries';
+import { readRegion } from '../places/regions';
+import { reindexMerchants } from './search/reindex';
+
+const MerchantRecord = IngestRecord.extend({
+  id: RecordId,
+  legalName: MerchantName,
+  tradingName: MerchantName,
+  email: Email,
+  phone: anyText(100).nullish(),
+  country: CountryInput,
+  region: anyText(100).nullish(),
+  status: MerchantStatus,
+  published: z.boolean().nullish(),
+  planId: RecordId.nullish(),
+  kycStatus: KycStatus,
+  registrationStep: z.int().min(0).max(100).nullish(),
+  createdAt: TimestampInput,
+});
+type MerchantRecord = z.infer<typeof MerchantRecord>;
+
+/** An optional field that is left out keeps its value; null or blank clears it. */
+const sentOrKept = (sent: string | null | undefined, kept: string | null | undefined): string | null =>
+  (sent === undefined ? kept : sent) || null;
+
+/** The platform's record, less whatever would undo a decision made here. */
+function toMerchantRow(record: MerchantRecord, current: Row<'merchants'> | undefined) {
+  // Closing a suspended merchant lifts nothing.
+  const status = current?.statusBeforeHold && record.status !== 'closed' ? current.status : record.status;
+  const isRejectedByCase = current?.kycSetByCase && current.kycStatus === 'rejected';
+  const mayBePublished = !isOutOfService(status) && !current?.keptUnpublished && !isRejectedByCase;
+  const phone = sentOrKept(record.phone, current?.phone);
+  const registrationStep = record.registrationStep ?? current?.registrationStep ?? 0;
+  return {
+    ...record,
+    status,
+    published: mayBePublished && (record.published ?? current?.published ?? false),
+    phone: phone && (readPhone(phone, record.country) ?? phone),
+    region: readRegion(
+      record.country,
+      sentOrKept(record.region, current?.country === record.country ? current.region : null),
+    ),
+    planId: sentOrKept(record.planId, current?.planId),
+    kycStatus: current?.kycSetByCase ? current.kycStatus : record.kycStatus,
+    reportedKycStatus: record.kycStatus,
+    registrationStep,
+    stepChangedAt: registrationStep === current?.registrationStep ? current.stepChangedAt : record.updatedAt,
+  };
+}
+
+export const merchantResource = defineResource({
+  name: 'merchants',
+  record: MerchantRecord,
+  references: { planId: 'plans' },
+  async write(tx, records) {
+    const written = await mergeNewer(tx, { table: 'merchants', key: ['id'] }, records, toMerchantRow);
+    const ids = written.map(({ id }) => id);
+    await reindexMerchants(tx, ids);
+    return ids.length;
+  },
+});
+
+export const paymentSetupResource = defineResource({
+  name: 'payment-setups',
+  record: IngestRecord.extend({
+    merchantId: RecordId,
+    processorAccountId: requiredText(200),
+    payoutsEnabled: z.boolean(),
+    chargesEnabled: z.boolean(),
+  }),
+  references: { merchantId: 'merchants' },
+  async write(tx, records) {
+    const written = await upsertNewer(tx, { table: 'paymentSetups', key: ['merchantId'] }, records);
+    const ids = written.map(({ merchantId }) => merchantId);
+    await reindexMerchants(tx, ids);
+    return ids.length;
+  },
+});

@@ -1,0 +1,169 @@
+import { afterEach, describe, expect, test } from 'vitest';
+import { refusal, startConsole } from '../../../test/console';
+import { startMailServer } from '../../../test/mail-server';
+import { aPlan, aSubscription, uniqueId } from '../../../test/records';
+import { DAY } from '../../core/time';
+
+const mailServer = await startMailServer();
+const { context, clock, platform, signIn, ingest, addMerchant, runJobs } = await startConsole({
+  mailer: mailServer.mailer,
+});
+const admin = await signIn(['merchants']);
+await ingest('plans', aPlan({ id: 'standard' }), aPlan({ id: 'retired', active: false }));
+
+afterEach(() => {
+  platform.behave();
+  mailServer.refuseWith = undefined;
+  context.mailer = mailServer.mailer;
+});
+
+async function aRecipient(fields) {
+  const email = `${uniqueId('shop')}@merchant.example`;
+  const id = await addMerchant({ email, ...fields });
+  return {
+    id,
+    inbox: () => mailServer.to(email),
+    mails: async () => (await admin.read(`/merchants/${id}/mails`)).items,
+    sendEmail: (planId = 'standard') => admin.post(`/merchants/${id}/subscription-emails`, { planId }),
+    sendLink: (link) =>
+      admin.post(`/merchants/${id}/payment-links`, {
+        id: `link_${id}`,
+        amountMinor: 12_550,
+        description: 'Card reader',
+        ...link,
+      }),
+  };
+}
+
+describe('a subscription email', () => {
+  test('is queued, delivered once, and audited', async () => {
+    const merchant = await aRecipient();
+    expect((await merchant.sendEmail()).body).toMatchObject({ status: 'queued' });
+    await runJobs();
+    await runJobs();
+
+    expect(merchant.inbox()).toMatchObject([
+      { subject: 'Subscribe to Standard', text: expect.stringContaining('£49.00 a month') },
+    ]);
+    expect(await merchant.mails()).toMatchObject([{ status: 'sent', problem: null }]);
+    expect((await admin.read(`/audit?targetId=${merchant.id}`)).items).toMatchObject([
+      { action: 'subscription_email.create' },
+    ]);
+  });
+
+  test('tells of a failed payment, even on a plan that is no longer sold', async () => {
+    const merchant = await aRecipient();
+    expect(await merchant.sendEmail('retired')).toMatchObject(refusal(422, 'invalid'));
+    await ingest(
+      'subscriptions',
+      aSubscription({ merchantId: merchant.id, planId: 'retired', status: 'failed' }),
+    );
+
+    const { body } = await merchant.sendEmail('retired');
+    expect(body.body).toContain('did not go through');
+    expect((await admin.read('/failed-memberships')).items).toMatchObject([
+      { lastEmailedAt: body.createdAt },
+    ]);
+  });
+
+  test('keeps a name with markup and line breaks as text', async () => {
+    const merchant = await aRecipient({ tradingName: '<b>Fish</b>, "Chips"\r\nBcc: other@merchant.example' });
+    await merchant.sendEmail();
+    await runJobs();
+
+    const name = '<b>Fish</b>, "Chips" Bcc: other@merchant.example';
+    const [mail] = merchant.inbox();
+    expect(mail.recipients).toHaveLength(1);
+    expect(mail).toMatchObject({ html: false, to: { value: [{ name }] } });
+    expect(mail.headers.has('bcc')).toBe(false);
+    expect(mail.text).toContain(`Hello ${name},`);
+  });
+
+  test('waits out a mail server that is away', async () => {
+    const merchant = await aRecipient();
+    await mailServer.stop();
+    await merchant.sendEmail();
+    await runJobs();
+    expect(await merchant.mails()).toMatchObject([
+      { status: 'queued', problem: expect.stringContaining('cannot be reached') },
+    ]);
+
+    await mailServer.start();
+    await runJobs();
+    expect(await merchant.mails()).toMatchObject([{ status: 'sent', problem: null }]);
+  });
+
+  test.each([
+    [550, 'failed'],
+    [451, 'queued'],
+  ])('that is answered %i is %s, and failed after a day', async (code, status) => {
+    const merchant = await aRecipient();
+    mailServer.refuseWith = code;
+    await merchant.sendEmail();
+    await runJobs();
+    expect(await merchant.mails()).toMatchObject([{ status, problem: `The mail server answered ${code}` }]);
+
+    clock.advance(DAY + 1);
+    await runJobs();
+    expect(await merchant.mails()).toMatchObject([{ status: 'failed' }]);
+  });
+});
+
+describe('a payment link', () => {
+  test('is made by the platform and mailed, once however often it is sent', async () => {
+    const merchant = await aRecipient();
+    const [{ body: link }, { body: repeat }] = await Promise.all([merchant.sendLink(), merchant.sendLink()]);
+    await runJobs();
+
+    expect(link.url).toBe(`https://pay.example/${link.id}`);
+    expect(repeat).toEqual(link);
+    expect(platform.received('payment_link.create', link.id)[0].data).toEqual({
+      id: link.id,
+      merchantId: merchant.id,
+      amountMinor: 12_550,
+      currency: 'GBP',
+      description: 'Card reader',
+    });
+    expect(merchant.inbox()).toMatchObject([
+      { subject: 'Payment request for £125.50', text: expect.stringContaining(link.url) },
+    ]);
+    expect(await merchant.sendLink({ amountMinor: 1 })).toMatchObject(refusal(409, 'conflict'));
+  });
+
+  test.each([{ status: 500 }, { body: 'fine' }, { body: { url: 'javascript:alert(1)' } }])(
+    'is asked for again after the answer %j',
+    async (answer) => {
+      const merchant = await aRecipient();
+      platform.answer = () => answer;
+      const { body: link } = await merchant.sendLink();
+      expect(link).toMatchObject({ url: null, mailId: null });
+
+      platform.behave();
+      await runJobs();
+      expect(merchant.inbox()).toHaveLength(1);
+      expect(platform.received('payment_link.create', link.id).map(({ webhookId }) => webhookId)).toEqual([
+        link.id,
+        link.id,
+      ]);
+    },
+  );
+
+  test.each([{ amountMinor: 0 }, { amountMinor: 1.5 }, { description: ' ' }])(
+    'with %o is refused',
+    async (link) => {
+      const merchant = await aRecipient();
+      expect(await merchant.sendLink(link)).toMatchObject(refusal(422, 'invalid'));
+      expect((await admin.read(`/merchants/${merchant.id}/payment-links`)).items).toEqual([]);
+    },
+  );
+});
+
+test('with no mail server, an email is refused with the cause and a link is only made', async () => {
+  const merchant = await aRecipient();
+  context.mailer = null;
+  expect(await merchant.sendEmail()).toMatchObject(
+    refusal(409, 'conflict', { message: expect.stringContaining('SMTP_URL') }),
+  );
+  expect((await merchant.sendLink()).body).toMatchObject({ url: expect.any(String), mailId: null });
+  expect(await merchant.mails()).toEqual([]);
+});

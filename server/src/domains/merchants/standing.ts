@@ -1,0 +1,105 @@
+import {
+  type AdminUser,
+  isOutOfService,
+  type MerchantDetail,
+  type PublishBlocker,
+  publishBlockers,
+  type StandingChange,
+  standingChangesFor,
+} from '@payments-admin/contract';
+import type { Actor } from '../../core/sessions/sessions';
+import type { Context } from '../../core/context';
+import type { Row, Tx } from '../../core/db/tables';
+import { transact } from '../../core/db/transact';
+import { Refusal } from '../../core/refusal';
+import { announceMerchant, auditMerchant, saveMerchant } from './changes';
+import { lockMerchant, readMerchant } from './read';
+
+type MerchantRow = Row<'merchants'>;
+
+function requirePublishable(merchant: MerchantDetail): void {
+  const explanations: Record<PublishBlocker, string> = {
+    kyc: 'KYC is not approved',
+    charges: 'charges are not enabled',
+    standing: `the merchant is ${merchant.status}`,
+  };
+  const unmet = publishBlockers(merchant).map((blocker) => explanations[blocker]);
+  if (unmet.length > 0) {
+    throw new Refusal('publish_blocked', `Cannot publish: ${new Intl.ListFormat('en-GB').format(unmet)}`);
+  }
+}
+
+/**
+ * Unpublishes a locked merchant, saving `alongside` in the same step. If an admin did it, only an admin can publish
+ * it again.
+ */
+export async function unpublish(
+  context: Context,
+  tx: Tx,
+  admin: AdminUser | null,
+  merchant: MerchantRow,
+  { reason, alongside }: { reason: string | null; alongside?: Partial<MerchantRow> },
+): Promise<void> {
+  const keptUnpublished = merchant.keptUnpublished || admin !== null;
+  await saveMerchant(context, tx, merchant, { ...alongside, published: false, keptUnpublished });
+  if (merchant.published) {
+    await auditMerchant(context, tx, admin, { action: 'merchant.unpublish', targetId: merchant.id, reason });
+  }
+}
+
+export function setPublished(
+  context: Context,
+  actor: Actor,
+  id: string,
+  { published, reason }: { published: boolean; reason: string | null },
+): Promise<MerchantDetail> {
+  return transact(context.db, async (tx) => {
+    const current = await lockMerchant(tx, id);
+    const merchant = await readMerchant(tx, id);
+    if (published) requirePublishable(merchant);
+    if (published === current.published) return merchant;
+
+    if (published) {
+      await saveMerchant(context, tx, current, { published, keptUnpublished: false, status: 'active' });
+      await auditMerchant(context, tx, actor, { action: 'merchant.publish', targetId: id, reason });
+    } else {
+      await unpublish(context, tx, actor, current, { reason });
+    }
+    return announceMerchant(context, tx, id);
+  });
+}
+
+function statusInService({ status, statusBeforeHold, kycStatus }: MerchantRow): MerchantRow['status'] {
+  if (!isOutOfService(status)) return status;
+  // The platform's own suspension does not say what came before it.
+  return statusBeforeHold ?? (kycStatus === 'approved' ? 'active' : 'registered');
+}
+
+export function changeStanding(
+  context: Context,
+  actor: Actor,
+  id: string,
+  change: StandingChange,
+  reason: string,
+): Promise<MerchantDetail> {
+  return transact(context.db, async (tx) => {
+    const current = await lockMerchant(tx, id);
+    if (!standingChangesFor(current.status).includes(change)) {
+      throw new Refusal('conflict', `Cannot ${change} this merchant: it is ${current.status}`);
+    }
+
+    const inService = statusInService(current);
+    const status = ({ suspend: 'suspended', close: 'closed', reinstate: inService } as const)[change];
+    if (change === 'reinstate') {
+      await saveMerchant(context, tx, current, { status, statusBeforeHold: null });
+    } else {
+      await unpublish(context, tx, actor, current, {
+        reason,
+        alongside: { status, statusBeforeHold: inService },
+      });
+    }
+    const changes = { status: { before: current.status, after: status } };
+    await auditMerchant(context, tx, actor, { action: `merchant.${change}`, targetId: id, reason, changes });
+    return announceMerchant(context, tx, id);
+  });
+}

@@ -1,0 +1,15 @@
+import type { Permission } from '@payments-admin/contract';
+import type { Time } from '../../core/db/columns';
+
+export interface NotificationTables {
+  notifications: {
+    id: string;
+    eventKey: string;
+    title: string;
+    body: string;
+    targetRoute: string;
+    audience: Permission[];
+    createdAt: Time;
+  };
+  notificationReads: { adminId: string; notificationId: string };
+}

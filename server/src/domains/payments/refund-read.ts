@@ -1,0 +1,43 @@
+import type { Page, Refund, RefundQuery } from '@payments-admin/contract';
+import type { Actor } from '../../core/sessions/sessions';
+import { matching } from '../../core/db/expressions';
+import { fetchPage, type ListOrder } from '../../core/db/paging';
+import type { Db } from '../../core/db/tables';
+import { notFound } from '../../core/refusal';
+
+export const selectRefunds = (db: Db) =>
+  db
+    .selectFrom('refunds')
+    .innerJoin('transactions', 'transactions.id', 'refunds.transactionId')
+    .leftJoin('admins', 'admins.id', 'refunds.adminId')
+    .selectAll('refunds')
+    .select(['transactions.currency', 'admins.name as adminName']);
+
+export const newestRefundsFirst = (list: string): ListOrder => ({
+  list,
+  direction: 'desc',
+  by: { 'refunds.createdAt': 'timestamptz', 'refunds.id': 'text' },
+});
+
+export const readRefund = (db: Db, id: string): Promise<Refund> =>
+  selectRefunds(db)
+    .where('refunds.id', '=', id)
+    .executeTakeFirstOrThrow(() => notFound('refund'));
+
+export const refundsOf = (db: Db, transactionId: string): Promise<Refund[]> =>
+  selectRefunds(db)
+    .where('transactionId', '=', transactionId)
+    .orderBy('refunds.createdAt')
+    .orderBy('refunds.id')
+    .execute();
+
+export function listRefunds(
+  db: Db,
+  actor: Actor,
+  transactionId: string,
+  query: RefundQuery,
+): Promise<Page<Refund>> {
+  const madeWithKey = query.key === undefined ? {} : { adminId: actor.id, idempotencyKey: query.key };
+  const found = selectRefunds(db).where(matching({ transactionId, ...madeWithKey }));
+  return fetchPage(found, newestRefundsFirst('refunds'), query);
+}

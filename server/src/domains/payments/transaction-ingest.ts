@@ -1,0 +1,96 @@
+import {
+  AmountMinor,
+  anyText,
+  Currency,
+  optionalText,
+  PriceMinor,
+  RecordId,
+  requiredText,
+  TimestampInput,
+  TransactionSource,
+} from '@payments-admin/contract';
+import { sql } from 'kysely';
+import { z } from 'zod';
+import { followPayments } from '../reporting/rollup-upkeep';
+import { insertAll } from '../../core/db/bulk';
+import { isAnyOf } from '../../core/db/expressions';
+import type { Tx } from '../../core/db/tables';
+import { defineResource, IngestRecord, orDefault } from '../../core/ingest/resource';
+import { latestByKey, upsert } from '../../core/ingest/upsert';
+import { readCountry } from '../places/countries';
+import { readRegion } from '../places/regions';
+import { lockPayments } from './ledger';
+import { isNewerOrSettles } from './settling';
+
+const TransactionRecord = IngestRecord.extend({
+  id: RecordId,
+  merchantId: RecordId,
+  source: TransactionSource,
+  amountMinor: AmountMinor,
+  currency: Currency,
+  status: z.enum(['pending', 'succeeded', 'failed']),
+  country: optionalText(100),
+  region: optionalText(100),
+  isvFeeMinor: PriceMinor.nullable().default(null),
+  createdAt: TimestampInput,
+  events: z
+    .array(z.object({ type: requiredText(100), at: TimestampInput, detail: orDefault(anyText(1000), '') }))
+    .max(100)
+    .nullish(),
+});
+type TransactionRecord = z.infer<typeof TransactionRecord>;
+
+async function toRows(tx: Tx, records: TransactionRecord[]) {
+  const merchants = await tx
+    .selectFrom('merchants')
+    .select(['id', 'country', 'region'])
+    .where(
+      isAnyOf(
+        'id',
+        records.map(({ merchantId }) => merchantId),
+      ),
+    )
+    .execute();
+  const homes = new Map(merchants.map((merchant) => [merchant.id, merchant]));
+
+  return records.map(({ status, events: _, ...record }) => {
+    const country = readCountry(record.country ?? '') ?? null;
+    const home = homes.get(record.merchantId);
+    const region = readRegion(country, record.region) ?? (home?.country === country ? home.region : null);
+    return { ...record, outcome: status, country, region };
+  });
+}
+
+/** Events only accumulate, from late records too, so the platform may send all each time or only the new ones. */
+async function addEvents(tx: Tx, records: TransactionRecord[]): Promise<void> {
+  const events = records.flatMap(({ id, events }) =>
+    (events ?? []).map((event) => ({ transactionId: id, ...event })),
+  );
+  if (events.length > 0) await sql`${insertAll('timelineEvents', events)} on conflict do nothing`.execute(tx);
+}
+
+export const transactionResource = defineResource({
+  name: 'transactions',
+  record: TransactionRecord,
+  references: { merchantId: 'merchants' },
+  async write(tx, records) {
+    const rows = await toRows(tx, latestByKey(records, ['id'], isNewerOrSettles));
+    // New payments go in first. Every other then exists, and can be locked and read before it is replaced.
+    const addNew = sql<{
+      id: string;
+    }>`${insertAll('transactions', rows)} on conflict do nothing returning id`;
+    const written = new Set((await addNew.execute(tx)).rows.map(({ id }) => id));
+    const resent = rows.filter(({ id }) => !written.has(id));
+    const before = await lockPayments(
+      tx,
+      resent.map(({ id }) => id),
+    );
+    const held = new Map(before.map((row) => [row.id, { ...row, status: row.outcome }]));
+    const news = resent.filter((row) => isNewerOrSettles({ ...row, status: row.outcome }, held.get(row.id)));
+    for (const { id } of await upsert(tx, { table: 'transactions', key: ['id'] }, news)) written.add(id);
+
+    await addEvents(tx, records);
+    await followPayments(tx, [...written], before);
+    return written.size;
+  },
+});

@@ -1,6 +1,0 @@
-import type { PaymentLink } from '@payments-admin/contract';
-import type { Time } from '../db/columns';
-
-export interface PaymentLinkTables {
-  paymentLinks: Omit<PaymentLink, 'createdAt'> & { createdAt: Time };
-}

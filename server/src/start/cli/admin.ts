@@ -1,0 +1,93 @@
+import { text } from 'node:stream/consumers';
+import promptPassword from '@inquirer/password';
+import { Email, Permission, requiredText } from '@payments-admin/contract';
+import { Command } from 'commander';
+import QRCode from 'qrcode';
+import { z } from 'zod';
+import {
+  addAdmin,
+  listAdmins,
+  type Operator,
+  resetAdmin,
+  setEnabled,
+  setPermissions,
+} from '../../domains/team/admins';
+import { systemClock } from '../../core/context';
+import { SetupError } from '../../core/refusal';
+import { parsedWith } from './arguments';
+import { AdminEnvironment, readEnvironment } from './environment';
+import { openLiveDatabase } from './live';
+
+const email = parsedWith(Email);
+const permissions = parsedWith(
+  z
+    .string()
+    .transform((list) => [...new Set(list.toLowerCase().match(/[^\s,]+/g))])
+    .pipe(z.array(Permission)),
+);
+
+async function readPassword(): Promise<string> {
+  const password = process.stdin.isTTY
+    ? await promptPassword({ message: 'Password' }, { output: process.stderr })
+    : (await text(process.stdin)).replace(/\r?\n$/, '');
+  if (password.length < 12 || password.length > 1024)
+    throw new SetupError('The password must have 12 to 1,024 characters');
+  return password;
+}
+
+async function printEnrolment(uri: string): Promise<void> {
+  console.log(uri);
+  if (process.stdout.isTTY) console.log(await QRCode.toString(uri, { type: 'terminal', small: true }));
+}
+
+async function asOperator(task: (operator: Operator) => Promise<void>): Promise<void> {
+  const environment = readEnvironment(AdminEnvironment);
+  const { db, close } = await openLiveDatabase(environment.DATABASE_URL);
+  await task({ db, clock: systemClock, secretKey: environment.SECRET_KEY }).finally(close);
+}
+
+export function adminCommand(): Command {
+  const admin = new Command('admin').description('manage the admins of a live database');
+  const onEmail = (name: string, description: string): Command =>
+    admin.command(name).description(description).argument('<email>', "the admin's email", email);
+
+  onEmail('add', 'add an admin; reads the password from standard input or a prompt')
+    .requiredOption('--name <name>', 'shown in the audit log', parsedWith(requiredText(200)))
+    .requiredOption('--permissions <a,b>', Permission.options.join(', '), permissions)
+    .action((email: string, options: { name: string; permissions: Permission[] }) =>
+      asOperator(async (operator) =>
+        printEnrolment(await addAdmin(operator, { email, ...options, password: await readPassword() })),
+      ),
+    );
+
+  admin
+    .command('list')
+    .description('list the admins')
+    .action(() =>
+      asOperator(async (operator) => {
+        for (const { email, name, enabled, permissions } of await listAdmins(operator)) {
+          console.log([email, name, enabled ? 'enabled' : 'disabled', permissions.join()].join('\t'));
+        }
+      }),
+    );
+
+  onEmail('permissions', "replace an admin's permissions")
+    .argument('<a,b>', Permission.options.join(', '), permissions)
+    .action((email: string, granted: Permission[]) =>
+      asOperator((operator) => setPermissions(operator, email, granted)),
+    );
+
+  onEmail('reset', 'set a new password and authenticator secret, lift a lock and end every session').action(
+    (email: string) =>
+      asOperator(async (operator) => printEnrolment(await resetAdmin(operator, email, await readPassword()))),
+  );
+
+  onEmail('disable', 'end every session and refuse new ones').action((email: string) =>
+    asOperator((operator) => setEnabled(operator, email, false)),
+  );
+
+  onEmail('enable', 'let a disabled admin sign in again').action((email: string) =>
+    asOperator((operator) => setEnabled(operator, email, true)),
+  );
+  return admin;
+}

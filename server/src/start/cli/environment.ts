@@ -1,0 +1,91 @@
+import { Currency, Email } from '@payments-admin/contract';
+import { IANAZone } from 'luxon';
+import { z } from 'zod';
+import { SetupError } from '../../core/refusal';
+import { DAY, HOUR } from '../../core/time';
+
+const required = z.string('is required');
+const secret = required.min(32, 'must have at least 32 characters');
+
+const SECONDS_RULE = 'must be a whole number of seconds, up to 30 days';
+const seconds = z.coerce
+  .number(SECONDS_RULE)
+  .int(SECONDS_RULE)
+  .min(1, SECONDS_RULE)
+  .max(30 * DAY, SECONDS_RULE);
+
+const Networks = z.array(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]));
+
+const Shared = z.object({
+  REPORTING_TIME_ZONE: z
+    .string()
+    .refine((zone) => IANAZone.isValidZone(zone), 'must be an IANA time zone, like Europe/London')
+    .default('Europe/London'),
+  REPORTING_CURRENCY: Currency.default('GBP'),
+  LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info']).default('warn'),
+  TRUST_PROXY: z
+    .string()
+    .transform((list) => list.split(/[\s,]+/))
+    .refine(
+      (list) => Networks.safeParse(list).success,
+      'must list addresses or ranges, like 127.0.0.1,10.0.0.0/8',
+    )
+    .optional(),
+});
+
+export const DemoEnvironment = Shared.extend({
+  INGEST_KEY: z.string().default('demo-ingest-key'),
+  SESSION_TTL_SECONDS: seconds.default(HOUR),
+});
+
+export const AdminEnvironment = z.object({
+  DATABASE_URL: required.regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
+  SECRET_KEY: secret,
+});
+
+export const LiveEnvironment = Shared.extend({
+  ...AdminEnvironment.shape,
+  INGEST_KEY: secret,
+  PLATFORM_URL: required
+    .pipe(z.url({ protocol: /^https?$/, error: 'must be an http or https URL' }))
+    .refine(
+      (url) => !/^\w+:\/\/[^/?#]*@/.test(url),
+      'must not hold a user name or password: commands are signed',
+    ),
+  PLATFORM_SECRET: required.refine(
+    (value) => /^whsec_./.test(value) && z.base64().safeParse(value.slice('whsec_'.length)).success,
+    'must be whsec_ followed by base64',
+  ),
+  SESSION_TTL_SECONDS: seconds.default(8 * HOUR),
+  SMTP_URL: z.url({ protocol: /^smtps?$/, hostname: /./, error: 'must be an smtp or smtps URL' }).optional(),
+  MAIL_FROM: z
+    .string()
+    .refine(
+      (sender) => Email.safeParse(/<(.*)>$/.exec(sender)?.[1] ?? sender).success,
+      'must be an address, like Billing <billing@example.com>',
+    )
+    .optional(),
+}).refine(({ SMTP_URL, MAIL_FROM }) => !SMTP_URL || MAIL_FROM, {
+  path: ['MAIL_FROM'],
+  error: 'is required with SMTP_URL',
+});
+
+/** Stops with one line for each setting that is missing or bad. A blank setting counts as missing. */
+export function readEnvironment<Values>(schema: z.ZodType<Values>): Values {
+  const given = Object.entries(process.env).flatMap(([name, value]) =>
+    value?.trim() ? [[name, value.trim()]] : [],
+  );
+  const result = schema.safeParse(Object.fromEntries(given));
+  if (result.success) return result.data;
+  throw new SetupError(
+    result.error.issues.map(({ path, message }) => `${path.join()}: ${message}`).join('\n'),
+  );
+}
+
+export const settingsFrom = (environment: z.infer<typeof DemoEnvironment>) => ({
+  timeZone: environment.REPORTING_TIME_ZONE,
+  currency: environment.REPORTING_CURRENCY,
+  sessionTtlSeconds: environment.SESSION_TTL_SECONDS,
+  ingestKey: environment.INGEST_KEY,
+  trustedProxies: environment.TRUST_PROXY,
+});

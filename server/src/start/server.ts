@@ -1,0 +1,53 @@
+import type { FastifyInstance } from 'fastify';
+import { alignTrailingStarts } from '../domains/reporting/rollup-upkeep';
+import { forgetExpired } from '../core/sessions/housekeeping';
+import type { Context } from '../core/context';
+import type { Connection } from '../core/db/connection';
+import { checkHealth } from '../domains/health/checks';
+import { watchPlatform } from '../domains/health/watched-platform';
+import { buildApp } from '../core/http/app';
+import { JOBS } from './jobs';
+import { openJobQueue } from '../core/jobs/queue';
+import { forgetOldNotifications } from '../domains/notifications/read';
+import { repeat, type Stop } from '../core/repeat';
+
+/** The parts that differ between demo, live and tests. */
+export type Surroundings = Omit<Context, 'db' | 'listen' | 'jobs'>;
+
+export interface Server {
+  app: FastifyInstance;
+  context: Context;
+  /** Runs `task` now and then after every pause, until the server closes. */
+  every(name: string, pauseMs: number, task: () => Promise<unknown>): void;
+  /** Lets requests and jobs finish, then closes the database. */
+  close(): Promise<void>;
+}
+
+/** Puts a server together on a prepared database. It neither listens nor works in the background yet. */
+export async function assembleServer(connection: Connection, surroundings: Surroundings): Promise<Server> {
+  const jobs = await openJobQueue(connection, JOBS, surroundings.log);
+  const { db, listen } = connection;
+  const platform = watchPlatform(surroundings.platform, { ...surroundings, db });
+  const context: Context = { ...surroundings, db, listen, platform, jobs };
+  const app = buildApp(context);
+  const stops: Stop[] = [];
+
+  return {
+    app,
+    context,
+    every: (name, pauseMs, task) => void stops.push(repeat(name, pauseMs, context.log, task)),
+    async close() {
+      await Promise.all([app.close(), ...stops.map((stop) => stop())]);
+      await jobs.close();
+      await connection.close();
+    },
+  };
+}
+
+export function startBackgroundWork({ context, every }: Server): void {
+  every('jobs', 500, () => context.jobs.startDue(context));
+  every('health checks', 60_000, () => checkHealth(context));
+  every('rollups', 60_000, () => alignTrailingStarts(context));
+  every('housekeeping', 3_600_000, () => forgetExpired(context));
+  every('old notifications', 3_600_000, () => forgetOldNotifications(context));
+}
