@@ -1,8 +1,8 @@
 import { z } from 'zod';
-import { type Message, MessageBody } from './inbox';
-import type { AdminNotification } from './notifications';
-import type { RefusalCode } from './refusals';
-import { ClientKey, RecordId } from './values';
+import { type Message, MessageBody } from './inbox/conversations';
+import type { AdminNotification } from './notifications/notifications';
+import type { RefusalCode } from './core/refusals';
+import { ClientKey, RecordId } from './core/values';
 
 /** The close code for a bad token or a session that has ended. */
 export const SOCKET_SESSION_ENDED = 4401;

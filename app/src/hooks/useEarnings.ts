@@ -1,5 +1,5 @@
 import type { ReportQuery } from '@payments-admin/contract';
-import { listEarnings } from '@/api/analytics/analytics.api';
+import { listEarnings } from '@/api/reporting/reporting.api';
 import { usePagedList } from './usePagedList';
 
 export const useEarnings = (report: ReportQuery) =>

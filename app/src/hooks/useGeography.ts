@@ -4,7 +4,7 @@ import {
   getPlaceTrend,
   listPlaceMerchants,
   type PlaceMerchantFilters,
-} from '@/api/analytics/analytics.api';
+} from '@/api/reporting/reporting.api';
 import { useLiveInterval } from './useMetrics';
 import { usePagedList } from './usePagedList';
 import { useRead } from './useRead';

@@ -1,5 +1,5 @@
 import type { Filters, SegmentQuery } from '@payments-admin/contract';
-import { getMerchantOverview, listSegment } from '@/api/analytics/analytics.api';
+import { getMerchantOverview, listSegment } from '@/api/reporting/reporting.api';
 import { usePagedList } from './usePagedList';
 import { useRead } from './useRead';
 

@@ -1,4 +1,4 @@
-import { getServerInfo } from '@/api/auth/auth.api';
+import { getServerInfo } from '@/api/sessions/sessions.api';
 import { serverAddress, useSettings } from '@/stores/settings';
 import { useRead } from './useRead';
 

@@ -13,7 +13,7 @@ import { notificationsSection } from '@/screens/notifications/section';
 import { operationsSection } from '@/screens/operations/section';
 import { notFoundSection } from '@/screens/not-found/section';
 import { paymentsSection } from '@/screens/payments/section';
-import { referralsSection } from '@/screens/referrals/section';
+import { referralsSection } from '@/screens/growth/referrals/section';
 import { settingsSection } from '@/screens/settings/section';
 import type { Registry } from './types';
 

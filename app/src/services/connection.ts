@@ -1,7 +1,7 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import noop from 'lodash/noop';
 import { AppState } from 'react-native';
-import { pingServer } from '@/api/auth/auth.api';
+import { pingServer } from '@/api/sessions/sessions.api';
 import { onNetworkChange } from './network-changes';
 
 const OFFLINE_PING_MS = 3000;

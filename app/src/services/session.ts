@@ -3,7 +3,7 @@ import isEqual from 'lodash/isEqual';
 import noop from 'lodash/noop';
 import xor from 'lodash/xor';
 import { AppState } from 'react-native';
-import { getServerInfo, getSignedInAdmin, logOut, passChallenge } from '@/api/auth/auth.api';
+import { getServerInfo, getSignedInAdmin, logOut, passChallenge } from '@/api/sessions/sessions.api';
 import { onSessionRefusal } from '@/api/client';
 import { type DeviceSession, type SessionEnding, useSession } from '@/stores/session';
 import { serverAddress } from '@/stores/settings';

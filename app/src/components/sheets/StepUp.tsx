@@ -1,7 +1,7 @@
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { stepUp } from '@/api/auth/auth.api';
+import { stepUp } from '@/api/sessions/sessions.api';
 import { useSignedIn } from '@/stores/session';
 import { CodeEntry } from '../CodeEntry';
 import { IconTile } from '../Icon';

@@ -18,7 +18,7 @@ import { formatAgo, formatDate } from '@/lib/dates';
 import { describeStep, LAST_STEP, stepReached } from '@/lib/registration';
 import { useLinks } from '@/navigation/useLinks';
 import type { Tone } from '@/theme';
-import { SubscriptionEmailSheet } from '../merchants/outreach/SubscriptionEmailSheet';
+import { SubscriptionEmailSheet } from '../merchants/mail/SubscriptionEmailSheet';
 
 const TONES: Record<MembershipProblem, Tone> = { failed: 'danger', past_due: 'warning', stalled: 'neutral' };
 

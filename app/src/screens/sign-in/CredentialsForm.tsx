@@ -2,7 +2,7 @@ import { LoginRequest } from '@payments-admin/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
-import { logIn } from '@/api/auth/auth.api';
+import { logIn } from '@/api/sessions/sessions.api';
 import { isRefusal, Refusal } from '@/api/refusal';
 import {
   Banner,

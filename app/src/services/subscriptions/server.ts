@@ -1,4 +1,4 @@
-import { cancelSubscription, changeSubscription, getSubscription } from '@/api/merchants/subscription.api';
+import { cancelSubscription, changeSubscription, getSubscription } from '@/api/billing/billing.api';
 import { recordSource } from '@/api/records/records.api';
 import type { SubscriptionService } from './service';
 

@@ -8,7 +8,7 @@ import {
 import { useTranslation } from 'react-i18next';
 import { History, Labelled, type TimelineStep } from '@/components';
 import { useAllAddOns, useAllCoupons, useAllPlans } from '@/hooks/useAllPlans';
-import { Mails } from '../outreach/Mails';
+import { Mails } from '../mail/Mails';
 
 export function HistoryTab({ merchant }: { merchant: MerchantDetail }) {
   const { t } = useTranslation();

@@ -7,8 +7,8 @@ import {
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionBar, Button, MenuSheet } from '@/components';
-import { SendPaymentLink } from '../outreach/SendPaymentLink';
-import { SubscriptionEmailSheet } from '../outreach/SubscriptionEmailSheet';
+import { SendPaymentLink } from '../payment-links/SendPaymentLink';
+import { SubscriptionEmailSheet } from '../mail/SubscriptionEmailSheet';
 import { PublishBlockedSheet, PublishSheet, UnpublishSheet } from './PublishSheets';
 import { STANDING_LOOKS, StandingSheet } from './StandingSheet';
 

@@ -1,7 +1,7 @@
 import type { MerchantDetail } from '@payments-admin/contract';
 import { useTranslation } from 'react-i18next';
 import { EmptyState, Fact, Labelled, RowGroup, StatusPill } from '@/components';
-import { PaymentLinks } from '../outreach/PaymentLinks';
+import { PaymentLinks } from '../payment-links/PaymentLinks';
 
 export function PaymentsTab({ merchant: { id, paymentSetup } }: { merchant: MerchantDetail }) {
   const { t } = useTranslation();

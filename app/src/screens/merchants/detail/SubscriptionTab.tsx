@@ -8,7 +8,7 @@ import { useCancelSubscription, useSubscription } from '@/hooks/useSubscription'
 import { formatDate } from '@/lib/dates';
 import { useSignedIn } from '@/stores/session';
 import type { Tone } from '@/theme';
-import { SubscriptionEmailSheet } from '../outreach/SubscriptionEmailSheet';
+import { SubscriptionEmailSheet } from '../mail/SubscriptionEmailSheet';
 import { ChangeSubscriptionSheet } from './ChangeSubscriptionSheet';
 
 const TONES: Record<SubscriptionStatus, Tone> = {

@@ -1,0 +1,139 @@
+import {
+  AmountMinor,
+  type Partner,
+  type Payout,
+  type PayoutOutcome,
+  PayoutStatus,
+  typedAmount,
+} from '@payments-admin/contract';
+import { t } from 'i18next';
+import { z } from 'zod';
+import { partners, payouts, settlePayout } from '@/api/growth/referrals.api';
+import {
+  AmountField,
+  Avatar,
+  ConfirmSheet,
+  Fact,
+  Hero,
+  RowGroup,
+  StatusPill,
+  useSchemaForm,
+} from '@/components';
+import { useRecordWrite } from '@/hooks/useRecords';
+import { formatDate, formatDateTime } from '@/lib/dates';
+import {
+  chosen,
+  labelled,
+  type RecordAction,
+  RecordActions,
+  RecordField,
+  RecordForm,
+  type RecordFormProps,
+  type RecordProps,
+  RecordsScreen,
+  useMoney,
+} from '../../records';
+import { PartnerFact } from './PartnerFact';
+
+const TONES = { pending: 'warning', paid: 'success', cancelled: 'neutral' } as const;
+
+const statusName = (status: Payout['status']): string => t(`referrals.payouts.status.${status}`);
+export const payoutPill = ({ status }: Payout) => (
+  <StatusPill label={statusName(status)} tone={TONES[status]} />
+);
+
+function PayoutFacts({ record: payout }: RecordProps<Payout>) {
+  const { money } = useMoney();
+  return (
+    <>
+      <Hero label={t('records.amount')} figure={money(payout.amountMinor)} badge={payoutPill(payout)} />
+      <RowGroup>
+        <PartnerFact record={payout} />
+        <Fact label={t('referrals.payouts.recorded')} value={formatDateTime(payout.createdAt)} />
+      </RowGroup>
+    </>
+  );
+}
+
+function PayoutActions({ record: payout }: RecordProps<Payout>) {
+  const { money } = useMoney();
+  const settle = useRecordWrite(payouts, (outcome: PayoutOutcome) => settlePayout(payout.id, outcome));
+  const action = (verb: 'pay' | 'cancel', status: PayoutOutcome['status']): RecordAction => ({
+    label: t(`referrals.payouts.${verb}`),
+    destructive: verb === 'cancel',
+    sheet: (sheet) => (
+      <ConfirmSheet
+        message={t(`referrals.payouts.${verb}Message`, {
+          amount: money(payout.amountMinor),
+          partner: payout.partnerName,
+        })}
+        confirmLabel={t('records.confirm')}
+        savedMessage={statusName(status)}
+        onConfirm={() => settle({ status })}
+        {...sheet}
+      />
+    ),
+  });
+  return (
+    <RecordActions
+      when={payout.status === 'pending'}
+      actions={[action('cancel', 'cancelled'), action('pay', 'paid')]}
+    />
+  );
+}
+
+/** With a `partner`, it starts from their whole balance. */
+export function PayoutForm({ partner, ...props }: RecordFormProps<Payout> & { partner?: Partner }) {
+  const { currency, money, asTyped } = useMoney();
+  const form = useSchemaForm(
+    z.object({ partnerId: chosen(), amountMinor: typedAmount(currency).pipe(AmountMinor) }),
+    {
+      partnerId: partner?.id ?? null,
+      amountMinor: asTyped(partner?.balanceMinor),
+    },
+  );
+  const { control } = form;
+  return (
+    <RecordForm thing="payout" source={payouts} form={form} {...props}>
+      <RecordField
+        control={control}
+        name="partnerId"
+        label={t('referrals.partner')}
+        thing="partner"
+        source={partners}
+        initialName={partner?.name}
+        describe={({ balanceMinor }) => t('referrals.partners.balanceOf', { amount: money(balanceMinor) })}
+      />
+      <AmountField
+        control={control}
+        name="amountMinor"
+        label={t('records.amount')}
+        hint={t('referrals.payouts.amountHint')}
+        currency={currency}
+      />
+    </RecordForm>
+  );
+}
+
+export function PayoutsScreen() {
+  const { money } = useMoney();
+  return (
+    <RecordsScreen
+      thing="payout"
+      icon="cash-outline"
+      source={payouts}
+      chips={{ param: 'status', options: labelled(PayoutStatus.options, statusName) }}
+      row={(payout) => ({
+        leading: <Avatar name={payout.partnerName} />,
+        title: payout.partnerName,
+        value: money(payout.amountMinor),
+        meta: formatDate(payout.createdAt),
+        badge: payoutPill(payout),
+      })}
+      Facts={PayoutFacts}
+      Actions={PayoutActions}
+      Form={PayoutForm}
+      isFinal={() => true}
+    />
+  );
+}

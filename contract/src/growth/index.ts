@@ -1,0 +1,3 @@
+export * from './leads';
+export * from './referrals';
+export * from './royalties';

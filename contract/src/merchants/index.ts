@@ -1,0 +1,5 @@
+export * from './mail';
+export * from './merchants';
+export * from './payment-links';
+export * from './profile';
+export * from './search';

@@ -1,0 +1,71 @@
+import { z } from 'zod';
+import { anyOf, PageQuery } from '../core/lists';
+import { Currency } from '../core/money';
+import { Period } from '../core/periods';
+import { Refund } from './refunds';
+import { anyText, RecordId, Timestamp, TimestampInput } from '../core/values';
+
+export const TransactionSource = z.enum(['booking', 'pos', 'collect', 'online', 'hardware']);
+export type TransactionSource = z.infer<typeof TransactionSource>;
+
+export const TransactionStatus = z.enum(['pending', 'succeeded', 'failed', 'partially_refunded', 'refunded']);
+export type TransactionStatus = z.infer<typeof TransactionStatus>;
+
+export const isCaptured = (status: TransactionStatus): boolean => status !== 'pending' && status !== 'failed';
+
+/** The filter value for payments whose country or region is not known. */
+export const UNKNOWN_PLACE = 'unknown';
+
+export const Transaction = z.object({
+  id: z.string(),
+  merchantId: z.string(),
+  merchantName: z.string(),
+  source: TransactionSource,
+  amountMinor: z.int(),
+  refundedMinor: z.int(),
+  currency: z.string(),
+  status: TransactionStatus,
+  country: z.string().nullable(),
+  region: z.string().nullable(),
+  isvFeeMinor: z.int().nullable(),
+  createdAt: Timestamp,
+});
+export type Transaction = z.infer<typeof Transaction>;
+
+/**
+ * `type` is the platform's own word, or one of ours: `created`, `refund_requested`, `refund_succeeded` and
+ * `refund_failed`. Ours carry an amount.
+ */
+export const TimelineEvent = z.object({
+  transactionId: z.string(),
+  type: z.string(),
+  at: Timestamp,
+  detail: z.string(),
+  amountMinor: z.int().nullable(),
+});
+export type TimelineEvent = z.infer<typeof TimelineEvent>;
+
+export const TransactionDetail = Transaction.extend({
+  refundableMinor: z.int(),
+  refunds: z.array(Refund),
+  timeline: z.array(TimelineEvent),
+});
+export type TransactionDetail = z.infer<typeof TransactionDetail>;
+
+export const TransactionQuery = PageQuery.extend({
+  q: z.string().trim().max(200).optional(),
+  source: anyOf(TransactionSource),
+  status: anyOf(TransactionStatus),
+  merchantId: anyOf(RecordId),
+  currency: anyOf(Currency),
+  country: anyOf(anyText(100)),
+  // One value, since a region's name may hold a comma.
+  region: anyText(100).optional(),
+  period: Period.optional(),
+  from: TimestampInput.optional(),
+  to: TimestampInput.optional(),
+  // Whole days in the reporting time zone, both inclusive, for date pickers.
+  firstDay: z.iso.date().optional(),
+  lastDay: z.iso.date().optional(),
+});
+export type TransactionQuery = z.infer<typeof TransactionQuery>;

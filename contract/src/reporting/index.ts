@@ -1,0 +1,4 @@
+export * from './earnings';
+export * from './geo';
+export * from './insights';
+export * from './metrics';
