@@ -1,14 +1,10 @@
 import type { FastifyInstance } from 'fastify';
-import { alignTrailingStarts } from '../domains/reporting/rollup-upkeep';
-import { forgetExpired } from '../core/sessions/housekeeping';
 import type { Context } from '../core/context';
 import type { Connection } from '../core/db/connection';
-import { checkHealth } from '../domains/health/checks';
 import { watchPlatform } from '../domains/health/watched-platform';
 import { buildApp } from '../core/http/app';
-import { JOBS } from './jobs';
+import { DOMAINS } from './domains';
 import { openJobQueue } from '../core/jobs/queue';
-import { forgetOldNotifications } from '../domains/notifications/read';
 import { repeat, type Stop } from '../core/repeat';
 
 /** The parts that differ between demo, live and tests. */
@@ -25,11 +21,15 @@ export interface Server {
 
 /** Puts a server together on a prepared database. It neither listens nor works in the background yet. */
 export async function assembleServer(connection: Connection, surroundings: Surroundings): Promise<Server> {
-  const jobs = await openJobQueue(connection, JOBS, surroundings.log);
+  const jobs = await openJobQueue(
+    connection,
+    DOMAINS.flatMap((domain) => domain.jobs ?? []),
+    surroundings.log,
+  );
   const { db, listen } = connection;
   const platform = watchPlatform(surroundings.platform, { ...surroundings, db });
   const context: Context = { ...surroundings, db, listen, platform, jobs };
-  const app = buildApp(context);
+  const app = buildApp(context, DOMAINS);
   const stops: Stop[] = [];
 
   return {
@@ -46,8 +46,6 @@ export async function assembleServer(connection: Connection, surroundings: Surro
 
 export function startBackgroundWork({ context, every }: Server): void {
   every('jobs', 500, () => context.jobs.startDue(context));
-  every('health checks', 60_000, () => checkHealth(context));
-  every('rollups', 60_000, () => alignTrailingStarts(context));
-  every('housekeeping', 3_600_000, () => forgetExpired(context));
-  every('old notifications', 3_600_000, () => forgetOldNotifications(context));
+  for (const { name, pauseMs, run } of DOMAINS.flatMap((domain) => domain.chores ?? []))
+    every(name, pauseMs, () => run(context));
 }

@@ -2,17 +2,17 @@ import rateLimit from '@fastify/rate-limit';
 import Fastify, { type FastifyInstance, LogController } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import { sql } from 'kysely';
-import { serveDocumentViewer } from '../../domains/compliance/viewer';
+import { actionRoutes } from '../actions/routes';
 import type { Context } from '../context';
-import { acceptSockets } from '../events/routes';
-import { ROUTES } from '../../start/routes';
+import type { Domain } from '../domain';
+import { acceptSockets, liveRoutes } from '../events/routes';
+import { ingestRoutes } from '../ingest/routes';
 import { sendRefusal } from './errors';
 import { guardRoutes } from './guard';
 import { readJsonBodies } from './json-body';
 import { describeRoutes } from './openapi';
 import type { Api } from './routing';
 import { addSecurityHeaders } from './security-headers';
-import { serveWebApp } from '../../start/web-app';
 
 /** An empty parameter is the same as none, and a repeated one is the same as a list. */
 function readQuery(query: string): Record<string, string> {
@@ -23,14 +23,20 @@ function readQuery(query: string): Record<string, string> {
   return Object.fromEntries(values);
 }
 
-async function serveApi(api: Api, context: Context): Promise<void> {
+async function serveApi(api: Api, context: Context, domains: Domain[]): Promise<void> {
   api.setValidatorCompiler(validatorCompiler);
   api.setSerializerCompiler(serializerCompiler);
   readJsonBodies(api);
   guardRoutes(api, context);
   await api.register(rateLimit, { global: false });
   await describeRoutes(api);
-  for (const addRoutes of ROUTES) addRoutes(api, context);
+  const routes = [
+    ...domains.flatMap((domain) => domain.routes ?? []),
+    actionRoutes(domains),
+    ingestRoutes(domains.flatMap((domain) => domain.resources ?? [])),
+    liveRoutes,
+  ];
+  for (const addRoutes of routes) addRoutes(api, context);
 }
 
 /** A connection that was busy when closing began would otherwise be kept alive, and hold up the exit. */
@@ -43,7 +49,7 @@ function hangUpWhenClosing(app: FastifyInstance): void {
 }
 
 /** The whole HTTP interface, not yet listening. */
-export function buildApp(context: Context): FastifyInstance {
+export function buildApp(context: Context, domains: Domain[]): FastifyInstance {
   const app = Fastify({
     loggerInstance: context.log,
     // A request's address can hold search text.
@@ -63,8 +69,7 @@ export function buildApp(context: Context): FastifyInstance {
     await sql`select 1`.execute(context.db);
     return { status: 'ready' };
   });
-  void app.register((api) => serveApi(api, context), { prefix: '/api' });
-  void app.register(serveDocumentViewer);
-  void app.register(serveWebApp);
+  void app.register((api) => serveApi(api, context, domains), { prefix: '/api' });
+  for (const servePages of domains.flatMap((domain) => domain.pages ?? [])) void app.register(servePages);
   return app;
 }

@@ -2,7 +2,6 @@ import { z } from 'zod';
 import type { Context } from '../context';
 import type { Routes } from '../http/routing';
 import { invalidField } from '../refusal';
-import { RESOURCES } from '../../start/resources';
 import {
   ingest,
   type IngestRecord,
@@ -37,18 +36,20 @@ async function readBatch(context: Context, resource: Resource, body: unknown): P
   return records.filter((record) => record !== undefined);
 }
 
-export const ingestRoutes: Routes = (api, context) => {
-  for (const resource of RESOURCES) {
-    api.post(
-      `/ingest/${resource.name}`,
-      {
-        config: { access: 'platform' },
-        bodyLimit: MAX_BYTES,
-        // The schema describes the body, which `readBatch` checks.
-        validatorCompiler: () => () => true,
-        schema: { body: z.object({ records: z.array(resource.record) }), response: { 200: IngestReply } },
-      },
-      async ({ body }) => ingest(context, resource, await readBatch(context, resource, body)),
-    );
-  }
-};
+export const ingestRoutes =
+  (resources: Resource[]): Routes =>
+  (api, context) => {
+    for (const resource of resources) {
+      api.post(
+        `/ingest/${resource.name}`,
+        {
+          config: { access: 'platform' },
+          bodyLimit: MAX_BYTES,
+          // The schema describes the body, which `readBatch` checks.
+          validatorCompiler: () => () => true,
+          schema: { body: z.object({ records: z.array(resource.record) }), response: { 200: IngestReply } },
+        },
+        async ({ body }) => ingest(context, resource, await readBatch(context, resource, body)),
+      );
+    }
+  };

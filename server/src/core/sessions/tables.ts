@@ -2,23 +2,25 @@ import type { Permission } from '@payments-admin/contract';
 import type { Generated } from 'kysely';
 import type { OptionalTime, Time } from '../db/columns';
 
-export interface AuthTables {
-  admins: {
-    id: string;
-    email: string;
-    name: string;
-    permissions: Permission[];
-    enabled: Generated<boolean>;
-    passwordHash: string | null;
-    /** Encrypted with `SECRET_KEY`. */
-    totpSecret: string | null;
-    lastTotpStep: Generated<number>;
-    wrongCodes: Generated<number>;
-    lockedUntil: OptionalTime;
-  };
-  challenges: { tokenHash: string; adminId: string; address: string; expiresAt: Time };
-  sessions: { tokenHash: string; adminId: string; expiresAt: Time; lastMfaAt: Time };
-  /** Where an admin has passed MFA. */
-  knownAddresses: { email: string; address: string; lastSeenAt: Time };
-  passwordAttempts: { email: string; address: string; attempts: number; forgetAt: Time };
+declare module '../db/tables' {
+  interface Tables {
+    admins: {
+      id: string;
+      email: string;
+      name: string;
+      permissions: Permission[];
+      enabled: Generated<boolean>;
+      passwordHash: string | null;
+      /** Encrypted with `SECRET_KEY`. */
+      totpSecret: string | null;
+      lastTotpStep: Generated<number>;
+      wrongCodes: Generated<number>;
+      lockedUntil: OptionalTime;
+    };
+    challenges: { tokenHash: string; adminId: string; address: string; expiresAt: Time };
+    sessions: { tokenHash: string; adminId: string; expiresAt: Time; lastMfaAt: Time };
+    /** Where an admin has passed MFA. */
+    knownAddresses: { email: string; address: string; lastSeenAt: Time };
+    passwordAttempts: { email: string; address: string; attempts: number; forgetAt: Time };
+  }
 }

@@ -1,23 +1,25 @@
 import type { Plan, SubscriptionStatus } from '@payments-admin/contract';
 import type { Editable, OptionalTime, Time } from '../../core/db/columns';
 
-export interface BillingTables {
-  plans: Omit<Plan, 'version'> & Editable;
-  addOns: Editable & { id: string; name: string; priceMinor: number; active: boolean };
-  coupons: Editable & {
-    id: string;
-    code: string;
-    percentOff: number | null;
-    amountOffMinor: number | null;
-    expiresAt: OptionalTime;
-    active: boolean;
-  };
-  subscriptions: Editable & {
-    merchantId: string;
-    planId: string;
-    status: SubscriptionStatus;
-    renewsAt: Time;
-    addOnIds: string[];
-    couponId: string | null;
-  };
+declare module '../../core/db/tables' {
+  interface Tables {
+    plans: Omit<Plan, 'version'> & Editable;
+    addOns: Editable & { id: string; name: string; priceMinor: number; active: boolean };
+    coupons: Editable & {
+      id: string;
+      code: string;
+      percentOff: number | null;
+      amountOffMinor: number | null;
+      expiresAt: OptionalTime;
+      active: boolean;
+    };
+    subscriptions: Editable & {
+      merchantId: string;
+      planId: string;
+      status: SubscriptionStatus;
+      renewsAt: Time;
+      addOnIds: string[];
+      couponId: string | null;
+    };
+  }
 }

@@ -2,13 +2,15 @@ import type { CaseDocument, ComplianceCase } from '@payments-admin/contract';
 import type { Generated, GeneratedAlways } from 'kysely';
 import type { Editable, Json } from '../../core/db/columns';
 
-export interface ComplianceTables {
-  complianceCases: Editable &
-    Omit<ComplianceCase, 'merchantName' | 'decidedByName' | 'version'> & {
-      queueRank: GeneratedAlways<number>;
-      reasons: Json<string[]>;
-      documents: Json<(CaseDocument & { sha256: string })[]>;
-      decidedHere: Generated<boolean>;
-    };
-  documentContents: { sha256: string; bytes: Buffer };
+declare module '../../core/db/tables' {
+  interface Tables {
+    complianceCases: Editable &
+      Omit<ComplianceCase, 'merchantName' | 'decidedByName' | 'version'> & {
+        queueRank: GeneratedAlways<number>;
+        reasons: Json<string[]>;
+        documents: Json<(CaseDocument & { sha256: string })[]>;
+        decidedHere: Generated<boolean>;
+      };
+    documentContents: { sha256: string; bytes: Buffer };
+  }
 }

@@ -2,13 +2,15 @@ import type { Message } from '@payments-admin/contract';
 import type { Generated, GeneratedAlways } from 'kysely';
 import type { Ingested } from '../../core/db/columns';
 
-export interface InboxTables {
-  conversations: {
-    id: string;
-    lastMessageAt: Generated<string>;
-    lastSequence: Generated<number>;
-    readSequence: Generated<number>;
-    unreadCount: Generated<number>;
-  };
-  messages: Ingested & Omit<Message, 'state' | 'adminName'> & { sequence: GeneratedAlways<number> };
+declare module '../../core/db/tables' {
+  interface Tables {
+    conversations: {
+      id: string;
+      lastMessageAt: Generated<string>;
+      lastSequence: Generated<number>;
+      readSequence: Generated<number>;
+      unreadCount: Generated<number>;
+    };
+    messages: Ingested & Omit<Message, 'state' | 'adminName'> & { sequence: GeneratedAlways<number> };
+  }
 }

@@ -17,10 +17,12 @@ interface MerchantColumns
   createdAt: Time;
 }
 
-export interface MerchantTables {
-  merchants: MerchantColumns;
-  paymentSetups: PaymentSetup & Ingested;
-  teamMembers: { id: string; merchantId: string; name: string; email: string; role: string };
-  /** Outlives a removed member, so that a late record cannot bring them back. */
-  teamMemberReports: { id: string } & Ingested;
+declare module '../../core/db/tables' {
+  interface Tables {
+    merchants: MerchantColumns;
+    paymentSetups: PaymentSetup & Ingested;
+    teamMembers: { id: string; merchantId: string; name: string; email: string; role: string };
+    /** Outlives a removed member, so that a late record cannot bring them back. */
+    teamMemberReports: { id: string } & Ingested;
+  }
 }

@@ -11,20 +11,22 @@ export interface Cell {
   source: TransactionSource;
 }
 
-export interface RollupTables {
-  placeRollups: Figures &
-    Omit<Cell, 'source'> & {
-      /** `ever` has a single bucket, split only by currency. */
-      grain: Grain | 'ever';
-      bucket: Time;
-      /** Null in the row that sums all sources. */
-      source: TransactionSource | null;
-      shard: number;
-    };
-  /** A period's `merchantRollups` hold every payment made since this time. */
-  trailingStarts: { period: Period; since: Time };
-  merchantRollups: Figures & Cell & { period: Period; merchantId: string };
-  /** A merchant without a captured payment has no row, or nulls. */
-  merchantCaptures: { merchantId: string; firstCapturedAt: OptionalTime; lastCapturedAt: OptionalTime };
-  subscriptionKinds: { planId: string; addOnIds: string[]; couponId: string | null; holders: number };
+declare module '../../core/db/tables' {
+  interface Tables {
+    placeRollups: Figures &
+      Omit<Cell, 'source'> & {
+        /** `ever` has a single bucket, split only by currency. */
+        grain: Grain | 'ever';
+        bucket: Time;
+        /** Null in the row that sums all sources. */
+        source: TransactionSource | null;
+        shard: number;
+      };
+    /** A period's `merchantRollups` hold every payment made since this time. */
+    trailingStarts: { period: Period; since: Time };
+    merchantRollups: Figures & Cell & { period: Period; merchantId: string };
+    /** A merchant without a captured payment has no row, or nulls. */
+    merchantCaptures: { merchantId: string; firstCapturedAt: OptionalTime; lastCapturedAt: OptionalTime };
+    subscriptionKinds: { planId: string; addOnIds: string[]; couponId: string | null; holders: number };
+  }
 }

@@ -3,11 +3,13 @@ import type { Editable } from '../../../core/db/columns';
 
 type ProgrammeTable = Editable & { id: string; name: string; params: object };
 
-export interface ReferralTables {
-  tiers: ProgrammeTable;
-  campaigns: ProgrammeTable;
-  referralRules: ProgrammeTable;
-  partners: Pick<Partner, 'id' | 'name' | 'email' | 'tierId' | 'earnedMinor'> & Editable;
-  payouts: Omit<Payout, 'version' | 'partnerName'> & Editable;
-  fraudFlags: Omit<FraudFlag, 'version' | 'partnerName'> & Editable;
+declare module '../../../core/db/tables' {
+  interface Tables {
+    tiers: ProgrammeTable;
+    campaigns: ProgrammeTable;
+    referralRules: ProgrammeTable;
+    partners: Pick<Partner, 'id' | 'name' | 'email' | 'tierId' | 'earnedMinor'> & Editable;
+    payouts: Omit<Payout, 'version' | 'partnerName'> & Editable;
+    fraudFlags: Omit<FraudFlag, 'version' | 'partnerName'> & Editable;
+  }
 }

@@ -1,6 +1,8 @@
 import type { PaymentLink } from '@payments-admin/contract';
 import type { Time } from '../../../core/db/columns';
 
-export interface PaymentLinkTables {
-  paymentLinks: Omit<PaymentLink, 'createdAt'> & { createdAt: Time };
+declare module '../../../core/db/tables' {
+  interface Tables {
+    paymentLinks: Omit<PaymentLink, 'createdAt'> & { createdAt: Time };
+  }
 }

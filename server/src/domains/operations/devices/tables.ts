@@ -1,5 +1,7 @@
 import type { Ingested, Time } from '../../../core/db/columns';
 
-export interface DeviceTables {
-  devices: Ingested & { serial: string; merchantId: string; online: boolean; lastSeenAt: Time };
+declare module '../../../core/db/tables' {
+  interface Tables {
+    devices: Ingested & { serial: string; merchantId: string; online: boolean; lastSeenAt: Time };
+  }
 }

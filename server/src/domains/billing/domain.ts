@@ -1,0 +1,15 @@
+import type { Domain } from '../../core/domain';
+import { addOnRoutes } from './add-on-routes';
+import { agreementRoutes } from './agreements';
+import { couponRoutes } from './coupon-routes';
+import { addOnResource, couponResource, planResource, subscriptionResource } from './ingest';
+import { planRoutes } from './plan-routes';
+import { renewalRoutes } from './renewal-routes';
+import { countFailedMemberships } from './subscriptions/failed-memberships';
+import { subscriptionRoutes } from './subscriptions/routes';
+
+export const billing: Domain = {
+  routes: [addOnRoutes, couponRoutes, planRoutes, renewalRoutes, agreementRoutes, subscriptionRoutes],
+  resources: [addOnResource, couponResource, planResource, subscriptionResource],
+  queues: { failed_memberships: countFailedMemberships },
+};

@@ -1,0 +1,10 @@
+import type { Domain } from '../../core/domain';
+import { countUnreadConversations } from './conversations';
+import { messageResource } from './ingest';
+import { inboxRoutes } from './routes';
+
+export const inbox: Domain = {
+  routes: [inboxRoutes],
+  resources: [messageResource],
+  queues: { unread_chats: ({ db }) => countUnreadConversations(db) },
+};

@@ -1,0 +1,23 @@
+import type { Domain } from '../../core/domain';
+import { merchantResource, paymentSetupResource } from './ingest';
+import { mailRoutes } from './mail-routes';
+import { chasePaymentLink } from './payment-links/links';
+import { paymentLinkRoutes } from './payment-links/routes';
+import { bankAccountResource, featureResource, feeResource } from './profile/ingest';
+import { profileRoutes } from './profile/routes';
+import { merchantRoutes } from './routes';
+import { searchRoutes } from './search/routes';
+import { teamMemberResource } from './team-ingest';
+
+export const merchants: Domain = {
+  routes: [mailRoutes, merchantRoutes, paymentLinkRoutes, profileRoutes, searchRoutes],
+  resources: [
+    merchantResource,
+    paymentSetupResource,
+    teamMemberResource,
+    bankAccountResource,
+    featureResource,
+    feeResource,
+  ],
+  jobs: [chasePaymentLink],
+};

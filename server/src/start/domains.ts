@@ -1,0 +1,38 @@
+import { auditRoutes } from '../core/audit/routes';
+import type { Domain } from '../core/domain';
+import { deliverMail } from '../core/mail/outbox';
+import { deliverCommand } from '../core/platform/commands';
+import { forgetExpired } from '../core/sessions/housekeeping';
+import { authRoutes } from '../core/sessions/routes';
+import { billing } from '../domains/billing/domain';
+import { compliance } from '../domains/compliance/domain';
+import { growth } from '../domains/growth/domain';
+import { health } from '../domains/health/domain';
+import { inbox } from '../domains/inbox/domain';
+import { merchants } from '../domains/merchants/domain';
+import { notifications } from '../domains/notifications/domain';
+import { operations } from '../domains/operations/domain';
+import { payments } from '../domains/payments/domain';
+import { reporting } from '../domains/reporting/domain';
+import { serveWebApp } from './web-app';
+
+const core: Domain = {
+  routes: [auditRoutes, authRoutes],
+  jobs: [deliverCommand, deliverMail],
+  chores: [{ name: 'housekeeping', pauseMs: 3_600_000, run: forgetExpired }],
+  pages: [serveWebApp],
+};
+
+export const DOMAINS: Domain[] = [
+  core,
+  billing,
+  compliance,
+  growth,
+  health,
+  inbox,
+  merchants,
+  notifications,
+  operations,
+  payments,
+  reporting,
+];
