@@ -1,7 +1,7 @@
 import { Migrator, sql } from 'kysely';
 import { SetupError } from '../core/refusal';
 import { MIGRATIONS } from './migrations';
-import type { Db } from '../core/db/tables';
+import type { Db, Tx } from '../core/db/tables';
 
 export interface Stamp {
   mode: 'demo' | 'live';
@@ -44,9 +44,9 @@ async function checkStamp(db: Db, wanted: Stamp): Promise<void> {
 }
 
 async function migrate(db: Db): Promise<void> {
-  const migrations = Object.entries(MIGRATIONS).map(([name, script]) => [
+  const migrations = Object.entries(MIGRATIONS).map(([name, migration]) => [
     name,
-    { up: (tx: Db) => sql.raw(script).execute(tx) },
+    { up: typeof migration === 'string' ? (tx: Tx) => sql.raw(migration).execute(tx) : migration },
   ]);
   const migrator = new Migrator({
     db,

@@ -1,3 +1,4 @@
+import type { Tx } from '../../core/db/tables';
 import admins from './010-admins';
 import merchants from './020-merchants';
 import payments from './030-payments';
@@ -10,7 +11,7 @@ import growth from './090-growth';
 import operations from './095-operations';
 
 /** Run in the order of their names, in SQL that PostgreSQL 15 has. A released one is never changed. */
-export const MIGRATIONS: Record<string, string> = {
+export const MIGRATIONS: Record<string, string | ((tx: Tx) => Promise<void>)> = {
   '010-admins': admins,
   '020-merchants': merchants,
   '030-payments': payments,
