@@ -27,6 +27,8 @@ export interface Settings {
 /** All that a domain may use. Only start-up knows which mode filled it. */
 export interface Context {
   db: Db;
+  /** Connections with other limits than `db`'s. They are outside any transaction that `db` is in. */
+  poolFor: Connection['poolFor'];
   listen: Connection['listen'];
   clock: Clock;
   settings: Settings;

@@ -8,7 +8,7 @@ import { openJobQueue } from '../core/jobs/queue';
 import { repeat, type Stop } from '../core/repeat';
 
 /** The parts that differ between demo, live and tests. */
-export type Surroundings = Omit<Context, 'db' | 'listen' | 'jobs'>;
+export type Surroundings = Omit<Context, 'db' | 'poolFor' | 'listen' | 'jobs'>;
 
 export interface Server {
   app: FastifyInstance;
@@ -26,9 +26,10 @@ export async function assembleServer(connection: Connection, surroundings: Surro
     DOMAINS.flatMap((domain) => domain.jobs ?? []),
     surroundings.log,
   );
-  const { db, listen } = connection;
-  const platform = watchPlatform(surroundings.platform, { ...surroundings, db });
-  const context: Context = { ...surroundings, db, listen, platform, jobs };
+  const { poolFor, listen } = connection;
+  const { db } = poolFor('staff');
+  const platform = watchPlatform(surroundings.platform, { ...surroundings, db: poolFor('background').db });
+  const context: Context = { ...surroundings, db, poolFor, listen, platform, jobs };
   const app = buildApp(context, DOMAINS);
   const stops: Stop[] = [];
 
@@ -44,7 +45,8 @@ export async function assembleServer(connection: Connection, surroundings: Surro
   };
 }
 
-export function startBackgroundWork({ context, every }: Server): void {
+export function startBackgroundWork({ context: shared, every }: Server): void {
+  const context = { ...shared, db: shared.poolFor('background').db };
   every('jobs', 500, () => context.jobs.startDue(context));
   for (const { name, pauseMs, run } of DOMAINS.flatMap((domain) => domain.chores ?? []))
     every(name, pauseMs, () => run(context));

@@ -1,6 +1,7 @@
 import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import type { Stop } from '../repeat';
+import type { Purpose } from './limits';
 import { PreparingClient } from './prepared';
 import type { Db, Tables } from './tables';
 
@@ -10,9 +11,14 @@ export interface Listener {
   onResume?(): void;
 }
 
-export interface Connection {
+export interface Pool {
   db: Db;
   pool: pg.Pool;
+}
+
+/** Its own `db` and `pool` are those for upkeep. */
+export interface Connection extends Pool {
+  poolFor(purpose: Purpose): Pool;
   /** Hears `pg_notify` on a channel, from any instance. */
   listen(channel: string, listener: Listener): Promise<Stop>;
   close(): Promise<void>;
@@ -28,7 +34,7 @@ types.setTypeParser(NUMERIC, Number);
 types.setTypeParser(DATE, String);
 types.setTypeParser(TIMESTAMPTZ, (text) => parseTime(text).toISOString());
 
-export function openPool(config: pg.PoolConfig): Pick<Connection, 'db' | 'pool'> {
+export function openPool(config: pg.PoolConfig): Pool {
   const pool = new pg.Pool({ ...config, types, Client: PreparingClient });
   // A lost connection fails its query and leaves the pool; unheard, it would also end the process.
   pool.on('error', () => undefined);

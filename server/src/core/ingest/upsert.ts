@@ -69,9 +69,10 @@ export function upsert<Table extends TableName, Item extends Incoming<Table>>(
   rows: Item[],
   condition: RawBuilder<unknown> = sql`true`,
 ): Promise<Item[]> {
-  const assignments = Object.keys(rows[0] ?? {}).map(
-    (field) => sql`${sql.ref(field)} = excluded.${sql.ref(field)}`,
-  );
+  // Assigning a key, even to itself, takes a lock that blocks every row that refers to this one.
+  const assignments = Object.keys(rows[0] ?? {})
+    .filter((field) => !target.key.some((key) => key === field))
+    .map((field) => sql`${sql.ref(field)} = excluded.${sql.ref(field)}`);
   return writeRows(tx, target, rows, sql`do update set ${sql.join(assignments)} where ${condition}`);
 }
 

@@ -5,10 +5,13 @@ import type { Connection } from '../db/connection';
 import type { Db } from '../db/tables';
 import { transact } from '../db/transact';
 
+/** `again` waits longer after each attempt. `againInSeconds` makes that wait at least so long. */
+export type JobOutcome = 'done' | 'again' | { againInSeconds: number };
+
 export interface Job<Data = never> {
   name: string;
   /** May run more than once, and must end within 20 seconds. It is run again, with backoff, until it is done. */
-  run(context: Context, data: Data, attempt: number): Promise<'done' | 'again'>;
+  run(context: Context, data: Data, attempt: number): Promise<JobOutcome>;
 }
 
 export interface JobQueue {
@@ -88,7 +91,9 @@ export async function openJobQueue(
 
     await transact(context.db, async (tx) => {
       await boss.deleteJob(QUEUE, id, { db: through(tx) });
-      if (outcome !== 'done') await send(tx, { ...envelope, attempt: attempt + 1 }, backoffSeconds(attempt));
+      if (outcome === 'done') return;
+      const asked = typeof outcome === 'object' ? Math.ceil(outcome.againInSeconds) : 0;
+      await send(tx, { ...envelope, attempt: attempt + 1 }, Math.max(asked, backoffSeconds(attempt)));
     });
   }
 
