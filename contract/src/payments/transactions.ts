@@ -11,7 +11,14 @@ export type TransactionSource = z.infer<typeof TransactionSource>;
 export const TransactionStatus = z.enum(['pending', 'succeeded', 'failed', 'partially_refunded', 'refunded']);
 export type TransactionStatus = z.infer<typeof TransactionStatus>;
 
-export const isCaptured = (status: TransactionStatus): boolean => status !== 'pending' && status !== 'failed';
+/** The payments whose money was taken. Only these can be refunded, or count in a report's volume. */
+export const CAPTURED_STATUSES: readonly TransactionStatus[] = [
+  'succeeded',
+  'partially_refunded',
+  'refunded',
+];
+
+export const isCaptured = (status: TransactionStatus): boolean => CAPTURED_STATUSES.includes(status);
 
 /** The filter value for payments whose country or region is not known. */
 export const UNKNOWN_PLACE = 'unknown';
