@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { anyOf, PageQuery } from '../core/lists';
-import { requiredText, Timestamp, TimestampInput, Version } from '../core/values';
+import { DueTimeInput, requiredText, Timestamp, Version } from '../core/values';
 
 export const AgreementKind = z.enum(['agreement', 'terms']);
 
@@ -20,7 +20,7 @@ export const AgreementFields = z.object({
   kind: AgreementKind,
   version: requiredText(40),
   body: requiredText(100_000),
-  effectiveAt: TimestampInput,
+  effectiveAt: DueTimeInput,
 });
 export type AgreementFields = z.infer<typeof AgreementFields>;
 

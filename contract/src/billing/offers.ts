@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { PageQuery } from '../core/lists';
 import { AmountMinor, PriceMinor } from '../core/money';
 import { KeptRecord, RecordName, SearchQuery, YesOrNo } from '../core/records';
-import { requiredText, Timestamp, TimestampInput } from '../core/values';
+import { DueTimeInput, requiredCode, Timestamp } from '../core/values';
 
 export const PlanInterval = z.enum(['month', 'year']);
 export type PlanInterval = z.infer<typeof PlanInterval>;
@@ -35,7 +35,7 @@ export type Coupon = z.infer<typeof Coupon>;
 
 const PERCENT_RULE = 'Use a whole percentage from 1 to 100';
 export const PercentOff = z.int(PERCENT_RULE).min(1, PERCENT_RULE).max(100, PERCENT_RULE);
-export const CouponCode = requiredText(64);
+export const CouponCode = requiredCode(64);
 
 export const ONE_DISCOUNT_RULE = 'Give either a percentage or an amount';
 export const COUPON_CODE_TAKEN = 'Another coupon has this code';
@@ -44,7 +44,7 @@ export const CouponFields = z.object({
   code: CouponCode,
   percentOff: PercentOff.nullish(),
   amountOffMinor: AmountMinor.nullish(),
-  expiresAt: TimestampInput.nullish(),
+  expiresAt: DueTimeInput.nullish(),
   active: z.boolean().optional(),
 });
 export type CouponFields = z.infer<typeof CouponFields>;

@@ -1,5 +1,6 @@
 import names from 'countries-list/minimal/countries.en.min.json';
 import { z } from 'zod';
+import { withoutInvisibles } from './pasted-text';
 
 /** Common English names by ISO 3166 alpha-2 code. Shipped as data, since Hermes has no `Intl.DisplayNames`. */
 export const COUNTRY_NAMES: ReadonlyMap<string, string> = new Map(Object.entries(names));
@@ -8,6 +9,6 @@ export const countryName = (code: string): string => COUNTRY_NAMES.get(code) ?? 
 
 export const CountryCode = z
   .string('Choose a country')
-  .trim()
+  .overwrite(withoutInvisibles)
   .toUpperCase()
   .refine((code) => COUNTRY_NAMES.has(code), 'Choose a country');

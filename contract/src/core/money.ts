@@ -1,16 +1,20 @@
 import { data as iso4217 } from 'currency-codes';
 import { z } from 'zod';
+import { withoutInvisibles } from './pasted-text';
 
 export const MAX_AMOUNT_MINOR = 10 ** 12;
 
+// The library's list is that of June 2024.
+const NEWER_CURRENCIES = [{ code: 'XCG', digits: 2 }];
+
 // From ISO 4217, because Intl disagrees with it for some currencies.
-const EXPONENTS = new Map(iso4217.map(({ code, digits }) => [code, digits]));
+const EXPONENTS = new Map([...iso4217, ...NEWER_CURRENCIES].map(({ code, digits }) => [code, digits]));
 
 const SIGNS: Partial<Record<string, string>> = { GBP: '£', EUR: '€', USD: '$', JPY: '¥' };
 
 export const Currency = z
   .string()
-  .trim()
+  .overwrite(withoutInvisibles)
   .toUpperCase()
   .refine((code) => EXPONENTS.has(code), 'Use an ISO 4217 currency code, like GBP');
 

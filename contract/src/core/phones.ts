@@ -1,7 +1,9 @@
 import { isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-js/min';
+import { withoutInvisibles } from './pasted-text';
 
 /** The number as E.164, reading a national one in the given country; undefined if it cannot be a number. */
-export function readPhone(typed: string, country: string): string | undefined {
+export function readPhone(pasted: string, country: string): string | undefined {
+  const typed = withoutInvisibles(pasted);
   const read = (text: string): string | undefined => {
     const phone = parsePhoneNumberFromString(text, isSupportedCountry(country) ? country : undefined);
     return phone?.isPossible() ? phone.number : undefined;

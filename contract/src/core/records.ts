@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { PageQuery } from './lists';
 import { groupThousands } from './money';
-import { anyText, RecordId, requiredText, Version } from './values';
+import { RecordId, requiredText, soughtText, Version } from './values';
 
 /** What every record that staff keep has. */
 export const KeptRecord = z.object({ id: z.string(), version: z.int() });
@@ -17,7 +17,7 @@ export const creationOf = <Shape extends z.ZodRawShape>(fields: z.ZodObject<Shap
 export const editOf = <Shape extends z.ZodRawShape>(fields: z.ZodObject<Shape>) =>
   fields.partial().extend({ version: Version.optional() });
 
-export const SearchQuery = PageQuery.extend({ q: anyText(200).optional() });
+export const SearchQuery = PageQuery.extend({ q: soughtText(200).optional() });
 
 /** A filter that is `true` or `false`. */
 export const YesOrNo = z.stringbool({ error: 'Use true or false' }).optional();

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { withoutInvisibles } from './pasted-text';
 import { Permission } from './permissions';
 import { Email, Timestamp } from './values';
 
@@ -16,7 +17,7 @@ export type AdminUser = z.infer<typeof AdminUser>;
 // Authenticator apps show a code as "123 456", and people paste it that way.
 const MfaCode = z
   .string()
-  .overwrite((code) => code.replace(/[\s-]/g, ''))
+  .overwrite((code) => withoutInvisibles(code).replace(/[\s-]/g, ''))
   .regex(/^\d{6}$/, 'Enter the 6-digit code');
 
 export const LoginRequest = z.object({

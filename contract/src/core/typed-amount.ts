@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { currencyExponent, currencySign, formatMoney, MAX_AMOUNT_MINOR } from './money';
+import { withoutInvisibles } from './pasted-text';
 
 export type AmountReading = { minor: number; problem?: undefined } | { minor?: undefined; problem: string };
 
@@ -33,7 +34,7 @@ function splitDigits(number: string, currency: string): Digits {
 
 /** Reads an amount as people type it: with spaces, a currency sign, a decimal comma or grouping. */
 export function readAmount(typed: string, currency: string): AmountReading {
-  const spaced = typed
+  const spaced = withoutInvisibles(typed)
     .normalize('NFKC')
     .toUpperCase()
     .replace(/[\s'’]+/g, ' ')

@@ -2,7 +2,16 @@ import { z } from 'zod';
 import { CountryCode } from '../core/countries';
 import { anyOf, PageQuery } from '../core/lists';
 import { readPhone } from '../core/phones';
-import { Email, OptionalReason, Reason, RecordId, requiredText, Timestamp, Version } from '../core/values';
+import {
+  Email,
+  OptionalReason,
+  Reason,
+  RecordId,
+  requiredCode,
+  requiredText,
+  Timestamp,
+  Version,
+} from '../core/values';
 
 export const MerchantStatus = z.enum(['draft', 'registered', 'active', 'suspended', 'closed']);
 export type MerchantStatus = z.infer<typeof MerchantStatus>;
@@ -66,7 +75,7 @@ const MerchantFields = z.object({
   legalName: MerchantName,
   tradingName: MerchantName,
   email: Email,
-  phone: requiredText(40),
+  phone: requiredCode(40),
   country: CountryCode,
   planId: RecordId.nullish(),
 });

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { PriceMinor } from '../core/money';
+import { withoutInvisibles } from '../core/pasted-text';
 import { Version } from '../core/values';
 
 export const PercentBps = z
@@ -10,7 +11,7 @@ export const PercentBps = z
 /** A form field that is typed as a percentage, with either decimal mark, and gives basis points. */
 export const TypedPercent = z
   .string()
-  .transform((typed) => typed.normalize('NFKC').trim().replace(/\s?%$/, '').replace(',', '.'))
+  .transform((typed) => withoutInvisibles(typed).normalize('NFKC').replace(/\s?%$/, '').replace(',', '.'))
   .pipe(
     z
       .string()

@@ -4,9 +4,11 @@ import { PriceMinor } from '../core/money';
 import { KeptRecord, RecordName, SearchQuery, wholeNumber, YesOrNo } from '../core/records';
 import {
   anyText,
+  DueTimeInput,
   OptionalReason,
   Reason,
   RecordId,
+  requiredCode,
   requiredText,
   Timestamp,
   TimestampInput,
@@ -27,7 +29,7 @@ export const Product = KeptRecord.extend({
 export type Product = z.infer<typeof Product>;
 
 export const ProductFields = z.object({
-  sku: requiredText(64),
+  sku: requiredCode(64),
   name: RecordName,
   priceMinor: PriceMinor,
   reorderLevel: StockCount.optional(),
@@ -85,7 +87,7 @@ export type Installation = z.infer<typeof Installation>;
 export const NewInstallation = z.object({
   merchantId: RecordId,
   technicianId: RecordId.nullish(),
-  scheduledAt: TimestampInput,
+  scheduledAt: DueTimeInput,
   notes: anyText(2000).optional(),
 });
 

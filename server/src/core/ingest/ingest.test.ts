@@ -1,3 +1,4 @@
+import currencyData from 'cldr-core/supplemental/currencyData.json';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { INGEST_KEY, refusal, startConsole } from '../../../test/console';
@@ -20,6 +21,8 @@ test.each([
   [{ region: 'Nul\0' }, 'region'],
   [{ merchantId: 'missing' }, 'merchantId'],
   [{ updatedAt: minutesAgo(-6) }, 'updatedAt'],
+  [{ createdAt: minutesAgo(-6) }, 'createdAt'],
+  [{ events: [{ type: 'captured', at: minutesAgo(-6) }] }, 'events.0.at'],
 ])('a batch with %j is refused whole, naming the record and field', async (fields, field) => {
   const good = payment();
   const { status, body } = await tryIngest('transactions', good, payment(fields));
@@ -100,4 +103,32 @@ test("a payment's events accumulate without repeats", async () => {
     'authorised',
     'captured',
   ]);
+});
+
+test('the reply names the fields that the resource does not have', async () => {
+  const events = [{ type: 'captured', at: minutesAgo(5), details: 'Chip' }];
+  expect(await ingest('transactions', payment({ isvFee: 12 }), payment({ isvFee: 3, events }))).toEqual({
+    written: 2,
+    skipped: 0,
+    ignoredFields: ['events.details', 'isvFee'],
+  });
+});
+
+test('nothing can have happened in the future, but something can be due then', async () => {
+  const [future, updatedAt] = ['2099-01-01T00:00:00Z', minutesAgo(1)];
+  const device = { serial: 'T1', merchantId, online: true, lastSeenAt: future, updatedAt };
+  expect((await tryIngest('devices', device)).body.fields).toEqual({
+    'records.0.lastSeenAt': 'Is more than five minutes in the future',
+  });
+  const coupon = { id: 'far', code: 'FAR', percentOff: 5, expiresAt: future, updatedAt };
+  expect(await ingest('coupons', coupon)).toEqual({ written: 1, skipped: 0 });
+});
+
+test('every currency that a country uses today is taken', async () => {
+  const current = Object.values(currencyData.supplemental.currencyData.region)
+    .flat()
+    .flatMap(Object.entries)
+    .filter(([, { _to, _tender }]) => !_to && _tender !== 'false');
+  const payments = current.map(([currency]) => payment({ currency }));
+  expect((await ingest('transactions', payments)).written).toBe(current.length);
 });

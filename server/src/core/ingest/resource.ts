@@ -6,6 +6,7 @@ import type { Db, TableWith, Tx } from '../db/tables';
 import { transact } from '../db/transact';
 import { invalidFields } from '../refusal';
 import { MINUTE, secondsAfter } from '../time';
+import { timesAfter } from './outline';
 
 export const IngestRecord = z.object({ updatedAt: TimestampInput });
 export type IngestRecord = z.infer<typeof IngestRecord>;
@@ -28,7 +29,12 @@ export const defineResource = <Schema extends z.ZodType<IngestRecord>>(
   resource: Resource<Schema>,
 ): Resource<Schema> => resource;
 
-export const IngestReply = z.object({ written: z.int(), skipped: z.int() });
+export const IngestReply = z.object({
+  written: z.int(),
+  skipped: z.int(),
+  /** The names that the resource does not have, if any were sent. */
+  ignoredFields: z.array(z.string()).optional(),
+});
 export type IngestReply = z.infer<typeof IngestReply>;
 
 export type RecordProblem = [index: number, field: string, problem: string];
@@ -65,14 +71,16 @@ async function unknownReferences(
 export async function problemsIn(
   { clock }: Context,
   db: Db,
-  { references = {} }: Pick<Resource, 'references'>,
+  { record: schema, references = {} }: Pick<Resource, 'record' | 'references'>,
   records: (IngestRecord | undefined)[],
 ): Promise<RecordProblem[]> {
   const horizon = secondsAfter(clock.now(), 5 * MINUTE).toISOString();
-  let problems = records.flatMap((record, index): RecordProblem[] =>
-    record && record.updatedAt > horizon
-      ? [[index, 'updatedAt', 'Is more than five minutes in the future']]
-      : [],
+  let problems = records.flatMap((record, index) =>
+    timesAfter(horizon, schema, record).map((field): RecordProblem => [
+      index,
+      field,
+      'Is more than five minutes in the future',
+    ]),
   );
   for (const [field, table] of Object.entries(references)) {
     problems = problems.concat(await unknownReferences(db, records, field, table));

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import type { Context } from '../context';
 import type { Routes } from '../http/routing';
 import { invalidField } from '../refusal';
+import { unknownFields } from './outline';
 import {
   ingest,
   type IngestRecord,
@@ -49,7 +50,10 @@ export const ingestRoutes =
           validatorCompiler: () => () => true,
           schema: { body: z.object({ records: z.array(resource.record) }), response: { 200: IngestReply } },
         },
-        async ({ body }) => ingest(context, resource, await readBatch(context, resource, body)),
+        async ({ body }) => ({
+          ...(await ingest(context, resource, await readBatch(context, resource, body))),
+          ignoredFields: unknownFields(resource.record, body.records),
+        }),
       );
     }
   };

@@ -3,6 +3,7 @@ import {
   type Coupon,
   COUPON_CODE_TAKEN,
   CouponCode,
+  DueTimeInput,
   ONE_DISCOUNT_RULE,
   PercentOff,
   PlanInterval,
@@ -10,7 +11,6 @@ import {
   RecordId,
   requiredText,
   SubscriptionStatus,
-  TimestampInput,
 } from '@payments-admin/contract';
 import { z } from 'zod';
 import { defineResource, IngestRecord, orDefault } from '../../core/ingest/resource';
@@ -50,7 +50,7 @@ export const couponResource = defineResource({
     code: CouponCode,
     percentOff: PercentOff.nullable().default(null),
     amountOffMinor: AmountMinor.nullable().default(null),
-    expiresAt: TimestampInput.nullable().default(null),
+    expiresAt: DueTimeInput.nullable().default(null),
     active: orDefault(z.boolean(), true),
   }).refine(({ percentOff, amountOffMinor }) => (percentOff === null) !== (amountOffMinor === null), {
     path: ['percentOff'],
@@ -68,7 +68,7 @@ export const subscriptionResource = defineResource({
     merchantId: RecordId,
     planId: RecordId,
     status: SubscriptionStatus,
-    renewsAt: TimestampInput,
+    renewsAt: DueTimeInput,
     addOnIds: orDefault(z.array(RecordId).max(50), []),
     couponId: RecordId.nullable().default(null),
   }),

@@ -63,7 +63,7 @@ test('ingest skips replays, keeps a batch’s order, and never moves a message t
 });
 
 test('A and B, A’s ack lost, then A, B and C again: each arrives once, in order, here and at the platform', async () => {
-  const conversationId = await addConversation({ body: 'Hi', sentAt: '2030-01-01T00:00:00Z' });
+  const conversationId = await addConversation({ body: 'Hi', sentAt: minutesAgo(-4) });
   const reply = (body) => ({ type: 'send', conversationId, body, clientId: `${conversationId} ${body}` });
   const before = await connectAs(app, agent);
   before.send(reply('A'));

@@ -1,4 +1,5 @@
 import {
+  anyCode,
   anyText,
   Email,
   isOutOfService,
@@ -7,7 +8,7 @@ import {
   MerchantStatus,
   readPhone,
   RecordId,
-  requiredText,
+  requiredCode,
   TimestampInput,
 } from '@payments-admin/contract';
 import { z } from 'zod';
@@ -23,7 +24,7 @@ const MerchantRecord = IngestRecord.extend({
   legalName: MerchantName,
   tradingName: MerchantName,
   email: Email,
-  phone: anyText(100).nullish(),
+  phone: anyCode(100).nullish(),
   country: CountryInput,
   region: anyText(100).nullish(),
   status: MerchantStatus,
@@ -80,7 +81,7 @@ export const paymentSetupResource = defineResource({
   name: 'payment-setups',
   record: IngestRecord.extend({
     merchantId: RecordId,
-    processorAccountId: requiredText(200),
+    processorAccountId: requiredCode(200),
     payoutsEnabled: z.boolean(),
     chargesEnabled: z.boolean(),
   }),

@@ -22,7 +22,7 @@ test.skipIf(POSTGRES_URL)('serve stops with a line for each missing or bad setti
   const { status, output } = await runCli(['serve'], {
     ...liveSettings('', 'https://user:password@platform.example'),
     SECRET_KEY: 'short',
-    REPORTING_TIME_ZONE: 'London',
+    REPORTING_TIME_ZONE: 'BST',
   });
   expect(status).toBe(1);
   expect(output.match(/^\w+(?=:)/gm).sort()).toEqual([

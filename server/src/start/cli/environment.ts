@@ -16,10 +16,13 @@ const seconds = z.coerce
 
 const Networks = z.array(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]));
 
+// Intl also takes abbreviations, and not as people mean them: BST is Dhaka, and EST has no summer time.
+const isPlainZone = (zone: string): boolean => /^UTC$|\//i.test(zone) && IANAZone.isValidZone(zone);
+
 const Shared = z.object({
   REPORTING_TIME_ZONE: z
     .string()
-    .refine((zone) => IANAZone.isValidZone(zone), 'must be an IANA time zone, like Europe/London')
+    .refine(isPlainZone, 'must be an IANA time zone in the form Area/City, like Europe/London, or UTC')
     .default('Europe/London'),
   REPORTING_CURRENCY: Currency.default('GBP'),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info']).default('warn'),

@@ -1,4 +1,4 @@
-import { PercentBps, PriceMinor, RecordId, requiredText } from '@payments-admin/contract';
+import { PercentBps, PriceMinor, RecordId, requiredCode, requiredText } from '@payments-admin/contract';
 import { z } from 'zod';
 import { defineResource, IngestRecord } from '../../../core/ingest/resource';
 import { mergeNewer, upsertNewer } from '../../../core/ingest/upsert';
@@ -29,7 +29,7 @@ const withoutSeparators = (number: string): string => number.toUpperCase().repla
 const mask = (number: string): string => `••••${/[0-9A-Z]{0,4}$/.exec(withoutSeparators(number))?.[0]}`;
 
 // A BIC, at 11 characters, is the longest. Anything longer may hold an account number.
-const SortOrRouting = requiredText(30).refine(
+const SortOrRouting = requiredCode(30).refine(
   (code) => withoutSeparators(code).length <= 11,
   'Send a sort code, routing number or BIC, without the account number',
 );
@@ -38,7 +38,7 @@ export const bankAccountResource = defineResource({
   name: 'bank-accounts',
   record: MerchantsRecord.extend({
     holderName: requiredText(200),
-    maskedNumber: requiredText(100).transform(mask),
+    maskedNumber: requiredCode(100).transform(mask),
     sortOrRouting: SortOrRouting,
     verified: z.boolean(),
   }),
