@@ -10,3 +10,9 @@
     flex-shrink: 0;
   }
 }
+
+/* A screen beneath another stays laid out, as on a phone, or its list would forget how far it was scrolled. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}

@@ -6,6 +6,7 @@ export { expect };
 export { ACCOUNTS, daysAgo, DEMO_CODE, uniqueId } from './backend';
 
 export const TABLET = { width: 1180, height: 820 };
+export const UPRIGHT_TABLET = { width: 820, height: 1180 };
 
 const SERVER_START_MS = 180_000;
 

@@ -4,12 +4,19 @@ import { classes } from '@/lib/classes';
 import { SHADOWS } from '@/theme';
 import { SectionLabel } from './Text';
 
-/** `flush` drops the padding, for rows that reach the edges. */
-export const Card = ({ flush, className, ...props }: Omit<ViewProps, 'style'> & { flush?: boolean }) => (
+interface CardProps extends Omit<ViewProps, 'style'> {
+  /** Drops the padding, for rows that reach the edges. */
+  flush?: boolean;
+  /** Its record is open beside the list. */
+  selected?: boolean;
+}
+
+export const Card = ({ flush, selected, className, ...props }: CardProps) => (
   <View
     style={SHADOWS.card}
     className={classes(
-      'rounded-2xl border border-line bg-card',
+      'rounded-2xl border bg-card',
+      selected ? 'border-primary' : 'border-line',
       flush ? 'overflow-hidden' : 'p-4',
       className,
     )}

@@ -41,7 +41,9 @@ export function Chip({ label, onPress, selected, count, icon, removable, opens }
     >
       <View
         className={classes(
-          'min-h-9 flex-row items-center gap-1.5 rounded-full border px-3.5',
+          'min-h-9 flex-row items-center rounded-full border',
+          // Tighter, so that four of them fit across a phone.
+          opens ? 'gap-0.5 pl-2.5 pr-1.5' : 'gap-1.5 px-3.5',
           isDark ? 'border-ink bg-ink' : 'border-outline bg-card',
         )}
       >
@@ -77,7 +79,7 @@ export function ChipRow({ wrap, children }: { wrap?: boolean; children: ReactNod
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       className="shrink-0 grow-0"
-      contentContainerClassName="gap-2 px-4 pb-1"
+      contentContainerClassName="gap-1.5 px-4 pb-1"
     >
       {children}
     </ScrollView>

@@ -4,14 +4,15 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BottomInsetContext } from '@/components';
 import { useLayout } from '@/hooks/useLayout';
 import { type Target, useDirectory } from './directory';
+import { NavigationRail } from './NavigationRail';
 import { Sidebar } from './Sidebar';
 import { TabBar } from './TabBar';
 import { navigationRef, switchTo } from './useLinks';
 
-/** Puts the sidebar or the tab bar around the stack. */
+/** Puts the sidebar, the rail or the tab bar around the stack. */
 export function Frame({ route, children }: { route: Target | undefined; children: ReactNode }) {
   const { landing, destinationOf, canOpen } = useDirectory();
-  const { isTablet } = useLayout();
+  const { isTablet, isWide } = useLayout();
   const insets = useSafeAreaInsets();
   const name = route?.name ?? landing;
   const current = destinationOf(name);
@@ -34,7 +35,7 @@ export function Frame({ route, children }: { route: Target | undefined; children
       className="flex-1 flex-row bg-page"
       style={{ paddingLeft: insets.left, paddingRight: insets.right }}
     >
-      {isTablet && <Sidebar current={current} />}
+      {isTablet && (isWide ? <Sidebar current={current} /> : <NavigationRail current={current} />)}
       <View className="flex-1">
         <BottomInsetContext value={hasTabBar ? 0 : insets.bottom}>{children}</BottomInsetContext>
         {hasTabBar && <TabBar current={current} />}

@@ -2,14 +2,15 @@ import { StackActions, useFocusEffect, useNavigation, useRoute } from '@react-na
 import { createContext, Fragment, type ReactNode, useCallback, useContext, useMemo, useState } from 'react';
 import { BackHandler, Platform, View } from 'react-native';
 import { BackContext, EmptyState, type IconName } from '@/components';
-import { useLayout } from '@/hooks/useLayout';
+import { InPaneContext, useLayout } from '@/hooks/useLayout';
 import { classes } from '@/lib/classes';
 import type { Navigation } from './types';
 
 interface Selection {
   /** The record open beside the list, to mark its row. */
   selectedId: string | undefined;
-  select(id: string): void;
+  /** `params` go into the link with it, for the detail to read. */
+  select(id: string, params?: Record<string, string | undefined>): void;
   /** Closes the detail, as after deleting its record. */
   deselect(): void;
 }
@@ -38,38 +39,46 @@ export function ListDetail({ list, detail, placeholder }: ListDetailProps) {
   const navigation = useNavigation<Navigation>();
   const { key, name, params } = useRoute();
   const { isSplit } = useLayout();
+  const isInPane = useContext(InPaneContext);
+  const closePane = useContext(SelectionContext)?.deselect;
+  const paneBack = useContext(BackContext);
   const id = (params as { id?: string } | undefined)?.id;
 
-  // Once shown, the list stays mounted, so that rotating loses neither its place nor the way back to it.
+  // Once shown, the list stays mounted, so that turning loses neither its place nor the way back to it.
   const showsList = isSplit || !id;
   const [hasList, setHasList] = useState(showsList);
   if (showsList && !hasList) setHasList(true);
 
   const deselect = useCallback(() => {
-    if (!hasList && navigation.canGoBack()) navigation.goBack();
+    if (!hasList && closePane) closePane();
+    else if (!hasList && navigation.canGoBack()) navigation.goBack();
     else navigation.setParams({ id: undefined } as never);
-  }, [hasList, navigation]);
+  }, [hasList, closePane, navigation]);
 
-  const select = useCallback(
-    (chosen: string) => {
-      if (isSplit) return navigation.setParams({ id: chosen } as never);
+  const select = useCallback<Selection['select']>(
+    (chosen, others) => {
+      const change = { ...others, id: chosen };
+      if (isSplit || isInPane) return navigation.setParams(change as never);
       const top = navigation.getState().routes.at(-1);
       // The second tap of a double tap finds the detail already on top.
       if (top?.key === key)
-        navigation.dispatch(StackActions.push(name, { ...(top.params as object | undefined), id: chosen }));
+        navigation.dispatch(StackActions.push(name, { ...(top.params as object | undefined), ...change }));
     },
-    [isSplit, key, name, navigation],
+    [isSplit, isInPane, key, name, navigation],
   );
+
+  const usualBack = isSplit ? null : deselect;
+  const back = isInPane && !hasList ? paneBack : usualBack;
 
   useFocusEffect(
     useCallback(() => {
-      if (showsList || Platform.OS !== 'android') return;
+      if (showsList || !back || Platform.OS !== 'android') return;
       const backPresses = BackHandler.addEventListener('hardwareBackPress', () => {
-        deselect();
+        back();
         return true;
       });
       return () => backPresses.remove();
-    }, [showsList, deselect]),
+    }, [showsList, back]),
   );
 
   const selection = useMemo(() => ({ selectedId: id, select, deselect }), [id, select, deselect]);
@@ -79,18 +88,21 @@ export function ListDetail({ list, detail, placeholder }: ListDetailProps) {
       <View className="flex-1 flex-row bg-page">
         {hasList && (
           <View
+            aria-hidden={!showsList}
+            collapsable={false}
             className={classes(
               'border-outline',
-              isSplit ? 'w-[380px] border-r' : 'flex-1',
-              !showsList && 'hidden',
+              isSplit ? 'w-1/2 max-w-[380px] border-r' : 'flex-1',
+              // Covered, since a list that is not laid out forgets how far it was scrolled.
+              !showsList && 'absolute inset-0 web:invisible',
             )}
           >
             {list}
           </View>
         )}
         {(isSplit || Boolean(id)) && (
-          <View className="flex-1">
-            <BackContext value={isSplit ? null : deselect}>
+          <View collapsable={false} className="flex-1 bg-page">
+            <BackContext value={back}>
               {id ? <Fragment key={id}>{detail(id)}</Fragment> : <EmptyState {...placeholder} />}
             </BackContext>
           </View>

@@ -1,11 +1,12 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { type ComponentType, type ReactNode, useMemo } from 'react';
+import { type ComponentType, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CrashBoundary, EmptyState, Screen } from '@/components';
+import { CrashBoundary } from '@/components';
 import { useColors, useScheme } from '@/theme';
 import { useDirectory } from './directory';
 import { Frame } from './Frame';
+import { Guard } from './Guard';
 import { incomingLinks } from './incoming-links';
 import { registry } from './registry';
 import type { Routes, ScreenName } from './types';
@@ -13,16 +14,6 @@ import { navigationRef, switchTo } from './useLinks';
 
 const Stack = createNativeStackNavigator<Routes>();
 const SCREEN_NAMES = Object.keys(registry) as ScreenName[];
-
-function Guard({ name, children }: { name: ScreenName; children: ReactNode }) {
-  const { t } = useTranslation();
-  if (useDirectory().canOpen(name)) return children;
-  return (
-    <Screen title={t('kit.appName')}>
-      <EmptyState icon="lock-closed-outline" title={t('kit.noAccess')} hint={t('kit.noAccessHint')} />
-    </Screen>
-  );
-}
 
 export function Navigator() {
   const { t } = useTranslation();

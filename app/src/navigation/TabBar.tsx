@@ -2,15 +2,15 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Icon, outlined, Text, Touchable } from '@/components';
+import { Touchable } from '@/components';
 import { useWidth } from '@/hooks/useWidth';
 import { haptics } from '@/lib/haptics';
 import { useColors } from '@/theme';
-import { type Destination, useDirectory } from './directory';
+import { DestinationMark } from './DestinationMark';
+import { indexOfCurrent, MORE, useDirectory } from './directory';
 import type { ScreenName } from './types';
 import { switchTo } from './useLinks';
 
-const MORE: Destination = { name: 'More', label: 'navigation.more', icon: 'grid', group: 'main' };
 const PILL = { position: 'absolute', top: 8, left: -26, width: 52, height: 30, borderRadius: 15 } as const;
 // In a tab narrower than this, the longest label fits only with its letters drawn together.
 const ROOMY_TAB = 70;
@@ -35,14 +35,15 @@ export function TabBar({ current }: { current: ScreenName }) {
   const { bottom } = useSafeAreaInsets();
   const [width, onLayout] = useWidth();
   const tabs = [...useDirectory().tabs, MORE];
-  const activeIndex = tabs.findIndex(({ name }) => name === current || name === MORE.name);
+  const activeIndex = indexOfCurrent(tabs, current);
   const tabWidth = width / tabs.length;
 
   return (
     <View className="border-t border-outline bg-card" style={{ paddingBottom: bottom }}>
       <View role="tablist" aria-label={t('navigation.sections')} className="flex-row" onLayout={onLayout}>
         {width > 0 && <Indicator centre={tabWidth * (activeIndex + 0.5)} />}
-        {tabs.map(({ name, label, icon, Badge }, index) => {
+        {tabs.map((destination, index) => {
+          const { name, label } = destination;
           const isActive = index === activeIndex;
           return (
             <Touchable
@@ -56,20 +57,7 @@ export function TabBar({ current }: { current: ScreenName }) {
                 switchTo(name);
               }}
             >
-              <View className="h-[30px] w-[52px] items-center justify-center">
-                <Icon name={isActive ? icon : outlined(icon)} size={21} color={isActive ? 'info' : 'muted'} />
-                <View className="absolute -top-1 left-7">{Badge && <Badge />}</View>
-              </View>
-              <Text
-                variant="micro"
-                weight={isActive ? 'bold' : 'medium'}
-                color={isActive ? 'ink' : 'muted'}
-                numberOfLines={1}
-                maxFontSizeMultiplier={1.2}
-                style={{ letterSpacing: tabWidth < ROOMY_TAB ? -0.5 : 0 }}
-              >
-                {t(label)}
-              </Text>
+              <DestinationMark destination={destination} isActive={isActive} isTight={tabWidth < ROOMY_TAB} />
             </Touchable>
           );
         })}

@@ -2,25 +2,36 @@ import { isAllowed, type Permission } from '@payments-admin/contract';
 import { getStateFromPath } from '@react-navigation/native';
 import mapValues from 'lodash/mapValues';
 import sortBy from 'lodash/sortBy';
-import { createContext, useContext } from 'react';
+import union from 'lodash/union';
+import { type ComponentType, createContext, useContext } from 'react';
 import { MENU_GROUPS, type MenuEntry, type Registry, type ScreenName } from './types';
 
 const TAB_COUNT = 4;
 
 export type Destination = MenuEntry & { name: ScreenName };
 
+export const MORE: Destination = { name: 'More', label: 'navigation.more', icon: 'grid', group: 'main' };
+
+/** More comes last, and stands for whatever is not listed before it. */
+export const indexOfCurrent = (destinations: Destination[], current: ScreenName): number =>
+  destinations.findIndex(({ name }) => name === current || name === MORE.name);
+
 export interface Target {
   name: ScreenName;
   params?: object;
 }
+
+type AnyScreen = ComponentType<{ navigation: object; route: object }>;
 
 /** The registry as one admin sees it. */
 export interface Directory {
   paths: Record<ScreenName, string>;
   groups: { group: MenuEntry['group']; destinations: Destination[] }[];
   tabs: Destination[];
+  rail: Destination[];
   landing: ScreenName;
   canOpen(name: ScreenName): boolean;
+  componentOf(name: ScreenName): AnyScreen;
   /** The screen at a path such as `/merchants/m_1`, if there is one. */
   resolve(path: string): Target | undefined;
   /** The menu entry that stands for a screen. */
@@ -52,8 +63,14 @@ export function buildDirectory(registry: Registry, permissions: readonly Permiss
     paths,
     groups,
     tabs,
+    rail: union(
+      tabs,
+      listed.filter(({ group }) => group === 'main'),
+      [MORE],
+    ),
     landing: tabs[0]?.name ?? 'More',
     canOpen,
+    componentOf: (name) => registry[name].getComponent() as AnyScreen,
     resolve(path) {
       const target = getStateFromPath(path, config)?.routes[0] as Target | undefined;
       return target?.name === 'NotFound' ? undefined : target;

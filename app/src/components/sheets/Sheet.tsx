@@ -147,7 +147,7 @@ export function Sheet({ control, title, subtitle, children, footer, dirty, busy,
             onAccessibilityEscape={dismiss}
             className={classes(
               'w-full shrink self-center overflow-hidden bg-card',
-              isTablet ? 'mb-4 max-w-[520px] rounded-[28px] pt-3' : 'rounded-t-[28px]',
+              isTablet ? 'mb-4 max-w-[520px] rounded-[28px] pt-3' : 'max-w-[640px] rounded-t-[28px]',
               tall && 'h-[640px]',
             )}
             style={{ paddingBottom: isTablet ? 8 : insets.bottom }}

@@ -3,6 +3,8 @@ export const notifications = {
   bell: 'Notifications, {{count}} unread',
   unread: 'Unread',
   markAllRead: 'Mark all read',
+  choose: 'Choose a notification',
+  chooseHint: 'The record that it is about opens here.',
   empty: 'No notifications',
   emptyHint: 'What needs your attention appears here as it happens.',
   sendTest: 'Send a test notification',

@@ -37,7 +37,7 @@ export function AnalyticsScreen({ route }: ScreenProps<'Analytics'>) {
       >
         {tab === 'geography' ? <Geography /> : <MerchantInsights />}
       </Screen>
-      {pane && <View className="w-[38%] max-w-[460px] border-l border-outline">{pane}</View>}
+      {pane && <View className="w-[38%] min-w-[330px] max-w-[460px] border-l border-outline">{pane}</View>}
     </View>
   );
 }

@@ -29,7 +29,7 @@ import { MetricTiles } from './MetricTiles';
 
 export function HomeScreen({ navigation, route }: ScreenProps<'Home'>) {
   const { t } = useTranslation();
-  const { isSplit } = useLayout();
+  const { isWide } = useLayout();
   const { info } = useSignedIn();
   const { canOpen, open } = useLinks();
   const period = readParam(Period, route.params?.period) ?? 'today';
@@ -60,11 +60,11 @@ export function HomeScreen({ navigation, route }: ScreenProps<'Home'>) {
       <ScrollBody wide onRefresh={() => Promise.all([metrics.refetch(), actions.refetch()])}>
         <UnsettledRefunds />
         <StaleBanner query={metrics} />
-        <View className={classes('gap-4', isSplit && 'flex-row-reverse items-start')}>
-          <View className={classes(isSplit && 'flex-[2]')}>
-            <ActionCentre actions={actions} quiet={areMetricsStale} folds={!isSplit} />
+        <View className={classes('gap-4', isWide && 'flex-row-reverse items-start')}>
+          <View className={classes(isWide && 'flex-[2]')}>
+            <ActionCentre actions={actions} quiet={areMetricsStale} folds={!isWide} />
           </View>
-          <View className={classes('gap-3', isSplit && 'flex-[3]')}>
+          <View className={classes('gap-3', isWide && 'flex-[3]')}>
             <Labelled
               label={t('home.overview')}
               action={

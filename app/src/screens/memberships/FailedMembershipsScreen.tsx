@@ -16,7 +16,9 @@ import {
 import { useFailedMemberships } from '@/hooks/useOutreach';
 import { formatAgo, formatDate } from '@/lib/dates';
 import { describeStep, LAST_STEP, stepReached } from '@/lib/registration';
-import { useLinks } from '@/navigation/useLinks';
+import { LinkedPane } from '@/navigation/LinkedPane';
+import { ListDetail, useSelection } from '@/navigation/ListDetail';
+import type { ScreenProps } from '@/navigation/types';
 import type { Tone } from '@/theme';
 import { SubscriptionEmailSheet } from '../merchants/mail/SubscriptionEmailSheet';
 
@@ -24,15 +26,18 @@ const TONES: Record<MembershipProblem, Tone> = { failed: 'danger', past_due: 'wa
 
 function MembershipCard({ membership, onEmail }: { membership: FailedMembership; onEmail(): void }) {
   const { t } = useTranslation();
-  const { open } = useLinks();
+  const { selectedId, select } = useSelection();
   const { merchantId: id, merchantName: name, problem, lastEmailedAt } = membership;
   const isStalled = problem === 'stalled';
+  const selected = id === selectedId;
   const step = stepReached(membership.merchantStatus, membership.registrationStep);
 
   return (
-    <Card flush role="group" aria-label={name}>
+    <Card flush selected={selected} role="group" aria-label={name}>
       <Touchable
-        onPress={() => open('Merchants', { id, tab: isStalled ? 'overview' : 'subscription' })}
+        aria-current={selected || undefined}
+        accessibilityState={{ selected }}
+        onPress={() => select(id, { tab: isStalled ? 'overview' : 'subscription' })}
         className="flex-row items-center gap-3 p-3.5"
       >
         <Avatar name={name} />
@@ -71,7 +76,7 @@ function MembershipCard({ membership, onEmail }: { membership: FailedMembership;
   );
 }
 
-export function FailedMembershipsScreen() {
+function MembershipList() {
   const { t } = useTranslation();
   const list = useFailedMemberships();
   const [emailing, setEmailing] = useState<FailedMembership>();
@@ -100,5 +105,21 @@ export function FailedMembershipsScreen() {
         />
       )}
     </Screen>
+  );
+}
+
+export function FailedMembershipsScreen({ route }: ScreenProps<'FailedMemberships'>) {
+  const { t } = useTranslation();
+  const tab = route.params?.tab ?? 'overview';
+  return (
+    <ListDetail
+      list={<MembershipList />}
+      detail={(id) => <LinkedPane to={{ name: 'Merchants', params: { id, tab } }} />}
+      placeholder={{
+        icon: 'storefront-outline',
+        title: t('merchants.choose'),
+        hint: t('merchants.chooseHint'),
+      }}
+    />
   );
 }

@@ -4,13 +4,13 @@ import { FailedMembershipsScreen } from './FailedMembershipsScreen';
 
 declare module '@/navigation/types' {
   interface ScreenParams {
-    FailedMemberships: undefined;
+    FailedMemberships: { id?: string; tab?: string } | undefined;
   }
 }
 
 export const membershipsSection = {
   FailedMemberships: {
-    path: 'failed-memberships',
+    path: 'failed-memberships/:id?',
     getComponent: () => FailedMembershipsScreen,
     audience: ACCESS.merchants,
     menu: { label: 'memberships.title', icon: 'person-remove', group: 'queues' },

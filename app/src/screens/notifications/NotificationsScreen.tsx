@@ -13,6 +13,7 @@ import {
   showToast,
   Text,
 } from '@/components';
+import { useLayout } from '@/hooks/useLayout';
 import {
   useMarkAllNotificationsRead,
   useMarkNotificationRead,
@@ -22,6 +23,9 @@ import {
 import { useOnline } from '@/hooks/useOnline';
 import { formatDay, formatTime } from '@/lib/dates';
 import { dotted } from '@/lib/text';
+import { LinkedPane } from '@/navigation/LinkedPane';
+import { ListDetail, useSelection } from '@/navigation/ListDetail';
+import type { ScreenProps } from '@/navigation/types';
 import { useLinks } from '@/navigation/useLinks';
 import type { Tone } from '@/theme';
 
@@ -47,6 +51,8 @@ function NotificationRow({ notification }: { notification: AdminNotification }) 
   const { t } = useTranslation();
   const { id, title, body, read, targetRoute, audience, createdAt } = notification;
   const isOnline = useOnline();
+  const { isSplit } = useLayout();
+  const { selectedId, select } = useSelection();
   const openTarget = useLinks().linkTo(targetRoute);
   const markRead = useMarkNotificationRead();
 
@@ -60,10 +66,12 @@ function NotificationRow({ notification }: { notification: AdminNotification }) 
         </Text>
       }
       unread={!read}
+      selected={id === selectedId}
       aria-label={dotted(!read && t('notifications.unread'), title, body)}
       onPress={() => {
         if (!read && isOnline) markRead.mutate(id, showFailure);
-        openTarget?.();
+        if (isSplit) select(id, { target: targetRoute });
+        else openTarget?.();
       }}
     >
       <Text variant="meta" numberOfLines={3} style={LEFT_TO_RIGHT}>
@@ -73,7 +81,7 @@ function NotificationRow({ notification }: { notification: AdminNotification }) 
   );
 }
 
-export function NotificationsScreen() {
+function NotificationList() {
   const { t } = useTranslation();
   const count = useUnreadNotifications();
   const markAllRead = useMarkAllNotificationsRead();
@@ -109,5 +117,20 @@ export function NotificationsScreen() {
         }
       />
     </Screen>
+  );
+}
+
+export function NotificationsScreen({ route }: ScreenProps<'Notifications'>) {
+  const { t } = useTranslation();
+  return (
+    <ListDetail
+      list={<NotificationList />}
+      detail={() => <LinkedPane to={route.params?.target ?? { name: 'NotFound' }} />}
+      placeholder={{
+        icon: 'notifications-outline',
+        title: t('notifications.choose'),
+        hint: t('notifications.chooseHint'),
+      }}
+    />
   );
 }

@@ -3,13 +3,13 @@ import { NotificationsBadge, NotificationsScreen } from './NotificationsScreen';
 
 declare module '@/navigation/types' {
   interface ScreenParams {
-    Notifications: undefined;
+    Notifications: { id?: string; target?: string } | undefined;
   }
 }
 
 export const notificationsSection = {
   Notifications: {
-    path: 'notifications',
+    path: 'notifications/:id?',
     getComponent: () => NotificationsScreen,
     menu: { label: 'notifications.title', icon: 'notifications', group: 'main', Badge: NotificationsBadge },
   },

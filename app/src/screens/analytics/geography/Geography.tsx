@@ -32,8 +32,8 @@ export function Geography() {
   const report = shownData(query);
   const breakdown = useMemo(() => breakDown(report?.rows ?? [], currency), [report, currency]);
   const { total, countries } = breakdown;
-  const { isTablet, isSplit } = useLayout();
-  const isRoomy = isSplit && !place;
+  const { isTablet, isWide } = useLayout();
+  const isRoomy = isWide && !place;
   // The pinned total carries the same figure, so the hero gives way where the table needs the room.
   const hasHero = isTablet && !place;
   const [paneWidth, onLayout] = useWidth();

@@ -21,17 +21,17 @@ import { PlanDonut } from './PlanDonut';
 
 export function MerchantInsights() {
   const { t } = useTranslation();
-  const { isSplit } = useLayout();
+  const { isWide } = useLayout();
   const { open } = useLinks();
   const overview = useMerchantOverview();
-  const column = classes('gap-5', isSplit && 'flex-1');
+  const column = classes('gap-5', isWide && 'flex-1');
 
   return (
     <ScrollBody wide onRefresh={overview.refetch}>
       <QueryView query={overview} skeleton={<BlocksSkeleton heights={[340, 200, 180]} />}>
         {({ funnel, plans, health: states }) =>
           funnel[0]?.count ? (
-            <View className={classes('gap-5', isSplit && 'flex-row items-start')}>
+            <View className={classes('gap-5', isWide && 'flex-row items-start')}>
               <View className={column}>
                 <Labelled label={t('analytics.funnel')}>
                   <Funnel funnel={funnel} />
