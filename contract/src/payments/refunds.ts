@@ -32,12 +32,12 @@ export type RefundQuery = z.infer<typeof RefundQuery>;
 export const RefundTrouble = z.enum(['failed', 'stuck', 'refused', 'over_refunded']);
 export type RefundTrouble = z.infer<typeof RefundTrouble>;
 
-export const TroubledRefund = Refund.extend({
+export const FailedRefund = Refund.extend({
   trouble: RefundTrouble,
   merchantId: z.string(),
   merchantName: z.string(),
 });
-export type TroubledRefund = z.infer<typeof TroubledRefund>;
+export type FailedRefund = z.infer<typeof FailedRefund>;
 
 export const DismissRequest = z.object({ reason: OptionalReason });
 export type DismissRequest = z.input<typeof DismissRequest>;

@@ -6,7 +6,7 @@ import type {
   Transaction,
   TransactionDetail,
   TransactionQuery,
-  TroubledRefund,
+  FailedRefund,
 } from '@payments-admin/contract';
 import { api, path } from '../client';
 
@@ -39,8 +39,8 @@ export async function findRefund(transactionId: string, key: string, signal?: Ab
   return items[0] ?? null;
 }
 
-export const listTroubledRefunds = (cursor?: string, signal?: AbortSignal) =>
-  api.get<Page<TroubledRefund>>('/failed-refunds', { cursor }, signal);
+export const listFailedRefunds = (cursor?: string, signal?: AbortSignal) =>
+  api.get<Page<FailedRefund>>('/failed-refunds', { cursor }, signal);
 
 export const dismissRefund = (id: string, dismissal: DismissRequest) =>
   api.post<Refund>(path`/refunds/${id}/dismiss`, dismissal);

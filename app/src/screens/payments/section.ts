@@ -1,7 +1,7 @@
 import { ACCESS } from '@payments-admin/contract';
 import type { Section } from '@/navigation/types';
 import type { FilterParams } from './list/filters';
-import { RefundQueueScreen } from './queue/RefundQueueScreen';
+import { FailedRefundsScreen } from './failed/FailedRefundsScreen';
 import { TransactionsScreen } from './TransactionsScreen';
 
 declare module '@/navigation/types' {
@@ -20,7 +20,7 @@ export const paymentsSection = {
   },
   FailedRefunds: {
     path: 'failed-refunds',
-    getComponent: () => RefundQueueScreen,
+    getComponent: () => FailedRefundsScreen,
     audience: ACCESS.refund,
     menu: { label: 'refunds.queue.title', icon: 'arrow-undo', group: 'queues' },
   },

@@ -1,7 +1,7 @@
 import type { Domain } from '../../core/domain';
 import { refundResource } from './refund-ingest';
 import { chaseRefund } from './refund-outcomes';
-import { countTroubledRefunds } from './refund-queue';
+import { countFailedRefunds } from './failed-refunds';
 import { refundRoutes } from './refund-routes';
 import { transactionResource } from './transaction-ingest';
 import { transactionRoutes } from './transaction-routes';
@@ -10,5 +10,5 @@ export const payments: Domain = {
   routes: [refundRoutes, transactionRoutes],
   resources: [refundResource, transactionResource],
   jobs: [chaseRefund],
-  queues: { failed_refunds: countTroubledRefunds },
+  queues: { failed_refunds: countFailedRefunds },
 };

@@ -8,12 +8,12 @@ import {
   Refund,
   RefundQuery,
   RefundRequest,
-  TroubledRefund,
+  FailedRefund,
 } from '@payments-admin/contract';
 import { z } from 'zod';
 import { recordExists, type Routes } from '../../core/http/routing';
 import { createRefund, retryRefund } from './refund-create';
-import { dismissRefund, listTroubledRefunds } from './refund-queue';
+import { dismissRefund, listFailedRefunds } from './failed-refunds';
 import { listRefunds } from './refund-read';
 
 const KeyHeader = z.looseObject({ 'idempotency-key': z.string('Required').pipe(ClientKey) });
@@ -45,8 +45,8 @@ export const refundRoutes: Routes = (api, context) => {
 
   api.get(
     '/failed-refunds',
-    { config, schema: { querystring: PageQuery, response: { 200: pageOf(TroubledRefund) } } },
-    ({ query }) => listTroubledRefunds(context, query),
+    { config, schema: { querystring: PageQuery, response: { 200: pageOf(FailedRefund) } } },
+    ({ query }) => listFailedRefunds(context, query),
   );
 
   api.post(

@@ -1,12 +1,12 @@
-import { formatMoney, type TroubledRefund } from '@payments-admin/contract';
+import { formatMoney, type FailedRefund } from '@payments-admin/contract';
 import { useTranslation } from 'react-i18next';
 import { ReasonSheet, Text } from '@/components';
-import { useDismissRefund } from '@/hooks/useRefundQueue';
+import { useDismissRefund } from '@/hooks/useFailedRefunds';
 import { dotted } from '@/lib/text';
 import { RefundSheet } from '../refund/RefundSheet';
 
 interface QueueSheetProps {
-  refund: TroubledRefund;
+  refund: FailedRefund;
   onClose(): void;
 }
 

@@ -1,19 +1,19 @@
-import { formatMoney, type TroubledRefund } from '@payments-admin/contract';
+import { formatMoney, type FailedRefund } from '@payments-admin/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, EmptyState, PagedList, RowCard, Screen, StatusPill, Text } from '@/components';
-import { useRefundQueue } from '@/hooks/useRefundQueue';
+import { useFailedRefunds } from '@/hooks/useFailedRefunds';
 import { useUnsettledRefunds } from '@/hooks/useUnsettledRefunds';
 import { formatDay, formatTime } from '@/lib/dates';
 import { dotted } from '@/lib/text';
 import { useLinks } from '@/navigation/useLinks';
 import { UnsettledRefunds } from '../refund/UnsettledRefunds';
-import { DismissSheet, RetrySheet } from './QueueSheets';
+import { DismissSheet, RetrySheet } from './FailedRefundSheets';
 
 type QueueAction = 'retry' | 'dismiss';
 
-function TroubleCard({ refund, onAct }: { refund: TroubledRefund; onAct(action: QueueAction): void }) {
+function TroubleCard({ refund, onAct }: { refund: FailedRefund; onAct(action: QueueAction): void }) {
   const { t } = useTranslation();
   const { open } = useLinks();
   const attempts = useUnsettledRefunds();
@@ -79,11 +79,11 @@ function TroubleCard({ refund, onAct }: { refund: TroubledRefund; onAct(action: 
   );
 }
 
-export function RefundQueueScreen() {
+export function FailedRefundsScreen() {
   const { t } = useTranslation();
-  const queue = useRefundQueue();
+  const queue = useFailedRefunds();
   // Held here, since the row leaves the list while its sheet is still open.
-  const [acting, setActing] = useState<{ action: QueueAction; refund: TroubledRefund }>();
+  const [acting, setActing] = useState<{ action: QueueAction; refund: FailedRefund }>();
   const onClose = (): void => setActing(undefined);
 
   return (

@@ -4,7 +4,7 @@ import {
   type PageQuery,
   type Refund,
   type RefundTrouble,
-  type TroubledRefund,
+  type FailedRefund,
 } from '@payments-admin/contract';
 import { type RawBuilder, sql } from 'kysely';
 import { writeAudit } from '../../core/audit/log';
@@ -39,10 +39,10 @@ const trouble = sql<RefundTrouble>`case
   else 'stuck'
 end`;
 
-export const countTroubledRefunds = ({ db, clock }: Context): Promise<number> =>
+export const countFailedRefunds = ({ db, clock }: Context): Promise<number> =>
   countRows(db.selectFrom('refunds').where(isTroubled(clock.now())));
 
-export function listTroubledRefunds({ db, clock }: Context, query: PageQuery): Promise<Page<TroubledRefund>> {
+export function listFailedRefunds({ db, clock }: Context, query: PageQuery): Promise<Page<FailedRefund>> {
   const troubled = selectRefunds(db)
     .innerJoin('merchants', 'merchants.id', 'transactions.merchantId')
     .select(['transactions.merchantId', 'merchants.tradingName as merchantName', trouble.as('trouble')])
