@@ -17,7 +17,7 @@ export async function startTestPlatform() {
   const platform = {
     secret: SECRET,
     commands: [],
-    /** Replace it to misbehave. It gives `{ status?, body? }`, or a promise of that. */
+    /** Replace it to misbehave. It gives `{ status?, headers?, body? }`, or a promise of that. */
     answer: agree,
     behave: () => void (platform.answer = agree),
     received: (type, id) =>
@@ -34,8 +34,8 @@ export async function startTestPlatform() {
       webhookId: request.headers['webhook-id'],
     };
     platform.commands.push(command);
-    const { status = 200, body } = await platform.answer(command);
-    response.writeHead(status).end(typeof body === 'string' ? body : JSON.stringify(body));
+    const { status = 200, headers, body } = await platform.answer(command);
+    response.writeHead(status, headers).end(typeof body === 'string' ? body : JSON.stringify(body));
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
 

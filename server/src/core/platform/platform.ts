@@ -1,4 +1,4 @@
-import { type PaymentLink, type Refund, RefundStatus } from '@payments-admin/contract';
+import { maskCardNumbers, type PaymentLink, type Refund, RefundStatus } from '@payments-admin/contract';
 import { z } from 'zod';
 
 export interface Command {
@@ -8,12 +8,15 @@ export interface Command {
   data: object;
 }
 
+/** What the platform says in a reply, made fit to store whatever it holds. */
+export const PlatformWords = z
+  .string()
+  .transform((words) => maskCardNumbers(words.replaceAll('\0', '').trim()))
+  .transform((words) => Buffer.from(words.slice(0, 1000)).toString());
+
 export const RefundAnswer = z.object({
   status: RefundStatus,
-  detail: z
-    .string()
-    .transform((detail) => Buffer.from(detail.slice(0, 1000).replaceAll('\0', '')).toString())
-    .nullish(),
+  detail: PlatformWords.nullish(),
 });
 export type RefundAnswer = z.infer<typeof RefundAnswer>;
 
@@ -32,8 +35,20 @@ export interface Platform {
   announce(command: Command): Promise<void>;
 }
 
+const MEANS_LATER = [408, 429];
+
 export class PlatformStatusError extends Error {
-  constructor(readonly code: number) {
+  constructor(
+    readonly code: number,
+    /** The reason that the reply gave. */
+    readonly detail: string | null = null,
+    readonly retryAfterSeconds?: number,
+  ) {
     super(`The platform answered ${code}`);
+  }
+
+  /** It said no to this command, which is neither "not now" nor a fault of its own. */
+  get isRefusal(): boolean {
+    return this.code >= 400 && this.code < 500 && !MEANS_LATER.includes(this.code);
   }
 }

@@ -1,11 +1,6 @@
 import { Webhook } from 'standardwebhooks';
-import {
-  type Command,
-  PaymentLinkAnswer,
-  type Platform,
-  PlatformStatusError,
-  RefundAnswer,
-} from './platform';
+import { type Command, PaymentLinkAnswer, type Platform, RefundAnswer } from './platform';
+import { readStart, statusErrorOf } from './replies';
 
 const TIMEOUT_MS = 5000;
 
@@ -13,7 +8,7 @@ const TIMEOUT_MS = 5000;
 export function signedHttpPlatform(url: string, secret: string): Platform {
   const webhook = new Webhook(secret);
 
-  async function post({ id, type, data }: Command): Promise<string> {
+  async function post({ id, type, data }: Command): Promise<Response> {
     const body = JSON.stringify({ type, data });
     const sentAt = new Date();
     const response = await fetch(url, {
@@ -28,9 +23,8 @@ export function signedHttpPlatform(url: string, secret: string): Platform {
       redirect: 'manual',
       signal: AbortSignal.timeout(TIMEOUT_MS),
     });
-    const reply = await response.text();
-    if (!response.ok) throw new PlatformStatusError(response.status);
-    return reply;
+    if (!response.ok) throw await statusErrorOf(response);
+    return response;
   }
 
   return {
@@ -40,15 +34,16 @@ export function signedHttpPlatform(url: string, secret: string): Platform {
         type: 'refund.create',
         data: { id, transactionId, amountMinor, currency },
       });
-      return RefundAnswer.parse(JSON.parse(reply));
+      return RefundAnswer.parse(JSON.parse(await readStart(reply)));
     },
     async createPaymentLink({ id, merchantId, amountMinor, currency, description }) {
       const data = { id, merchantId, amountMinor, currency, description };
       const reply = await post({ id, type: 'payment_link.create', data });
-      return PaymentLinkAnswer.parse(JSON.parse(reply)).url;
+      return PaymentLinkAnswer.parse(JSON.parse(await readStart(reply))).url;
     },
     async announce(command) {
-      await post(command);
+      // The status is the whole answer, so a slow or endless body cannot undo it.
+      await (await post(command)).body?.cancel().catch(() => undefined);
     },
   };
 }
