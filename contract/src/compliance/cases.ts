@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { anyOf, PageQuery } from '../core/lists';
 import { Merchant } from '../merchants/merchants';
 import { OptionalReason, Timestamp, Version } from '../core/values';
+import { CaseDocument } from './documents';
 
 export const CaseKind = z.enum(['aml', 'kyc', 'charity', 'mid']);
 export type CaseKind = z.infer<typeof CaseKind>;
@@ -26,31 +27,33 @@ export const ComplianceCase = z.object({
   decidedBy: z.string().nullable(),
   decidedByName: z.string().nullable(),
   decidedAt: Timestamp.nullable(),
+  /** Since when worse news has waited for an officer, on a case that is decided. */
+  newsAt: Timestamp.nullable(),
+  /** Rises with the case and, while that is open, with its merchant's names, country and standing. */
   version: z.int(),
 });
 export type ComplianceCase = z.infer<typeof ComplianceCase>;
 
-export const DocumentType = z.enum(['application/pdf', 'image/png', 'image/jpeg']);
-export type DocumentType = z.infer<typeof DocumentType>;
+const arrival = <Type extends string, Shape extends z.ZodRawShape>(type: Type, shape: Shape) =>
+  z.object({ type: z.literal(type), at: Timestamp, isWorse: z.boolean(), ...shape });
 
-/** Its bytes are at `GET /compliance/:id/documents/:documentId`. */
-export const CaseDocument = z.object({
-  id: z.string(),
-  name: z.string(),
-  contentType: DocumentType,
-  sizeBytes: z.int(),
-});
-export type CaseDocument = z.infer<typeof CaseDocument>;
-
-/** The page that draws a document. It says `ready`, is sent `{ name, contentType, base64 }` as JSON, and answers. */
-export const VIEWER_PATH = '/document-viewer/';
-
-export const ViewerOutcome = z.enum(['shown', 'unreadable', 'locked', 'unavailable']);
-export type ViewerOutcome = z.infer<typeof ViewerOutcome>;
+/** Something that the platform sent once the case was decided, and so no part of the decision's evidence. */
+export const LaterArrival = z.discriminatedUnion('type', [
+  arrival('document', { document: CaseDocument, replaces: z.boolean() }),
+  arrival('reason', { reason: z.string() }),
+  arrival('risk', { riskTier: RiskTier, score: z.int() }),
+  arrival('subject', { merchantId: z.string(), kind: CaseKind }),
+  arrival('verdict', { status: CaseStatus, reason: z.string().nullable(), by: z.string().nullable() }),
+  // Release 0.1.0 put later documents among the evidence without a date. Any may have come as late as `at`.
+  arrival('undated', {}),
+]);
+export type LaterArrival = z.infer<typeof LaterArrival>;
 
 export const CaseDetail = ComplianceCase.extend({
   reasons: z.array(z.string()),
   documents: z.array(CaseDocument),
+  /** Oldest first. */
+  later: z.array(LaterArrival),
   merchant: Merchant.pick({
     id: true,
     legalName: true,
@@ -65,7 +68,12 @@ export const CaseDetail = ComplianceCase.extend({
 });
 export type CaseDetail = z.infer<typeof CaseDetail>;
 
-export const CaseQuery = PageQuery.extend({ kind: anyOf(CaseKind), status: anyOf(CaseStatus) });
+export const CaseQuery = PageQuery.extend({
+  kind: anyOf(CaseKind),
+  /** Open, unless `news` is given. */
+  status: anyOf(CaseStatus),
+  news: z.literal('waiting').optional(),
+});
 export type CaseQuery = z.infer<typeof CaseQuery>;
 
 export const OpenCaseCounts = z.record(CaseKind, z.int());
@@ -80,3 +88,7 @@ export const DecisionRequest = z
     error: `Give a reason of at least ${MIN_REJECTION_REASON} characters`,
   });
 export type DecisionRequest = z.input<typeof DecisionRequest>;
+
+/** An officer's word that they have read a decided case's later arrivals. */
+export const AcknowledgeRequest = z.object({ reason: OptionalReason, version: Version.optional() });
+export type AcknowledgeRequest = z.input<typeof AcknowledgeRequest>;

@@ -13,6 +13,7 @@ import { fetchPage } from '../../core/db/paging';
 import type { Db } from '../../core/db/tables';
 import { selectMerchants } from '../merchants/read';
 import { notFound } from '../../core/refusal';
+import { filesOf } from './reports';
 
 const OTHER_CASES_SHOWN = 50;
 
@@ -28,7 +29,10 @@ const selectCases = (db: Db) =>
     ]);
 
 export function listCases(db: Db, query: CaseQuery): Promise<Page<ComplianceCase>> {
-  const found = selectCases(db).where(matching({ kind: query.kind, 'cases.status': query.status ?? 'open' }));
+  const status = query.status ?? (query.news ? undefined : 'open');
+  const found = selectCases(db)
+    .where(matching({ kind: query.kind, 'cases.status': status }))
+    .$if(query.news !== undefined, (cases) => cases.where('newsAt', 'is not', null));
   const by = { queueRank: 'bigint', submittedAt: 'timestamptz', 'cases.id': 'text' } as const;
   return fetchPage(found, { list: 'cases', direction: 'asc', by }, query);
 }
@@ -52,13 +56,14 @@ export async function readDocument(
   db: Db,
   caseId: string,
   documentId: string,
+  sha256?: string,
 ): Promise<CaseDocument & { bytes: Buffer }> {
   const found = await db
     .selectFrom('complianceCases')
-    .select('documents')
+    .select(['documents', 'later'])
     .where('id', '=', caseId)
     .executeTakeFirst();
-  const document = found?.documents.find(({ id }) => id === documentId);
+  const document = found && filesOf(found).find((file) => file.id === documentId && file.sha256 === (sha256 ?? file.sha256));
   if (!document) throw notFound('document');
   const { bytes } = await db
     .selectFrom('documentContents')
@@ -82,3 +87,6 @@ export const countHighRiskAml = (db: Db): Promise<number> => countRows(openCases
 
 export const countOtherOpenCases = (db: Db): Promise<number> =>
   countRows(openCases(db).where(isHighRiskAml, '=', false));
+
+export const countCasesWithNews = (db: Db): Promise<number> =>
+  countRows(db.selectFrom('complianceCases').where('newsAt', 'is not', null));

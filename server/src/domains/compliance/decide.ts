@@ -1,13 +1,13 @@
-import { ACCESS, type CaseDetail, ComplianceCase, type DecisionRequest } from '@payments-admin/contract';
+import { type AcknowledgeRequest, type CaseDetail, ComplianceCase, type DecisionRequest } from '@payments-admin/contract';
 import type { z } from 'zod';
-import { writeAudit } from '../../core/audit/log';
 import { type Actor, requireStepUp } from '../../core/sessions/sessions';
 import type { Context } from '../../core/context';
 import { transact } from '../../core/db/transact';
 import { tellPlatform } from '../../core/platform/commands';
 import { Refusal } from '../../core/refusal';
 import { readCase } from './cases';
-import { followKycCases } from './kyc';
+import { auditCase, lockCase } from './changes';
+import { followKycCases, lockMerchants } from './kyc';
 
 export function decideCase(
   context: Context,
@@ -16,8 +16,8 @@ export function decideCase(
   { decision, reason, version }: z.output<typeof DecisionRequest>,
 ): Promise<CaseDetail> {
   return transact(context.db, async (tx) => {
-    await tx.selectFrom('complianceCases').select('id').where('id', '=', id).forNoKeyUpdate().execute();
-    const current = await readCase(tx, id);
+    await lockMerchants(tx, [(await readCase(tx, id)).merchantId]);
+    const current = await lockCase(tx, id);
     if (current.status !== 'open') {
       throw new Refusal(
         'already_decided',
@@ -44,16 +44,33 @@ export function decideCase(
       })
       .where('id', '=', id)
       .execute();
-    await writeAudit(context, tx, actor, {
-      action: `case.${decision}`,
-      targetId: id,
-      audience: ACCESS.compliance,
-      reason,
-    });
-    if (current.kind === 'kyc') await followKycCases(context, tx, actor, [current.merchantId]);
+    await auditCase(context, tx, actor, { action: `case.${decision}`, targetId: id, reason });
+    if (current.kind === 'kyc') await followKycCases(context, tx, [current.merchantId], { officer: actor, caseId: id });
 
     const decided = await readCase(tx, id);
     await tellPlatform(context, tx, 'case.decided', ComplianceCase.parse(decided));
     return decided;
+  });
+}
+
+export function acknowledgeNews(
+  context: Context,
+  actor: Actor,
+  id: string,
+  { reason, version }: z.output<typeof AcknowledgeRequest>,
+): Promise<CaseDetail> {
+  return transact(context.db, async (tx) => {
+    const current = await lockCase(tx, id);
+    if (!current.newsAt) throw new Refusal('conflict', 'No news on this case is waiting for review');
+    if (version !== undefined && version !== current.version)
+      throw new Refusal('conflict', 'More arrived after you opened this case. Read it first.');
+
+    await tx
+      .updateTable('complianceCases')
+      .set({ newsAt: null, version: current.version + 1 })
+      .where('id', '=', id)
+      .execute();
+    await auditCase(context, tx, actor, { action: 'case.acknowledge', targetId: id, reason });
+    return readCase(tx, id);
   });
 }

@@ -13,11 +13,13 @@ import {
 } from '@payments-admin/contract';
 import { sql } from 'kysely';
 import { z } from 'zod';
-import type { Row, Tx } from '../../core/db/tables';
+import type { Tx } from '../../core/db/tables';
 import { defineResource, IngestRecord, orDefault } from '../../core/ingest/resource';
 import { mergeNewer } from '../../core/ingest/upsert';
-import { notifyOfRiskyCases, type RiskyCase } from '../notifications/merchant-events';
-import { followKycCases } from './kyc';
+import { type MerchantEvent, notifyOfMerchants } from '../notifications/merchant-events';
+import { followKycCases, lockMerchants } from './kyc';
+import { newsOf } from './news';
+import { caseAfterReport, filesOf } from './reports';
 
 const DocumentRecord = z
   .object({
@@ -61,33 +63,8 @@ const CaseRecord = IngestRecord.extend({
     )
     .nullish(),
 });
-type CaseRecord = z.infer<typeof CaseRecord>;
 
-/** What an officer decided on stays on record. Later documents join it. */
-function asDecided(decided: Row<'complianceCases'>, sent: typeof decided.documents = []) {
-  const { merchantId, kind, riskTier, score, submittedAt, reasons, documents } = decided;
-  const later = sent.filter(({ id }) => !documents.some((document) => document.id === id));
-  return { merchantId, kind, riskTier, score, submittedAt, reasons, documents: [...documents, ...later] };
-}
-
-function toCaseRow(record: CaseRecord, current: Row<'complianceCases'> | undefined) {
-  // No case reopens, and an officer's decision stands.
-  const { status, decisionReason, decidedBy, decidedAt } =
-    current && (current.decidedHere || record.status === 'open') ? current : record;
-  // Without a time, a rejection of a case that was just open could pass for an old one.
-  const isNewlyDecided = current?.status === 'open' && status !== 'open';
-  const documents = record.documents?.map(({ bytes: _, ...document }) => document);
-  return {
-    ...record,
-    status,
-    decisionReason,
-    decidedBy,
-    decidedAt: decidedAt ?? (isNewlyDecided ? record.updatedAt : (current?.decidedAt ?? null)),
-    reasons: record.reasons ?? current?.reasons ?? [],
-    documents: documents ?? current?.documents ?? [],
-    ...(current?.decidedHere && asDecided(current, documents)),
-  };
-}
+const isKyc = ({ kind }: { kind: CaseKind }): boolean => kind === 'kyc';
 
 async function storeContents(tx: Tx, documents: { sha256: string; bytes: Buffer }[]): Promise<void> {
   if (documents.length === 0) return;
@@ -102,34 +79,31 @@ export const caseResource = defineResource({
   record: CaseRecord,
   references: { merchantId: 'merchants' },
   async write(tx, records, context) {
-    const risky: RiskyCase[] = [];
+    const kycMerchantIds = new Set(records.filter(isKyc).map(({ merchantId }) => merchantId));
+    await lockMerchants(tx, [...kycMerchantIds]);
+
+    const news: MerchantEvent[] = [];
     const written = await mergeNewer(
       tx,
       { table: 'complianceCases', key: ['id'] },
       records,
       (record, current) => {
-        const row = toCaseRow(record, current);
-        if (row.status === 'open' && row.riskTier === 'high' && current?.riskTier !== 'high') {
-          risky.push({ ...row, at: current ? row.updatedAt : row.submittedAt });
-        }
+        const documents = record.documents?.map(({ bytes: _, ...document }) => document);
+        const row = caseAfterReport({ ...record, documents }, current);
+        news.push(...newsOf(current, row));
+        // The case may be leaving this merchant, or KYC.
+        if (current && isKyc(current)) kycMerchantIds.add(current.merchantId);
         return row;
       },
     );
-    await notifyOfRiskyCases(context, tx, risky);
+    await notifyOfMerchants(context, tx, news);
 
-    const inUse = new Set(written.flatMap(({ documents }) => documents.map(({ sha256 }) => sha256)));
+    const inUse = new Set(written.flatMap(filesOf).map(({ sha256 }) => sha256));
     await storeContents(
       tx,
       records.flatMap(({ documents }) => documents ?? []).filter(({ sha256 }) => inUse.has(sha256)),
     );
-
-    const kycCases = written.filter(({ kind }) => kind === 'kyc');
-    await followKycCases(
-      context,
-      tx,
-      null,
-      kycCases.map(({ merchantId }) => merchantId),
-    );
+    await followKycCases(context, tx, [...kycMerchantIds]);
     return written.length;
   },
 });

@@ -1,4 +1,4 @@
-import type { CaseDocument, ComplianceCase } from '@payments-admin/contract';
+import type { CaseDocument, ComplianceCase, LaterArrival } from '@payments-admin/contract';
 import type { Generated, GeneratedAlways } from 'kysely';
 import type { Editable, Json } from '../../core/db/columns';
 
@@ -8,7 +8,8 @@ declare module '../../core/db/tables' {
       Omit<ComplianceCase, 'merchantName' | 'decidedByName' | 'version'> & {
         queueRank: GeneratedAlways<number>;
         reasons: Json<string[]>;
-        documents: Json<(CaseDocument & { sha256: string })[]>;
+        documents: Json<CaseDocument[]>;
+        later: Json<LaterArrival[]>;
         decidedHere: Generated<boolean>;
       };
     documentContents: { sha256: string; bytes: Buffer };

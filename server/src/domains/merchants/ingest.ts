@@ -17,6 +17,7 @@ import { defineResource, IngestRecord } from '../../core/ingest/resource';
 import { mergeNewer, upsertNewer } from '../../core/ingest/upsert';
 import { CountryInput } from '../places/countries';
 import { readRegion } from '../places/regions';
+import { kycAfterReport, type Rejection, rejectionIn, reportRejections } from './reported-kyc';
 import { reindexMerchants } from './search/reindex';
 
 const MerchantRecord = IngestRecord.extend({
@@ -44,8 +45,8 @@ const sentOrKept = (sent: string | null | undefined, kept: string | null | undef
 function toMerchantRow(record: MerchantRecord, current: Row<'merchants'> | undefined) {
   // Closing a suspended merchant lifts nothing.
   const status = current?.statusBeforeHold && record.status !== 'closed' ? current.status : record.status;
-  const isRejectedByCase = current?.kycSetByCase && current.kycStatus === 'rejected';
-  const mayBePublished = !isOutOfService(status) && !current?.keptUnpublished && !isRejectedByCase;
+  const kyc = kycAfterReport(record, current);
+  const mayBePublished = !isOutOfService(status) && !current?.keptUnpublished && kyc.kycStatus !== 'rejected';
   const phone = sentOrKept(record.phone, current?.phone);
   const registrationStep = record.registrationStep ?? current?.registrationStep ?? 0;
   return {
@@ -58,8 +59,7 @@ function toMerchantRow(record: MerchantRecord, current: Row<'merchants'> | undef
       sentOrKept(record.region, current?.country === record.country ? current.region : null),
     ),
     planId: sentOrKept(record.planId, current?.planId),
-    kycStatus: current?.kycSetByCase ? current.kycStatus : record.kycStatus,
-    reportedKycStatus: record.kycStatus,
+    ...kyc,
     registrationStep,
     stepChangedAt: registrationStep === current?.registrationStep ? current.stepChangedAt : record.updatedAt,
   };
@@ -69,8 +69,14 @@ export const merchantResource = defineResource({
   name: 'merchants',
   record: MerchantRecord,
   references: { planId: 'plans' },
-  async write(tx, records) {
-    const written = await mergeNewer(tx, { table: 'merchants', key: ['id'] }, records, toMerchantRow);
+  async write(tx, records, context) {
+    const rejections: Rejection[] = [];
+    const written = await mergeNewer(tx, { table: 'merchants', key: ['id'] }, records, (record, current) => {
+      const row = toMerchantRow(record, current);
+      rejections.push(...rejectionIn(record, current, row));
+      return row;
+    });
+    await reportRejections(context, tx, rejections);
     const ids = written.map(({ id }) => id);
     await reindexMerchants(tx, ids);
     return ids.length;

@@ -1,6 +1,6 @@
 import type { KycStatus, Merchant, MerchantStatus, PaymentSetup } from '@payments-admin/contract';
 import type { Generated } from 'kysely';
-import type { Editable, Ingested, Time } from '../../core/db/columns';
+import type { Editable, Ingested, OptionalTime, Time } from '../../core/db/columns';
 
 interface MerchantColumns
   extends Editable, Omit<Merchant, 'planName' | 'version' | 'createdAt' | 'published' | 'registrationStep'> {
@@ -12,6 +12,10 @@ interface MerchantColumns
   /** Unpublished here, so the platform may not publish it again. */
   keptUnpublished: Generated<boolean>;
   kycSetByCase: Generated<boolean>;
+  /** The date of the case that set the KYC status. The platform overrules it by rejecting the merchant later. */
+  kycCaseAt: OptionalTime;
+  /** When the platform last reported the merchant rejected, unless an officer has decided since. */
+  kycRejectedAt: OptionalTime;
   /** The platform's last word, which a case may overrule. */
   reportedKycStatus: KycStatus | null;
   createdAt: Time;

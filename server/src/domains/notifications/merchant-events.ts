@@ -1,19 +1,12 @@
-import { ACCESS, type CaseKind, formatMoney } from '@payments-admin/contract';
+import { ACCESS, formatMoney } from '@payments-admin/contract';
 import type { Context } from '../../core/context';
 import { isAnyOf } from '../../core/db/expressions';
 import type { Row, Tx } from '../../core/db/tables';
 import { type NotableEvent, notify, recentEvents } from './notify';
 
-const CASE_NAMES: Record<CaseKind, string> = {
-  aml: 'AML',
-  kyc: 'KYC',
-  charity: 'charity',
-  mid: 'merchant ID',
-};
+export type MerchantEvent = Omit<NotableEvent, 'body'> & { merchantId: string; detail: string };
 
-type MerchantEvent = Omit<NotableEvent, 'body'> & { merchantId: string; detail: string };
-
-async function notifyOfMerchants(context: Context, tx: Tx, events: MerchantEvent[]): Promise<void> {
+export async function notifyOfMerchants(context: Context, tx: Tx, events: MerchantEvent[]): Promise<void> {
   const recent = recentEvents(context.clock.now(), events);
   if (recent.length === 0) return;
   const ids = recent.map(({ merchantId }) => merchantId);
@@ -29,23 +22,6 @@ async function notifyOfMerchants(context: Context, tx: Tx, events: MerchantEvent
   }));
   await notify(context, tx, named);
 }
-
-export type RiskyCase = Pick<Row<'complianceCases'>, 'id' | 'merchantId' | 'kind' | 'score'> & { at: string };
-
-export const notifyOfRiskyCases = (context: Context, tx: Tx, cases: RiskyCase[]): Promise<void> =>
-  notifyOfMerchants(
-    context,
-    tx,
-    cases.map(({ id, merchantId, kind, score, at }) => ({
-      key: `case:${id}`,
-      title: `High-risk ${CASE_NAMES[kind]} case`,
-      merchantId,
-      detail: `scored ${score} out of 100`,
-      targetRoute: `/compliance/${id}`,
-      audience: ACCESS.compliance,
-      at,
-    })),
-  );
 
 export type FailedMembership = { merchantId: string; at: string };
 

@@ -9,6 +9,7 @@ import profile from './070-profile';
 import inbox from './080-inbox';
 import growth from './090-growth';
 import operations from './095-operations';
+import caseEvidence from './120-case-evidence';
 
 /** Run in the order of their names, in SQL that PostgreSQL 15 has. A released one is never changed. */
 export const MIGRATIONS: Record<string, string | ((tx: Tx) => Promise<void>)> = {
@@ -22,4 +23,5 @@ export const MIGRATIONS: Record<string, string | ((tx: Tx) => Promise<void>)> = 
   '080-inbox': inbox,
   '090-growth': growth,
   '095-operations': operations,
+  '120-case-evidence': caseEvidence,
 };
