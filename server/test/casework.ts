@@ -17,7 +17,14 @@ export const aDocument = (id, content, contentType = 'application/pdf') => ({
 export async function startCasework(options) {
   const server = await startConsole(options);
   const officer = await server.signIn(['compliance'], 'Officer One');
-  const colleague = await server.signIn(['dashboard', 'merchants', 'payments.refund', 'support', 'growth', 'operations']);
+  const colleague = await server.signIn([
+    'dashboard',
+    'merchants',
+    'payments.refund',
+    'support',
+    'growth',
+    'operations',
+  ]);
   beforeEach(async () => void (await officer.stepUp()));
 
   return {
@@ -31,7 +38,8 @@ export async function startCasework(options) {
       await server.ingest('compliance-cases', record);
       return record;
     },
-    decide: ({ id }, body = { decision: 'approve' }, by = officer) => by.post(`/compliance/${id}/decision`, body),
+    decide: ({ id }, body = { decision: 'approve' }, by = officer) =>
+      by.post(`/compliance/${id}/decision`, body),
     reread: ({ id }) => officer.read(`/compliance/${id}`),
     merchantOf: ({ merchantId }) => colleague.read(`/merchants/${merchantId}`),
   };

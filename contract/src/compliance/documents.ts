@@ -22,4 +22,3 @@ export const VIEWER_PATH = '/document-viewer/';
 
 export const ViewerOutcome = z.enum(['shown', 'unreadable', 'locked', 'unavailable']);
 export type ViewerOutcome = z.infer<typeof ViewerOutcome>;
-

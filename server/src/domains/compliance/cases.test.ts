@@ -3,8 +3,20 @@ import { later, REJECT, startCasework } from '../../../test/casework';
 import { refusal } from '../../../test/console';
 import { aCase, aMerchant, daysAgo } from '../../../test/records';
 
-const { clock, platform, signIn, ingest, addMerchant, runJobs, officer, colleague, opened, decide, reread, merchantOf } =
-  await startCasework();
+const {
+  clock,
+  platform,
+  signIn,
+  ingest,
+  addMerchant,
+  runJobs,
+  officer,
+  colleague,
+  opened,
+  decide,
+  reread,
+  merchantOf,
+} = await startCasework();
 
 test('queues sort by tier, score and age, across pages, and feed the action centre', async () => {
   const wanted = [
@@ -114,7 +126,9 @@ test('a document comes back byte for byte, uncached and unsniffed, and survives 
   const record = await opened({ documents: [{ ...document, contentBase64: bytes.toString('base64') }] });
   await ingest('compliance-cases', later(record, { documents: undefined }));
 
-  expect((await officer.read(`/compliance/${record.id}`)).documents).toMatchObject([{ ...document, sizeBytes: 7 }]);
+  expect((await officer.read(`/compliance/${record.id}`)).documents).toMatchObject([
+    { ...document, sizeBytes: 7 },
+  ]);
   const reply = await officer.get(`/compliance/${record.id}/documents/d1`);
   expect(reply.bytes).toEqual(bytes);
   expect(reply.headers).toMatchObject({ 'cache-control': 'no-store', 'x-content-type-options': 'nosniff' });

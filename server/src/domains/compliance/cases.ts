@@ -63,7 +63,8 @@ export async function readDocument(
     .select(['documents', 'later'])
     .where('id', '=', caseId)
     .executeTakeFirst();
-  const document = found && filesOf(found).find((file) => file.id === documentId && file.sha256 === (sha256 ?? file.sha256));
+  const document =
+    found && filesOf(found).find((file) => file.id === documentId && file.sha256 === (sha256 ?? file.sha256));
   if (!document) throw notFound('document');
   const { bytes } = await db
     .selectFrom('documentContents')

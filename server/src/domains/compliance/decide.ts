@@ -1,4 +1,9 @@
-import { type AcknowledgeRequest, type CaseDetail, ComplianceCase, type DecisionRequest } from '@payments-admin/contract';
+import {
+  type AcknowledgeRequest,
+  type CaseDetail,
+  ComplianceCase,
+  type DecisionRequest,
+} from '@payments-admin/contract';
 import type { z } from 'zod';
 import { type Actor, requireStepUp } from '../../core/sessions/sessions';
 import type { Context } from '../../core/context';
@@ -45,7 +50,8 @@ export function decideCase(
       .where('id', '=', id)
       .execute();
     await auditCase(context, tx, actor, { action: `case.${decision}`, targetId: id, reason });
-    if (current.kind === 'kyc') await followKycCases(context, tx, [current.merchantId], { officer: actor, caseId: id });
+    if (current.kind === 'kyc')
+      await followKycCases(context, tx, [current.merchantId], { officer: actor, caseId: id });
 
     const decided = await readCase(tx, id);
     await tellPlatform(context, tx, 'case.decided', ComplianceCase.parse(decided));

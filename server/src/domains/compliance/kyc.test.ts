@@ -82,9 +82,9 @@ describe("the platform's rejection of a merchant", () => {
     await ingest('compliance-cases', later(record));
 
     expect(await merchantOf(record)).toMatchObject({ kycStatus: 'rejected', published: false });
-    expect(await colleague.post(`/merchants/${record.merchantId}/publish`, { published: true })).toMatchObject(
-      refusal(409, 'publish_blocked'),
-    );
+    expect(
+      await colleague.post(`/merchants/${record.merchantId}/publish`, { published: true }),
+    ).toMatchObject(refusal(409, 'publish_blocked'));
     expect((await colleague.read(`/audit?targetId=${record.merchantId}`)).items).toContainEqual(
       expect.objectContaining({ action: 'merchant.unpublish', reason: 'KYC was rejected' }),
     );
@@ -123,10 +123,22 @@ describe("the platform's rejection of a merchant", () => {
   });
 });
 
+test('the platform rejecting a case that an officer approved leaves the decision, and stops the merchant', async () => {
+  const record = await opened({ kind: 'kyc' });
+  await decide(record);
+  await ingest('compliance-cases', later(record, { status: 'rejected' }));
+  expect((await officer.read(`/compliance/${record.id}`)).status).toBe('approved');
+  expect(await merchantOf(record)).toMatchObject({ kycStatus: 'rejected', published: false });
+});
+
 test.each(['real', 'misdated'])('beside a case dated 2099, rejecting the %s one counts', async (which) => {
   const real = await opened({ kind: 'kyc', submittedAt: daysAgo(3) });
   const misdated = await opened({ kind: 'kyc', merchantId: real.merchantId });
-  await db.updateTable('complianceCases').set({ submittedAt: '2099-01-01' }).where('id', '=', misdated.id).execute();
+  await db
+    .updateTable('complianceCases')
+    .set({ submittedAt: '2099-01-01' })
+    .where('id', '=', misdated.id)
+    .execute();
   const [rejected, approved] = which === 'real' ? [real, misdated] : [misdated, real];
   await decide(approved);
   await decide(rejected, REJECT);

@@ -38,10 +38,13 @@ function newestCases({ clock }: Context, tx: Tx, merchantIds: string[]): Promise
   const rejectedAt = sql`case when status = 'rejected' then coalesce(${believed('decidedAt')}, updated_at) end`;
   const submittedAt = sql`coalesce(${believed('submittedAt')}, ${rejectedAt}, 'epoch')`;
   const at = sql<string>`coalesce(case when not decided_here then ${believed('decidedAt')} end, ${submittedAt})`;
+  // Where the platform rejects what an officer approved, the safer reading holds for the merchant.
+  const lastVerdict = sql`jsonb_path_query_array(later, '$[*] ? (@.type == "verdict").status') ->> -1`;
+  const status = sql<CaseStatus>`case when ${lastVerdict} = 'rejected' then 'rejected' else status end`;
   return tx
     .selectFrom('complianceCases')
     .distinctOn('merchantId')
-    .select(['id', 'merchantId', 'status', 'decidedHere', at.as('at')])
+    .select(['id', 'merchantId', 'decidedHere', status.as('status'), at.as('at')])
     .where(isAnyOf('merchantId', merchantIds))
     .where('kind', '=', 'kyc')
     .orderBy('merchantId')
@@ -98,11 +101,15 @@ export async function followKycCases(
       version = merchants.version + (merchants.kyc_status <> kyc.kyc_status)::int
     from ${recordSet('merchants', rows)} as kyc
     where merchants.id = kyc.id`.execute(tx);
-  await reindexMerchants(tx, rows.map(({ id }) => id));
+  await reindexMerchants(
+    tx,
+    rows.map(({ id }) => id),
+  );
 
   for (const { merchant, kyc } of updates) {
     const isRejected = kyc.kycStatus === 'rejected';
-    if (isRejected) await unpublish(context, tx, decision?.officer ?? null, merchant, { reason: KYC_REJECTED });
+    if (isRejected)
+      await unpublish(context, tx, decision?.officer ?? null, merchant, { reason: KYC_REJECTED });
     // The platform knows of the cases that it sent, but not that one unpublished the merchant.
     if (decision || (isRejected && merchant.published)) await announceMerchant(context, tx, merchant.id);
   }

@@ -13,7 +13,8 @@ async function approved() {
 const noticesOf = async ({ id }, admin = officer) =>
   (await admin.read('/notifications')).items.filter(({ targetRoute }) => targetRoute === `/compliance/${id}`);
 const withNews = async () => (await officer.read('/compliance?news=waiting')).items.map(({ id }) => id);
-const textOf = async ({ id }, path) => String((await officer.get(`/compliance/${id}/documents/${path}`)).bytes);
+const textOf = async ({ id }, path) =>
+  String((await officer.get(`/compliance/${id}/documents/${path}`)).bytes);
 
 test('a decision keeps its evidence, and what comes later is listed apart, once, with its date', async () => {
   const record = await approved();
@@ -57,20 +58,26 @@ test.each([
   expect([await noticesOf(record, colleague), (await colleague.read('/actions')).items]).toEqual([[], []]);
 });
 
-test.each([{}, { status: 'approved' }, { score: 10 }, { reasons: [] }, { documents: [aDocument('more', 'x')] }])(
-  'nobody is troubled by a resend with %j',
-  async (change) => {
-    const record = await approved();
-    await ingest('compliance-cases', later(record, change));
-    expect(await noticesOf(record)).toEqual([]);
-    expect(await withNews()).not.toContain(record.id);
-  },
-);
+test.each([
+  {},
+  { status: 'approved' },
+  { score: 10 },
+  { reasons: [] },
+  { documents: [aDocument('more', 'x')] },
+])('nobody is troubled by a resend with %j', async (change) => {
+  const record = await approved();
+  await ingest('compliance-cases', later(record, change));
+  expect(await noticesOf(record)).toEqual([]);
+  expect(await withNews()).not.toContain(record.id);
+});
 
 test('of many scores, the peaks and the latest are kept', async () => {
   const record = await approved();
   const scores = [40, 70, 60, 65, 30].map((score, index) => ({ score, updatedAt: minutesAgo(9 - index) }));
-  await ingest('compliance-cases', scores.map((fields) => ({ ...record, ...fields })));
+  await ingest(
+    'compliance-cases',
+    scores.map((fields) => ({ ...record, ...fields })),
+  );
   expect((await reread(record)).later).toMatchObject([{ score: 70 }, { score: 30 }]);
 });
 
@@ -78,12 +85,20 @@ test("the platform's decision keeps who and why, until it makes another", async 
   const decision = { decidedBy: 'Web panel', decisionReason: 'Seasonal', decidedAt: minutesAgo(60) };
   const bare = await opened();
   await ingest('compliance-cases', { ...bare, ...decision, status: 'approved', updatedAt: minutesAgo(9) });
-  for (const [status, minutes] of [['approved', 8], [undefined, 7]]) {
+  for (const [status, minutes] of [
+    ['approved', 8],
+    [undefined, 7],
+  ]) {
     await ingest('compliance-cases', { ...bare, status, updatedAt: minutesAgo(minutes) });
     expect(await reread(bare)).toMatchObject({ ...decision, status: 'approved', later: [] });
   }
 
   await ingest('compliance-cases', later(bare, { status: 'rejected' }));
   const at = minutesAgo(1);
-  expect(await reread(bare)).toMatchObject({ status: 'rejected', decisionReason: null, decidedAt: at, newsAt: at });
+  expect(await reread(bare)).toMatchObject({
+    status: 'rejected',
+    decisionReason: null,
+    decidedAt: at,
+    newsAt: at,
+  });
 });

@@ -47,7 +47,8 @@ const newRisk: FindArrivals = ({ riskTier, score, updatedAt: at }, decided) => {
   if (last?.riskTier === riskTier && last.score === score) return [];
   const level = (tier: RiskTier): number => RiskTier.options.indexOf(tier);
   const isWorse =
-    known.every((risk) => score > risk.score) || known.every((risk) => level(riskTier) > level(risk.riskTier));
+    known.every((risk) => score > risk.score) ||
+    known.every((risk) => level(riskTier) > level(risk.riskTier));
   return [{ type: 'risk', at, riskTier, score, isWorse }];
 };
 
@@ -60,7 +61,9 @@ const newSubject: FindArrivals = ({ merchantId, kind, updatedAt: at }, decided) 
 const newVerdict: FindArrivals = ({ status, decisionReason, decidedBy, updatedAt: at }, decided) => {
   const last = arrived(decided, 'verdict').at(-1) ?? decided;
   if (status === 'open' || status === last.status) return [];
-  return [{ type: 'verdict', at, status, reason: decisionReason, by: decidedBy, isWorse: status === 'rejected' }];
+  return [
+    { type: 'verdict', at, status, reason: decisionReason, by: decidedBy, isWorse: status === 'rejected' },
+  ];
 };
 
 /** A platform may score a case again every day, so only its peaks and its latest score are kept. */

@@ -23,7 +23,10 @@ const FAULTY_ROWS = /* sql */ `
 
 async function upgraded() {
   const databaseUrl = await createDatabase();
-  await query(databaseUrl, await readFile(new URL('../../../test/releases/0.1.0.sql', import.meta.url), 'utf8'));
+  await query(
+    databaseUrl,
+    await readFile(new URL('../../../test/releases/0.1.0.sql', import.meta.url), 'utf8'),
+  );
   await query(databaseUrl, FAULTY_ROWS);
   const { context, signIn } = await startConsole({ databaseUrl });
   await followUndatedKyc(context);

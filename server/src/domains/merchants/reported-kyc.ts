@@ -14,9 +14,13 @@ interface Report {
 }
 
 /** A case outranks the platform's word, unless that is a later rejection. The platform then has the say. */
-export function kycAfterReport({ kycStatus, updatedAt }: Report, current: MerchantRow | undefined): KycColumns {
+export function kycAfterReport(
+  { kycStatus, updatedAt }: Report,
+  current: MerchantRow | undefined,
+): KycColumns {
   const isRejection = kycStatus === 'rejected';
-  const overrules = isRejection && current?.kycStatus !== 'rejected' && updatedAt > (current?.kycCaseAt ?? '');
+  const overrules =
+    isRejection && current?.kycStatus !== 'rejected' && updatedAt > (current?.kycCaseAt ?? '');
   const byCase = current?.kycSetByCase && !overrules ? current.kycStatus : undefined;
   return {
     kycStatus: byCase ?? kycStatus,
