@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { anyOf, PageQuery } from '../core/lists';
 import { Currency } from '../core/money';
-import { Period } from '../core/periods';
+import { ReportPeriod } from '../core/periods';
 import { Refund } from './refunds';
 import { anyText, RecordId, Timestamp, TimestampInput } from '../core/values';
 
@@ -68,7 +68,7 @@ export const TransactionQuery = PageQuery.extend({
   country: anyOf(anyText(100)),
   // One value, since a region's name may hold a comma.
   region: anyText(100).optional(),
-  period: Period.optional(),
+  period: ReportPeriod.optional(),
   from: TimestampInput.optional(),
   to: TimestampInput.optional(),
   // Whole days in the reporting time zone, both inclusive, for date pickers.

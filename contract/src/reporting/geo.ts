@@ -1,12 +1,15 @@
 import { z } from 'zod';
 import { MerchantEarnings } from './earnings';
 import { anyOf, pageOf, PageQuery } from '../core/lists';
-import { ReportQuery } from './metrics';
+import { ComparedQuery } from './metrics';
 import { ComparedDates, ReportDates } from '../core/periods';
 import { TransactionSource } from '../payments/transactions';
 import { anyText, Timestamp } from '../core/values';
 
-/** `volumeMinor`, `txCount` and `refundedMinor` are of captured payments. Pending ones count nowhere. */
+/**
+ * `volumeMinor` and `txCount` are of captured payments; pending ones count nowhere. `refundedMinor` is the succeeded
+ * refunds made in the period, in their payments' place and source.
+ */
 export const Activity = z.object({
   volumeMinor: z.int(),
   txCount: z.int(),
@@ -19,14 +22,19 @@ export const ComparedActivity = Activity.extend({ previous: Activity });
 export type ComparedActivity = z.infer<typeof ComparedActivity>;
 
 /** Without a currency, every currency, each in rows of its own. */
-export const GeoQuery = ReportQuery.extend({ source: anyOf(TransactionSource) });
+export const GeoQuery = ComparedQuery.extend({ source: anyOf(TransactionSource) });
 export type GeoQuery = z.infer<typeof GeoQuery>;
 
-/** A place with a captured or failed payment in either period. A null country or region is not known. */
+/** The `region` of the row that holds a country's long tail of unlisted regions. Filters take it like any other. */
+export const OTHER_REGIONS = '~other';
+
+/** A place with a captured or failed payment, or a refund, in either period. A null country or region is not known. */
 export const GeoRow = ComparedActivity.extend({
   country: z.string().nullable(),
   region: z.string().nullable(),
   currency: z.string(),
+  /** How many regions the `OTHER_REGIONS` row holds. */
+  foldedRegions: z.int().optional(),
 });
 export type GeoRow = z.infer<typeof GeoRow>;
 
@@ -48,10 +56,23 @@ export const PlaceQuery = GeoQuery.extend({
 });
 export type PlaceQuery = z.infer<typeof PlaceQuery>;
 
+/** `q` is part of a region's name. */
+export const OtherRegionQuery = GeoQuery.extend({
+  ...PageQuery.shape,
+  country: anyText(100),
+  q: anyText(100).optional(),
+});
+export type OtherRegionQuery = z.infer<typeof OtherRegionQuery>;
+
+/** `GET /analytics/geo/regions`: what a country's `OTHER_REGIONS` row holds in one currency, largest volume first. */
+export const OtherRegionPage = pageOf(GeoRow).extend({ ...ComparedDates.shape, total: z.int() });
+export type OtherRegionPage = z.infer<typeof OtherRegionPage>;
+
+/** Hours for up to 2 days, days for up to 92, and months beyond. */
 export const TrendStep = z.enum(['hour', 'day', 'month']);
 export type TrendStep = z.infer<typeof TrendStep>;
 
-/** One local hour, day or month. The last of a period is cut short where the period ends. */
+/** One local hour, day or month. The first and last are cut short where the period starts and ends. */
 export const TrendPoint = Activity.extend({
   from: Timestamp,
   to: Timestamp,
@@ -64,7 +85,7 @@ export type TrendPoint = z.infer<typeof TrendPoint>;
 export const PlaceTrend = ComparedDates.extend({
   currency: z.string(),
   step: TrendStep,
-  /** Oldest first, with no gaps. Around a clock change the two periods may differ by an hour's point. */
+  /** Oldest first, with no gaps. The two periods may differ in their number of points. */
   points: z.array(TrendPoint),
   previousPoints: z.array(TrendPoint),
   /** The sources with activity in either period, largest volume first. */
@@ -76,15 +97,20 @@ export type PlaceTrend = z.infer<typeof PlaceTrend>;
 export const PlaceMerchantOrder = z.enum(['volume', 'failed']);
 export type PlaceMerchantOrder = z.infer<typeof PlaceMerchantOrder>;
 
-export const PlaceMerchantQuery = PlaceQuery.extend({
-  ...PageQuery.shape,
-  sort: PlaceMerchantOrder.default('volume'),
-});
+export const PlaceMerchantFilters = PlaceQuery.extend({ sort: PlaceMerchantOrder.default('volume') });
+export type PlaceMerchantFilters = z.infer<typeof PlaceMerchantFilters>;
+
+export const PlaceMerchantQuery = PlaceMerchantFilters.extend(PageQuery.shape);
 export type PlaceMerchantQuery = z.infer<typeof PlaceMerchantQuery>;
 
 export const PlaceMerchant = MerchantEarnings.extend({ failedCount: z.int() });
 export type PlaceMerchant = z.infer<typeof PlaceMerchant>;
 
-/** `GET /analytics/geo/merchants`: those with a captured or failed payment there in the period. */
-export const PlaceMerchantPage = pageOf(PlaceMerchant).extend({ ...ReportDates.shape, currency: z.string() });
+/** `GET /analytics/geo/merchants`: those with a captured or failed payment, or a refund, there in the period. */
+export const PlaceMerchantPage = pageOf(PlaceMerchant).extend({
+  ...ReportDates.shape,
+  currency: z.string(),
+  /** How many merchants the list has. On the first page only. */
+  total: z.int().optional(),
+});
 export type PlaceMerchantPage = z.infer<typeof PlaceMerchantPage>;

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { PageQuery } from '../core/lists';
+import { pageOf, PageQuery } from '../core/lists';
 import { anyText, Timestamp } from '../core/values';
 
 /** In order. A merchant counts in the furthest stage that it has reached, and in every one before. */
@@ -53,3 +53,7 @@ export const SegmentMerchant = z.object({
   failedCount: z.int(),
 });
 export type SegmentMerchant = z.infer<typeof SegmentMerchant>;
+
+/** `total` is on the first page only. */
+export const SegmentPage = pageOf(SegmentMerchant).extend({ total: z.int().optional() });
+export type SegmentPage = z.infer<typeof SegmentPage>;

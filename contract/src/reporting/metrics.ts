@@ -1,13 +1,18 @@
 import { z } from 'zod';
 import { Currency } from '../core/money';
-import { Period } from '../core/periods';
+import { Comparison, DatesQuery, ReportPeriod } from '../core/periods';
 import { Timestamp } from '../core/values';
 
 /** Without a currency, the reporting currency. */
-export const ReportQuery = z.object({ period: Period.default('today'), currency: Currency.optional() });
+export const ReportQuery = DatesQuery.extend({ currency: Currency.optional() });
 export type ReportQuery = z.infer<typeof ReportQuery>;
 
+/** Without `compare`, the period before. */
+export const ComparedQuery = ReportQuery.extend({ compare: Comparison.optional() });
+export type ComparedQuery = z.infer<typeof ComparedQuery>;
+
 const PaymentFigures = z.object({
+  /** Volume less the refunds made in the period, so it can be negative. */
   revenueMinor: z.int(),
   volumeMinor: z.int(),
   refundedMinor: z.int(),
@@ -17,7 +22,8 @@ const PaymentFigures = z.object({
 export type PaymentFigures = z.infer<typeof PaymentFigures>;
 
 export const MetricSnapshot = PaymentFigures.extend({
-  period: Period,
+  /** Null for a range of days. */
+  period: ReportPeriod.nullable(),
   currency: z.string(),
   /** What the switcher offers, the reporting currency first. */
   currencies: z.array(z.string()),

@@ -1,4 +1,4 @@
-import { formatMoney, type MetricSnapshot, percentChange } from '@payments-admin/contract';
+import { formatMoney, type MetricSnapshot, percentChange, Period } from '@payments-admin/contract';
 import round from 'lodash/round';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -56,7 +56,8 @@ const RevenuePart = ({ label, value }: { label: string; value: string }) => (
 /** While another period loads, the last one stays, dimmed and under its own name. */
 export function MetricTiles({ snapshot, isReloading }: { snapshot: MetricSnapshot; isReloading: boolean }) {
   const { t } = useTranslation();
-  const { period, currency, previous, successRate } = snapshot;
+  const { currency, previous, successRate } = snapshot;
+  const period = Period.parse(snapshot.period);
   const money = (minor: number): string => formatMoney(minor, currency);
   const rateChange =
     successRate === null || previous.successRate === null

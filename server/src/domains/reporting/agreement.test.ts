@@ -34,6 +34,7 @@ const activityOf = (payments) => ({
 const earningsOf = (payments) => ({
   volumeMinor: activityOf(payments).volumeMinor,
   txCount: activityOf(payments).txCount,
+  refundedMinor: activityOf(payments).refundedMinor,
   isvEarningsMinor: sumOf(payments.filter(isCaptured), 'isvFeeMinor'),
   noFeeCount: where(payments.filter(isCaptured), { isvFeeMinor: null }).length,
 });

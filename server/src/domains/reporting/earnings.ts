@@ -2,24 +2,24 @@ import { EarningsFigures, type EarningsPage, type EarningsQuery } from '@payment
 import type { Context } from '../../core/context';
 import type { Db } from '../../core/db/tables';
 import { rankMerchants } from './merchant-ranking';
-import { type PeriodWindow, periodWindow, reportDates } from './periods';
+import { type PeriodWindow, reportWindow, reportDates } from './periods';
 import { currenciesInUse, sumWindows } from './place-activity';
 
 async function earningsTotals(db: Db, window: PeriodWindow, currency: string): Promise<EarningsFigures> {
   const [totals] = await sumWindows(db, {
     windows: [window],
-    now: window.to,
+    now: window.now,
     filter: { currency },
     by: [],
     figures: EarningsFigures.keyof().options,
   });
-  return totals ?? { volumeMinor: 0, txCount: 0, isvEarningsMinor: 0, noFeeCount: 0 };
+  return totals ?? { volumeMinor: 0, txCount: 0, refundedMinor: 0, isvEarningsMinor: 0, noFeeCount: 0 };
 }
 
 export async function listEarnings(context: Context, query: EarningsQuery): Promise<EarningsPage> {
   const { db, clock, settings } = context;
-  const { period, cursor, limit, currency = settings.currency } = query;
-  const window = periodWindow(period, clock.now(), settings.timeZone);
+  const { cursor, limit, currency = settings.currency } = query;
+  const window = reportWindow(query, clock.now(), settings.timeZone);
   const filter = { currency };
   const [page, currencies, totals] = await Promise.all([
     rankMerchants(db, window, {

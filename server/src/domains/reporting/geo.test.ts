@@ -235,13 +235,20 @@ test('earnings total on the first page, never estimate a fee, and leave out merc
   );
   const path = '/earnings?period=12m&currency=USD&limit=1';
   const first = await admin.read(path);
-  expect(first.totals).toEqual({ volumeMinor: 10_100, txCount: 3, isvEarningsMinor: 30, noFeeCount: 1 });
+  expect(first.totals).toEqual({
+    volumeMinor: 10_100,
+    txCount: 3,
+    refundedMinor: 0,
+    isvEarningsMinor: 30,
+    noFeeCount: 1,
+  });
   expect(first.items).toEqual([
     {
       merchantId,
       merchantName: 'Harbour Bakery',
       volumeMinor: 10_000,
       txCount: 2,
+      refundedMinor: 0,
       isvEarningsMinor: 30,
       noFeeCount: 1,
     },

@@ -8,11 +8,11 @@ import type {
 } from '@payments-admin/contract';
 import type { Context } from '../../core/context';
 import { rankMerchants } from './merchant-ranking';
-import { comparedDates, periodWindow, reportDates, stepsOf, trendStep } from './periods';
+import { comparedDates, reportWindow, reportDates, stepsOf, trendStep } from './periods';
 import { ACTIVITY, compareActivity, currenciesInUse, NO_ACTIVITY, sumWindows } from './place-activity';
 
-export async function readGeoReport(context: Context, { period, ...filter }: GeoQuery): Promise<GeoReport> {
-  const window = periodWindow(period, context.clock.now(), context.settings.timeZone);
+export async function readGeoReport(context: Context, filter: GeoQuery): Promise<GeoReport> {
+  const window = reportWindow(filter, context.clock.now(), context.settings.timeZone);
   const [rows, currencies] = await Promise.all([
     compareActivity(context.db, window, filter, ['country', 'region', 'currency']),
     currenciesInUse(context),
@@ -26,13 +26,13 @@ export async function readPlaceTrend(
   query: PlaceQuery,
 ): Promise<PlaceTrend> {
   const filter = { ...query, currency: query.currency ?? settings.currency };
-  const window = periodWindow(query.period, clock.now(), settings.timeZone);
-  const step = trendStep(query.period);
+  const window = reportWindow(query, clock.now(), settings.timeZone);
+  const step = trendStep(window);
   const current = stepsOf(window, step, window.zone);
   const steps = [...current, ...stepsOf(window.previous, step, window.zone)];
 
   const [sums, sources] = await Promise.all([
-    sumWindows(db, { windows: steps, now: window.to, filter, by: [], figures: ACTIVITY }),
+    sumWindows(db, { windows: steps, now: window.now, filter, by: [], figures: ACTIVITY }),
     compareActivity(db, window, filter, ['source']),
   ]);
   const points = steps.map(({ from, to, localStart }, index) => ({
@@ -53,9 +53,9 @@ export async function readPlaceTrend(
 
 export async function listPlaceMerchants(
   { db, clock, settings }: Context,
-  { period, sort, cursor, limit, currency = settings.currency, ...place }: PlaceMerchantQuery,
+  { sort, cursor, limit, currency = settings.currency, ...place }: PlaceMerchantQuery,
 ): Promise<PlaceMerchantPage> {
-  const window = periodWindow(period, clock.now(), settings.timeZone);
+  const window = reportWindow(place, clock.now(), settings.timeZone);
   const filter = { ...place, currency };
   const page = await rankMerchants(db, window, { list: 'place merchants', filter, sort, cursor, limit });
   return { ...page, ...reportDates(window), currency };

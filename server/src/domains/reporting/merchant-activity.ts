@@ -4,7 +4,7 @@ import { runPrepared } from '../../core/db/prepared';
 import type { Db } from '../../core/db/tables';
 import { type CellFilter, inCells } from './cell-filter';
 import { columnList, FIGURES, type Figures, isCapturedRow, paymentFigures } from './figures';
-import type { PeriodWindow, Window } from './periods';
+import { type PeriodWindow, periodWindow, type Window } from './periods';
 import { TRAILING_PERIODS } from './rollup-upkeep';
 
 interface MerchantFilter extends CellFilter {
@@ -16,14 +16,17 @@ type MerchantFigures = Figures & { merchantId: string; currency: string };
 
 /** Rows whose sum for each merchant is its figures in the window. Long periods come from the rollups. */
 export function merchantParts(
-  { from, to, period }: PeriodWindow,
+  { from, to, now, zone }: PeriodWindow,
   filter: MerchantFilter = {},
 ): RawBuilder<MerchantFigures> {
   const wanted = sql`${inCells(filter)} and ${matching({ merchantId: filter.merchantId })}`;
   const payments = (sign: number, since: unknown, until: unknown) => sql<MerchantFigures>`
     select merchant_id, currency, ${paymentFigures(FIGURES, sql.lit(sign))} from transactions
     where created_at >= ${since} and created_at < ${until} and ${wanted}`;
-  if (!TRAILING_PERIODS.includes(period)) return payments(1, from, to);
+  const period = TRAILING_PERIODS.find(
+    (one) => periodWindow(one, now, zone).from.getTime() === from.getTime(),
+  );
+  if (!period) return payments(1, from, to);
 
   // The rollups hold everything since their start. Once that is aligned, the raw stretches are empty.
   const start = sql`coalesce((select since from trailing_starts where period = ${period}), 'infinity')`;

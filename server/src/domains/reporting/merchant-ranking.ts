@@ -53,7 +53,7 @@ export async function rankMerchants(
         and ${after ? sql`(${columnList(keys)}) < (${sql.join(after)})` : sql`true`}
       order by ${order} limit ${limit + 1}
     ) as page, lateral (
-      select ${summed(['txCount', 'isvEarningsMinor', 'noFeeCount'])}
+      select ${summed(['txCount', 'refundedMinor', 'isvEarningsMinor', 'noFeeCount'])}
       from (${merchantParts(window, { ...filter, merchantId: sql.ref('page.merchantId') })}) as parts
     ) as rest
     order by ${order}`,

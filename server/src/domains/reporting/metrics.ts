@@ -2,7 +2,7 @@ import {
   type Activity,
   type MetricSnapshot,
   type PaymentFigures,
-  type ReportQuery,
+  type ComparedQuery,
   successRate,
 } from '@payments-admin/contract';
 import { monthlyRecurringMinor } from '../billing/charges';
@@ -10,7 +10,7 @@ import type { Context } from '../../core/context';
 import { countRows } from '../../core/db/expressions';
 import { isOnline } from '../operations/devices/online';
 import { countActiveMerchants } from './merchant-activity';
-import { periodWindow } from './periods';
+import { reportWindow } from './periods';
 import { compareActivity, currenciesInUse, NO_ACTIVITY } from './place-activity';
 
 const tilesOf = ({
@@ -26,11 +26,11 @@ const tilesOf = ({
   successRate: successRate(txCount, failedCount),
 });
 
-export async function readMetrics(context: Context, query: ReportQuery): Promise<MetricSnapshot> {
+export async function readMetrics(context: Context, query: ComparedQuery): Promise<MetricSnapshot> {
   const { db, clock, settings } = context;
-  const { period, currency = settings.currency } = query;
+  const { period = query.firstDay ? null : 'today', currency = settings.currency } = query;
   const now = clock.now();
-  const window = periodWindow(period, now, settings.timeZone);
+  const window = reportWindow(query, now, settings.timeZone);
 
   const [[activity], currencies, activeMerchants, mrrMinor, devicesOnline] = await Promise.all([
     compareActivity(db, window, { currency }, []),

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { localDay, periodWindow, stepsOf } from './periods';
+import { localDay, periodWindow, reportWindow, stepsOf, trendStep, comparedDates } from './periods';
 
 const minute = (time) => time.toISOString().slice(0, 16);
 
@@ -29,4 +29,29 @@ test.each([
   ['2026-10-25', 25],
 ])('%s has %i hours in London', (day, hours) => {
   expect(stepsOf(localDay(day, 'Europe/London'), 'hour', 'Europe/London')).toHaveLength(hours);
+});
+
+// prettier-ignore
+test.each([
+  // query, then the local starts and exclusive ends of the period and of the one that it meets, and the trend's step
+  ['period=yesterday', '2026-03-31', '2026-04-01', '2026-03-30', '2026-03-31', 'hour'],
+  ['period=last_month', '2026-03-01', '2026-04-01', '2026-02-01', '2026-03-01', 'day'],
+  ['period=last_quarter', '2026-01-01', '2026-04-01', '2025-10-01', '2026-01-01', 'day'],
+  ['period=last_quarter&compare=year', '2026-01-01', '2026-04-01', '2025-01-01', '2025-04-01', 'day'],
+  ['period=this_year', '2026-01-01', '2026-04-01T00:30', '2025-01-01', '2025-04-01T00:30', 'day'],
+  ['period=7d&compare=year', '2026-03-26', '2026-04-01T00:30', '2025-03-26', '2025-04-01T00:30', 'day'],
+  ['firstDay=2025-10-25&lastDay=2025-10-26', '2025-10-25', '2025-10-27', '2025-10-23', '2025-10-25', 'hour'],
+  ['firstDay=2026-03-28&lastDay=2026-03-30', '2026-03-28', '2026-03-31', '2026-03-25', '2026-03-28', 'day'],
+  ['firstDay=2026-02-01&lastDay=2026-02-28', '2026-02-01', '2026-03-01', '2026-01-01', '2026-02-01', 'day'],
+  ['firstDay=2026-03-01&lastDay=2026-03-30', '2026-03-01', '2026-03-31', '2026-01-30', '2026-03-01', 'day'],
+  ['firstDay=2025-10-01&lastDay=2025-12-31', '2025-10-01', '2026-01-01', '2025-07-01', '2025-10-01', 'day'],
+  ['firstDay=2025-11-01&lastDay=2026-02-28', '2025-11-01', '2026-03-01', '2025-07-01', '2025-11-01', 'month'],
+  ['firstDay=2025-02-01&lastDay=2025-02-28&compare=year', '2025-02-01', '2025-03-01', '2024-02-01', '2024-03-01', 'day'],
+  ['firstDay=2024-02-29&lastDay=2024-02-29&compare=year', '2024-02-29', '2024-03-01', '2023-02-28', '2023-03-01', 'hour'],
+])('%s, just after midnight on 1 April in London', (query, ...expected) => {
+  const dates = Object.fromEntries(new URLSearchParams(query));
+  const window = reportWindow(dates, new Date('2026-03-31T23:30Z'), 'Europe/London');
+  const { previous, ...current } = comparedDates(window);
+  const edges = [current, previous].flatMap(({ localFrom, localTo }) => [localFrom, localTo]);
+  expect([...edges.map((edge) => edge.replace('T00:00', '')), trendStep(window)]).toEqual(expected);
 });

@@ -1,5 +1,15 @@
-import type { ComparedDates, DateSpan, Period, ReportDates, TrendStep } from '@payments-admin/contract';
+import {
+  type ComparedDates,
+  type Comparison,
+  type DateSpan,
+  type DatesQuery,
+  daysInRange,
+  type ReportDates,
+  type ReportPeriod,
+  type TrendStep,
+} from '@payments-admin/contract';
 import { DateTime, type DurationLike } from 'luxon';
+import { DAY, HOUR } from '../../core/time';
 import { zoneNamed } from './zones';
 
 /** `from` is inclusive and `to` exclusive. */
@@ -8,52 +18,100 @@ export interface Window {
   to: Date;
 }
 
-export interface PeriodWindow extends Window {
-  period: Period;
+type Compared = Window & { previous: Window };
+
+export interface PeriodWindow extends Compared {
   zone: string;
-  previous: Window;
+  now: Date;
 }
-
-interface Shape {
-  unit: 'day' | 'month';
-  reach: DurationLike;
-  shift: DurationLike;
-  step: TrendStep;
-}
-
-const SHAPES: Record<Period, Shape> = {
-  today: { unit: 'day', reach: { days: 0 }, shift: { days: 1 }, step: 'hour' },
-  '7d': { unit: 'day', reach: { days: 6 }, shift: { days: 7 }, step: 'day' },
-  '30d': { unit: 'day', reach: { days: 29 }, shift: { days: 30 }, step: 'day' },
-  '12m': { unit: 'month', reach: { months: 11 }, shift: { months: 12 }, step: 'month' },
-};
 
 /** Where the clocks go back to midnight, a day starts at the first of its two midnights. */
-const startOf = (time: DateTime, unit: 'day' | 'month'): DateTime =>
+const startOf = (time: DateTime, unit: 'day' | 'month' | 'year'): DateTime =>
   DateTime.min(...time.startOf(unit).getPossibleOffsets()) ?? time;
 
-/** A period ends now. The previous one is the same window on the local calendar, one shift earlier. */
-export function periodWindow(period: Period, now: Date, zone: string): PeriodWindow {
-  const { unit, reach, shift } = SHAPES[period];
-  const end = DateTime.fromJSDate(now, { zone: zoneNamed(zone) });
-  const start = startOf(end.minus(reach), unit);
-  return {
-    period,
-    zone,
-    from: start.toJSDate(),
-    to: now,
-    previous: { from: startOf(start.minus(shift), unit).toJSDate(), to: end.minus(shift).toJSDate() },
-  };
+/** A date of the calendar, held in UTC so that no clock change disturbs its arithmetic. */
+const calendarDay = (isoDate: string): DateTime => DateTime.fromISO(isoDate, { zone: 'utc' });
+
+const localStart = ({ year, month, day }: DateTime, zone: string): Date =>
+  startOf(DateTime.fromObject({ year, month, day }, { zone: zoneNamed(zone) }), 'day').toJSDate();
+
+const wholeDays = (first: DateTime, last: DateTime, zone: string): Window => ({
+  from: localStart(first, zone),
+  to: localStart(last.plus({ days: 1 }), zone),
+});
+
+export const localDay = (isoDate: string, zone: string): Window =>
+  wholeDays(calendarDay(isoDate), calendarDay(isoDate), zone);
+
+const A_YEAR = { years: 1 };
+
+/** Whole months meet whole months, so March meets February. Any other range meets as many days. */
+function rangeOf(first: DateTime, last: DateTime, zone: string, compare?: Comparison): Compared {
+  const isWholeMonths = first.day === 1 && last.day === last.daysInMonth;
+  const length = isWholeMonths
+    ? { months: (last.year - first.year) * 12 + last.month - first.month + 1 }
+    : { days: daysInRange(first.toISODate() ?? '', last.toISODate() ?? '') };
+  const shift = compare === 'year' ? A_YEAR : length;
+  const earlierLast = isWholeMonths ? last.minus(shift).endOf('month') : last.minus(shift);
+  return { ...wholeDays(first, last, zone), previous: wholeDays(first.minus(shift), earlierLast, zone) };
 }
 
-export function localDay(isoDate: string, zone: string): Window {
-  const start = startOf(DateTime.fromISO(isoDate, { zone: zoneNamed(zone) }), 'day');
-  return { from: start.toJSDate(), to: startOf(start.plus({ days: 1 }), 'day').toJSDate() };
+type Shape =
+  /** Starts with the `unit` that lies `reach` back, and ends now. The one before is `shift` earlier. */
+  | { unit: 'day' | 'month' | 'year'; reach: DurationLike; shift: DurationLike }
+  /** The last one to have ended. */
+  | { last: 'day' | 'month' | 'quarter' };
+
+const SHAPES: Record<ReportPeriod, Shape> = {
+  today: { unit: 'day', reach: {}, shift: { days: 1 } },
+  '7d': { unit: 'day', reach: { days: 6 }, shift: { days: 7 } },
+  '30d': { unit: 'day', reach: { days: 29 }, shift: { days: 30 } },
+  '12m': { unit: 'month', reach: { months: 11 }, shift: A_YEAR },
+  this_year: { unit: 'year', reach: {}, shift: A_YEAR },
+  yesterday: { last: 'day' },
+  last_month: { last: 'month' },
+  last_quarter: { last: 'quarter' },
+};
+
+/** A period that ends now meets the same window on the local calendar, one shift earlier. */
+export function periodWindow(
+  period: ReportPeriod,
+  now: Date,
+  zone: string,
+  compare?: Comparison,
+): PeriodWindow {
+  const shape = SHAPES[period];
+  const end = DateTime.fromJSDate(now, { zone: zoneNamed(zone) });
+  if ('last' in shape) {
+    const last = DateTime.utc(end.year, end.month, end.day).startOf(shape.last).minus({ days: 1 });
+    return { ...rangeOf(last.startOf(shape.last), last, zone, compare), zone, now };
+  }
+  const shift = compare === 'year' ? A_YEAR : shape.shift;
+  const start = startOf(end.minus(shape.reach), shape.unit);
+  const previous = {
+    from: startOf(start.minus(shift), shape.unit).toJSDate(),
+    to: end.minus(shift).toJSDate(),
+  };
+  return { from: start.toJSDate(), to: now, previous, zone, now };
+}
+
+export function reportWindow(
+  { period = 'today', firstDay, lastDay, compare }: DatesQuery & { compare?: Comparison },
+  now: Date,
+  zone: string,
+): PeriodWindow {
+  if (!firstDay || !lastDay) return periodWindow(period, now, zone, compare);
+  return { ...rangeOf(calendarDay(firstDay), calendarDay(lastDay), zone, compare), zone, now };
 }
 
 const onTheClock = (time: DateTime): string => time.toISO()?.slice(0, 'YYYY-MM-DDThh:mm'.length) ?? '';
 
-export const trendStep = (period: Period): TrendStep => SHAPES[period].step;
+export function trendStep({ from, to }: Window): TrendStep {
+  // A clock change can lengthen a range by up to two hours.
+  const days = ((to.getTime() - from.getTime()) / 1000 - 2 * HOUR) / DAY;
+  if (days <= 2) return 'hour';
+  return days <= 92 ? 'day' : 'month';
+}
 
 export type Step = Window & { localStart: string };
 
@@ -85,7 +143,7 @@ const dateSpan = ({ from, to }: Window, zone: string): DateSpan => ({
 export const reportDates = (window: PeriodWindow): ReportDates => ({
   ...dateSpan(window, window.zone),
   timeZone: window.zone,
-  generatedAt: window.to.toISOString(),
+  generatedAt: window.now.toISOString(),
 });
 
 export const comparedDates = (window: PeriodWindow): ComparedDates => ({

@@ -83,7 +83,7 @@ export async function compareActivity<By extends keyof Cell>(
   by: By[],
 ): Promise<(Pick<Cell, By> & ComparedActivity)[]> {
   const windows = [window, window.previous];
-  const sums = await sumWindows(db, { windows, now: window.to, filter, by, figures: ACTIVITY });
+  const sums = await sumWindows(db, { windows, now: window.now, filter, by, figures: ACTIVITY });
 
   const groups = new Map<string, Pick<Cell, By> & ComparedActivity>();
   for (const sum of sums) {
