@@ -1,6 +1,7 @@
 import type { FastifyInstance } from 'fastify';
 import type { Context } from '../core/context';
 import type { Connection } from '../core/db/connection';
+import { endStalledSessions } from '../core/db/stalled';
 import { watchPlatform } from '../domains/health/watched-platform';
 import { buildApp } from '../core/http/app';
 import { DOMAINS } from './domains';
@@ -28,7 +29,7 @@ export async function assembleServer(connection: Connection, surroundings: Surro
   );
   const { poolFor, listen } = connection;
   const { db } = poolFor('staff');
-  const platform = watchPlatform(surroundings.platform, { ...surroundings, db: poolFor('background').db });
+  const platform = watchPlatform(surroundings.platform, { ...surroundings, db: poolFor('control').db });
   const context: Context = { ...surroundings, db, poolFor, listen, platform, jobs };
   const app = buildApp(context, DOMAINS);
   const stops: Stop[] = [];
@@ -47,6 +48,7 @@ export async function assembleServer(connection: Connection, surroundings: Surro
 
 export function startBackgroundWork({ context: shared, every }: Server): void {
   const context = { ...shared, db: shared.poolFor('background').db };
+  every('ending stalled sessions', 5000, () => endStalledSessions(context));
   every('jobs', 500, () => context.jobs.startDue(context));
   for (const { name, pauseMs, run } of DOMAINS.flatMap((domain) => domain.chores ?? []))
     every(name, pauseMs, () => run(context));

@@ -1,43 +1,12 @@
-import pg from 'pg';
+import type { FastifyBaseLogger } from 'fastify';
 import { SetupError } from '../refusal';
-import type { Stop } from '../repeat';
-import { type Connection, type Listener, openPool, type Pool } from './connection';
+import { type Connection, openPool, type Pool } from './connection';
+import { FailoverWatch } from './failover';
 import { applicationName, LIMITS, type Limits, type Purpose, PURPOSES } from './limits';
+import { shareListening } from './listener';
 
-const RECONNECT_MS = 1000;
-
-async function listen(config: pg.ClientConfig, channel: string, listener: Listener): Promise<Stop> {
-  let client: pg.Client;
-  let retry: NodeJS.Timeout | undefined;
-  let stopped = false;
-
-  async function connect(): Promise<void> {
-    client = new pg.Client(config);
-    client.on('notification', ({ payload }) => listener.onMessage(payload ?? ''));
-    // Every failure ends the client, and the end is what starts the next attempt.
-    client.on('error', () => undefined);
-    client.once('end', () => {
-      if (stopped) return;
-      retry = setTimeout(() => connect().then(listener.onResume, () => client.end()), RECONNECT_MS);
-    });
-    await client.connect();
-    await client.query(`listen ${pg.escapeIdentifier(channel)}`);
-  }
-
-  const stop: Stop = () => {
-    stopped = true;
-    clearTimeout(retry);
-    return client.end();
-  };
-  // The caller of a failed start has nothing to stop the retries with.
-  await connect().catch(async (error: unknown) => {
-    await stop();
-    throw error;
-  });
-  return stop;
-}
-
-const sessionSettings = ({ statement, lock, pause }: Limits): string => `
+const sessionSettings = (purpose: Purpose, { statement, lock, pause }: Limits): string => `
+  set application_name = '${applicationName(purpose)}';
   -- Whoever waited for a lock must then see what its holder wrote, whatever the database's default.
   set default_transaction_isolation = 'read committed';
   set datestyle = 'ISO';
@@ -48,24 +17,33 @@ const sessionSettings = ({ statement, lock, pause }: Limits): string => `
   set jit = off;
   set work_mem = '32MB'`;
 
-export async function connectPostgres(url: string): Promise<Connection> {
+export async function connectPostgres(url: string, log?: FastifyBaseLogger): Promise<Connection> {
   const config = {
     connectionString: url,
-    connectionTimeoutMillis: 10_000,
     keepAlive: true,
     keepAliveInitialDelayMillis: 10_000,
   };
 
+  const failover = new FailoverWatch();
+  const listening = shareListening({ ...config, application_name: applicationName('listener') }, (err) => {
+    log?.error({ err }, 'the connection that listens for events was lost');
+    failover.dropUnused();
+  });
+
   function open(purpose: Purpose): Pool {
     const limits = LIMITS[purpose];
-    return openPool({
+    const opened = openPool({
       ...config,
-      application_name: applicationName(purpose),
       min: limits.kept,
       max: limits.connections,
       connectionTimeoutMillis: limits.queue * 1000,
-      onConnect: (client) => client.query(sessionSettings(limits)),
+      onConnect: (client) => {
+        failover.watchConnection(client, limits);
+        return client.query(sessionSettings(purpose, limits));
+      },
     });
+    failover.watchPool(opened.pool, limits);
+    return opened;
   }
 
   const pools = Object.fromEntries(PURPOSES.map((purpose) => [purpose, open(purpose)])) as Record<
@@ -73,7 +51,7 @@ export async function connectPostgres(url: string): Promise<Connection> {
     Pool
   >;
   const close = async (): Promise<void> =>
-    void (await Promise.all(Object.values(pools).map(({ pool }) => pool.end())));
+    void (await Promise.all([listening.close(), ...Object.values(pools).map(({ pool }) => pool.end())]));
 
   await pools.staff.pool.query('select 1').catch(async (error: Error & { code?: string }) => {
     await close();
@@ -82,7 +60,7 @@ export async function connectPostgres(url: string): Promise<Connection> {
   return {
     ...pools.upkeep,
     poolFor: (purpose) => pools[purpose],
-    listen: (channel, listener) => listen(config, channel, listener),
+    listen: listening.listen,
     close,
   };
 }

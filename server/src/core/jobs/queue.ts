@@ -1,16 +1,18 @@
-import { CompiledQuery, sql } from 'kysely';
-import PgBoss from 'pg-boss';
 import type { Context } from '../context';
 import type { Connection } from '../db/connection';
 import type { Db } from '../db/tables';
 import { transact } from '../db/transact';
+import { repeat } from '../repeat';
+import { type Backlog, type Claim, openJobStore } from './store';
 
 /** `again` waits longer after each attempt. `againInSeconds` makes that wait at least so long. */
 export type JobOutcome = 'done' | 'again' | { againInSeconds: number };
 
 export interface Job<Data = never> {
   name: string;
-  /** May run more than once, and must end within 20 seconds. It is run again, with backoff, until it is done. */
+  /** How many of this kind an instance runs at a time. No kind waits for another. */
+  atOnce?: number;
+  /** May run more than once, and must limit its own waits. It is run again until it is done. */
   run(context: Context, data: Data, attempt: number): Promise<JobOutcome>;
 }
 
@@ -19,109 +21,76 @@ export interface JobQueue {
   enqueue<Data>(db: Db, job: Job<Data>, data: Data, delaySeconds?: number): Promise<void>;
   /** Starts the jobs that are due, as far as there is room, and gives their promises. */
   startDue(context: Context): Promise<Promise<void>[]>;
-  /** How long the oldest job that is due has waited to be started. */
-  longestWaitSeconds(): Promise<number>;
+  backlog(): Promise<Backlog[]>;
   /** Waits for the jobs that are running. */
   close(): Promise<void>;
 }
 
-interface Envelope {
-  job: string;
-  data: unknown;
-  attempt: number;
+const AT_ONCE = 50;
+const RENEW_CLAIMS_MS = 5000;
+
+function delayAfter(outcome: Exclude<JobOutcome, 'done'>, attempt: number): number {
+  const backoff = Math.min(2 ** attempt, 300);
+  return outcome === 'again' ? backoff : Math.max(backoff, Math.ceil(outcome.againInSeconds));
 }
 
-const QUEUE = 'work';
-const QUEUE_SETUP_LOCK = 2;
-const MAX_RUNNING = 50;
-
-const backoffSeconds = (attempt: number): number => Math.min(2 ** attempt, 300);
-
-// Without our plugins, which would rename the columns that pg-boss reads.
-const through = (db: Db): PgBoss.Db => ({
-  executeSql: (text, values) => db.withoutPlugins().executeQuery(CompiledQuery.raw(text, values)),
-});
-
-async function startBoss({ pool }: Connection, log: Context['log']): Promise<PgBoss> {
-  // Instances that start together would race to create the schema, so they take turns on one connection each.
-  const setup = await pool.connect();
-  let executor: Pick<typeof pool, 'query'> = setup;
-  const boss = new PgBoss({
-    db: { executeSql: (text, values) => executor.query(text, values) },
-    schedule: false,
-    // With the expiry below, this frees a dead instance's jobs within a minute.
-    maintenanceIntervalSeconds: 10,
-  });
-  boss.on('error', (err) => log.error({ err }, 'job maintenance failed'));
-  try {
-    await setup.query('select pg_advisory_lock($1)', [QUEUE_SETUP_LOCK]);
-    await boss.start();
-    await boss.createQueue(QUEUE);
-    await setup.query('select pg_advisory_unlock($1)', [QUEUE_SETUP_LOCK]);
-  } finally {
-    executor = pool;
-    setup.release();
-  }
-  return boss;
-}
-
-/**
- * pg-boss stores, hands out and reclaims the jobs. The loop is ours, because its own cannot cap a backoff and
- * leaves a rejection unhandled when the database goes away.
- */
+/** The loop is ours, because pg-boss's cannot cap a backoff or keep a claim, and misses a lost database. */
 export async function openJobQueue(
   connection: Connection,
   jobs: Job[],
   log: Context['log'],
 ): Promise<JobQueue> {
-  const boss = await startBoss(connection, log);
-  const running = new Set<Promise<void>>();
+  const kinds = new Map(jobs.map((job) => [job.name, job]));
+  const store = await openJobStore(connection, [...kinds.keys()], log);
+  const running = new Map<Claim, Promise<void>>();
 
-  async function send(db: Db, envelope: Envelope, startAfter: number): Promise<void> {
-    const neverGiveUp = { retryLimit: 1_000_000, retentionDays: 3650 };
-    await boss.send(QUEUE, envelope, { db: through(db), startAfter, expireInSeconds: 25, ...neverGiveUp });
-  }
+  const stopRenewing = repeat('renewing claims on jobs', RENEW_CLAIMS_MS, log, async () => {
+    if (running.size > 0) await store.renew([...running.keys()]);
+  });
 
-  async function run(context: Context, id: string, envelope: Envelope): Promise<void> {
-    const { job, data, attempt } = envelope;
-    const outcome = await jobs
-      .find(({ name }) => name === job)
+  async function run(context: Context, claim: Claim): Promise<void> {
+    const { job, data, attempt } = claim.envelope;
+    const outcome = await kinds
+      .get(job)
       ?.run(context, data as never, attempt)
       .catch((err: unknown) => log.warn({ err, job, attempt }, 'job failed'));
 
     await transact(context.db, async (tx) => {
-      await boss.deleteJob(QUEUE, id, { db: through(tx) });
-      if (outcome === 'done') return;
-      const asked = typeof outcome === 'object' ? Math.ceil(outcome.againInSeconds) : 0;
-      await send(tx, { ...envelope, attempt: attempt + 1 }, Math.max(asked, backoffSeconds(attempt)));
+      if (!(await store.remove(tx, claim)) || outcome === 'done') return;
+      await store.add(tx, { job, data, attempt: attempt + 1 }, delayAfter(outcome ?? 'again', attempt));
     });
   }
 
+  function start(context: Context, claim: Claim): Promise<void> {
+    const finished = run(context, claim)
+      .catch((err: unknown) => log.error({ err, job: claim.envelope.job }, 'job could not be closed'))
+      .finally(() => running.delete(claim));
+    running.set(claim, finished);
+    return finished;
+  }
+
+  const roomIn = (lane: string): number =>
+    (kinds.get(lane)?.atOnce ?? AT_ONCE) - [...running.keys()].filter((claim) => claim.lane === lane).length;
+
   return {
-    enqueue: (db, job, data, delaySeconds = 0) => send(db, { job: job.name, data, attempt: 1 }, delaySeconds),
+    enqueue: (db, job, data, delaySeconds = 0) =>
+      store.add(db, { job: job.name, data, attempt: 1 }, delaySeconds),
 
     async startDue(context) {
-      if (running.size >= MAX_RUNNING) return [];
-      const due = await boss.fetch<Envelope>(QUEUE, { batchSize: MAX_RUNNING - running.size });
-      return due.map(({ id, data }) => {
-        const finished: Promise<void> = run(context, id, data)
-          .catch((err: unknown) => log.error({ err }, 'job could not be closed'))
-          .finally(() => running.delete(finished));
-        running.add(finished);
-        return finished;
-      });
+      const started: Promise<void>[] = [];
+      for (const lane of await store.lanesWithJobsDue()) {
+        const room = roomIn(lane);
+        if (room > 0) started.push(...(await store.claim(lane, room)).map((claim) => start(context, claim)));
+      }
+      return started;
     },
 
-    async longestWaitSeconds() {
-      const { rows } = await sql<{ seconds: number | null }>`
-        select extract(epoch from now() - min(start_after)) as seconds
-        from pgboss.job where name = ${QUEUE} and state < 'active'`.execute(connection.db);
-      return Math.max(0, rows[0]?.seconds ?? 0);
-    },
+    backlog: store.backlog,
 
     async close() {
-      await Promise.all(running);
-      await boss.stop({ graceful: false });
+      await Promise.all(running.values());
+      await stopRenewing();
+      await store.close();
     },
   };
 }

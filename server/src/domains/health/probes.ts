@@ -57,7 +57,7 @@ const realtime: Probe = async ({ db, listen }, deadline) => {
 };
 
 const jobs: Probe = async ({ jobs: queue }) => {
-  const seconds = await queue.longestWaitSeconds();
+  const seconds = Math.max(0, ...(await queue.backlog()).map(({ overdueSeconds }) => overdueSeconds));
   if (seconds < MINUTE) return { status: 'up', note: 'No job has waited as long as a minute' };
   const note = `The oldest job has waited ${Math.floor(seconds / MINUTE)} min`;
   return { status: seconds < 5 * MINUTE ? 'degraded' : 'down', note };

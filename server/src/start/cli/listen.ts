@@ -6,6 +6,20 @@ export interface Address {
   port: number;
 }
 
+const HANG_UP_AFTER_MS = 15_000;
+const EXIT_AFTER_MS = 25_000;
+
+/** Whatever is cut off is as safe as after a crash: transactions roll back, and jobs go to another instance. */
+async function stop({ app, context, close }: Server): Promise<void> {
+  setTimeout(() => app.server.closeAllConnections(), HANG_UP_AFTER_MS);
+  setTimeout(() => {
+    context.log.warn('stopped with work unfinished');
+    process.exit(0);
+  }, EXIT_AFTER_MS);
+  await close();
+  process.exit(0);
+}
+
 /** Listens and works until a signal, which lets what is under way finish. Returns the server's URL. */
 export async function listenUntilStopped(server: Server, { host, port }: Address): Promise<string> {
   const url = await server.app.listen({ host, port }).catch(async (error: NodeJS.ErrnoException) => {
@@ -20,7 +34,7 @@ export async function listenUntilStopped(server: Server, { host, port }: Address
   // npm passes on a signal that the terminal has already sent, so it can arrive twice.
   let closing: Promise<void> | undefined;
   for (const signal of ['SIGINT', 'SIGTERM']) {
-    process.on(signal, () => void (closing ??= server.close().then(() => process.exit(0))));
+    process.on(signal, () => void (closing ??= stop(server)));
   }
   return url;
 }
