@@ -10,7 +10,7 @@ export const FROM_SOURCE = ['--import', 'tsx', 'server/src/start/cli/main.ts'];
 export const liveSettings = (
   databaseUrl,
   platformUrl = 'http://127.0.0.1:9',
-  platformSecret = 'whsec_c2VjcmV0',
+  platformSecret = `whsec_${btoa('a secret of at least 24 bytes')}`,
 ) => ({
   DATABASE_URL: databaseUrl,
   SECRET_KEY: 'a secret key of at least thirty-two characters',

@@ -8,7 +8,8 @@ import type { Row, Tables, Tx } from '../../core/db/tables';
 import { transact } from '../../core/db/transact';
 import { newId } from '../../core/ids';
 import { SetupError } from '../../core/refusal';
-import { hashPassword, openSecret, sealSecret } from '../../core/sessions/credentials';
+import { hashPassword, sealSecret } from '../../core/sessions/credentials';
+import { isUnderAnotherKey, requireRightKey } from './secret-key';
 
 /** Admins are managed from the command line only, so these take no actor. */
 export type Operator = Pick<Context, 'db' | 'clock'> & { secretKey: string };
@@ -50,12 +51,6 @@ async function endSessions(tx: Tx, adminId: string): Promise<void> {
   await tx.deleteFrom('sessions').where('adminId', '=', adminId).execute();
 }
 
-/** Stops unless `secretKey` opens every enabled admin's authenticator secret. */
-export async function requireRightKey({ db, secretKey }: Omit<Operator, 'clock'>): Promise<void> {
-  const admins = await db.selectFrom('admins').select('totpSecret').where('enabled', '=', true).execute();
-  for (const { totpSecret } of admins) if (totpSecret) openSecret(secretKey, totpSecret);
-}
-
 /** Returns the `otpauth://` URI for the admin's authenticator app. */
 export async function addAdmin(
   operator: Operator,
@@ -81,6 +76,7 @@ export async function addAdmin(
 
 /** Returns the new `otpauth://` URI. */
 export async function resetAdmin(operator: Operator, email: string, password: string): Promise<string> {
+  await requireRightKey(operator);
   const { stored, uri } = await issueCredentials(operator.secretKey, email, password);
   await transact(operator.db, async (tx) => {
     const { id } = await changeAdmin(tx, email, {
@@ -104,9 +100,27 @@ export const setPermissions = (operator: Operator, email: string, permissions: P
 
 export const setEnabled = (operator: Operator, email: string, enabled: boolean): Promise<void> =>
   transact(operator.db, async (tx) => {
-    const { id } = await changeAdmin(tx, email, { enabled });
+    const { id, totpSecret } = await changeAdmin(tx, email, { enabled });
+    if (enabled && isUnderAnotherKey(operator.secretKey, { totpSecret })) {
+      throw new SetupError(
+        `SECRET_KEY: ${email} enrolled under another key. Check the key, or reset them first.`,
+      );
+    }
     if (!enabled) await endSessions(tx, id);
     await auditAdmin(operator, tx, id, enabled ? 'enable' : 'disable');
+  });
+
+/** Signs out those who enrolled under another key and forgets their secrets. Returns their emails. */
+export const replaceLostKey = (operator: Operator): Promise<string[]> =>
+  transact(operator.db, async (tx) => {
+    const admins = await listAdmins({ ...operator, db: tx });
+    const shutOut = admins.filter((admin) => isUnderAnotherKey(operator.secretKey, admin));
+    for (const { id, email } of shutOut) {
+      await changeAdmin(tx, email, { totpSecret: null });
+      await endSessions(tx, id);
+      await auditAdmin(operator, tx, id, 'reset');
+    }
+    return shutOut.map(({ email }) => email);
   });
 
 export const listAdmins = ({ db }: Operator): Promise<Row<'admins'>[]> =>

@@ -8,11 +8,12 @@ import {
   addAdmin,
   listAdmins,
   type Operator,
+  replaceLostKey,
   resetAdmin,
   setEnabled,
   setPermissions,
 } from '../../domains/team/admins';
-import { systemClock } from '../../core/context';
+import { databaseClock } from '../../core/db/clock';
 import { SetupError } from '../../core/refusal';
 import { parsedWith } from './arguments';
 import { AdminEnvironment, readEnvironment } from './environment';
@@ -43,7 +44,7 @@ async function printEnrolment(uri: string): Promise<void> {
 async function asOperator(task: (operator: Operator) => Promise<void>): Promise<void> {
   const environment = readEnvironment(AdminEnvironment);
   const { db, close } = await openLiveDatabase(environment.DATABASE_URL);
-  await task({ db, clock: systemClock, secretKey: environment.SECRET_KEY }).finally(close);
+  await task({ db, clock: await databaseClock(db), secretKey: environment.SECRET_KEY }).finally(close);
 }
 
 export function adminCommand(): Command {
@@ -89,5 +90,26 @@ export function adminCommand(): Command {
   onEmail('enable', 'let a disabled admin sign in again').action((email: string) =>
     asOperator((operator) => setEnabled(operator, email, true)),
   );
+
+  admin
+    .command('replace-lost-key')
+    .description('take SECRET_KEY as the new key; admins enrolled under another cannot sign in until reset')
+    .option('--yes', 'forget their authenticator secrets for good')
+    .action(({ yes }: { yes?: boolean }) =>
+      asOperator(async (operator) => {
+        if (!yes) {
+          throw new SetupError(
+            'This forgets, for good, every authenticator secret that SECRET_KEY cannot open. Add --yes to go on.',
+          );
+        }
+        const emails = await replaceLostKey(operator);
+        console.log(
+          emails.length > 0
+            ? 'Now run `admin reset` for each of these:'
+            : 'This key already opens every secret.',
+        );
+        for (const email of emails) console.log(email);
+      }),
+    );
   return admin;
 }

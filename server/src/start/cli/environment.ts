@@ -14,6 +14,14 @@ const seconds = z.coerce
   .min(1, SECONDS_RULE)
   .max(30 * DAY, SECONDS_RULE);
 
+// The least that Standard Webhooks allows.
+const SIGNING_SECRET_BYTES = 24;
+
+const signingSecret = required.refine((value) => {
+  const key = z.base64().safeParse(/^whsec_(.+)/s.exec(value)?.[1]);
+  return key.success && Buffer.byteLength(key.data, 'base64') >= SIGNING_SECRET_BYTES;
+}, `must be whsec_ followed by at least ${SIGNING_SECRET_BYTES} bytes in base64`);
+
 const Networks = z.array(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]));
 
 // Intl also takes abbreviations, and not as people mean them: BST is Dhaka, and EST has no summer time.
@@ -55,10 +63,7 @@ export const LiveEnvironment = Shared.extend({
       (url) => !/^\w+:\/\/[^/?#]*@/.test(url),
       'must not hold a user name or password: commands are signed',
     ),
-  PLATFORM_SECRET: required.refine(
-    (value) => /^whsec_./.test(value) && z.base64().safeParse(value.slice('whsec_'.length)).success,
-    'must be whsec_ followed by base64',
-  ),
+  PLATFORM_SECRET: signingSecret,
   SESSION_TTL_SECONDS: seconds.default(8 * HOUR),
   SMTP_URL: z.url({ protocol: /^smtps?$/, hostname: /./, error: 'must be an smtp or smtps URL' }).optional(),
   MAIL_FROM: z

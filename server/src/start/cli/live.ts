@@ -1,4 +1,4 @@
-import { requireRightKey } from '../../domains/team/admins';
+import { requireRightKey } from '../../domains/team/secret-key';
 import { liveCredentials } from '../../core/sessions/credentials';
 import type { FastifyBaseLogger } from 'fastify';
 import { databaseClock } from '../../core/db/clock';
