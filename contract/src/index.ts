@@ -8,5 +8,6 @@ export * from './merchants';
 export * from './notifications';
 export * from './operations';
 export * from './payments';
+export * from './places';
 export * from './reporting';
 export * from './socket';

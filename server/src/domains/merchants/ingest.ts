@@ -15,8 +15,7 @@ import { z } from 'zod';
 import type { Row } from '../../core/db/tables';
 import { defineResource, IngestRecord } from '../../core/ingest/resource';
 import { mergeNewer, upsertNewer } from '../../core/ingest/upsert';
-import { CountryInput } from '../places/countries';
-import { readRegion } from '../places/regions';
+import { addressOf, TerritoryInput } from '../places/place';
 import { kycAfterReport, type Rejection, rejectionIn, reportRejections } from './reported-kyc';
 import { reindexMerchants } from './search/reindex';
 
@@ -26,7 +25,7 @@ const MerchantRecord = IngestRecord.extend({
   tradingName: MerchantName,
   email: Email,
   phone: anyCode(100).nullish(),
-  country: CountryInput,
+  country: TerritoryInput,
   region: anyText(100).nullish(),
   status: MerchantStatus,
   published: z.boolean().nullish(),
@@ -47,17 +46,15 @@ function toMerchantRow(record: MerchantRecord, current: Row<'merchants'> | undef
   const status = current?.statusBeforeHold && record.status !== 'closed' ? current.status : record.status;
   const kyc = kycAfterReport(record, current);
   const mayBePublished = !isOutOfService(status) && !current?.keptUnpublished && kyc.kycStatus !== 'rejected';
+  const address = addressOf(record, current);
   const phone = sentOrKept(record.phone, current?.phone);
   const registrationStep = record.registrationStep ?? current?.registrationStep ?? 0;
   return {
     ...record,
     status,
     published: mayBePublished && (record.published ?? current?.published ?? false),
-    phone: phone && (readPhone(phone, record.country) ?? phone),
-    region: readRegion(
-      record.country,
-      sentOrKept(record.region, current?.country === record.country ? current.region : null),
-    ),
+    phone: phone && (readPhone(phone, address.country) ?? phone),
+    ...address,
     planId: sentOrKept(record.planId, current?.planId),
     ...kyc,
     registrationStep,

@@ -1,43 +1,27 @@
-import { iso31662 } from 'iso-3166';
-import { isPlaceholder, spellingKey } from './spelling';
+import { COUNTRY_NAMES } from '@payments-admin/contract';
+import { type Gazetteer, gazetteerOf } from './gazetteer';
+import { inOneCase, isPlaceholder } from './spelling';
 
-/** ISO's names of each country's subdivisions, by the key of every spelling that is accepted. */
-const REGIONS = new Map<string, Map<string, string>>();
+const regionsOf = (country: string | null): Gazetteer | undefined =>
+  country && COUNTRY_NAMES.has(country) ? gazetteerOf(country) : undefined;
 
-const HEPBURN = { Hu: 'Fu', hu: 'fu', Si: 'Shi', si: 'shi', Ti: 'Chi', ti: 'chi', Ô: 'O', ô: 'o' };
+/** The top-level regions of a country, as payments store them. */
+export const listedRegions = (country: string | null): string[] => [...(regionsOf(country)?.tops ?? [])];
 
-/** ISO spells Japan's prefectures as few readers do: Tôkyô for Tokyo, Hukusima for Fukushima. */
-const usualName = (code: string, name: string): string =>
-  code.startsWith('JP-')
-    ? Object.entries(HEPBURN).reduce((text, [iso, usual]) => text.replaceAll(iso, usual), name)
-    : name;
+export const isListedRegion = (country: string | null, region: string): boolean =>
+  regionsOf(country)?.tops.has(region) ?? false;
 
-// Codes go in first, so that where a code spells another region's name, the name wins.
-const SPELLINGS: ((code: string, name: string) => string)[] = [
-  (code) => code.slice('GB-'.length),
-  (code) => code,
-  (_, name) => name.replace(/^(.+), (.+)$/, '$2 $1'),
-  (_, name) => name,
-  usualName,
-];
-for (const spell of SPELLINGS) {
-  for (const { code, name } of iso31662) {
-    const country = code.slice(0, 2);
-    const regions = REGIONS.get(country) ?? new Map<string, string>();
-    REGIONS.set(country, regions.set(spellingKey(spell(code, name)), usualName(code, name)));
-  }
-}
-
-/** A listed region's ISO 3166-2 name, an unlisted one's own text, or null for none. */
-export function readRegion(country: string | null, text: string | null | undefined): string | null {
+function read(level: 'name' | 'top', country: string | null, text: string | null | undefined): string | null {
   if (!text || isPlaceholder(text)) return null;
-  // Without letters only a plain number is a code: `=1+1` is not France's department 11.
-  const key = /\p{L}/u.test(text) ? spellingKey(text) : text.trim();
-  return REGIONS.get(country ?? '')?.get(key) ?? text.trim().normalize().replace(/\s+/g, ' ');
+  if (isListedRegion(country, text)) return text;
+  const tidy = inOneCase(text);
+  return regionsOf(country)?.find(tidy)?.[level] ?? tidy;
 }
 
-/** What the text would be stored as in each of the countries, or in any country. */
-export const regionReadings = (
-  text: string,
-  countries: (string | null)[] = [null, ...REGIONS.keys()],
-): (string | null)[] => [...new Set(countries.map((country) => readRegion(country, text)))];
+/** The English name of the top-level region that the text names or lies in, or else the text in one case. */
+export const readRegion = (country: string | null, text: string | null | undefined): string | null =>
+  read('top', country, text);
+
+/** Likewise, but Kent stays Kent: for an address, which is not added up. */
+export const readLocalRegion = (country: string | null, text: string | null | undefined): string | null =>
+  read('name', country, text);

@@ -112,7 +112,7 @@ describe('places', () => {
       { country: 'NA' },
     );
     expect(await placesOf('EUR')).toEqual([
-      ['BE', 'Limburg', 1],
+      ['BE', 'Flanders', 1],
       ['NA', null, 1],
       ['NL', 'Limburg', 1],
     ]);

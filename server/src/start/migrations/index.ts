@@ -10,6 +10,7 @@ import inbox from './080-inbox';
 import growth from './090-growth';
 import operations from './095-operations';
 import caseEvidence from './120-case-evidence';
+import places from './160-places';
 
 /** Run in the order of their names, in SQL that PostgreSQL 15 has. A released one is never changed. */
 export const MIGRATIONS: Record<string, string | ((tx: Tx) => Promise<void>)> = {
@@ -24,4 +25,5 @@ export const MIGRATIONS: Record<string, string | ((tx: Tx) => Promise<void>)> = 
   '090-growth': growth,
   '095-operations': operations,
   '120-case-evidence': caseEvidence,
+  '160-places': places,
 };

@@ -1,0 +1,42 @@
+// Where the published lists are wrong or silent, by CLDR's codes.
+
+/** Iran and Morocco dealt their numbers out anew, and CLDR still has the old name beside each. */
+export const hasStaleEnglishName = (id: string): boolean => /^(ir|ma)\d\d$/.test(id);
+
+/** Withdrawn codes that CLDR gives no successor, under the region that they lie in today. */
+export const WITHDRAWN_CODES: Record<string, string> = {
+  cnhk: 'cn91',
+  cnmo: 'cn92',
+  cnnm: 'cn15 cnmn',
+  ee45: 'ee44',
+  ee56: 'ee57',
+  ee60: 'ee59',
+  fr20r: 'frcor',
+  fr971: 'frgp frgua',
+  fr972: 'frmq',
+  fr973: 'frgf',
+  fr974: 'frre frlre',
+  fr976: 'fryt frmay',
+  gbeng: 'gbbmh gbnth gbpol',
+  gbnir:
+    'gbant gbard gbarm gbbla gbbly gbbnb gbcgv gbckf gbckt gbclr gbcsr gbdgn gbdow ' +
+    'gbdry gbfer gblmv gblrn gblsb gbmft gbmyl gbndn gbnta gbnym gbomh gbstb',
+  indh: 'indd indn',
+  inod: 'inor',
+  it23: 'itao',
+  it88: 'itci itog itot itvs',
+  mxcmx: 'mxdif',
+  zagp: 'zagt',
+  zakzn: 'zanl',
+};
+
+/** Names that the lists leave out or misspell. Without its own entry, Kiev would be read as the oblast. */
+export const MISSING_NAMES: Record<string, string> = {
+  bevlg: 'Vlaanderen',
+  bewal: 'Wallonie',
+  dk82: 'Midtjylland',
+  esct: 'Cataluña',
+  espv: 'Euskadi',
+  ua30: 'Kiev',
+  ua32: 'Kiev oblast',
+};
