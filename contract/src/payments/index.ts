@@ -1,2 +1,4 @@
+export * from './balance';
+export * from './disputes';
 export * from './refunds';
 export * from './transactions';

@@ -1,13 +1,16 @@
 import { z } from 'zod';
 import { PageQuery } from '../core/lists';
-import { AmountMinor, formatDecimal } from '../core/money';
+import { AmountMinor } from '../core/money';
 import { ClientKey, OptionalReason, Timestamp } from '../core/values';
+import { Dispute } from './disputes';
 
 export const RefundStatus = z.enum(['pending', 'succeeded', 'failed']);
 export type RefundStatus = z.infer<typeof RefundStatus>;
 
 export const Refund = z.object({
   id: z.string(),
+  /** The platform's own id for a refund made in the console, if its reply gave one. */
+  platformId: z.string().nullable(),
   transactionId: z.string(),
   amountMinor: z.int(),
   currency: z.string(),
@@ -18,41 +21,55 @@ export const Refund = z.object({
   status: RefundStatus,
   /** The platform's explanation of a failure or refusal. */
   detail: z.string().nullable(),
+  /** It is pending, and the platform's last answer was to turn the request down. */
+  refused: z.boolean(),
+  /** It failed, and another refund has taken its place. */
+  redone: z.boolean(),
+  /** The failed refund that this one repeats. */
+  retryOf: z.string().nullable(),
   createdAt: Timestamp,
 });
 export type Refund = z.infer<typeof Refund>;
 
-export const RefundRequest = z.object({ amountMinor: AmountMinor, reason: OptionalReason });
+export const RetryRequest = z.object({
+  /** The payment's balance as the admin saw it. If it has changed, the refund is refused with `conflict`. */
+  refundableMinor: z.int().min(0).nullish(),
+});
+export type RetryRequest = z.input<typeof RetryRequest>;
+
+export const RefundRequest = RetryRequest.extend({ amountMinor: AmountMinor, reason: OptionalReason });
 export type RefundRequest = z.input<typeof RefundRequest>;
+
+/** The refund that an attempt made, or null: it made none, and now never will. */
+export const CancelledAttempt = z.object({ refund: Refund.nullable() });
+export type CancelledAttempt = z.infer<typeof CancelledAttempt>;
 
 export const RefundQuery = PageQuery.extend({ key: ClientKey.optional() });
 export type RefundQuery = z.infer<typeof RefundQuery>;
 
 /** Why a refund is in the failed-refund queue. Only a `failed` one can be retried. */
-export const RefundTrouble = z.enum(['failed', 'stuck', 'refused', 'over_refunded']);
+export const RefundTrouble = z.enum(['failed', 'stuck', 'refused', 'over_refunded', 'paid_twice']);
 export type RefundTrouble = z.infer<typeof RefundTrouble>;
 
 export const FailedRefund = Refund.extend({
   trouble: RefundTrouble,
   merchantId: z.string(),
   merchantName: z.string(),
+  /** The payment's amount, what is left of it to refund, and by how much its succeeded refunds exceed it. */
+  paidMinor: z.int(),
+  refundableMinor: z.int(),
+  excessMinor: z.int(),
+  /** The payment's other refunds that are pending or have succeeded. */
+  otherRefunds: z.array(Refund),
+  disputes: z.array(Dispute),
 });
 export type FailedRefund = z.infer<typeof FailedRefund>;
 
-export const DismissRequest = z.object({ reason: OptionalReason });
+export const DismissRequest = z.object({
+  reason: OptionalReason,
+  /** What the admin saw. Another trouble or a larger excess is refused with `conflict`. */
+  trouble: RefundTrouble.optional(),
+  excessMinor: z.int().min(0).optional(),
+});
 export type DismissRequest = z.input<typeof DismissRequest>;
-
-/** Pending refunds hold their share, so that two refunds in flight cannot exceed the payment. */
-export function refundableMinor(
-  paidMinor: number,
-  refunds: readonly Pick<Refund, 'amountMinor' | 'status'>[],
-): number {
-  const held = refunds.reduce(
-    (sum, refund) => sum + (refund.status === 'failed' ? 0 : refund.amountMinor),
-    0,
-  );
-  return Math.max(0, paidMinor - held);
-}
-
-export const exceedsRefundableMessage = (refundable: number, currency: string): string =>
-  `Amount exceeds refundable ${formatDecimal(refundable, currency)} ${currency}`;
+export type Dismissal = z.output<typeof DismissRequest>;

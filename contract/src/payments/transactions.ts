@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { anyOf, PageQuery } from '../core/lists';
 import { Currency } from '../core/money';
 import { ReportPeriod } from '../core/periods';
+import { Dispute } from './disputes';
 import { Refund } from './refunds';
 import { anyText, RecordId, Timestamp, TimestampInput } from '../core/values';
 
@@ -40,8 +41,8 @@ export const Transaction = z.object({
 export type Transaction = z.infer<typeof Transaction>;
 
 /**
- * `type` is the platform's own word, or one of ours: `created`, `refund_requested`, `refund_succeeded` and
- * `refund_failed`. Ours carry an amount.
+ * `type` is the platform's own word, or one of ours: `created`, `refund_requested`, `refund_succeeded`,
+ * `refund_failed`, `dispute_opened`, `dispute_won` and `dispute_lost`. Ours carry an amount.
  */
 export const TimelineEvent = z.object({
   transactionId: z.string(),
@@ -55,6 +56,7 @@ export type TimelineEvent = z.infer<typeof TimelineEvent>;
 export const TransactionDetail = Transaction.extend({
   refundableMinor: z.int(),
   refunds: z.array(Refund),
+  disputes: z.array(Dispute),
   timeline: z.array(TimelineEvent),
 });
 export type TransactionDetail = z.infer<typeof TransactionDetail>;

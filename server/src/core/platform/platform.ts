@@ -1,4 +1,4 @@
-import { maskCardNumbers, type PaymentLink, type Refund, RefundStatus } from '@payments-admin/contract';
+import { maskCardNumbers, type PaymentLink, RecordId, type Refund, RefundStatus } from '@payments-admin/contract';
 import { z } from 'zod';
 
 export interface Command {
@@ -17,6 +17,8 @@ export const PlatformWords = z
 export const RefundAnswer = z.object({
   status: RefundStatus,
   detail: PlatformWords.nullish(),
+  // An id that could never be ingested is no reason to doubt the rest of the answer.
+  refundId: RecordId.optional().catch(undefined),
 });
 export type RefundAnswer = z.infer<typeof RefundAnswer>;
 

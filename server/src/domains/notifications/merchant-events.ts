@@ -1,4 +1,4 @@
-import { ACCESS, formatMoney } from '@payments-admin/contract';
+import { ACCESS } from '@payments-admin/contract';
 import type { Context } from '../../core/context';
 import { isAnyOf } from '../../core/db/expressions';
 import type { Row, Tx } from '../../core/db/tables';
@@ -43,34 +43,3 @@ export const notifyOfFailedMemberships = (
       at,
     })),
   );
-
-export type FailedRefund = Pick<Row<'refunds'>, 'id' | 'transactionId' | 'amountMinor'> & { at: string };
-
-export async function notifyOfFailedRefunds(
-  context: Context,
-  tx: Tx,
-  refunds: FailedRefund[],
-): Promise<void> {
-  const recent = recentEvents(context.clock.now(), refunds);
-  if (recent.length === 0) return;
-  const ids = recent.map(({ transactionId }) => transactionId);
-  const payments = await tx
-    .selectFrom('transactions')
-    .select(['id', 'merchantId', 'currency'])
-    .where(isAnyOf('id', ids))
-    .execute();
-  const events = payments.flatMap(({ id: paymentId, merchantId, currency }) =>
-    recent
-      .filter(({ transactionId }) => transactionId === paymentId)
-      .map(({ id, amountMinor, at }) => ({
-        key: `refund:${id}`,
-        title: 'Refund failed',
-        merchantId,
-        detail: `${formatMoney(amountMinor, currency)} did not reach the customer`,
-        targetRoute: `/transactions/${paymentId}`,
-        audience: ACCESS.refund,
-        at,
-      })),
-  );
-  await notifyOfMerchants(context, tx, events);
-}

@@ -1,4 +1,5 @@
 import type { Domain } from '../../core/domain';
+import { disputeResource } from './dispute-ingest';
 import { refundResource } from './refund-ingest';
 import { chaseRefund } from './refund-outcomes';
 import { countFailedRefunds } from './failed-refunds';
@@ -8,7 +9,7 @@ import { transactionRoutes } from './transaction-routes';
 
 export const payments: Domain = {
   routes: [refundRoutes, transactionRoutes],
-  resources: [refundResource, transactionResource],
+  resources: [disputeResource, refundResource, transactionResource],
   jobs: [chaseRefund],
   queues: { failed_refunds: countFailedRefunds },
 };

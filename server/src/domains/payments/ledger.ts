@@ -5,7 +5,7 @@ import { followPayments } from '../reporting/rollup-upkeep';
 import { insertAll } from '../../core/db/bulk';
 import { isAnyOf } from '../../core/db/expressions';
 import type { Row, Tx } from '../../core/db/tables';
-import { notifyOfFailedRefunds } from '../notifications/merchant-events';
+import { notifyOfRefunds } from './refund-notices';
 
 /** Every change to a refund happens under its payment's lock. */
 export async function lockPayments(tx: Tx, ids: string[]): Promise<Row<'transactions'>[]> {
@@ -17,16 +17,6 @@ export async function lockPayments(tx: Tx, ids: string[]): Promise<Row<'transact
     .orderBy('id')
     .forNoKeyUpdate()
     .execute();
-}
-
-/** A pending refund may settle either way. Only ingest can later fail one that succeeded. */
-export function nextRefundStatus(
-  current: RefundStatus,
-  reported: RefundStatus,
-  via: 'reply' | 'ingest',
-): RefundStatus {
-  if (current === 'pending') return reported;
-  return via === 'ingest' && reported === 'failed' ? 'failed' : current;
 }
 
 export interface RefundStep {
@@ -50,20 +40,11 @@ async function reportMoves(context: Context, tx: Tx, moved: RefundStep[]): Promi
     at,
     detail: refund.detail ?? (previousStatus ? null : refund.reason) ?? '',
     amountMinor: refund.amountMinor,
+    refundId: refund.id,
   }));
   await insertAll('timelineEvents', events).execute(tx);
-  const failed = moved.flatMap(({ refund, at }) => (refund.status === 'failed' ? { ...refund, at } : []));
-  await notifyOfFailedRefunds(context, tx, failed);
-
-  // A dismissal was of the earlier trouble, not of this outcome.
-  const known = moved.flatMap(({ refund, previousStatus }) => (previousStatus ? refund.id : []));
-  if (known.length === 0) return;
-  await tx
-    .updateTable('refunds')
-    .set({ dismissed: false })
-    .where(isAnyOf('id', known))
-    .where('dismissed', '=', true)
-    .execute();
+  const turns = moved.filter(({ refund, previousStatus }) => [refund.status, previousStatus].includes('failed'));
+  await notifyOfRefunds(context, tx, turns.map(({ refund, at }) => ({ id: refund.id, at })));
 }
 
 const succeededMinor = sql<number>`(
@@ -74,7 +55,11 @@ async function recomputeRefunded(tx: Tx, paymentIds: string[]): Promise<void> {
   const before = await lockPayments(tx, paymentIds);
   const changed = await tx
     .updateTable('transactions')
-    .set({ refundedMinor: succeededMinor })
+    .set({
+      refundedMinor: succeededMinor,
+      // An excess that shrinks and grows again is news.
+      dismissedExcessMinor: sql`least(dismissed_excess_minor, greatest(0, ${succeededMinor} - amount_minor))`,
+    })
     .where(isAnyOf('id', paymentIds))
     .where('refundedMinor', '<>', succeededMinor)
     .returning('id')
@@ -91,8 +76,6 @@ export async function followRefunds(context: Context, tx: Tx, steps: RefundStep[
   const moved = steps.filter(({ refund, previousStatus }) => refund.status !== previousStatus);
   if (moved.length > 0) await reportMoves(context, tx, moved);
 
-  const paymentIds = steps.flatMap(({ refund, previousStatus }) =>
-    [refund.status, previousStatus].includes('succeeded') ? refund.transactionId : [],
-  );
+  const paymentIds = steps.flatMap(({ refund }) => (refund.status === 'pending' ? [] : refund.transactionId));
   if (paymentIds.length > 0) await recomputeRefunded(tx, paymentIds);
 }

@@ -1,93 +1,77 @@
 import {
   ACCESS,
   exceedsRefundableMessage,
+  formatMoney,
   isCaptured,
   type Refund,
-  refundableMinor,
+  type RetryRequest,
 } from '@payments-admin/contract';
-import { sql } from 'kysely';
 import { writeAudit } from '../../core/audit/log';
 import { type Actor, requireStepUp } from '../../core/sessions/sessions';
 import type { Context } from '../../core/context';
-import { changesBetween } from '../../core/db/edits';
 import type { Row, Tx } from '../../core/db/tables';
 import { transact } from '../../core/db/transact';
 import { newId } from '../../core/ids';
 import { notFound, Refusal } from '../../core/refusal';
+import { readBalance } from './balance';
 import { followRefunds, lockPayments } from './ledger';
+import { lockKey, type RefundKey, refuseCancelledKey } from './refund-keys';
 import { askPlatform, chaseRefund } from './refund-outcomes';
-import { readRefund, refundsOf } from './refund-read';
+import { readRefund } from './refund-read';
 
-export type RefundOrder = Pick<Row<'refunds'>, 'transactionId' | 'amountMinor' | 'reason' | 'retryOf'>;
+export type RefundOrder = Pick<Row<'refunds'>, 'transactionId' | 'amountMinor' | 'reason' | 'retryOf'> & RetryRequest;
 
 // Longer than the request itself waits for the platform, so that a quick answer costs one call.
 const FIRST_CHASE_SECONDS = 8;
 
-async function findReplay(
-  tx: Tx,
-  actor: Actor,
-  key: string,
-  order: RefundOrder,
-): Promise<string | undefined> {
-  // The payment's lock alone would not order one key that is sent for two payments.
-  await sql`select pg_advisory_xact_lock(hashtext(${actor.id}), hashtext(${key}))`.execute(tx);
-  const earlier = await tx
-    .selectFrom('refunds')
-    .selectAll()
-    .where('adminId', '=', actor.id)
-    .where('idempotencyKey', '=', key)
-    .executeTakeFirst();
-  if (earlier && Object.keys(changesBetween(earlier, order)).length > 0) {
-    throw new Refusal('idempotency_mismatch', 'This Idempotency-Key was already used for another refund');
-  }
-  return earlier?.id;
-}
-
-async function requireRefundable(tx: Tx, payment: Row<'transactions'>, amountMinor: number): Promise<void> {
+async function requireRefundable(tx: Tx, payment: Row<'transactions'>, order: RefundOrder): Promise<void> {
   if (!isCaptured(payment.status)) {
     throw new Refusal('not_refundable', `A ${payment.status} payment cannot be refunded`);
   }
-  const refundable = refundableMinor(payment.amountMinor, await refundsOf(tx, payment.id));
-  if (amountMinor > refundable) {
-    const message = exceedsRefundableMessage(refundable, payment.currency);
+  const { refundableMinor } = await readBalance(tx, payment);
+  if ((order.refundableMinor ?? refundableMinor) !== refundableMinor) {
+    const balance = formatMoney(refundableMinor, payment.currency);
+    throw new Refusal('conflict', `This payment has changed since you saw it: ${balance} can now be refunded`);
+  }
+  if (order.amountMinor > refundableMinor) {
+    const message = exceedsRefundableMessage(refundableMinor, payment.currency);
     throw new Refusal('exceeds_refundable', message, { amountMinor: message });
   }
 }
 
-async function takeOffQueue(tx: Tx, failedId: string): Promise<void> {
-  const { status } = await readRefund(tx, failedId);
+async function takeOffQueue({ clock }: Context, tx: Tx, failedId: string): Promise<void> {
+  const { status, redone } = await readRefund(tx, failedId);
   if (status !== 'failed')
     throw new Refusal('conflict', `Only a failed refund can be retried; this one is ${status}`);
-  if (await tx.selectFrom('refunds').select('id').where('retryOf', '=', failedId).executeTakeFirst()) {
-    throw new Refusal('conflict', 'This refund has already been retried');
-  }
-  await tx.updateTable('refunds').set({ dismissed: true }).where('id', '=', failedId).execute();
+  if (redone) throw new Refusal('conflict', 'This refund has already been redone, so it cannot be retried');
+  await tx.updateTable('refunds').set({ dismissedAt: clock.now() }).where('id', '=', failedId).execute();
 }
+
+const termsOf = ({ transactionId, amountMinor, reason, retryOf }: RefundOrder) => ({
+  transactionId,
+  amountMinor,
+  reason,
+  retryOf,
+});
 
 async function recordPending(
   context: Context,
   tx: Tx,
   actor: Actor,
-  key: string,
+  key: RefundKey,
   order: RefundOrder,
 ): Promise<Refund> {
+  await refuseCancelledKey(tx, key);
   const [payment] = await lockPayments(tx, [order.transactionId]);
   if (!payment) throw notFound('transaction');
-  if (order.retryOf) await takeOffQueue(tx, order.retryOf);
-  await requireRefundable(tx, payment, order.amountMinor);
+  if (order.retryOf) await takeOffQueue(context, tx, order.retryOf);
+  await requireRefundable(tx, payment, order);
   requireStepUp(actor, context.clock);
 
   const id = newId('re');
   await tx
     .insertInto('refunds')
-    .values({
-      id,
-      ...order,
-      status: 'pending',
-      adminId: actor.id,
-      idempotencyKey: key,
-      createdAt: context.clock.now(),
-    })
+    .values({ id, ...termsOf(order), ...key, status: 'pending', createdAt: context.clock.now() })
     .execute();
   const refund = await readRefund(tx, id);
   await followRefunds(context, tx, [{ refund, at: refund.createdAt }]);
@@ -107,13 +91,14 @@ async function recordPending(
 export async function createRefund(
   context: Context,
   actor: Actor,
-  key: string,
+  idempotencyKey: string,
   order: RefundOrder,
 ): Promise<Refund> {
+  const key = { adminId: actor.id, idempotencyKey };
   const { refund, isNew } = await transact(context.db, async (tx) => {
-    const replayed = await findReplay(tx, actor, key, order);
-    return replayed
-      ? { refund: await readRefund(tx, replayed), isNew: false }
+    const made = await lockKey(tx, key, termsOf(order));
+    return made
+      ? { refund: made, isNew: false }
       : { refund: await recordPending(context, tx, actor, key, order), isNew: true };
   });
   if (!isNew) return refund;
@@ -126,7 +111,8 @@ export async function retryRefund(
   actor: Actor,
   key: string,
   failedId: string,
+  seen: RetryRequest,
 ): Promise<Refund> {
   const { transactionId, amountMinor, reason } = await readRefund(context.db, failedId);
-  return createRefund(context, actor, key, { transactionId, amountMinor, reason, retryOf: failedId });
+  return createRefund(context, actor, key, { ...seen, transactionId, amountMinor, reason, retryOf: failedId });
 }

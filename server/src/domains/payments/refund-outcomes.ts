@@ -1,24 +1,26 @@
+import { isDeepStrictEqual } from 'node:util';
 import type { Refund } from '@payments-admin/contract';
+import { sql } from 'kysely';
 import type { Context } from '../../core/context';
 import { transact } from '../../core/db/transact';
 import type { Job } from '../../core/jobs/queue';
 import { PlatformStatusError, type RefundAnswer } from '../../core/platform/platform';
-import { followRefunds, lockPayments, nextRefundStatus } from './ledger';
+import { followRefunds, lockPayments } from './ledger';
+import { adoptPlatformId } from './platform-ids';
 import { readRefund } from './refund-read';
+import { afterReply } from './refund-status';
 
 function recordAnswer(context: Context, { id, transactionId }: Refund, answer: RefundAnswer): Promise<void> {
   return transact(context.db, async (tx) => {
     await lockPayments(tx, [transactionId]);
-    const current = await readRefund(tx, id);
-    const status = nextRefundStatus(current.status, answer.status, 'reply');
-    if (status === current.status) return;
+    const now = context.clock.now();
+    const held = await tx.selectFrom('refunds').selectAll().where('id', '=', id).executeTakeFirstOrThrow();
+    const answered = { ...held, ...afterReply(held, answer, now) };
+    const refund = await adoptPlatformId(context, tx, answered, answer.refundId);
+    if (isDeepStrictEqual(refund, held)) return;
 
-    const outcome = { status, detail: answer.detail ?? null };
-    await tx.updateTable('refunds').set(outcome).where('id', '=', id).execute();
-    const refund = { ...current, ...outcome };
-    await followRefunds(context, tx, [
-      { refund, previousStatus: current.status, at: context.clock.now().toISOString() },
-    ]);
+    await tx.updateTable('refunds').set(refund).where('id', '=', id).execute();
+    await followRefunds(context, tx, [{ refund, previousStatus: held.status, at: now.toISOString() }]);
   });
 }
 
@@ -34,7 +36,7 @@ export async function askPlatform(context: Context, refund: Refund): Promise<voi
     if (!isRefusal(err)) return;
     await context.db
       .updateTable('refunds')
-      .set({ refused: true, detail: err.message })
+      .set({ refused: true, detail: err.message, dismissedAt: sql`case when refused then dismissed_at end` })
       .where('id', '=', refund.id)
       .where('status', '=', 'pending')
       .execute();

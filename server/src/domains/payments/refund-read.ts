@@ -4,6 +4,7 @@ import { matching } from '../../core/db/expressions';
 import { fetchPage, type ListOrder } from '../../core/db/paging';
 import type { Db } from '../../core/db/tables';
 import { notFound } from '../../core/refusal';
+import { isRedone } from './redone';
 
 export const selectRefunds = (db: Db) =>
   db
@@ -11,7 +12,7 @@ export const selectRefunds = (db: Db) =>
     .innerJoin('transactions', 'transactions.id', 'refunds.transactionId')
     .leftJoin('admins', 'admins.id', 'refunds.adminId')
     .selectAll('refunds')
-    .select(['transactions.currency', 'admins.name as adminName']);
+    .select(['transactions.currency', 'admins.name as adminName', isRedone.as('redone')]);
 
 export const newestRefundsFirst = (list: string): ListOrder => ({
   list,
@@ -23,13 +24,6 @@ export const readRefund = (db: Db, id: string): Promise<Refund> =>
   selectRefunds(db)
     .where('refunds.id', '=', id)
     .executeTakeFirstOrThrow(() => notFound('refund'));
-
-export const refundsOf = (db: Db, transactionId: string): Promise<Refund[]> =>
-  selectRefunds(db)
-    .where('transactionId', '=', transactionId)
-    .orderBy('refunds.createdAt')
-    .orderBy('refunds.id')
-    .execute();
 
 export function listRefunds(
   db: Db,

@@ -1,6 +1,6 @@
-import type { RefundStatus, Transaction, TransactionStatus } from '@payments-admin/contract';
+import type { Dispute, RefundStatus, Transaction, TransactionStatus } from '@payments-admin/contract';
 import type { Generated, GeneratedAlways } from 'kysely';
-import type { Ingested, Time } from '../../core/db/columns';
+import type { Ingested, OptionalTime, Time } from '../../core/db/columns';
 
 declare module '../../core/db/tables' {
   interface Tables {
@@ -10,6 +10,8 @@ declare module '../../core/db/tables' {
         outcome: 'pending' | 'succeeded' | 'failed';
         status: GeneratedAlways<TransactionStatus>;
         refundedMinor: Generated<number>;
+        /** How much of an over-refund staff have seen and dismissed. */
+        dismissedExcessMinor: Generated<number>;
         createdAt: Time;
       };
     timelineEvents: {
@@ -19,9 +21,13 @@ declare module '../../core/db/tables' {
       at: Time;
       detail: string;
       amountMinor: number | null;
+      refundId: string | null;
     };
     refunds: Ingested & {
       id: string;
+      platformId: string | null;
+      /** Rises with each refund that the console makes or hears of. */
+      arrival: Generated<number>;
       transactionId: string;
       amountMinor: number;
       reason: string | null;
@@ -30,11 +36,15 @@ declare module '../../core/db/tables' {
       adminId: string | null;
       idempotencyKey: string | null;
       retryOf: string | null;
-      /** The platform answered the request with a 4xx. */
+      /** The platform's last answer turned the request down. */
       refused: Generated<boolean>;
-      /** Taken off the failed-refund queue, by a dismissal or a retry. */
-      dismissed: Generated<boolean>;
+      /** When the console last learnt that it had succeeded after failing. */
+      revivedAt: OptionalTime;
+      /** When a dismissal or a retry took it off the failed-refund queue. */
+      dismissedAt: OptionalTime;
       createdAt: Time;
     };
+    cancelledRefundKeys: { adminId: string; idempotencyKey: string; cancelledAt: Time };
+    disputes: Omit<Dispute, 'createdAt' | 'updatedAt'> & { createdAt: Time; updatedAt: Time };
   }
 }

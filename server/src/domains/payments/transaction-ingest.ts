@@ -14,8 +14,8 @@ import { z } from 'zod';
 import { followPayments } from '../reporting/rollup-upkeep';
 import { insertAll } from '../../core/db/bulk';
 import { isAnyOf } from '../../core/db/expressions';
-import type { Tx } from '../../core/db/tables';
-import { defineResource, IngestRecord, orDefault } from '../../core/ingest/resource';
+import type { Row, Tx } from '../../core/db/tables';
+import { defineResource, IngestRecord, orDefault, type RecordProblem, refuseProblems } from '../../core/ingest/resource';
 import { latestByKey, upsert } from '../../core/ingest/upsert';
 import { readCountry } from '../places/countries';
 import { readRegion } from '../places/regions';
@@ -69,6 +69,33 @@ async function addEvents(tx: Tx, records: TransactionRecord[]): Promise<void> {
   if (events.length > 0) await sql`${insertAll('timelineEvents', events)} on conflict do nothing`.execute(tx);
 }
 
+/** Refunds and disputes are in their payment's currency and out of its merchant's money, so they fix both. */
+async function refuseMoves(tx: Tx, records: TransactionRecord[], before: Row<'transactions'>[]): Promise<void> {
+  const stored = new Map(before.map((row) => [row.id, { ...row, status: row.outcome }]));
+  const moves = records.flatMap((record, index) => {
+    const held = stored.get(record.id);
+    if (!held || !isNewerOrSettles(record, held)) return [];
+    return (['currency', 'merchantId'] as const)
+      .filter((field) => record[field] !== held[field])
+      .map((field) => ({ id: record.id, index, field, kept: held[field] }));
+  });
+  if (moves.length === 0) return;
+
+  const isMoved = isAnyOf('transactionId', moves.map(({ id }) => id));
+  const claimed = await tx
+    .selectFrom('refunds')
+    .select('transactionId')
+    .where(isMoved)
+    .union(tx.selectFrom('disputes').select('transactionId').where(isMoved))
+    .execute();
+  const fixed = new Set(claimed.map(({ transactionId }) => transactionId));
+  refuseProblems(
+    moves
+      .filter(({ id }) => fixed.has(id))
+      .map(({ index, field, kept }): RecordProblem => [index, field, `This payment has a refund or a dispute, so this must stay ${kept}`]),
+  );
+}
+
 export const transactionResource = defineResource({
   name: 'transactions',
   record: TransactionRecord,
@@ -85,6 +112,7 @@ export const transactionResource = defineResource({
       tx,
       resent.map(({ id }) => id),
     );
+    await refuseMoves(tx, records, before);
     const held = new Map(before.map((row) => [row.id, { ...row, status: row.outcome }]));
     const news = resent.filter((row) => isNewerOrSettles({ ...row, status: row.outcome }, held.get(row.id)));
     for (const { id } of await upsert(tx, { table: 'transactions', key: ['id'] }, news)) written.add(id);

@@ -1,8 +1,6 @@
 import {
-  isCaptured,
   type Page,
   RecordId,
-  refundableMinor,
   type TimelineEvent,
   type Transaction,
   type TransactionDetail,
@@ -16,7 +14,7 @@ import { fetchPage } from '../../core/db/paging';
 import type { Db } from '../../core/db/tables';
 import { inPlace } from '../places/filter';
 import { notFound } from '../../core/refusal';
-import { refundsOf } from './refund-read';
+import { readBalance } from './balance';
 
 const selectTransactions = (db: Db) =>
   db
@@ -84,12 +82,6 @@ export function readTransaction(db: Db, id: string): Promise<TransactionDetail> 
     .execute(async (tx) => {
       const payment = await selectTransactions(tx).where('transactions.id', '=', id).executeTakeFirst();
       if (!payment) throw notFound('transaction');
-      const refunds = await refundsOf(tx, id);
-      return {
-        ...payment,
-        refundableMinor: isCaptured(payment.status) ? refundableMinor(payment.amountMinor, refunds) : 0,
-        refunds,
-        timeline: await timelineOf(tx, payment),
-      };
+      return { ...payment, ...(await readBalance(tx, payment)), timeline: await timelineOf(tx, payment) };
     });
 }

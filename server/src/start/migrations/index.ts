@@ -9,6 +9,7 @@ import profile from './070-profile';
 import inbox from './080-inbox';
 import growth from './090-growth';
 import operations from './095-operations';
+import refundsAndDisputes from './110-refunds-and-disputes';
 import caseEvidence from './120-case-evidence';
 import places from './160-places';
 
@@ -24,6 +25,7 @@ export const MIGRATIONS: Record<string, string | ((tx: Tx) => Promise<void>)> = 
   '080-inbox': inbox,
   '090-growth': growth,
   '095-operations': operations,
+  '110-refunds-and-disputes': refundsAndDisputes,
   '120-case-evidence': caseEvidence,
   '160-places': places,
 };
