@@ -43,5 +43,7 @@ export async function adoptPlatformId(
 
   await removeCopy(tx, other);
   if ((refund.updatedAt ?? '') > (other.updatedAt ?? '')) return { ...refund, platformId };
-  return { ...refund, ...afterReport(refund, other, clock.now()), updatedAt: other.updatedAt, platformId };
+  const state = afterReport(refund, other, clock.now());
+  const revivedAt = state.revivedAt ?? other.revivedAt;
+  return { ...refund, ...state, revivedAt, updatedAt: other.updatedAt, platformId };
 }

@@ -9,11 +9,14 @@ import {
   RefundQuery,
   RefundRequest,
   FailedRefund,
+  RetryRequest,
+  CancelledAttempt,
 } from '@payments-admin/contract';
 import { z } from 'zod';
 import { recordExists, type Routes } from '../../core/http/routing';
 import { createRefund, retryRefund } from './refund-create';
 import { dismissRefund, listFailedRefunds } from './failed-refunds';
+import { cancelRefundKey } from './refund-keys';
 import { listRefunds } from './refund-read';
 
 const KeyHeader = z.looseObject({ 'idempotency-key': z.string('Required').pipe(ClientKey) });
@@ -43,6 +46,15 @@ export const refundRoutes: Routes = (api, context) => {
     },
   );
 
+  api.post(
+    '/transactions/:id/refunds/cancel',
+    { config, preValidation: paymentExists, schema: { ...keyedRefund, response: { 200: CancelledAttempt } } },
+    async ({ actor, params, headers }) => {
+      const key = { adminId: actor.id, idempotencyKey: headers['idempotency-key'] };
+      return { refund: await cancelRefundKey(context, key, params.id) };
+    },
+  );
+
   api.get(
     '/failed-refunds',
     { config, schema: { querystring: PageQuery, response: { 200: pageOf(FailedRefund) } } },
@@ -51,9 +63,9 @@ export const refundRoutes: Routes = (api, context) => {
 
   api.post(
     '/refunds/:id/retry',
-    { config, preValidation: refundExists, schema: keyedRefund },
+    { config, preValidation: refundExists, schema: { ...keyedRefund, body: RetryRequest } },
     async ({ actor, params, headers }, reply) =>
-      reply.status(201).send(await retryRefund(context, actor, headers['idempotency-key'], params.id)),
+      reply.status(201).send(await retryRefund(context, actor, headers['idempotency-key'], params.id, body)),
   );
 
   api.post(
@@ -63,6 +75,6 @@ export const refundRoutes: Routes = (api, context) => {
       preValidation: refundExists,
       schema: { params: IdParams, body: DismissRequest, response: { 200: Refund } },
     },
-    ({ actor, params, body }) => dismissRefund(context, actor, params.id, body.reason),
+    ({ actor, params, body }) => dismissRefund(context, actor, params.id, body),
   );
 };
