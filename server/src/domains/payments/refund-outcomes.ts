@@ -24,22 +24,32 @@ function recordAnswer(context: Context, { id, transactionId }: Refund, answer: R
   });
 }
 
-const isRefusal = (error: unknown): error is PlatformStatusError =>
-  error instanceof PlatformStatusError && error.code >= 400 && error.code < 500;
+async function recordRefusal({ db }: Context, id: string, refusal: PlatformStatusError): Promise<void> {
+  await db
+    .updateTable('refunds')
+    .set({
+      refused: true,
+      detail: refusal.detail ? `${refusal.detail} (${refusal.code})` : refusal.message,
+      dismissedAt: sql`case when refused then dismissed_at end`,
+    })
+    .where('id', '=', id)
+    .where('status', '=', 'pending')
+    .execute();
+}
 
-/** Asks the platform once. Without its word the refund stays pending, since the money may have moved. */
-export async function askPlatform(context: Context, refund: Refund): Promise<void> {
+/**
+ * Asks the platform once. Without its word the refund stays pending, since the money may have moved. Gives the
+ * seconds for which it asked to be left alone, if it did.
+ */
+export async function askPlatform(context: Context, refund: Refund): Promise<number | undefined> {
   try {
     await recordAnswer(context, refund, await context.platform.refund(refund));
+    return undefined;
   } catch (err) {
     context.log.warn({ err, refundId: refund.id }, 'refund is still unanswered');
-    if (!isRefusal(err)) return;
-    await context.db
-      .updateTable('refunds')
-      .set({ refused: true, detail: err.message, dismissedAt: sql`case when refused then dismissed_at end` })
-      .where('id', '=', refund.id)
-      .where('status', '=', 'pending')
-      .execute();
+    if (!(err instanceof PlatformStatusError)) return undefined;
+    if (err.isRefusal) await recordRefusal(context, refund.id, err);
+    return err.retryAfterSeconds;
   }
 }
 
@@ -48,7 +58,8 @@ export const chaseRefund: Job<{ refundId: string }> = {
   async run(context, { refundId }) {
     const refund = await readRefund(context.db, refundId);
     if (refund.status !== 'pending') return 'done';
-    await askPlatform(context, refund);
-    return (await readRefund(context.db, refundId)).status === 'pending' ? 'again' : 'done';
+    const againInSeconds = await askPlatform(context, refund);
+    if ((await readRefund(context.db, refundId)).status !== 'pending') return 'done';
+    return againInSeconds ? { againInSeconds } : 'again';
   },
 };
