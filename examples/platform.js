@@ -1,8 +1,9 @@
-// A small platform: it answers the console's signed commands, and sends it one merchant with one payment.
+// A small platform: it answers the console's signed commands, and sends it a merchant, two payments and a dispute.
 //
 //   CONSOLE_URL=http://127.0.0.1:4000 INGEST_KEY=… PLATFORM_SECRET=whsec_… PORT=4001 node examples/platform.js
 //
 // Start the console first, with the same two secrets and PLATFORM_URL=http://127.0.0.1:4001.
+import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { text } from 'node:stream/consumers';
@@ -13,7 +14,7 @@ const webhook = new Webhook(PLATFORM_SECRET);
 
 function act({ type, data }) {
   console.log(`Acting on ${type}`);
-  if (type === 'refund.create') return { status: 'succeeded' };
+  if (type === 'refund.create') return { status: 'succeeded', refundId: `rf_${randomUUID()}` };
   if (type === 'payment_link.create') return { url: `https://pay.example/${data.id}` };
   return {};
 }
@@ -57,14 +58,26 @@ await ingest('merchants', [
     updatedAt: now,
   },
 ]);
+const payment = {
+  merchantId: 'mer_example',
+  source: 'pos',
+  amountMinor: 5000,
+  currency: 'GBP',
+  status: 'succeeded',
+  createdAt: now,
+  updatedAt: now,
+};
 await ingest('transactions', [
+  { ...payment, id: 'txn_example' },
+  { ...payment, id: 'txn_disputed' },
+]);
+await ingest('disputes', [
   {
-    id: 'txn_example',
-    merchantId: 'mer_example',
-    source: 'pos',
+    id: 'dp_example',
+    transactionId: 'txn_disputed',
     amountMinor: 5000,
-    currency: 'GBP',
-    status: 'succeeded',
+    status: 'open',
+    reason: 'Goods not received',
     createdAt: now,
     updatedAt: now,
   },

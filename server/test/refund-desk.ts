@@ -33,7 +33,7 @@ export async function startRefundDesk(options) {
       by.post(`/transactions/${payment.id}/refunds`, request?.amountMinor ? request : { amountMinor: request }, keyed(key)),
     cancel: (payment, key) => admin.post(`/transactions/${payment.id}/refunds/cancel`, undefined, keyed(key)),
     retry: (failed, seen) => admin.post(`/refunds/${failed.id}/retry`, seen, keyed()),
-    dismiss: (failed, seen) => admin.post(`/refunds/${failed.id}/dismiss`, seen),
+    dismiss: (failed, seen = {}) => admin.post(`/refunds/${failed.id}/dismiss`, seen),
     detail: (payment) => admin.read(`/transactions/${payment.id}`),
     audited: async (payment) => (await admin.read(`/audit?targetId=${payment.id}`)).items,
     queued: async (payment) =>

@@ -31,13 +31,16 @@ export const Refund = z.object({
 });
 export type Refund = z.infer<typeof Refund>;
 
-export const RetryRequest = z.object({
+const BalanceSeen = z.object({
   /** The payment's balance as the admin saw it. If it has changed, the refund is refused with `conflict`. */
   refundableMinor: z.int().min(0).nullish(),
 });
+export type BalanceSeen = z.infer<typeof BalanceSeen>;
+
+export const RetryRequest = BalanceSeen.nullish();
 export type RetryRequest = z.input<typeof RetryRequest>;
 
-export const RefundRequest = RetryRequest.extend({ amountMinor: AmountMinor, reason: OptionalReason });
+export const RefundRequest = BalanceSeen.extend({ amountMinor: AmountMinor, reason: OptionalReason });
 export type RefundRequest = z.input<typeof RefundRequest>;
 
 /** The refund that an attempt made, or null: it made none, and now never will. */

@@ -1,5 +1,6 @@
 import {
   ACCESS,
+  type BalanceSeen,
   exceedsRefundableMessage,
   formatMoney,
   isCaptured,
@@ -19,7 +20,7 @@ import { lockKey, type RefundKey, refuseCancelledKey } from './refund-keys';
 import { askPlatform, chaseRefund } from './refund-outcomes';
 import { readRefund } from './refund-read';
 
-export type RefundOrder = Pick<Row<'refunds'>, 'transactionId' | 'amountMinor' | 'reason' | 'retryOf'> & RetryRequest;
+export type RefundOrder = Pick<Row<'refunds'>, 'transactionId' | 'amountMinor' | 'reason' | 'retryOf'> & BalanceSeen;
 
 // Longer than the request itself waits for the platform, so that a quick answer costs one call.
 const FIRST_CHASE_SECONDS = 8;

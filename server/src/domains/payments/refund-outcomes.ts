@@ -5,6 +5,7 @@ import type { Context } from '../../core/context';
 import { transact } from '../../core/db/transact';
 import type { Job } from '../../core/jobs/queue';
 import { PlatformStatusError, type RefundAnswer } from '../../core/platform/platform';
+import { secondsAfter } from '../../core/time';
 import { followRefunds, lockPayments } from './ledger';
 import { adoptPlatformId } from './platform-ids';
 import { readRefund } from './refund-read';
@@ -24,32 +25,28 @@ function recordAnswer(context: Context, { id, transactionId }: Refund, answer: R
   });
 }
 
-async function recordRefusal({ db }: Context, id: string, refusal: PlatformStatusError): Promise<void> {
+async function recordErrorStatus({ db, clock }: Context, id: string, error: PlatformStatusError): Promise<void> {
+  const refusal = {
+    refused: true,
+    detail: error.detail ? `${error.detail} (${error.code})` : error.message,
+    dismissedAt: sql<string | null>`case when refused then dismissed_at end`,
+  };
   await db
     .updateTable('refunds')
-    .set({
-      refused: true,
-      detail: refusal.detail ? `${refusal.detail} (${refusal.code})` : refusal.message,
-      dismissedAt: sql`case when refused then dismissed_at end`,
-    })
-    .where('id', '=', id)
-    .where('status', '=', 'pending')
+    .set({ askAfter: secondsAfter(clock.now(), error.retryAfterSeconds ?? 0), ...(error.isRefusal && refusal) })
+    .where((eb) => eb.and({ id, status: 'pending' }))
     .execute();
 }
 
-/**
- * Asks the platform once. Without its word the refund stays pending, since the money may have moved. Gives the
- * seconds for which it asked to be left alone, if it did.
- */
-export async function askPlatform(context: Context, refund: Refund): Promise<number | undefined> {
+/** Asks the platform once. Without its word the refund stays pending, since the money may have moved. */
+export async function askPlatform(context: Context, refund: Refund): Promise<void> {
   try {
     await recordAnswer(context, refund, await context.platform.refund(refund));
-    return undefined;
   } catch (err) {
     context.log.warn({ err, refundId: refund.id }, 'refund is still unanswered');
-    if (!(err instanceof PlatformStatusError)) return undefined;
-    if (err.isRefusal) await recordRefusal(context, refund.id, err);
-    return err.retryAfterSeconds;
+    if (err instanceof PlatformStatusError && (err.isRefusal || err.retryAfterSeconds)) {
+      await recordErrorStatus(context, refund.id, err);
+    }
   }
 }
 
@@ -58,8 +55,9 @@ export const chaseRefund: Job<{ refundId: string }> = {
   async run(context, { refundId }) {
     const refund = await readRefund(context.db, refundId);
     if (refund.status !== 'pending') return 'done';
-    const againInSeconds = await askPlatform(context, refund);
-    if ((await readRefund(context.db, refundId)).status !== 'pending') return 'done';
-    return againInSeconds ? { againInSeconds } : 'again';
+    const waitMs = refund.askAfter ? Date.parse(refund.askAfter) - context.clock.now().getTime() : 0;
+    if (waitMs > 0) return { againInSeconds: waitMs / 1000 };
+    await askPlatform(context, refund);
+    return (await readRefund(context.db, refundId)).status === 'pending' ? 'again' : 'done';
   },
 };

@@ -2,7 +2,7 @@ import type { Page, Refund, RefundQuery } from '@payments-admin/contract';
 import type { Actor } from '../../core/sessions/sessions';
 import { matching } from '../../core/db/expressions';
 import { fetchPage, type ListOrder } from '../../core/db/paging';
-import type { Db } from '../../core/db/tables';
+import type { Db, Row } from '../../core/db/tables';
 import { notFound } from '../../core/refusal';
 import { isRedone } from './redone';
 
@@ -20,7 +20,7 @@ export const newestRefundsFirst = (list: string): ListOrder => ({
   by: { 'refunds.createdAt': 'timestamptz', 'refunds.id': 'text' },
 });
 
-export const readRefund = (db: Db, id: string): Promise<Refund> =>
+export const readRefund = (db: Db, id: string): Promise<Refund & Row<'refunds'>> =>
   selectRefunds(db)
     .where('refunds.id', '=', id)
     .executeTakeFirstOrThrow(() => notFound('refund'));

@@ -64,7 +64,7 @@ export const refundRoutes: Routes = (api, context) => {
   api.post(
     '/refunds/:id/retry',
     { config, preValidation: refundExists, schema: { ...keyedRefund, body: RetryRequest } },
-    async ({ actor, params, headers }, reply) =>
+    async ({ actor, params, headers, body }, reply) =>
       reply.status(201).send(await retryRefund(context, actor, headers['idempotency-key'], params.id, body)),
   );
 

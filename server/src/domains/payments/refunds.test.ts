@@ -157,9 +157,17 @@ describe("without the platform's word", () => {
 
   test.each([408, 429])('a %i means later, and is no refusal', async (status) => {
     const payment = await paid();
-    answerWith({ status });
-    expect((await refund(payment, 100)).body).toMatchObject({ status: 'pending', refused: false, detail: null });
+    answerWith({ status, headers: { 'retry-after': '120' } });
+    const { body } = await refund(payment, 100);
+    expect(body).toMatchObject({ status: 'pending', refused: false, detail: null });
     expect(await queued(payment)).toEqual([]);
+
+    platform.behave();
+    await runJobs();
+    expect(platform.received('refund.create', body.id)).toHaveLength(1);
+    clock.advance(120);
+    await runJobs();
+    expect((await detail(payment)).refundedMinor).toBe(100);
   });
 
   test.each(['a reply', 'ingest'])("a refusal shows the platform's reason, until %s says pending", async (via) => {

@@ -38,6 +38,8 @@ declare module '../../core/db/tables' {
       retryOf: string | null;
       /** The platform's last answer turned the request down. */
       refused: Generated<boolean>;
+      /** The end of the platform's last `Retry-After`. */
+      askAfter: OptionalTime;
       /** When the console last learnt that it had succeeded after failing. */
       revivedAt: OptionalTime;
       /** When a dismissal or a retry took it off the failed-refund queue. */

@@ -22,6 +22,7 @@ alter table transactions add column dismissed_excess_minor bigint not null defau
 alter table refunds
   add column platform_id text collate "C",
   add column arrival bigint not null default 0,
+  add column ask_after instant,
   add column revived_at instant,
   add column dismissed_at instant;
 create sequence refund_arrivals owned by refunds.arrival;
