@@ -30,20 +30,33 @@ export async function startRefundDesk(options) {
     },
     /** Takes an amount, or a whole request. */
     refund: (payment, request, key, by = admin) =>
-      by.post(`/transactions/${payment.id}/refunds`, request?.amountMinor ? request : { amountMinor: request }, keyed(key)),
+      by.post(
+        `/transactions/${payment.id}/refunds`,
+        request?.amountMinor ? request : { amountMinor: request },
+        keyed(key),
+      ),
     cancel: (payment, key) => admin.post(`/transactions/${payment.id}/refunds/cancel`, undefined, keyed(key)),
     retry: (failed, seen) => admin.post(`/refunds/${failed.id}/retry`, seen, keyed()),
     dismiss: (failed, seen = {}) => admin.post(`/refunds/${failed.id}/dismiss`, seen),
     detail: (payment) => admin.read(`/transactions/${payment.id}`),
     audited: async (payment) => (await admin.read(`/audit?targetId=${payment.id}`)).items,
     queued: async (payment) =>
-      (await admin.read('/failed-refunds?limit=100')).items.filter((item) => item.transactionId === payment.id),
+      (await admin.read('/failed-refunds?limit=100')).items.filter(
+        (item) => item.transactionId === payment.id,
+      ),
     answerWith: (answer) => (platform.answer = () => answer),
     /** The platform ingests a refund's status, a second later. */
     report: ({ id, transactionId, amountMinor, createdAt }, status) =>
       ingest('refunds', { id, transactionId, amountMinor, createdAt, status, updatedAt: tick() }),
     async dispute(payment, amountMinor, status, id = uniqueId('dp')) {
-      const record = { id, transactionId: payment.id, amountMinor, status, createdAt: payment.createdAt, updatedAt: tick() };
+      const record = {
+        id,
+        transactionId: payment.id,
+        amountMinor,
+        status,
+        createdAt: payment.createdAt,
+        updatedAt: tick(),
+      };
       await ingest('disputes', record);
       return record;
     },

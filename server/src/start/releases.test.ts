@@ -1,20 +1,9 @@
-import { readFile } from 'node:fs/promises';
 import { describe, expect, test } from 'vitest';
 import { startConsole } from '../../test/console';
-import { createDatabase, POSTGRES_URL, query } from '../../test/databases';
-
-/** A database as a release left it, from `pg_dump --inserts --no-owner`. Add one per release; never edit one. */
-async function restore(version) {
-  const databaseUrl = await createDatabase();
-  await query(
-    databaseUrl,
-    await readFile(new URL(`../../test/releases/${version}.sql`, import.meta.url), 'utf8'),
-  );
-  return databaseUrl;
-}
+import { POSTGRES_URL, restoreRelease } from '../../test/databases';
 
 describe.skipIf(!POSTGRES_URL)('a database of release 0.1.0', async () => {
-  const server = POSTGRES_URL && (await startConsole({ databaseUrl: await restore('0.1.0') }));
+  const server = POSTGRES_URL && (await startConsole({ databaseUrl: await restoreRelease('0.1.0') }));
 
   test('opens with its records, figures, search index, history and waiting jobs', async () => {
     const { read } = await server.signIn();

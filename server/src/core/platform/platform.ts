@@ -1,4 +1,10 @@
-import { maskCardNumbers, type PaymentLink, RecordId, type Refund, RefundStatus } from '@payments-admin/contract';
+import {
+  maskCardNumbers,
+  type PaymentLink,
+  RecordId,
+  type Refund,
+  RefundStatus,
+} from '@payments-admin/contract';
 import { z } from 'zod';
 
 export interface Command {

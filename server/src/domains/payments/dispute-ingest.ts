@@ -1,4 +1,10 @@
-import { AmountMinor, DisputeStatus, OptionalReason, RecordId, TimestampInput } from '@payments-admin/contract';
+import {
+  AmountMinor,
+  DisputeStatus,
+  OptionalReason,
+  RecordId,
+  TimestampInput,
+} from '@payments-admin/contract';
 import { insertAll } from '../../core/db/bulk';
 import { isAnyOf } from '../../core/db/expressions';
 import { defineResource, IngestRecord, refuseProblems } from '../../core/ingest/resource';
@@ -28,7 +34,10 @@ export const disputeResource = defineResource({
   record: DisputeRecord,
   references: { transactionId: 'transactions' },
   async write(tx, records) {
-    await lockPayments(tx, records.map(({ transactionId }) => transactionId));
+    await lockPayments(
+      tx,
+      records.map(({ transactionId }) => transactionId),
+    );
     const ids = records.map(({ id }) => id);
     const stored = await tx.selectFrom('disputes').selectAll().where(isAnyOf('id', ids)).execute();
     refuseProblems(movesToOtherPayments('dispute', records, stored));

@@ -17,7 +17,12 @@ async function declined(payment, amountMinor = 2000) {
 
 async function elsewhere(payment, amountMinor, fields) {
   clock.advance(1);
-  const made = aRefund({ transactionId: payment.id, amountMinor, createdAt: clock.now().toISOString(), ...fields });
+  const made = aRefund({
+    transactionId: payment.id,
+    amountMinor,
+    createdAt: clock.now().toISOString(),
+    ...fields,
+  });
   await ingest('refunds', made);
   return made;
 }
@@ -120,11 +125,14 @@ describe('a dismissal', () => {
     expect(await queued(payment)).toEqual([]);
 
     const earlier = await elsewhere(payment, 3700, { createdAt: minutesAgo(50) });
-    expect(await queued(payment)).toMatchObject([{ trouble: 'over_refunded', paidMinor: 5000, excessMinor: 4700 }]);
+    expect(await queued(payment)).toMatchObject([
+      { trouble: 'over_refunded', paidMinor: 5000, excessMinor: 4700 },
+    ]);
     expect(await dismiss(latest, { excessMinor: 1000 })).toMatchObject(CONFLICT);
     await dismiss(latest, { excessMinor: 4700 });
 
     await report(earlier, 'failed');
+    await dismiss(earlier);
     expect(await queued(payment)).toEqual([]);
     await elsewhere(payment, 100);
     expect(await queued(payment)).toMatchObject([{ excessMinor: 1100 }]);

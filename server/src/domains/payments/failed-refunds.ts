@@ -69,9 +69,19 @@ const selectFailedRefunds = (db: Db, now: Date) =>
 export const countFailedRefunds = ({ db, clock }: Context): Promise<number> =>
   countRows(db.selectFrom('refunds').where(needsAttention(clock.now())));
 
-export async function listFailedRefunds({ db, clock }: Context, query: PageQuery): Promise<Page<FailedRefund>> {
-  const page = await fetchPage(selectFailedRefunds(db, clock.now()), newestRefundsFirst('failed-refunds'), query);
-  const balanceOf = await readBalances(db, page.items.map(({ transactionId }) => transactionId));
+export async function listFailedRefunds(
+  { db, clock }: Context,
+  query: PageQuery,
+): Promise<Page<FailedRefund>> {
+  const page = await fetchPage(
+    selectFailedRefunds(db, clock.now()),
+    newestRefundsFirst('failed-refunds'),
+    query,
+  );
+  const balanceOf = await readBalances(
+    db,
+    page.items.map(({ transactionId }) => transactionId),
+  );
   const items = page.items.map((failed) => {
     const payment = { id: failed.transactionId, amountMinor: failed.paidMinor, status: failed.paymentStatus };
     const { refunds, ...balance } = balanceOf(payment);

@@ -43,8 +43,14 @@ async function reportMoves(context: Context, tx: Tx, moved: RefundStep[]): Promi
     refundId: refund.id,
   }));
   await insertAll('timelineEvents', events).execute(tx);
-  const turns = moved.filter(({ refund, previousStatus }) => [refund.status, previousStatus].includes('failed'));
-  await notifyOfRefunds(context, tx, turns.map(({ refund, at }) => ({ id: refund.id, at })));
+  const turns = moved.filter(({ refund, previousStatus }) =>
+    [refund.status, previousStatus].includes('failed'),
+  );
+  await notifyOfRefunds(
+    context,
+    tx,
+    turns.map(({ refund, at }) => ({ id: refund.id, at })),
+  );
 }
 
 const succeededMinor = sql<number>`(

@@ -5,10 +5,16 @@ import type { RecordProblem } from '../../core/ingest/resource';
 
 type OfPayment = { id: string; transactionId: string };
 
-export function movesToOtherPayments(thing: string, records: OfPayment[], stored: OfPayment[]): RecordProblem[] {
+export function movesToOtherPayments(
+  thing: string,
+  records: OfPayment[],
+  stored: OfPayment[],
+): RecordProblem[] {
   const homes = new Map([...records.toReversed(), ...stored].map((row) => [row.id, row.transactionId]));
   return records.flatMap(({ id, transactionId }, index): RecordProblem[] =>
-    homes.get(id) === transactionId ? [] : [[index, 'transactionId', `This ${thing} belongs to ${homes.get(id)}`]],
+    homes.get(id) === transactionId
+      ? []
+      : [[index, 'transactionId', `This ${thing} belongs to ${homes.get(id)}`]],
   );
 }
 

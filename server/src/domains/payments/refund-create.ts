@@ -20,7 +20,8 @@ import { lockKey, type RefundKey, refuseCancelledKey } from './refund-keys';
 import { askPlatform, chaseRefund } from './refund-outcomes';
 import { readRefund } from './refund-read';
 
-export type RefundOrder = Pick<Row<'refunds'>, 'transactionId' | 'amountMinor' | 'reason' | 'retryOf'> & BalanceSeen;
+export type RefundOrder = Pick<Row<'refunds'>, 'transactionId' | 'amountMinor' | 'reason' | 'retryOf'> &
+  BalanceSeen;
 
 // Longer than the request itself waits for the platform, so that a quick answer costs one call.
 const FIRST_CHASE_SECONDS = 8;
@@ -32,7 +33,10 @@ async function requireRefundable(tx: Tx, payment: Row<'transactions'>, order: Re
   const { refundableMinor } = await readBalance(tx, payment);
   if ((order.refundableMinor ?? refundableMinor) !== refundableMinor) {
     const balance = formatMoney(refundableMinor, payment.currency);
-    throw new Refusal('conflict', `This payment has changed since you saw it: ${balance} can now be refunded`);
+    throw new Refusal(
+      'conflict',
+      `This payment has changed since you saw it: ${balance} can now be refunded`,
+    );
   }
   if (order.amountMinor > refundableMinor) {
     const message = exceedsRefundableMessage(refundableMinor, payment.currency);
@@ -115,5 +119,11 @@ export async function retryRefund(
   seen: RetryRequest,
 ): Promise<Refund> {
   const { transactionId, amountMinor, reason } = await readRefund(context.db, failedId);
-  return createRefund(context, actor, key, { ...seen, transactionId, amountMinor, reason, retryOf: failedId });
+  return createRefund(context, actor, key, {
+    ...seen,
+    transactionId,
+    amountMinor,
+    reason,
+    retryOf: failedId,
+  });
 }

@@ -49,7 +49,11 @@ const isNews = (record: RefundRecord, held?: Row<'refunds'>): boolean =>
   isNewerOrSettles(record, held) ||
   (record.updatedAt === held?.updatedAt && held.status === 'failed' && record.status === 'succeeded');
 
-function toRefundRow(record: RefundRecord, held: Row<'refunds'> | undefined, now: Date): RefundRecord & RefundState {
+function toRefundRow(
+  record: RefundRecord,
+  held: Row<'refunds'> | undefined,
+  now: Date,
+): RefundRecord & RefundState {
   const { reason, createdAt } = held?.adminId ? held : record;
   return { ...record, ...afterReport(held ?? UNANSWERED, record, now), reason, createdAt };
 }
@@ -60,8 +64,14 @@ export const refundResource = defineResource({
   record: RefundRecord,
   references: { transactionId: 'transactions' },
   async write(tx, sent, context) {
-    await lockPayments(tx, sent.map(({ transactionId }) => transactionId));
-    const stored = await readStored(tx, sent.map(({ id }) => id));
+    await lockPayments(
+      tx,
+      sent.map(({ transactionId }) => transactionId),
+    );
+    const stored = await readStored(
+      tx,
+      sent.map(({ id }) => id),
+    );
     const rows = [...stored.values()];
     const records = sent.map((record) => ({ ...record, id: stored.get(record.id)?.id ?? record.id }));
     refuseProblems([

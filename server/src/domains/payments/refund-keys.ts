@@ -19,7 +19,9 @@ export async function lockKey(
   expected: Partial<Row<'refunds'>>,
 ): Promise<Refund | undefined> {
   // The payment's lock alone would not order one key that is sent for two payments.
-  await sql`select pg_advisory_xact_lock(hashtext(${key.adminId}), hashtext(${key.idempotencyKey}))`.execute(tx);
+  await sql`select pg_advisory_xact_lock(hashtext(${key.adminId}), hashtext(${key.idempotencyKey}))`.execute(
+    tx,
+  );
   const made = await tx
     .selectFrom('refunds')
     .selectAll()
@@ -38,7 +40,8 @@ export async function refuseCancelledKey(tx: Tx, key: RefundKey): Promise<void> 
     .select('cancelledAt')
     .where((eb) => eb.and(key))
     .executeTakeFirst();
-  if (cancelled) throw new Refusal('conflict', 'This refund was cancelled before it arrived, so it was not made');
+  if (cancelled)
+    throw new Refusal('conflict', 'This refund was cancelled before it arrived, so it was not made');
 }
 
 /** Ends an attempt. Gives the refund that it made, or null, after which it can never make one. */

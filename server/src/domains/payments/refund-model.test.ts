@@ -17,7 +17,10 @@ class Model {
     rows.reduce((sum, row) => sum + (statuses.includes(row.status) ? row.amountMinor : 0), 0);
   refunded = () => this.total(this.refunds, 'succeeded');
   refundable = () =>
-    Math.max(0, PAID - this.total(this.refunds, 'succeeded', 'pending') - this.total(this.disputes, 'open', 'lost'));
+    Math.max(
+      0,
+      PAID - this.total(this.refunds, 'succeeded', 'pending') - this.total(this.disputes, 'open', 'lost'),
+    );
 
   substitutes = (refund) =>
     this.refunds.filter(
@@ -27,7 +30,8 @@ class Model {
         other.amountMinor === refund.amountMinor &&
         (other.revived ?? other.made) > refund.made,
     );
-  mayRetry = (refund) => refund.status === 'failed' && !refund.retried && this.substitutes(refund).length === 0;
+  mayRetry = (refund) =>
+    refund.status === 'failed' && !refund.retried && this.substitutes(refund).length === 0;
   isPaidTwice = (refund) =>
     refund.status === 'succeeded' && this.substitutes(refund).some(({ made }) => made < refund.revived);
 
@@ -57,7 +61,9 @@ const pick = (rows, which) => rows[which % rows.length];
 const MOVES = {
   async refund(model, payment, move) {
     const key = uniqueId('key');
-    const made = await send(model, payment, move, move.amountMinor, false, (body) => desk.refund(payment, body, key));
+    const made = await send(model, payment, move, move.amountMinor, false, (body) =>
+      desk.refund(payment, body, key),
+    );
     expect((await desk.cancel(payment, key)).body.refund?.id).toBe(made?.id);
   },
   async cancelFirst(model, payment, move) {
@@ -66,13 +72,21 @@ const MOVES = {
     await send(model, payment, move, move.amountMinor, true, (body) => desk.refund(payment, body, key));
   },
   async retry(model, payment, move) {
-    const failed = pick(model.refunds.filter(({ status, revived }) => status === 'failed' || revived), move.which);
+    const failed = pick(
+      model.refunds.filter(({ status, revived }) => status === 'failed' || revived),
+      move.which,
+    );
     if (!failed) return;
     const post = (body) => desk.retry(failed, body);
-    if (await send(model, payment, move, failed.amountMinor, !model.mayRetry(failed), post)) failed.retried = true;
+    if (await send(model, payment, move, failed.amountMinor, !model.mayRetry(failed), post))
+      failed.retried = true;
   },
   async elsewhere(model, payment, { amountMinor, status }) {
-    const made = aRefund({ transactionId: payment.id, amountMinor, createdAt: desk.clock.now().toISOString() });
+    const made = aRefund({
+      transactionId: payment.id,
+      amountMinor,
+      createdAt: desk.clock.now().toISOString(),
+    });
     await desk.report(made, status);
     model.refunds.push({ ...made, status, made: model.step });
   },

@@ -13,13 +13,22 @@ const WORDS = {
 } as const;
 
 /** Tells staff of refunds that have just failed, or succeeded after failing. */
-export async function notifyOfRefunds(context: Context, tx: Tx, turns: { id: string; at: string }[]): Promise<void> {
+export async function notifyOfRefunds(
+  context: Context,
+  tx: Tx,
+  turns: { id: string; at: string }[],
+): Promise<void> {
   const recent = recentEvents(context.clock.now(), turns);
   if (recent.length === 0) return;
   const refunds = await selectRefunds(tx)
     .innerJoin('merchants', 'merchants.id', 'transactions.merchantId')
     .select(['merchants.tradingName', isPaidTwice.as('paidTwice')])
-    .where(isAnyOf('refunds.id', recent.map(({ id }) => id)))
+    .where(
+      isAnyOf(
+        'refunds.id',
+        recent.map(({ id }) => id),
+      ),
+    )
     .execute();
 
   const events = recent.flatMap(({ id, at }) => {

@@ -25,7 +25,11 @@ function recordAnswer(context: Context, { id, transactionId }: Refund, answer: R
   });
 }
 
-async function recordErrorStatus({ db, clock }: Context, id: string, error: PlatformStatusError): Promise<void> {
+async function recordErrorStatus(
+  { db, clock }: Context,
+  id: string,
+  error: PlatformStatusError,
+): Promise<void> {
   const refusal = {
     refused: true,
     detail: error.detail ? `${error.detail} (${error.code})` : error.message,
@@ -33,7 +37,10 @@ async function recordErrorStatus({ db, clock }: Context, id: string, error: Plat
   };
   await db
     .updateTable('refunds')
-    .set({ askAfter: secondsAfter(clock.now(), error.retryAfterSeconds ?? 0), ...(error.isRefusal && refusal) })
+    .set({
+      askAfter: secondsAfter(clock.now(), error.retryAfterSeconds ?? 0),
+      ...(error.isRefusal && refusal),
+    })
     .where((eb) => eb.and({ id, status: 'pending' }))
     .execute();
 }

@@ -76,7 +76,9 @@ describe('a refund', () => {
     const payment = await paid();
     const seeing = (refundableMinor) => refund(payment, { amountMinor: 2000, refundableMinor }, 'key');
     const { body: theirs } = await refund(payment, 2000, 'theirs', await signIn());
-    expect(await seeing(5000)).toMatchObject(refusal(409, 'conflict', { message: expect.stringContaining('£30.00') }));
+    expect(await seeing(5000)).toMatchObject(
+      refusal(409, 'conflict', { message: expect.stringContaining('£30.00') }),
+    );
     await report(theirs, 'failed');
     expect(await seeing(3000)).toMatchObject(refusal(409, 'conflict'));
 
@@ -170,17 +172,25 @@ describe("without the platform's word", () => {
     expect((await detail(payment)).refundedMinor).toBe(100);
   });
 
-  test.each(['a reply', 'ingest'])("a refusal shows the platform's reason, until %s says pending", async (via) => {
-    const payment = await paid();
-    answerWith({ status: 422, body: { message: 'Charge is older than 180 days' } });
-    const { body } = await refund(payment, 100);
-    expect(body).toMatchObject({ refused: true, detail: expect.stringContaining('Charge is older than 180 days') });
+  test.each(['a reply', 'ingest'])(
+    "a refusal shows the platform's reason, until %s says pending",
+    async (via) => {
+      const payment = await paid();
+      answerWith({ status: 422, body: { message: 'Charge is older than 180 days' } });
+      const { body } = await refund(payment, 100);
+      expect(body).toMatchObject({
+        refused: true,
+        detail: expect.stringContaining('Charge is older than 180 days'),
+      });
 
-    answerWith({ body: { status: 'pending' } });
-    await (via === 'ingest' ? report(body, 'pending') : runJobs());
-    expect((await detail(payment)).refunds).toMatchObject([{ status: 'pending', refused: false, detail: null }]);
-    expect(await queued(payment)).toEqual([]);
-  });
+      answerWith({ body: { status: 'pending' } });
+      await (via === 'ingest' ? report(body, 'pending') : runJobs());
+      expect((await detail(payment)).refunds).toMatchObject([
+        { status: 'pending', refused: false, detail: null },
+      ]);
+      expect(await queued(payment)).toEqual([]);
+    },
+  );
 
   test('a 4xx flags it at once, and silence after a day; neither can be retried', async () => {
     const [refused, stuck] = [await paid(), await paid()];
@@ -234,22 +244,40 @@ describe('through ingest', () => {
     const resent = (payment) => ({ ...payment, ...moved, updatedAt: clock.now().toISOString() });
 
     const { body } = await tryIngest('transactions', [untouched, refunded, disputed].map(resent));
-    expect(Object.keys(body.fields).sort()).toEqual(['records.1.currency', 'records.1.merchantId', 'records.2.currency', 'records.2.merchantId']);
-    expect(await ingest('transactions', resent(untouched), { ...refunded, ...moved })).toEqual({ written: 1, skipped: 1 });
+    expect(Object.keys(body.fields).sort()).toEqual([
+      'records.1.currency',
+      'records.1.merchantId',
+      'records.2.currency',
+      'records.2.merchantId',
+    ]);
+    expect(await ingest('transactions', resent(untouched), { ...refunded, ...moved })).toEqual({
+      written: 1,
+      skipped: 1,
+    });
   });
 
   test('an open or lost dispute holds its share, and a won one frees it', async () => {
     const payment = await paid();
     const { id } = await dispute(payment, 4000, 'open');
-    expect(await detail(payment)).toMatchObject({ refundableMinor: 1000, disputes: [{ id, status: 'open' }] });
+    expect(await detail(payment)).toMatchObject({
+      refundableMinor: 1000,
+      disputes: [{ id, status: 'open' }],
+    });
     await dispute(payment, 4000, 'lost', id);
     expect(await refund(payment, 1001)).toMatchObject(refusal(422, 'exceeds_refundable'));
 
     const won = await dispute(payment, 4000, 'won', id);
     const { refundableMinor, timeline } = await detail(payment);
     expect(refundableMinor).toBe(5000);
-    expect(timeline.map(({ type }) => type)).toEqual(['created', 'dispute_opened', 'dispute_lost', 'dispute_won']);
-    expect(await tryIngest('disputes', { ...won, transactionId: (await paid()).id })).toMatchObject(refusal(422, 'invalid'));
+    expect(timeline.map(({ type }) => type)).toEqual([
+      'created',
+      'dispute_opened',
+      'dispute_lost',
+      'dispute_won',
+    ]);
+    expect(await tryIngest('disputes', { ...won, transactionId: (await paid()).id })).toMatchObject(
+      refusal(422, 'invalid'),
+    );
   });
 
   test('refunds made elsewhere are facts, and an excess is flagged', async () => {

@@ -8,4 +8,5 @@ export const isNewerOrSettles = (
   record: IngestRecord & { status: string },
   held: { updatedAt: string | null; status: string } | undefined,
 ): boolean =>
-  isNewer(record, held) || (record.updatedAt === held?.updatedAt && isUnsettled(held) && !isUnsettled(record));
+  isNewer(record, held) ||
+  (record.updatedAt === held?.updatedAt && isUnsettled(held) && !isUnsettled(record));

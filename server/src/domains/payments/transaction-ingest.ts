@@ -15,7 +15,13 @@ import { followPayments } from '../reporting/rollup-upkeep';
 import { insertAll } from '../../core/db/bulk';
 import { isAnyOf } from '../../core/db/expressions';
 import type { Row, Tx } from '../../core/db/tables';
-import { defineResource, IngestRecord, orDefault, type RecordProblem, refuseProblems } from '../../core/ingest/resource';
+import {
+  defineResource,
+  IngestRecord,
+  orDefault,
+  type RecordProblem,
+  refuseProblems,
+} from '../../core/ingest/resource';
 import { latestByKey, upsert } from '../../core/ingest/upsert';
 import { readCountry } from '../places/countries';
 import { readRegion } from '../places/regions';
@@ -70,7 +76,11 @@ async function addEvents(tx: Tx, records: TransactionRecord[]): Promise<void> {
 }
 
 /** Refunds and disputes are in their payment's currency and out of its merchant's money, so they fix both. */
-async function refuseMoves(tx: Tx, records: TransactionRecord[], before: Row<'transactions'>[]): Promise<void> {
+async function refuseMoves(
+  tx: Tx,
+  records: TransactionRecord[],
+  before: Row<'transactions'>[],
+): Promise<void> {
   const stored = new Map(before.map((row) => [row.id, { ...row, status: row.outcome }]));
   const moves = records.flatMap((record, index) => {
     const held = stored.get(record.id);
@@ -81,7 +91,10 @@ async function refuseMoves(tx: Tx, records: TransactionRecord[], before: Row<'tr
   });
   if (moves.length === 0) return;
 
-  const isMoved = isAnyOf('transactionId', moves.map(({ id }) => id));
+  const isMoved = isAnyOf(
+    'transactionId',
+    moves.map(({ id }) => id),
+  );
   const claimed = await tx
     .selectFrom('refunds')
     .select('transactionId')
@@ -92,7 +105,11 @@ async function refuseMoves(tx: Tx, records: TransactionRecord[], before: Row<'tr
   refuseProblems(
     moves
       .filter(({ id }) => fixed.has(id))
-      .map(({ index, field, kept }): RecordProblem => [index, field, `This payment has a refund or a dispute, so this must stay ${kept}`]),
+      .map(({ index, field, kept }): RecordProblem => [
+        index,
+        field,
+        `This payment has a refund or a dispute, so this must stay ${kept}`,
+      ]),
   );
 }
 
