@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { type Message, MessageBody } from './inbox/conversations';
 import type { AdminNotification } from './notifications/notifications';
 import type { RefusalCode } from './core/refusals';
+import type { Topic } from './core/topics';
 import { ClientKey, RecordId } from './core/values';
 
 /** The close code for a bad token or a session that has ended. */
@@ -27,5 +28,6 @@ export type ServerFrame =
   | { type: 'message.new'; message: Message }
   | { type: 'message.read'; conversationId: string }
   | { type: 'notification.new'; notification: AdminNotification }
-  /** Events may have been lost, so read everything again. */
+  | { type: 'changed'; topics: Topic[] }
+  /** Events may have been lost, or the admin's permissions have changed, so read everything again. */
   | { type: 'resync' };

@@ -1,3 +1,4 @@
 export * from './agreements';
+export * from './endpoints';
 export * from './offers';
 export * from './subscriptions';

@@ -26,3 +26,15 @@ export function wholeNumber(min: number, max: number) {
   const rule = `Use a whole number from ${groupThousands(min)} to ${groupThousands(max)}`;
   return z.int(rule).min(min, rule).max(max, rule);
 }
+
+/** Where `version` is a name, as of a release, `revision` counts the edits. */
+export type Versioned = { version: number } | { revision: number };
+
+export const versionOf = (record: Versioned): number =>
+  'revision' in record ? record.revision : record.version;
+
+/** Why a write that was based on a version is refused, if it is. */
+export const versionProblem = (current: Versioned, basedOn: number | undefined): string | undefined =>
+  basedOn === undefined || basedOn === versionOf(current)
+    ? undefined
+    : 'This record changed after you opened it. Review it, then try again.';

@@ -1,3 +1,4 @@
+export * from './endpoints';
 export * from './leads';
 export * from './referrals';
 export * from './royalties';

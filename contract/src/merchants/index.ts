@@ -1,3 +1,4 @@
+export * from './endpoints';
 export * from './mail';
 export * from './merchants';
 export * from './payment-links';

@@ -1,4 +1,5 @@
 export * from './balance';
 export * from './disputes';
+export * from './endpoints';
 export * from './refunds';
 export * from './transactions';

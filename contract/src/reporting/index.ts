@@ -1,4 +1,5 @@
 export * from './earnings';
+export * from './endpoints';
 export * from './geo';
 export * from './insights';
 export * from './metrics';

@@ -6,3 +6,4 @@ export * from './query';
 export * from './ranking';
 export * from './results';
 export * from './text';
+export * from './endpoints';

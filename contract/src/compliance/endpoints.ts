@@ -1,0 +1,15 @@
+import { read, write } from '../core/endpoint';
+import { pageOf } from '../core/lists';
+import { ACCESS } from '../core/permissions';
+import { CaseDetail, CaseQuery, ComplianceCase, DecisionRequest, OpenCaseCounts } from './cases';
+
+const access = ACCESS.compliance;
+const topics = ['cases', 'merchants'] as const;
+
+export const caseEndpoints = {
+  list: read('/compliance', { access, query: CaseQuery, reply: pageOf(ComplianceCase), topics }),
+  countOpen: read('/compliance-counts', { access, reply: OpenCaseCounts, topics: ['cases'] }),
+  read: read('/compliance/:id', { access, reply: CaseDetail, topics }),
+  readDocument: read('/compliance/:id/documents/:documentId', { access, reply: 'file', topics: [] }),
+  decide: write('POST', '/compliance/:id/decision', { access, body: DecisionRequest, reply: CaseDetail }),
+};

@@ -1,0 +1,35 @@
+import { read, write } from '../core/endpoint';
+import { pageOf, PageQuery } from '../core/lists';
+import { ACCESS } from '../core/permissions';
+import { DismissRequest, Refund, RefundQuery, RefundRequest, TroubledRefund } from './refunds';
+import { Transaction, TransactionDetail, TransactionQuery } from './transactions';
+
+const PAYMENTS = { access: ACCESS.readTransactions, topics: ['payments', 'refunds', 'merchants'] } as const;
+const MAKES_REFUND = { access: ACCESS.refund, key: 'required', status: 201, reply: Refund } as const;
+
+export const transactionEndpoints = {
+  list: read('/transactions', { ...PAYMENTS, query: TransactionQuery, reply: pageOf(Transaction) }),
+  read: read('/transactions/:id', { ...PAYMENTS, reply: TransactionDetail }),
+  listRefunds: read('/transactions/:id/refunds', {
+    access: ACCESS.readTransactions,
+    query: RefundQuery,
+    reply: pageOf(Refund),
+    topics: ['refunds'],
+  }),
+  refund: write('POST', '/transactions/:id/refunds', { ...MAKES_REFUND, body: RefundRequest }),
+};
+
+export const refundEndpoints = {
+  listFailed: read('/failed-refunds', {
+    access: ACCESS.refund,
+    query: PageQuery,
+    reply: pageOf(TroubledRefund),
+    topics: ['refunds', 'merchants', 'clock'],
+  }),
+  retry: write('POST', '/refunds/:id/retry', MAKES_REFUND),
+  dismiss: write('POST', '/refunds/:id/dismiss', {
+    access: ACCESS.refund,
+    body: DismissRequest,
+    reply: Refund,
+  }),
+};
