@@ -1,5 +1,5 @@
 import { onlineManager } from '@tanstack/react-query';
-import axios, { type AxiosError, type AxiosRequestConfig, isAxiosError, isCancel } from 'axios';
+import axios, { type AxiosRequestConfig, isAxiosError, isCancel } from 'axios';
 import axiosRetry, { exponentialDelay, isRetryableError } from 'axios-retry';
 import mapValues from 'lodash/mapValues';
 import { useSession } from '@/stores/session';
@@ -8,14 +8,11 @@ import { type Refusal, toRefusal } from './refusal';
 
 const http = axios.create({ timeout: 15_000 });
 
-const isSafeToRepeat = ({ config }: AxiosError): boolean =>
-  config?.method === 'get' || Boolean(config?.headers.has('Idempotency-Key'));
-
 axiosRetry(http, {
-  retries: 2,
+  retries: 0,
   retryDelay: exponentialDelay,
   shouldResetTimeout: true,
-  retryCondition: (error) => !isCancel(error) && isSafeToRepeat(error) && isRetryableError(error),
+  retryCondition: (error) => !isCancel(error) && isRetryableError(error),
 });
 
 const refusalListeners = new Set<(refusal: Refusal) => void>();
@@ -53,15 +50,6 @@ export async function request<Reply>({ headers, params, ...config }: AxiosReques
     throw refusal;
   }
 }
-
-export const api = {
-  get: <Reply>(url: string, params?: object, signal?: AbortSignal) => request<Reply>({ url, params, signal }),
-  post: <Reply>(url: string, data: object = {}, config?: AxiosRequestConfig) =>
-    request<Reply>({ method: 'post', url, data, ...config }),
-  put: <Reply>(url: string, data: object) => request<Reply>({ method: 'put', url, data }),
-  patch: <Reply>(url: string, data: object) => request<Reply>({ method: 'patch', url, data }),
-  delete: <Reply = void>(url: string) => request<Reply>({ method: 'delete', url }),
-};
 
 /** Tags a URL so that ids, which may come from a link, cannot change its path: path`/merchants/${id}`. */
 export const path = (parts: TemplateStringsArray, ...values: string[]): string =>

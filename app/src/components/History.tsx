@@ -1,7 +1,8 @@
-import { type AuditEntry, formatBps, formatMoney } from '@payments-admin/contract';
+import { type AuditEntry, formatMoney } from '@payments-admin/contract';
 import { t } from 'i18next';
 import { useHistory } from '@/hooks/useHistory';
-import { formatDate, formatDateTime } from '@/lib/dates';
+import { fieldLabel, formatChanged } from '@/lib/changes';
+import { formatDateTime } from '@/lib/dates';
 import { dotted, humanize } from '@/lib/text';
 import { useSignedIn } from '@/stores/session';
 import { Card } from './Card';
@@ -48,22 +49,6 @@ function headline({ action, targetType }: AuditEntry): Look & { title: string } 
   const done = t(`kit.history.verbs.${verb}`);
   return { ...VERBS[verb], title: thing === targetType ? done : `${humanize(thing)} ${done.toLowerCase()}` };
 }
-
-function formatChanged(field: string, value: unknown, currency: string): string {
-  if (value === null || value === undefined || value === '') return t('kit.none');
-  if (typeof value === 'boolean') return t(value ? 'kit.yes' : 'kit.no');
-  if (typeof value === 'number' && field.endsWith('Minor')) return formatMoney(value, currency);
-  if (typeof value === 'number' && field.endsWith('Bps')) return `${formatBps(value)}%`;
-  if (typeof value === 'string' && /(At|On)$/.test(field)) return formatDate(value);
-  if (typeof value === 'string' && /(status|interval|standing|kind)$/i.test(field)) return humanize(value);
-  if (Array.isArray(value)) return value.join(', ') || t('kit.none');
-  if (typeof value !== 'object') return String(value);
-  return Object.entries(value)
-    .map(([name, part]) => `${fieldLabel(name)} ${formatChanged(name, part, currency)}`)
-    .join(', ');
-}
-
-const fieldLabel = (field: string): string => humanize(field.replace(/(Minor|Bps|Ids?|At|On)$/, ''));
 
 interface HistoryProps {
   targetType: string;

@@ -1,9 +1,9 @@
-import { listAll, type RecordReader } from '@/api/records/records.api';
+import { everyPageOf, type RecordReader } from '@/api/records/records.api';
 import { useSubscriptionService } from '@/services/subscriptions';
 import { useRead } from './useRead';
 
 const useAll = <Item>(source: RecordReader<Item>) =>
-  useRead({ key: [`all-${source.name}`], read: (signal) => listAll(source, signal), persist: true });
+  useRead(everyPageOf(source.list), { limit: 100 }, { persist: true });
 
 /** For pickers and filters, inactive ones included. */
 export const useAllPlans = () => useAll(useSubscriptionService().plans);

@@ -1,34 +1,32 @@
 // None of these reads is marked `persist`: compliance data stays in memory.
 import type { CaseDetail, CaseQuery, DecisionRequest, Filters } from '@payments-admin/contract';
-import { countOpenCases, decideCase, getCase, getDocument, listCases } from '@/api/compliance/compliance.api';
+import { useQuery } from '@tanstack/react-query';
+import { fromByteArray } from 'base64-js';
+import { casesApi } from '@/api/compliance/compliance.api';
+import { keyOf } from '@/services/query-cache';
 import { usePagedList } from './usePagedList';
 import { useRead } from './useRead';
 import { useWrite } from './useWrite';
 
-const replyKey = ({ id }: Pick<CaseDetail, 'id'>) => ['case', id];
-
+// One queue's rows must never show under another's tab.
 export const useCases = (filters: Filters<CaseQuery>, enabled: boolean) =>
-  usePagedList({
-    key: ['cases', filters],
-    read: (cursor, signal) => listCases(filters, cursor, signal),
-    // One queue's rows must never show under another's tab.
-    keepPrevious: false,
-    enabled,
-  });
+  usePagedList(casesApi.list, filters, { keepPrevious: false, enabled });
 
-export const useOpenCaseCounts = () => useRead({ key: ['case-counts'], read: countOpenCases });
+export const useOpenCaseCounts = () => useRead(casesApi.countOpen, {});
 
-export const useCase = (id: string) =>
-  useRead({ key: replyKey({ id }), read: (signal) => getCase(id, signal) });
+export const useCase = (id: string) => useRead(casesApi.read, { id });
 
 export const useDecideCase = (id: string) =>
-  useWrite({ write: (decision: DecisionRequest) => decideCase(id, decision), replyKey });
+  useWrite((decision: DecisionRequest, options) => casesApi.decide({ id, ...decision }, options), {
+    replyKey: () => keyOf(casesApi.read, { id }),
+  });
 
-/** Read once for each version of the case, and dropped when the viewer closes. */
+/** As base64, since only text can be handed to a web view. Read once for each version of the case, and dropped when the viewer closes. */
 export const useDocument = ({ id, version }: CaseDetail, documentId: string) =>
-  useRead({
-    key: ['document', id, version, documentId],
-    read: (signal) => getDocument(id, documentId, signal),
+  useQuery({
+    queryKey: [...keyOf(casesApi.readDocument, { id, documentId }), version],
+    queryFn: async ({ signal }) =>
+      fromByteArray(new Uint8Array(await casesApi.readDocument({ id, documentId }, { signal }))),
     staleTime: Infinity,
     gcTime: 0,
   });

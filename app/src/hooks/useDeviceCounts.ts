@@ -1,11 +1,5 @@
-import { getDeviceCounts } from '@/api/operations/operations.api';
-import type { ListFilters } from '@/api/records/records.api';
+import { devicesApi } from '@/api/operations/operations.api';
 import { useRead } from './useRead';
 
-export const useDeviceCounts = (filters: ListFilters) =>
-  useRead({
-    key: ['device-counts', filters],
-    read: (signal) => getDeviceCounts(filters, signal),
-    persist: !filters.q,
-    refetchInterval: 30_000,
-  });
+export const useDeviceCounts = (filters: { q?: string; merchantId?: string }) =>
+  useRead(devicesApi.count, filters, { persist: !filters.q });

@@ -1,10 +1,6 @@
 import type { ReportQuery } from '@payments-admin/contract';
-import { listEarnings } from '@/api/reporting/reporting.api';
+import { reportsApi } from '@/api/reporting/reporting.api';
 import { usePagedList } from './usePagedList';
 
 export const useEarnings = (report: ReportQuery) =>
-  usePagedList({
-    key: ['earnings', report],
-    read: (cursor, signal) => listEarnings(report, cursor, signal),
-    persist: true,
-  });
+  usePagedList(reportsApi.listEarnings, report, { persist: true });

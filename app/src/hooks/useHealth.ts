@@ -1,5 +1,4 @@
-import { listHealthChecks } from '@/api/monitoring/monitoring.api';
-import { useRead } from './useRead';
+import { healthApi } from '@/api/health/health.api';
+import { itemsOf, useRead } from './useRead';
 
-export const useHealth = () =>
-  useRead({ key: ['health'], read: listHealthChecks, persist: true, staleTime: 0, refetchInterval: 30_000 });
+export const useHealth = () => useRead(itemsOf(healthApi.list), {}, { persist: true });

@@ -1,11 +1,13 @@
-import { listAuditEntries } from '@/api/audit/audit.api';
+import { auditApi } from '@/api/audit/audit.api';
 import { usePagedList } from './usePagedList';
 
 export const useHistory = (targetType: string, targetId: string, persist = false) =>
-  usePagedList({
-    key: ['audit', targetType, targetId],
-    read: (cursor, signal) => listAuditEntries({ targetType, targetId }, cursor, signal),
-    // Compliance decisions never reach the device's storage, whichever record lists them.
-    persist: persist && ((entry) => !entry.action.startsWith('case.')),
-    keepPrevious: false,
-  });
+  usePagedList(
+    auditApi.list,
+    { targetType, targetId },
+    {
+      // Compliance decisions never reach the device's storage, whichever record lists them.
+      persist: persist && ((entry) => !entry.action.startsWith('case.')),
+      keepPrevious: false,
+    },
+  );

@@ -1,33 +1,30 @@
-import type {
-  MerchantDetail,
-  MerchantEdit,
-  NewMerchant,
-  PublishRequest,
-  StandingChange,
-} from '@payments-admin/contract';
-import {
-  changeStanding,
-  createMerchant,
-  editMerchant,
-  getMerchant,
-  publishMerchant,
-} from '@/api/merchants/merchants.api';
+import type { NewMerchant, StandingChange, Versioned } from '@payments-admin/contract';
+import { merchantsApi } from '@/api/merchants/merchants.api';
+import type { Identified } from '@/api/records/records.api';
+import { keyOf } from '@/services/query-cache';
 import { useRead } from './useRead';
+import { useSeen } from './useSeen';
 import { useWrite } from './useWrite';
 
-const replyKey = ({ id }: Pick<MerchantDetail, 'id'>) => ['merchant', id];
+const replyKey = ({ id }: Identified) => keyOf(merchantsApi.read, { id });
 
-export const useMerchant = (id: string) =>
-  useRead({ key: replyKey({ id }), read: (signal) => getMerchant(id, signal), persist: true });
+export const useMerchant = (id: string) => useRead(merchantsApi.read, { id }, { persist: true });
 
 export const useCreateMerchant = (id: string) =>
-  useWrite({ write: (merchant: NewMerchant) => createMerchant(id, merchant), replyKey });
+  useWrite((merchant: NewMerchant, options) => merchantsApi.create({ id, ...merchant }, options), {
+    replyKey,
+    amend:
+      ({ version }) =>
+      (merchant, options) =>
+        merchantsApi.edit({ id, ...merchant, version }, options),
+  });
 
-export const useEditMerchant = (id: string) =>
-  useWrite({ write: (edit: MerchantEdit) => editMerchant(id, edit), replyKey });
+export const useEditMerchant = () => useWrite(merchantsApi.edit, { replyKey });
 
-export const usePublishMerchant = (id: string) =>
-  useWrite({ write: (change: PublishRequest) => publishMerchant(id, change), replyKey });
+export const usePublishMerchant = () => useWrite(merchantsApi.publish, { replyKey });
 
-export const useChangeStanding = (id: string, change: StandingChange) =>
-  useWrite({ write: (reason: string) => changeStanding(id, change, reason), replyKey });
+export const useChangeStanding = (change: StandingChange) => useWrite(merchantsApi[change], { replyKey });
+
+/** `useSeen` for a merchant or one of its parts, which share its History. */
+export const useSeenOfMerchant = <Item extends Versioned | null>(targetId: string, latest: Item) =>
+  useSeen(latest, { targetType: 'merchant', targetId });

@@ -1,18 +1,16 @@
 import type { FoundMerchantOption } from '@payments-admin/contract';
-import { listMerchantOptions } from '@/api/merchants/merchants.api';
-import { type SearchResults, useCachedMatches, useTypedSearch } from './useMerchantSearch';
+import { searchApi } from '@/api/merchants/merchants.api';
+import { type SearchResults, useCachedMatches, useTypedSearch, withItsQuery } from './useMerchantSearch';
 import { usePagedList } from './usePagedList';
 
-export const useMerchantOptions = (q: string) =>
-  usePagedList({
-    key: ['merchant-options', q],
-    read: async (cursor, signal) => ({ ...(await listMerchantOptions(q, cursor, signal)), q }),
-  });
+const listOptions = withItsQuery(searchApi.listOptions);
+
+export const useMerchantOptions = (q: string) => usePagedList(listOptions, { q });
 
 /** The merchant search as a picker may use it, whatever the admin's permissions. */
 export function useMerchantOptionSearch(q: string): SearchResults<FoundMerchantOption> {
   const list = useMerchantOptions(q);
-  const typed = useTypedSearch(list.firstPage?.q);
+  const typed = useTypedSearch(list.firstPage?.query.q);
   const cached = useCachedMatches(q, list);
   if (!cached) return { list, typed };
 

@@ -10,7 +10,9 @@ import {
 } from '@payments-admin/contract';
 import sum from 'lodash/sum';
 import { useMemo } from 'react';
-import { listMerchants } from '@/api/merchants/merchants.api';
+import { type Call, standingFor } from '@/api/calls';
+import { searchApi } from '@/api/merchants/merchants.api';
+import type { Paging } from '@/api/records/records.api';
 import { cachedMerchants } from '@/services/cached-merchants';
 import { useOnline } from './useOnline';
 import { type PagedRead, usePagedList } from './usePagedList';
@@ -41,6 +43,10 @@ export interface MerchantSearch extends SearchResults<FoundMerchant> {
   hidden?: Count;
   facets?: { counts: MerchantFacets; isCapped: boolean };
 }
+
+/** Each page says what it answers, since the rows trail the box while a reply is awaited. */
+export const withItsQuery = <Query, Reply>(list: Call<Query, Reply>): Call<Query, Reply & { query: Query }> =>
+  standingFor(list.endpoint, async (query: Query, options) => ({ ...(await list(query, options)), query }));
 
 export const useTypedSearch = (q: string | undefined): TypedSearch | undefined =>
   useMemo(() => (q ? readSearch(q) : undefined), [q]);
@@ -95,12 +101,14 @@ function totalOf(page: MerchantPage, chosen: string[]): Count {
 
 export function useMerchantSearch(q: string, filters: MerchantFilters): MerchantSearch {
   const query = { q, ...filters };
-  const list = usePagedList({
-    key: ['merchants', query],
-    read: async (cursor, signal) => ({ ...(await listMerchants(query, cursor, signal)), query }),
-    // Every pause in typing is a search, and storing them all would crowd out the other screens' data.
-    persist: q === '',
-  });
+  const list = usePagedList(
+    withItsQuery<typeof query & Paging, MerchantPage>(searchApi.listMerchants),
+    query,
+    {
+      // Every pause in typing is a search, and storing them all would crowd out the other screens' data.
+      persist: q === '',
+    },
+  );
   const page = list.firstPage;
   const typed = useTypedSearch(page?.query.q);
   const cached = useCachedMatches(q, list);

@@ -1,17 +1,18 @@
 import { onlineManager, QueryClientProvider } from '@tanstack/react-query';
 import { act, renderHook } from '@testing-library/react-native';
+import { standingFor } from '@/api/calls';
 import { queryClient } from '@/services/query-cache';
 import { usePagedList } from './usePagedList';
 
 let edition;
 
-async function read(cursor = '1') {
+async function read({ cursor = '1' }) {
   await new Promise((resolve) => setTimeout(resolve, 100));
   return { items: [`${edition} ${cursor}`], nextCursor: String(Number(cursor) + 1) };
 }
 
 const wrapper = (props) => <QueryClientProvider client={queryClient} {...props} />;
-const openList = () => renderHook(() => usePagedList({ key: ['rows'], read }), { wrapper });
+const openList = () => renderHook(() => usePagedList(standingFor({ path: '/rows' }, read), {}), { wrapper });
 const wait = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
 
 async function scrollThrough(pages) {

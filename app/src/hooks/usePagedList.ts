@@ -1,20 +1,19 @@
 import type { Page } from '@payments-admin/contract';
-import { type InfiniteData, keepPreviousData, type QueryKey, useInfiniteQuery } from '@tanstack/react-query';
+import { type InfiniteData, keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { firstPagesOf, STORED_FOR_MS } from '@/services/query-cache';
+import type { Call } from '@/api/calls';
+import type { Paging } from '@/api/records/records.api';
+import { firstPagesOf, pagesKeyOf, STORED_FOR_MS } from '@/services/query-cache';
+import { useRereadOnFocus } from './useRereadOnFocus';
 
 type ItemOf<Reply extends Page<unknown>> = Reply['items'][number];
 
 interface PagedListOptions<Reply extends Page<unknown>> {
-  key: QueryKey;
-  read(cursor: string | undefined, signal: AbortSignal): Promise<Reply>;
   /** Keeps the first pages on the device for offline use: every item, or those that the function passes. */
   persist?: boolean | ((item: ItemOf<Reply>) => boolean);
-  /** Shows the last key's rows while a new key loads. On unless turned off. */
+  /** Shows the last filters' rows while new ones load. On unless turned off. */
   keepPrevious?: boolean;
   enabled?: boolean;
-  /** A function is given the rows loaded so far. */
-  refetchInterval?: number | false | ((items: ItemOf<Reply>[]) => number | false);
 }
 
 /** What `QueryView` needs to tell loading, failed, stale and fresh apart. A TanStack query is one. */
@@ -36,14 +35,12 @@ export interface PagedRead<Item, Reply = unknown> extends ReadState<Item[]> {
   loadMore(): void;
 }
 
-export function usePagedList<Reply extends Page<unknown>>({
-  key,
-  read,
-  persist,
-  keepPrevious = true,
-  refetchInterval,
-  ...options
-}: PagedListOptions<Reply>): PagedRead<ItemOf<Reply>, Reply> {
+/** A list that stays fresh, as `useRead` does. */
+export function usePagedList<Input extends Paging, Reply extends Page<unknown>>(
+  call: Call<Input, Reply>,
+  input: NoInfer<Input>,
+  { persist, keepPrevious = true, enabled = true }: PagedListOptions<NoInfer<Reply>> = {},
+): PagedRead<ItemOf<Reply>, Reply> {
   function trimForStorage(loaded: InfiniteData<Reply>): InfiniteData<Reply> {
     const kept = firstPagesOf(loaded);
     if (typeof persist !== 'function') return kept;
@@ -56,18 +53,16 @@ export function usePagedList<Reply extends Page<unknown>>({
   }
 
   const query = useInfiniteQuery({
-    queryKey: key,
-    queryFn: ({ pageParam, signal }) => read(pageParam ?? undefined, signal),
+    queryKey: pagesKeyOf(call, input),
+    queryFn: ({ pageParam, signal }) => call({ ...input, cursor: pageParam ?? undefined }, { signal }),
     initialPageParam: null as string | null,
     getNextPageParam: (page: Reply) => page.nextCursor,
-    refetchInterval:
-      typeof refetchInterval === 'function'
-        ? ({ state }) => refetchInterval(state.data?.pages.flatMap((page) => page.items) ?? [])
-        : refetchInterval,
+    enabled,
+    meta: { persist: persist && trimForStorage, topics: call.endpoint.topics },
     ...(keepPrevious && { placeholderData: keepPreviousData }),
-    ...(persist && { meta: { persist: trimForStorage }, gcTime: STORED_FOR_MS }),
-    ...options,
+    ...(persist && { gcTime: STORED_FOR_MS }),
   });
+  useRereadOnFocus(call.endpoint, query.refetch, enabled);
   const pages = query.data?.pages;
   const data = useMemo(() => pages?.flatMap((page) => page.items), [pages]);
   const { error, dataUpdatedAt, isFetching, isPlaceholderData, refetch, hasNextPage } = query;

@@ -1,51 +1,40 @@
-import type { FeatureFlag, FeeEdit } from '@payments-admin/contract';
+import type { FeatureFlag } from '@payments-admin/contract';
 import { useQueryClient } from '@tanstack/react-query';
-import {
-  getBankAccount,
-  getFees,
-  getRecentVolume,
-  listFeatures,
-  listTeam,
-  setFees,
-  switchFeature,
-} from '@/api/merchants/profile.api';
+import type { CallOptions } from '@/api/calls';
+import { profileApi } from '@/api/merchants/merchants.api';
+import { reportsApi } from '@/api/reporting/reporting.api';
+import { keyOf } from '@/services/query-cache';
 import { usePagedList } from './usePagedList';
-import { useRead } from './useRead';
+import { itemsOf, useRead } from './useRead';
 import { useWrite } from './useWrite';
 
 export const useRecentVolume = (id: string) =>
-  useRead({ key: ['merchant-volume', id], read: (signal) => getRecentVolume(id, signal), persist: true });
+  useRead(itemsOf(reportsApi.listMerchantVolume), { id }, { persist: true });
 
-export const useFees = (id: string) =>
-  useRead({ key: ['fees', id], read: (signal) => getFees(id, signal), persist: true });
+export const useFees = (id: string) => useRead(profileApi.readFees, { id }, { persist: true });
 
-export const useSetFees = (id: string) =>
-  useWrite({ write: (edit: FeeEdit) => setFees(id, edit), replyKey: () => ['fees', id] });
+export const useSetFees = () =>
+  useWrite(profileApi.setFees, {
+    replyKey: ({ merchantId }) => keyOf(profileApi.readFees, { id: merchantId }),
+  });
 
 export const useFeatureFlags = (id: string) =>
-  useRead({ key: ['features', id], read: (signal) => listFeatures(id, signal), persist: true });
+  useRead(itemsOf(profileApi.listFeatures), { id }, { persist: true });
 
-export function useSwitchFeature({ merchantId, key }: FeatureFlag) {
+export function useSwitchFeature({ merchantId: id, key }: FeatureFlag) {
   const queryClient = useQueryClient();
-  return useWrite({
-    async write(enabled: boolean) {
-      const saved = await switchFeature(merchantId, key, enabled);
-      // Or the switch would jump back until the list is reread.
-      queryClient.setQueryData<FeatureFlag[]>(['features', merchantId], (flags) =>
-        flags?.map((flag) => (flag.key === key ? saved : flag)),
-      );
-    },
-  });
+  async function write(enabled: boolean, options: CallOptions): Promise<void> {
+    const saved = await profileApi.switchFeature({ id, key, enabled }, options);
+    // Or the switch would jump back until the list is reread.
+    queryClient.setQueryData<FeatureFlag[]>(keyOf(profileApi.listFeatures, { id }), (flags) =>
+      flags?.map((flag) => (flag.key === key ? saved : flag)),
+    );
+  }
+  return useWrite(write, { perTap: true });
 }
 
 export const useTeam = (id: string) =>
-  usePagedList({
-    key: ['team', id],
-    read: (cursor, signal) => listTeam(id, cursor, signal),
-    persist: true,
-    keepPrevious: false,
-  });
+  usePagedList(profileApi.listTeam, { id }, { persist: true, keepPrevious: false });
 
 /** Never kept on the device. */
-export const useBankAccount = (id: string) =>
-  useRead({ key: ['bank-account', id], read: (signal) => getBankAccount(id, signal) });
+export const useBankAccount = (id: string) => useRead(profileApi.readBankAccount, { id });

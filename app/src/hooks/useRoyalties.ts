@@ -1,19 +1,11 @@
-import { getRoyaltySummary, listRoyalties } from '@/api/growth/growth.api';
-import type { ListFilters } from '@/api/records/records.api';
+import type { royaltyEndpoints } from '@payments-admin/contract';
+import type { InputOf } from '@/api/calls';
+import { royaltiesApi } from '@/api/growth/growth.api';
 import { usePagedList } from './usePagedList';
 import { useRead } from './useRead';
 
-export function useRoyalties(filters: ListFilters) {
-  const lines = usePagedList({
-    key: ['royalties', filters],
-    read: (cursor, signal) => listRoyalties(filters, cursor, signal),
-    persist: true,
-  });
-  const summary = useRead({
-    key: ['royalty-summary', filters],
-    read: (signal) => getRoyaltySummary(filters, signal),
-    persist: true,
-    keepPrevious: true,
-  });
+export function useRoyalties(filters: InputOf<typeof royaltyEndpoints.summarise>) {
+  const lines = usePagedList(royaltiesApi.list, filters, { persist: true });
+  const summary = useRead(royaltiesApi.summarise, filters, { persist: true, keepPrevious: true });
   return { summary, lines: { ...lines, refetch: () => Promise.all([lines.refetch(), summary.refetch()]) } };
 }

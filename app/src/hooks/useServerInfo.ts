@@ -1,9 +1,13 @@
-import { getServerInfo } from '@/api/sessions/sessions.api';
+import { useQuery } from '@tanstack/react-query';
+import { sessionApi } from '@/api/sessions/sessions.api';
 import { serverAddress, useSettings } from '@/stores/settings';
-import { useRead } from './useRead';
 
 /** For the sign-in screen. Afterwards the session carries it: `useSignedIn().info`. */
 export function useServerInfo() {
   const address = useSettings(serverAddress);
-  return useRead({ key: ['info', address], read: getServerInfo, enabled: address !== '' });
+  return useQuery({
+    queryKey: ['info', address],
+    queryFn: () => sessionApi.readServerInfo({}),
+    enabled: address !== '',
+  });
 }

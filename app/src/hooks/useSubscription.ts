@@ -1,31 +1,17 @@
-import type { SubscriptionEdit } from '@payments-admin/contract';
-import { useSubscriptionService } from '@/services/subscriptions';
+import type { Subscription } from '@payments-admin/contract';
+import { subscriptionsApi } from '@/api/billing/billing.api';
+import { keyOf } from '@/services/query-cache';
+import { useSubscriptionService } from '@/services/subscriptions/index';
 import { useRead } from './useRead';
 import { useWrite } from './useWrite';
 
-const keyOf = (merchantId: string) => ['subscription', merchantId];
+const replyKey = ({ merchantId }: Subscription) => keyOf(subscriptionsApi.read, { id: merchantId });
 
-export function useSubscription(merchantId: string) {
-  const { subscriptions } = useSubscriptionService();
-  return useRead({
-    key: keyOf(merchantId),
-    read: (signal) => subscriptions.read(merchantId, signal),
-    persist: true,
-  });
-}
+export const useSubscription = (id: string) =>
+  useRead(useSubscriptionService().subscriptions.read, { id }, { persist: true });
 
-export function useChangeSubscription(merchantId: string) {
-  const { subscriptions } = useSubscriptionService();
-  return useWrite({
-    write: (edit: SubscriptionEdit) => subscriptions.change(merchantId, edit),
-    replyKey: () => keyOf(merchantId),
-  });
-}
+export const useChangeSubscription = () =>
+  useWrite(useSubscriptionService().subscriptions.change, { replyKey });
 
-export function useCancelSubscription(merchantId: string) {
-  const { subscriptions } = useSubscriptionService();
-  return useWrite({
-    write: (reason: string) => subscriptions.cancel(merchantId, reason),
-    replyKey: () => keyOf(merchantId),
-  });
-}
+export const useCancelSubscription = () =>
+  useWrite(useSubscriptionService().subscriptions.cancel, { replyKey });

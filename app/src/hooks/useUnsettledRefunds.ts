@@ -1,10 +1,9 @@
 import type { Refund } from '@payments-admin/contract';
-import { useQueryClient } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 import { findRefund, type RefundOrder } from '@/api/payments/payments.api';
 import { adminStorage } from '@/services/admin-storage';
 import { useSignedIn } from '@/stores/session';
-import { useRead } from './useRead';
 
 /** A refund that was sent. It stays on the device until the admin has seen what became of it. */
 export interface RefundAttempt extends RefundOrder {
@@ -22,7 +21,7 @@ export function useUnsettledRefunds(): RefundAttempt[] | undefined {
   const session = useSignedIn();
   const read = async (): Promise<RefundAttempt[]> =>
     (await adminStorage('unsent', session).getItemsUnder(STORED_AS)).map((stored) => JSON.parse(stored));
-  return useRead({ key: ATTEMPTS_KEY, read }).data;
+  return useQuery({ queryKey: ATTEMPTS_KEY, queryFn: read }).data;
 }
 
 export function useAttemptStorage() {
@@ -51,9 +50,9 @@ export type RefundOutcome = Refund | null | undefined;
 
 export function useRefundOutcome(attempt: RefundAttempt | undefined): RefundOutcome {
   const queryClient = useQueryClient();
-  const { data: outcome } = useRead<Refund | null>({
-    key: outcomeKey(attempt),
-    read: async (signal) => (attempt ? findRefund(attempt.transactionId, attempt.key, signal) : null),
+  const { data: outcome } = useQuery<Refund | null>({
+    queryKey: outcomeKey(attempt),
+    queryFn: async ({ signal }) => (attempt ? findRefund(attempt.transactionId, attempt.key, signal) : null),
     enabled: attempt !== undefined,
     // "None" is not final: a request that the app gave up on may still be on its way to the server.
     refetchInterval: ({ state: { data } }) => (!data || data.status === 'pending') && LOOK_UP_EVERY_MS,

@@ -3,7 +3,7 @@ import { useEffect, useMemo, useState } from 'react';
 import { hideFromAppSwitcher } from '@/services/app-switcher';
 import { watchConnection } from '@/services/connection';
 import { reportCrash } from '@/services/crash-reports';
-import { watchLiveEvents } from '@/services/live';
+import { watchEvents } from '@/services/events';
 import { persistenceFor, queryClient } from '@/services/query-cache';
 import { watchSession } from '@/services/session';
 import { type DeviceSession, SessionContext, useSession } from '@/stores/session';
@@ -20,7 +20,7 @@ function SignedInConsole({ session }: { session: DeviceSession }) {
 
   useEffect(() => watchSession(accessToken), [accessToken]);
   useEffect(() => watchConnection(), []);
-  useEffect(() => watchLiveEvents(firstSession), [firstSession]);
+  useEffect(() => watchEvents(firstSession), [firstSession]);
   useEffect(() => void hideFromAppSwitcher().catch(reportCrash), []);
 
   return (

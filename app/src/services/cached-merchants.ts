@@ -2,6 +2,7 @@ import type { FoundMerchant, MerchantDetail, MerchantPage, Searchable } from '@p
 import type { InfiniteData, Query } from '@tanstack/react-query';
 import orderBy from 'lodash/orderBy';
 import uniqBy from 'lodash/uniqBy';
+import { merchantsApi, searchApi } from '@/api/merchants/merchants.api';
 import { queryClient } from './query-cache';
 
 export interface CachedMerchants {
@@ -12,12 +13,12 @@ export interface CachedMerchants {
 }
 
 function merchantsIn({ queryKey, state: { data } }: Query): CachedMerchants['merchants'] {
-  if (data === undefined || queryKey.length !== 2) return [];
-  if (queryKey[0] === 'merchants') {
+  if (data === undefined) return [];
+  if (queryKey[0] === searchApi.listMerchants.endpoint.path) {
     const { pages } = data as InfiniteData<MerchantPage>;
     return pages.flatMap(({ items }) => items.map((merchant) => ({ ...merchant, match: undefined })));
   }
-  if (queryKey[0] !== 'merchant') return [];
+  if (queryKey[0] !== merchantsApi.read.endpoint.path) return [];
   const merchant = data as MerchantDetail;
   return [{ ...merchant, processorAccountId: merchant.paymentSetup?.processorAccountId }];
 }

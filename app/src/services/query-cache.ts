@@ -1,9 +1,17 @@
+import type { Topic } from '@payments-admin/contract';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { type InfiniteData, onlineManager, QueryClient } from '@tanstack/react-query';
+import { type InfiniteData, onlineManager, QueryClient, type QueryKey } from '@tanstack/react-query';
 import type { PersistedClient, PersistQueryClientOptions } from '@tanstack/react-query-persist-client';
+import type { Call } from '@/api/calls';
 import type { DeviceSession } from '@/stores/session';
 import { version } from '../../package.json';
 import { adminStorage } from './admin-storage';
+
+declare module '@tanstack/react-query' {
+  interface Register {
+    queryMeta: { topics?: readonly Topic[]; persist?: unknown };
+  }
+}
 
 export const STORED_FOR_MS = 24 * 60 * 60 * 1000;
 
@@ -20,6 +28,15 @@ export const queryClient = new QueryClient({
     mutations: { retry: false, networkMode: 'always' },
   },
 });
+
+/** Where the cache holds a read. */
+export const keyOf = <Input>(call: Call<Input, unknown>, input: NoInfer<Input>): QueryKey => [
+  call.endpoint.path,
+  input,
+];
+
+/** Where it holds the pages of a list. */
+export const pagesKeyOf: typeof keyOf = (call, input) => [...keyOf(call, input), 'pages'];
 
 const KEPT_PAGES = 2;
 

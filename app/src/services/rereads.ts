@@ -1,41 +1,22 @@
-import throttle from 'lodash/throttle';
+import type { Topic } from '@payments-admin/contract';
+import type { Query } from '@tanstack/react-query';
+import noop from 'lodash/noop';
 import { queryClient } from './query-cache';
 
-const REREAD_EVERY_MS = 500;
+const waiting = new WeakSet<Query>();
 
-interface Rereads {
-  /** Has every query whose key starts with one of these read again soon. */
-  outdate(keys: string[]): void;
-  stop(): void;
+/** Waits for a read under way, which may have missed the change. Cancelling it would starve a slow link. */
+async function reread(query: Query): Promise<void> {
+  if (waiting.has(query)) return;
+  waiting.add(query);
+  await query.promise?.catch(noop);
+  waiting.delete(query);
+  await queryClient.invalidateQueries({ predicate: (other) => other === query }, { cancelRefetch: false });
 }
 
-/** Lets each reread finish before the next, or events that come faster than replies would cancel them all. */
-export function startRereads(): Rereads {
-  const outdated = new Set<string>();
-  const underWay = new Set<string>();
-
-  async function reread(key: string): Promise<void> {
-    outdated.delete(key);
-    underWay.add(key);
-    // A first load would be left to finish, though it may have missed the event.
-    await queryClient.cancelQueries({ queryKey: [key] });
-    await queryClient.invalidateQueries({ queryKey: [key] });
-    underWay.delete(key);
-    if (outdated.has(key)) rereadSoon();
+/** Rereads what is on screen and follows one of these topics or, given none, any topic. */
+export function rereadTopics(changed?: readonly Topic[]): void {
+  for (const query of queryClient.getQueryCache().findAll({ type: 'active' })) {
+    if (query.meta?.topics?.some((topic) => changed?.includes(topic) ?? true)) void reread(query);
   }
-
-  const rereadSoon = throttle(() => {
-    for (const key of outdated) if (!underWay.has(key)) void reread(key);
-  }, REREAD_EVERY_MS);
-
-  return {
-    outdate(keys) {
-      keys.forEach((key) => outdated.add(key));
-      if (keys.length > 0) rereadSoon();
-    },
-    stop() {
-      outdated.clear();
-      rereadSoon.cancel();
-    },
-  };
 }

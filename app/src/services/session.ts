@@ -3,8 +3,8 @@ import isEqual from 'lodash/isEqual';
 import noop from 'lodash/noop';
 import xor from 'lodash/xor';
 import { AppState } from 'react-native';
-import { getServerInfo, getSignedInAdmin, logOut, passChallenge } from '@/api/sessions/sessions.api';
 import { onSessionRefusal } from '@/api/client';
+import { sessionApi, signInApi } from '@/api/sessions/sessions.api';
 import { type DeviceSession, type SessionEnding, useSession } from '@/stores/session';
 import { serverAddress } from '@/stores/settings';
 import { wipeShelf } from './admin-storage';
@@ -22,8 +22,8 @@ async function keep(session: DeviceSession): Promise<void> {
 }
 
 export async function startSession(answer: MfaRequest): Promise<void> {
-  const info = await getServerInfo();
-  const { accessToken, expiresAt, lastMfaAt, user } = await passChallenge(answer);
+  const info = await sessionApi.readServerInfo({});
+  const { accessToken, expiresAt, lastMfaAt, user } = await signInApi.passChallenge(answer);
   // Only the lifetime is taken from the server, so a phone with a wrong clock still gets all of it.
   const lifetime = Date.parse(expiresAt) - Date.parse(lastMfaAt);
   const session = {
@@ -40,7 +40,7 @@ export async function startSession(answer: MfaRequest): Promise<void> {
 
 export async function endSession(ending: SessionEnding): Promise<void> {
   // Not awaited: leaving must work offline too.
-  if (ending !== 'expired') logOut().catch(noop);
+  if (ending !== 'expired') sessionApi.logOut({}).catch(noop);
   useSession.setState({ session: null, ending });
   queryClient.clear();
   await Promise.all([
@@ -60,7 +60,7 @@ export async function restoreSession(): Promise<void> {
 }
 
 async function rereadAdmin(token: string): Promise<void> {
-  const user = await getSignedInAdmin();
+  const user = await sessionApi.readAdmin({});
   const { session } = useSession.getState();
   if (session?.accessToken !== token || isEqual(user, session.user)) return;
   await keep({ ...session, user });

@@ -29,7 +29,8 @@ export const SubscriptionEdit = z.object({
 });
 export type SubscriptionEdit = z.infer<typeof SubscriptionEdit>;
 
-export const SubscriptionCancellation = z.object({ reason: OptionalReason });
+export const SubscriptionCancellation = z.object({ reason: OptionalReason, version: Version.optional() });
+export type SubscriptionCancellation = z.infer<typeof SubscriptionCancellation>;
 
 export const MembershipProblem = z.enum(['failed', 'past_due', 'stalled']);
 export type MembershipProblem = z.infer<typeof MembershipProblem>;

@@ -1,9 +1,9 @@
 import { z } from 'zod';
 import { anyOf, PageQuery } from '../core/lists';
-import { PercentBps } from '../merchants/profile';
 import { AmountMinor } from '../core/money';
 import { KeptRecord, RecordName, SearchQuery, wholeNumber, YesOrNo } from '../core/records';
-import { Email, Reason, RecordId, Timestamp } from '../core/values';
+import { Email, Reason, RecordId, Timestamp, Version } from '../core/values';
+import { PercentBps } from '../merchants/profile';
 
 /** Partners earn, and are paid, in the reporting currency. */
 export const Partner = KeptRecord.extend({
@@ -41,7 +41,10 @@ export type Payout = z.infer<typeof Payout>;
 export const PayoutFields = z.object({ partnerId: RecordId, amountMinor: AmountMinor });
 export type PayoutFields = z.infer<typeof PayoutFields>;
 
-export const PayoutOutcome = z.object({ status: PayoutStatus.exclude(['pending']) });
+export const PayoutOutcome = z.object({
+  status: PayoutStatus.exclude(['pending']),
+  version: Version.optional(),
+});
 export type PayoutOutcome = z.infer<typeof PayoutOutcome>;
 
 export const PayoutQuery = PageQuery.extend({ partnerId: anyOf(RecordId), status: anyOf(PayoutStatus) });
@@ -59,7 +62,9 @@ export type FraudFlag = z.infer<typeof FraudFlag>;
 export const FlagResolution = z.object({
   resolved: z.literal(true, 'A flag can only be resolved'),
   reason: Reason,
+  version: Version.optional(),
 });
+export type FlagResolution = z.infer<typeof FlagResolution>;
 
 export const FraudFlagQuery = PageQuery.extend({ partnerId: anyOf(RecordId), resolved: YesOrNo });
 

@@ -90,13 +90,17 @@ export type NewMerchant = z.infer<typeof NewMerchant>;
 export const MerchantEdit = MerchantFields.partial().extend({ version: Version });
 export type MerchantEdit = z.infer<typeof MerchantEdit>;
 
-export const PublishRequest = z.object({ published: z.boolean(), reason: OptionalReason });
+export const PublishRequest = z.object({
+  published: z.boolean(),
+  reason: OptionalReason,
+  version: Version.optional(),
+});
 export type PublishRequest = z.input<typeof PublishRequest>;
 
 export const StandingChange = z.enum(['suspend', 'reinstate', 'close']);
 export type StandingChange = z.infer<typeof StandingChange>;
 
-export const StandingRequest = z.object({ reason: Reason });
+export const StandingRequest = z.object({ reason: Reason, version: Version.optional() });
 export type StandingRequest = z.infer<typeof StandingRequest>;
 
 export const isOutOfService = (status: MerchantStatus): boolean =>

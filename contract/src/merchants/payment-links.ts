@@ -3,8 +3,8 @@ import { AmountMinor, Currency } from '../core/money';
 import { RecordId, requiredText, Timestamp } from '../core/values';
 
 export const PaymentLinkRequest = z.object({
-  /** The app makes it when the form opens, so that a repeat makes no second link. */
-  id: RecordId,
+  /** With one of the caller's choosing, a repeat makes no second link. */
+  id: RecordId.optional(),
   amountMinor: AmountMinor,
   /** The reporting currency unless given. */
   currency: Currency.optional(),

@@ -37,9 +37,10 @@ export const FeeSchedule = z.object({
 });
 export type FeeSchedule = z.infer<typeof FeeSchedule>;
 
+/** A part that is left out stays as it is. A merchant's first fees need both. */
 export const FeeEdit = z.object({
-  percentBps: PercentBps,
-  fixedMinor: PriceMinor,
+  percentBps: PercentBps.optional(),
+  fixedMinor: PriceMinor.optional(),
   /** Null for a merchant's first fees. */
   version: Version.nullable(),
 });

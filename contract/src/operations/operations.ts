@@ -113,7 +113,11 @@ export const FundraisingVerification = KeptRecord.extend({
 export type FundraisingVerification = z.infer<typeof FundraisingVerification>;
 
 export const FundraisingDecision = z
-  .object({ status: FundraisingStatus.exclude(['pending']), reason: OptionalReason })
+  .object({
+    status: FundraisingStatus.exclude(['pending']),
+    reason: OptionalReason,
+    version: Version.optional(),
+  })
   .refine(({ status, reason }) => status === 'verified' || reason !== null, {
     path: ['reason'],
     error: 'A rejection needs a reason',

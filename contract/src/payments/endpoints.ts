@@ -1,7 +1,7 @@
 import { read, write } from '../core/endpoint';
 import { pageOf, PageQuery } from '../core/lists';
 import { ACCESS } from '../core/permissions';
-import { DismissRequest, Refund, RefundQuery, RefundRequest, TroubledRefund } from './refunds';
+import { DismissRequest, Refund, RefundQuery, RefundRequest, FailedRefund } from './refunds';
 import { Transaction, TransactionDetail, TransactionQuery } from './transactions';
 
 const PAYMENTS = { access: ACCESS.readTransactions, topics: ['payments', 'refunds', 'merchants'] } as const;
@@ -23,7 +23,7 @@ export const refundEndpoints = {
   listFailed: read('/failed-refunds', {
     access: ACCESS.refund,
     query: PageQuery,
-    reply: pageOf(TroubledRefund),
+    reply: pageOf(FailedRefund),
     topics: ['refunds', 'merchants', 'clock'],
   }),
   retry: write('POST', '/refunds/:id/retry', MAKES_REFUND),

@@ -11,6 +11,9 @@ export class Refusal extends Error {
   }
 }
 
+/** A refusal that keeps what its transaction wrote, such as the count of wrong codes. */
+export class RecordedRefusal extends Refusal {}
+
 export const notFound = (thing: string): Refusal => new Refusal('not_found', `No such ${thing}`);
 
 export const invalidField = (field: string, problem: string): Refusal =>

@@ -1,9 +1,10 @@
 import { auditRoutes } from '../core/audit/routes';
 import type { Domain } from '../core/domain';
+import { forgetOldOutcomes } from '../core/http/repeats';
 import { deliverMail } from '../core/mail/outbox';
 import { deliverCommand } from '../core/platform/commands';
 import { forgetExpired } from '../core/sessions/housekeeping';
-import { authRoutes } from '../core/sessions/routes';
+import { sessionRoutes, signInRoutes } from '../core/sessions/routes';
 import { billing } from '../domains/billing/domain';
 import { compliance } from '../domains/compliance/domain';
 import { growth } from '../domains/growth/domain';
@@ -17,9 +18,12 @@ import { reporting } from '../domains/reporting/domain';
 import { serveWebApp } from './web-app';
 
 const core: Domain = {
-  routes: [auditRoutes, authRoutes],
+  routes: [auditRoutes, sessionRoutes, signInRoutes],
   jobs: [deliverCommand, deliverMail],
-  chores: [{ name: 'housekeeping', pauseMs: 3_600_000, run: forgetExpired }],
+  chores: [
+    { name: 'housekeeping', pauseMs: 3_600_000, run: forgetExpired },
+    { name: 'old outcomes', pauseMs: 3_600_000, run: forgetOldOutcomes },
+  ],
   pages: [serveWebApp],
 };
 

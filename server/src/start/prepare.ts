@@ -1,7 +1,9 @@
 import { Migrator, sql } from 'kysely';
+import type { Db, Tx } from '../core/db/tables';
+import { installTopicTriggers } from '../core/events/topic-triggers';
 import { SetupError } from '../core/refusal';
 import { MIGRATIONS } from './migrations';
-import type { Db, Tx } from '../core/db/tables';
+import { TABLE_TOPICS } from './table-topics';
 
 export interface Stamp {
   mode: 'demo' | 'live';
@@ -62,4 +64,5 @@ async function migrate(db: Db): Promise<void> {
 export async function prepareDatabase(db: Db, stamp: Stamp): Promise<void> {
   await checkStamp(db, stamp);
   await migrate(db);
+  await installTopicTriggers(db, TABLE_TOPICS);
 }

@@ -1,5 +1,4 @@
-import type { AuditEntry, AuditQuery, Filters, Page } from '@payments-admin/contract';
-import { api } from '../client';
+import { auditEndpoints } from '@payments-admin/contract';
+import { callsTo } from '../calls';
 
-export const listAuditEntries = (target: Filters<AuditQuery>, cursor?: string, signal?: AbortSignal) =>
-  api.get<Page<AuditEntry>>('/audit', { ...target, cursor }, signal);
+export const auditApi = callsTo(auditEndpoints);

@@ -1,11 +1,18 @@
-import type { Subscription, SubscriptionEdit } from '@payments-admin/contract';
-import { api, path } from '../client';
+import {
+  addOnEndpoints,
+  agreementEndpoints,
+  couponEndpoints,
+  membershipEndpoints,
+  planEndpoints,
+  renewalEndpoints,
+  subscriptionEndpoints,
+} from '@payments-admin/contract';
+import { callsTo } from '../calls';
 
-export const getSubscription = (merchantId: string, signal?: AbortSignal) =>
-  api.get<Subscription | null>(path`/merchants/${merchantId}/subscription`, {}, signal);
-
-export const changeSubscription = (merchantId: string, edit: SubscriptionEdit) =>
-  api.patch<Subscription>(path`/merchants/${merchantId}/subscription`, edit);
-
-export const cancelSubscription = (merchantId: string, reason: string) =>
-  api.post<Subscription>(path`/merchants/${merchantId}/subscription/cancel`, { reason });
+export const plansApi = callsTo(planEndpoints);
+export const addOnsApi = callsTo(addOnEndpoints);
+export const couponsApi = callsTo(couponEndpoints);
+export const agreementsApi = callsTo(agreementEndpoints);
+export const renewalsApi = callsTo(renewalEndpoints);
+export const subscriptionsApi = callsTo(subscriptionEndpoints);
+export const membershipsApi = callsTo(membershipEndpoints);

@@ -1,22 +1,20 @@
-import type {
-  Agreement,
-  AgreementFields,
-  Lead,
-  LeadFields,
-  Page,
-  Renewal,
-  RoyaltyLine,
-  RoyaltySummary,
+import {
+  campaignEndpoints,
+  fraudFlagEndpoints,
+  leadEndpoints,
+  partnerEndpoints,
+  payoutEndpoints,
+  referralRuleEndpoints,
+  royaltyEndpoints,
+  tierEndpoints,
 } from '@payments-admin/contract';
-import { api } from '../client';
-import { type ListFilters, recordReader, recordSource } from '../records/records.api';
+import { callsTo } from '../calls';
 
-export const leads = recordSource<Lead, LeadFields>('leads');
-export const agreements = recordSource<Agreement, AgreementFields>('agreements');
-export const renewals = recordReader<Renewal>('renewals');
-
-export const listRoyalties = (filters: ListFilters, cursor?: string, signal?: AbortSignal) =>
-  api.get<Page<RoyaltyLine>>('/royalties', { ...filters, cursor }, signal);
-
-export const getRoyaltySummary = (filters: ListFilters, signal?: AbortSignal) =>
-  api.get<RoyaltySummary>('/royalties/summary', filters, signal);
+export const leadsApi = callsTo(leadEndpoints);
+export const royaltiesApi = callsTo(royaltyEndpoints);
+export const partnersApi = callsTo(partnerEndpoints);
+export const payoutsApi = callsTo(payoutEndpoints);
+export const fraudFlagsApi = callsTo(fraudFlagEndpoints);
+export const tiersApi = callsTo(tierEndpoints);
+export const campaignsApi = callsTo(campaignEndpoints);
+export const referralRulesApi = callsTo(referralRuleEndpoints);

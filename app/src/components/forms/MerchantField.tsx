@@ -1,3 +1,4 @@
+import type { MerchantOption } from '@payments-admin/contract';
 import { useState } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
 import { MerchantPickerSheet } from '../sheets/MerchantPickerSheet';
@@ -13,7 +14,8 @@ export function MerchantField<Values extends FieldValues, Output>({
 }: FieldProps<Values, Output> & { initialName?: string }) {
   const { field, fieldState } = useController({ control, name });
   const [isOpen, setOpen] = useState(false);
-  const [merchantName, setMerchantName] = useState(initialName);
+  const [picked, setPicked] = useState<MerchantOption>();
+  const merchantName = picked?.id === field.value ? picked?.name : initialName;
 
   return (
     <FieldFrame {...frame} error={fieldState.error?.message}>
@@ -28,7 +30,7 @@ export function MerchantField<Values extends FieldValues, Output>({
       {isOpen && (
         <MerchantPickerSheet
           onChoose={(merchant) => {
-            setMerchantName(merchant.name);
+            setPicked(merchant);
             field.onChange(merchant.id);
             field.onBlur();
           }}

@@ -1,5 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import has from 'lodash/has';
+import isEqual from 'lodash/isEqual';
+import pickBy from 'lodash/pickBy';
 import {
   type Control,
   type DefaultValues,
@@ -11,8 +13,12 @@ import {
 import type { z } from 'zod';
 import { isRefusal, messageOf } from '@/api/refusal';
 import { haptics } from '@/lib/haptics';
+import { mergeEdits } from '@/lib/merge-edits';
 
-export type Form<Values extends FieldValues, Output = Values> = UseFormReturn<Values, unknown, Output>;
+export type Form<Values extends FieldValues, Output = Values> = UseFormReturn<Values, unknown, Output> & {
+  /** What it would start from if it opened now. */
+  latestDefaults: DefaultValues<Values>;
+};
 
 /** What every field takes. */
 export interface FieldProps<Values extends FieldValues, Output> {
@@ -28,20 +34,38 @@ export interface FieldProps<Values extends FieldValues, Output> {
 export const useSchemaForm = <Values extends FieldValues, Output>(
   schema: z.ZodType<Output, Values>,
   defaultValues: NoInfer<DefaultValues<Values>>,
-): Form<Values, Output> =>
-  useForm<Values, unknown, Output>({ resolver: zodResolver(schema), defaultValues, mode: 'onTouched' });
+): Form<Values, Output> => ({
+  ...useForm<Values, unknown, Output>({ resolver: zodResolver(schema), defaultValues, mode: 'onTouched' }),
+  latestDefaults: defaultValues,
+});
 
-/** Puts the server's messages at the fields of the same name, and any other in `errors.root`. */
+/** The submitted fields that say something other than the record that was seen, or than the form showed of it. */
+export function touchedFields<Values extends FieldValues, Output extends object>(
+  form: Form<Values, Output>,
+  submitted: Output,
+  seen: object | null,
+): Partial<Output> {
+  const untouched: (FieldValues | null | undefined)[] = [seen, form.formState.defaultValues];
+  return pickBy(submitted, (value, field) => !untouched.some((fields) => isEqual(value, fields?.[field])));
+}
+
+/** Takes someone else's changes into the fields that have not been touched. */
+export function takeLatestDefaults<Values extends FieldValues, Output>(form: Form<Values, Output>): void {
+  const merged = mergeEdits(form.formState.defaultValues, form.getValues(), form.latestDefaults);
+  form.reset(form.latestDefaults);
+  form.reset(merged as Values, { keepDefaultValues: true });
+}
+
+/** Puts the server's messages at the fields of the same name, and returns any other. */
 export function showRefusal<Values extends FieldValues, Output>(
   form: Form<Values, Output>,
   error: unknown,
-): void {
+): string | undefined {
   const problems = Object.entries(isRefusal(error) ? error.fields : {});
   const placed = problems.filter(([name]) => has(form.getValues(), name));
   placed.forEach(([name, message], index) =>
     form.setError(name as FieldPath<Values>, { message }, { shouldFocus: index === 0 }),
   );
-  if (placed.length === 0 || placed.length < problems.length)
-    form.setError('root', { message: messageOf(error) });
   haptics.failure();
+  return placed.length === 0 || placed.length < problems.length ? messageOf(error) : undefined;
 }

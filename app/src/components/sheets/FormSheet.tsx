@@ -1,13 +1,15 @@
-import { type ReactNode, useRef, useState } from 'react';
+import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { type FieldValues, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { isRefusal } from '@/api/refusal';
+import type { Seen } from '@/hooks/useSeen';
 import { haptics } from '@/lib/haptics';
 import { Banner } from '../Banner';
 import { Button, OfflineNote } from '../Button';
-import { type Form, showRefusal } from '../forms/form';
+import { type Form, showRefusal, takeLatestDefaults } from '../forms/form';
 import { showToast } from '../Toast';
+import { ChangedMeanwhile } from './ChangedMeanwhile';
 import { ButtonRow, CancelButton, Sheet, useSheet } from './Sheet';
 import { StepUp } from './StepUp';
 
@@ -16,6 +18,8 @@ export interface FormSheetProps<Values extends FieldValues, Output> {
   title: string;
   subtitle?: string;
   children?: ReactNode;
+  /** The record that it acts on, from `useSeen`. */
+  seen?: Seen;
   /** Resolving closes the sheet. A refusal is shown at its field or above the buttons, and the values stay. */
   onSubmit(values: Output): Promise<unknown>;
   onClose(): void;
@@ -37,6 +41,7 @@ export function FormSheet<Values extends FieldValues, Output>({
   title,
   subtitle,
   children,
+  seen,
   onSubmit,
   onClose,
   onSaved,
@@ -48,8 +53,10 @@ export function FormSheet<Values extends FieldValues, Output>({
   local,
 }: FormSheetProps<Values, Output>) {
   const { t } = useTranslation();
-  const { errors, isDirty, isSubmitting, isValid } = useFormState({ control: form.control });
+  const { isDirty, isSubmitting, isValid } = useFormState({ control: form.control });
   const [needsCode, setNeedsCode] = useState(false);
+  // Not one of the form's errors, which would make it invalid until the next keystroke.
+  const [problem, setProblem] = useState<string>();
   const [isSaved, setSaved] = useState(false);
   // State would let the second tap of a double tap through.
   const isSending = useRef(false);
@@ -57,6 +64,12 @@ export function FormSheet<Values extends FieldValues, Output>({
     onClose();
     if (isSaved) onSaved?.();
   });
+
+  const overtaken = seen?.earlier;
+  const followRecord = useEffectEvent(() => takeLatestDefaults(form));
+  useEffect(() => {
+    if (overtaken !== undefined) followRecord();
+  }, [overtaken]);
 
   const save = async (values: Output): Promise<void> => {
     try {
@@ -66,8 +79,9 @@ export function FormSheet<Values extends FieldValues, Output>({
       setSaved(true);
       sheet.close();
     } catch (error) {
+      if (isRefusal(error, 'conflict')) seen?.onConflict();
       if (isRefusal(error, 'step_up_required')) setNeedsCode(true);
-      else showRefusal(form, error);
+      else setProblem(showRefusal(form, error));
     }
   };
 
@@ -75,16 +89,19 @@ export function FormSheet<Values extends FieldValues, Output>({
     if (isSending.current) return;
     isSending.current = true;
     setNeedsCode(false);
+    setProblem(undefined);
     void form
       .handleSubmit(save, haptics.failure)()
       .finally(() => (isSending.current = false));
   };
 
-  const problem = errors.root?.message;
   const footer = needsCode ? (
     <Button variant="outlined" label={t('kit.back')} onPress={() => setNeedsCode(false)} />
   ) : (
     <>
+      {seen && overtaken !== undefined && (
+        <ChangedMeanwhile {...seen.target} before={overtaken} after={seen.record} />
+      )}
       {problem && <Banner tone="danger" message={problem} />}
       {!local && <OfflineNote />}
       <ButtonRow>

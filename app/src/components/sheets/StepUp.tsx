@@ -1,7 +1,7 @@
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { stepUp } from '@/api/sessions/sessions.api';
+import { signInApi } from '@/api/sessions/sessions.api';
 import { useSignedIn } from '@/stores/session';
 import { CodeEntry } from '../CodeEntry';
 import { IconTile } from '../Icon';
@@ -22,7 +22,7 @@ export function StepUp({ onConfirmed }: { onConfirmed(): void }) {
   }, []);
 
   const confirm = async (code: string): Promise<void> => {
-    await stepUp(code);
+    await signInApi.stepUp({ code });
     // Leaving while the code was being checked calls the write off.
     if (isShown.current) onConfirmed();
   };

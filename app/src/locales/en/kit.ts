@@ -35,6 +35,8 @@ export const kit = {
   noMatchesHint: 'Check the spelling, or try fewer words.',
   unexpected: 'Something went wrong. Try again.',
   unreachable: 'Can’t reach the server. Check your connection.',
+  savedEarlier:
+    'Your earlier try did go through, without your latest changes. Check the result before you send this.',
   loadFailed: 'Couldn’t load this',
   crash: {
     title: 'Something went wrong',
@@ -48,6 +50,11 @@ export const kit = {
   offlineQueuingAsOf: 'Offline. Data as of {{time}}.',
   staleAsOf: 'Couldn’t refresh. Showing data as of {{time}}.',
   offlineWrite: 'You’re offline, so changes can’t be saved.',
+  overtaken: {
+    by: 'Changed by {{who}} since you opened this',
+    unknown: 'Changed since you opened this',
+    platform: 'the platform',
+  },
   discard: { question: 'Discard what you typed?', keep: 'Keep editing', confirm: 'Discard' },
   code: { label: '6-digit code', checking: 'Checking…', demoHint: 'In the demo the code is {{code}}.' },
   stepUp: { title: 'Confirm it’s you', hint: 'Enter the 6-digit code from your authenticator app.' },

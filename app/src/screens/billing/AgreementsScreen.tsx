@@ -1,6 +1,6 @@
 import { type Agreement, AgreementFields, AgreementKind } from '@payments-admin/contract';
 import { t } from 'i18next';
-import { agreements } from '@/api/growth/growth.api';
+import { agreementsApi } from '@/api/billing/billing.api';
 import { DateField, Hero, SelectField, StatusPill, TextField, useSchemaForm } from '@/components';
 import { dayOf, formatDate } from '@/lib/dates';
 import { dotted } from '@/lib/text';
@@ -46,7 +46,7 @@ function AgreementForm(props: RecordFormProps<Agreement>) {
   });
   const { control } = form;
   return (
-    <RecordForm thing="agreement" source={agreements} form={form} {...props}>
+    <RecordForm thing="agreement" source={agreementsApi} form={form} {...props}>
       <SelectField
         control={control}
         name="kind"
@@ -69,7 +69,7 @@ export const AgreementsScreen = () => (
   <RecordsScreen
     thing="agreement"
     icon="document-text-outline"
-    source={agreements}
+    source={agreementsApi}
     chips={{ param: 'kind', options: labelled(AgreementKind.options, kindName) }}
     row={(agreement) => ({
       title: versionName(agreement),
@@ -78,7 +78,7 @@ export const AgreementsScreen = () => (
     })}
     Facts={AgreementFacts}
     Form={AgreementForm}
-    remove={agreements.remove}
+    remove={agreementsApi.remove}
     isFinal={({ standing }) => standing !== 'scheduled'}
     formatChange={(field, value) =>
       field === 'body' ? t('growth.agreements.length', { count: String(value).length }) : undefined

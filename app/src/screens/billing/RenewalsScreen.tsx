@@ -1,7 +1,7 @@
 import { type Renewal, RenewalDue } from '@payments-admin/contract';
 import { t } from 'i18next';
+import { renewalsApi } from '@/api/billing/billing.api';
 import { path } from '@/api/client';
-import { renewals } from '@/api/growth/growth.api';
 import { ActionBar, Avatar, Button, Fact, Hero, RowGroup, StatusPill } from '@/components';
 import { formatDate, formatDay } from '@/lib/dates';
 import { dotted } from '@/lib/text';
@@ -51,7 +51,7 @@ export function RenewalsScreen() {
       readOnly
       thing="renewal"
       icon="repeat-outline"
-      source={renewals}
+      source={renewalsApi}
       chips={{
         param: 'due',
         options: labelled(RenewalDue.options, (due) => t(`offers.renewals.due.${due}`)),

@@ -2,7 +2,7 @@ import { formatPhone, type Lead, LeadFields, LeadSource, LeadStatus } from '@pay
 import { t } from 'i18next';
 import { useController } from 'react-hook-form';
 import { Linking, View } from 'react-native';
-import { leads } from '@/api/growth/growth.api';
+import { leadsApi } from '@/api/growth/growth.api';
 import {
   Avatar,
   Button,
@@ -16,6 +16,7 @@ import {
   useSchemaForm,
 } from '@/components';
 import { useRecordWrite } from '@/hooks/useRecords';
+import { useSeen } from '@/hooks/useSeen';
 import { formatDateTime, formatDay } from '@/lib/dates';
 import { dotted } from '@/lib/text';
 import { labelled, Passage, RecordActions, type RecordProps, RecordsScreen } from '../records';
@@ -67,16 +68,16 @@ const LeadFacts = ({ record: lead }: RecordProps<Lead>) => (
 function StatusSheet({ record: lead, onClose }: RecordProps<Lead> & { onClose(): void }) {
   const form = useSchemaForm(LeadFields, { status: lead.status });
   const { field } = useController({ control: form.control, name: 'status' });
-  const save = useRecordWrite(leads, (fields: LeadFields) =>
-    leads.edit(lead.id, { ...fields, version: lead.version }),
-  );
+  const seen = useSeen(lead, { targetType: 'lead', targetId: lead.id });
+  const save = useRecordWrite(leadsApi, leadsApi.edit);
   return (
     <FormSheet
       form={form}
       title={t('growth.leads.changeStatus')}
       subtitle={lead.name}
       savedMessage={t('kit.saved')}
-      onSubmit={save}
+      seen={seen}
+      onSubmit={(fields) => save.mutateAsync({ ...fields, id: lead.id, version: seen.record.version })}
       onClose={onClose}
     >
       <SegmentedControl
@@ -104,7 +105,7 @@ export const LeadsScreen = () => (
   <RecordsScreen
     thing="lead"
     icon="magnet-outline"
-    source={leads}
+    source={leadsApi}
     search={t('growth.leads.search')}
     tabs={{ param: 'source', options: labelled(LeadSource.options, sourceName) }}
     chips={{ param: 'status', options: labelled(LeadStatus.options, statusName) }}

@@ -13,7 +13,7 @@ import {
   Text,
   Touchable,
 } from '@/components';
-import { useFailedMemberships } from '@/hooks/useOutreach';
+import { useFailedMemberships } from '@/hooks/useMemberships';
 import { formatAgo, formatDate } from '@/lib/dates';
 import { describeStep, LAST_STEP, stepReached } from '@/lib/registration';
 import { LinkedPane } from '@/navigation/LinkedPane';

@@ -1,7 +1,7 @@
 import type { Device, MerchantOption } from '@payments-admin/contract';
 import { t } from 'i18next';
 import { useState } from 'react';
-import { devices } from '@/api/operations/operations.api';
+import { devicesApi } from '@/api/operations/operations.api';
 import { Chip, Fact, Hero, MerchantPickerSheet, RowGroup, StatusPill } from '@/components';
 import { useDeviceCounts } from '@/hooks/useDeviceCounts';
 import { formatAgo, formatDateTime } from '@/lib/dates';
@@ -66,7 +66,7 @@ export function DevicesScreen() {
       readOnly
       thing="device"
       icon="phone-portrait-outline"
-      source={devices}
+      source={devicesApi}
       search={t('operations.devices.search')}
       extra={{ filters: { merchantId }, chip: <MerchantChip /> }}
       tabs={{

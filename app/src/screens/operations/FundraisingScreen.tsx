@@ -4,11 +4,11 @@ import {
   type FundraisingVerification,
 } from '@payments-admin/contract';
 import { t } from 'i18next';
-import { decideFundraiser, fundraisers } from '@/api/operations/operations.api';
-import { Avatar, Fact, Hero, ReasonSheet, RowGroup, StatusPill } from '@/components';
-import { useRecordWrite } from '@/hooks/useRecords';
+import { fundraisersApi } from '@/api/operations/operations.api';
+import { Avatar, Fact, Hero, RowGroup, StatusPill } from '@/components';
 import { formatDate, formatDay } from '@/lib/dates';
 import {
+  DecisionSheet,
   labelled,
   MerchantFact,
   Passage,
@@ -41,19 +41,20 @@ const FundraiserFacts = ({ record }: RecordProps<FundraisingVerification>) => (
 );
 
 function FundraiserActions({ record }: RecordProps<FundraisingVerification>) {
-  const decide = useRecordWrite(fundraisers, (decision: FundraisingDecision) =>
-    decideFundraiser(record.id, decision),
-  );
   const action = (verb: 'verify' | 'reject', status: FundraisingDecision['status']): RecordAction => ({
     label: t(`operations.fundraising.${verb}`),
     destructive: verb === 'reject',
     sheet: (sheet) => (
-      <ReasonSheet
-        optional={verb === 'verify'}
+      <DecisionSheet
+        thing="fundraiser"
+        source={fundraisersApi}
+        record={record}
+        write={fundraisersApi.decide}
+        outcome={{ status }}
+        reason={verb === 'verify' ? 'optional' : 'required'}
         message={t(`operations.fundraising.${verb}Message`, { merchant: record.merchantName })}
         confirmLabel={t(`operations.fundraising.${verb}`)}
         savedMessage={statusName(status)}
-        onConfirm={(reason) => decide({ status, reason })}
         {...sheet}
       />
     ),
@@ -70,7 +71,7 @@ export const FundraisingScreen = () => (
   <RecordsScreen
     thing="fundraiser"
     icon="heart-outline"
-    source={fundraisers}
+    source={fundraisersApi}
     chips={{ param: 'status', initial: 'pending', options: labelled(FundraisingStatus.options, statusName) }}
     groupOf={({ submittedAt }) => formatDay(submittedAt)}
     row={(record) => ({

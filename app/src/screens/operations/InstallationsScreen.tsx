@@ -1,9 +1,8 @@
 import { type Installation, InstallationStatus, NewInstallation } from '@payments-admin/contract';
 import { t } from 'i18next';
-import { installations, technicians } from '@/api/operations/operations.api';
+import { installationsApi, techniciansApi } from '@/api/operations/operations.api';
 import {
   Avatar,
-  ConfirmSheet,
   DateField,
   Fact,
   Hero,
@@ -13,11 +12,11 @@ import {
   TextField,
   useSchemaForm,
 } from '@/components';
-import { useRecordWrite } from '@/hooks/useRecords';
 import { dayOf, formatDateTime, formatDay, formatTime, instantOf } from '@/lib/dates';
 import { useSignedIn } from '@/stores/session';
 import {
   chosen,
+  DecisionSheet,
   labelled,
   MerchantFact,
   Passage,
@@ -58,18 +57,19 @@ const InstallationFacts = ({ record: visit }: RecordProps<Installation>) => (
 );
 
 function InstallationActions({ record: visit }: RecordProps<Installation>) {
-  const end = useRecordWrite(installations, (status: Status) =>
-    installations.edit(visit.id, { status, version: visit.version }),
-  );
   const action = (verb: 'complete' | 'cancel', status: Status): RecordAction => ({
     label: t(`operations.installations.${verb}`),
     destructive: verb === 'cancel',
     sheet: (sheet) => (
-      <ConfirmSheet
+      <DecisionSheet
+        thing="installation"
+        source={installationsApi}
+        record={visit}
+        write={installationsApi.edit}
+        outcome={{ status }}
         message={t(`operations.installations.${verb}Message`, { merchant: visit.merchantName })}
         confirmLabel={t('records.confirm')}
         savedMessage={statusName(status)}
-        onConfirm={() => end(status)}
         {...sheet}
       />
     ),
@@ -103,7 +103,7 @@ function InstallationForm(props: RecordFormProps<Installation>) {
   });
   const { control } = form;
   return (
-    <RecordForm thing="installation" source={installations} form={form} {...props}>
+    <RecordForm thing="installation" source={installationsApi} form={form} {...props}>
       <MerchantField
         control={control}
         name="merchantId"
@@ -116,7 +116,7 @@ function InstallationForm(props: RecordFormProps<Installation>) {
         optional
         label={t('operations.installations.technician')}
         thing="technician"
-        source={technicians}
+        source={techniciansApi}
         initialName={record?.technicianName}
         describe={({ region }) => region}
       />
@@ -138,7 +138,7 @@ export const InstallationsScreen = () => (
   <RecordsScreen
     thing="installation"
     icon="calendar-outline"
-    source={installations}
+    source={installationsApi}
     chips={{
       param: 'status',
       initial: 'scheduled',

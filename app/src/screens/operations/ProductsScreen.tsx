@@ -1,6 +1,6 @@
 import { NewProduct, type Product, StockCount, typedAmount } from '@payments-admin/contract';
 import { t } from 'i18next';
-import { products } from '@/api/operations/operations.api';
+import { productsApi } from '@/api/operations/operations.api';
 import { AmountField, Fact, Hero, RowGroup, StatusPill, TextField, useSchemaForm } from '@/components';
 import { formatCount } from '@/lib/numbers';
 import {
@@ -70,7 +70,7 @@ function ProductForm(props: RecordFormProps<Product>) {
   });
   const { control } = form;
   return (
-    <RecordForm thing="product" source={products} form={form} {...props}>
+    <RecordForm thing="product" source={productsApi} form={form} {...props}>
       <TextField control={control} name="name" label={t('records.name')} />
       <TextField control={control} name="sku" kind="code" label={t('operations.products.sku')} />
       <AmountField control={control} name="priceMinor" label={t('records.price')} currency={currency} />
@@ -101,7 +101,7 @@ export function ProductsScreen() {
     <RecordsScreen
       thing="product"
       icon="cube-outline"
-      source={products}
+      source={productsApi}
       search={t('operations.products.search')}
       chips={{ param: 'low', options: [{ value: 'true', label: t('operations.products.low') }] }}
       row={(product) => ({
@@ -113,7 +113,7 @@ export function ProductsScreen() {
       Facts={ProductFacts}
       Actions={ProductActions}
       Form={ProductForm}
-      remove={products.remove}
+      remove={productsApi.remove}
     />
   );
 }

@@ -1,6 +1,6 @@
 import { AppPlatform, type AppRelease, ReleaseFields } from '@payments-admin/contract';
 import { t } from 'i18next';
-import { releases } from '@/api/operations/operations.api';
+import { releasesApi } from '@/api/operations/operations.api';
 import { DateField, Hero, IconTile, SelectField, TextField, useSchemaForm } from '@/components';
 import { dayOf, formatDate } from '@/lib/dates';
 import { dotted } from '@/lib/text';
@@ -45,7 +45,7 @@ function ReleaseForm(props: RecordFormProps<AppRelease>) {
   });
   const { control } = form;
   return (
-    <RecordForm thing="release" source={releases} form={form} {...props}>
+    <RecordForm thing="release" source={releasesApi} form={form} {...props}>
       <SelectField
         control={control}
         name="platform"
@@ -69,7 +69,7 @@ export const ReleasesScreen = () => (
   <RecordsScreen
     thing="release"
     icon="rocket-outline"
-    source={releases}
+    source={releasesApi}
     chips={{ param: 'platform', options: labelled(AppPlatform.options, platformName) }}
     row={(release) => ({
       leading: <IconTile name={ICONS[release.platform]} />,
@@ -78,6 +78,6 @@ export const ReleasesScreen = () => (
     })}
     Facts={ReleaseFacts}
     Form={ReleaseForm}
-    remove={releases.remove}
+    remove={releasesApi.remove}
   />
 );

@@ -2,9 +2,10 @@ import { MAX_STOCK, type Product, Reason, wholeNumber } from '@payments-admin/co
 import { t } from 'i18next';
 import { useState } from 'react';
 import { z } from 'zod';
-import { adjustStock, products } from '@/api/operations/operations.api';
+import { productsApi } from '@/api/operations/operations.api';
 import { FormSheet, SegmentedControl, TextField, useSchemaForm } from '@/components';
 import { useRecordWrite } from '@/hooks/useRecords';
+import { useSeen } from '@/hooks/useSeen';
 import { formatCount } from '@/lib/numbers';
 import { dotted } from '@/lib/text';
 import { labelled, typedCount } from '../records';
@@ -16,18 +17,21 @@ const Adjustment = z.object({ by: typedCount(wholeNumber(1, MAX_STOCK)), reason:
 export function StockSheet({ product, onClose }: { product: Product; onClose(): void }) {
   const [direction, setDirection] = useState<(typeof DIRECTIONS)[number]>('add');
   const form = useSchemaForm(Adjustment, { by: '', reason: '' });
-  const save = useRecordWrite(products, ({ by, reason }: z.output<typeof Adjustment>) =>
-    adjustStock(product.id, { by: direction === 'add' ? by : -by, reason, version: product.version }),
-  );
+  const seen = useSeen(product, { targetType: 'product', targetId: product.id });
+  const { id, version, name, stock } = seen.record;
+  const adjust = useRecordWrite(productsApi, productsApi.adjustStock);
   const { control } = form;
 
   return (
     <FormSheet
       form={form}
       title={t('operations.products.adjust')}
-      subtitle={dotted(product.name, t('operations.products.inStock', { stock: formatCount(product.stock) }))}
+      subtitle={dotted(name, t('operations.products.inStock', { stock: formatCount(stock) }))}
       savedMessage={t('kit.saved')}
-      onSubmit={save}
+      seen={seen}
+      onSubmit={({ by, reason }) =>
+        adjust.mutateAsync({ id, version, reason, by: direction === 'add' ? by : -by })
+      }
       onClose={onClose}
     >
       <SegmentedControl

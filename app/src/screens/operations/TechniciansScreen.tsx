@@ -1,6 +1,6 @@
 import { type Technician, TechnicianFields } from '@payments-admin/contract';
 import { t } from 'i18next';
-import { installations, technicians } from '@/api/operations/operations.api';
+import { installationsApi, techniciansApi } from '@/api/operations/operations.api';
 import { Avatar, Hero, TextField, useSchemaForm } from '@/components';
 import { formatDateTime } from '@/lib/dates';
 import { RecordForm, type RecordFormProps, type RecordProps, RecordsScreen, Related } from '../records';
@@ -11,7 +11,7 @@ const TechnicianFacts = ({ record: { id, name, region } }: RecordProps<Technicia
     <Hero label={region} title={name} />
     <Related
       thing="installation"
-      source={installations}
+      source={installationsApi}
       filters={{ technicianId: id }}
       row={(visit) => ({
         title: visit.merchantName,
@@ -26,7 +26,7 @@ function TechnicianForm(props: RecordFormProps<Technician>) {
   const { name = '', region = '' } = props.record ?? {};
   const form = useSchemaForm(TechnicianFields, { name, region });
   return (
-    <RecordForm thing="technician" source={technicians} form={form} {...props}>
+    <RecordForm thing="technician" source={techniciansApi} form={form} {...props}>
       <TextField control={form.control} name="name" kind="name" label={t('records.name')} />
       <TextField
         control={form.control}
@@ -42,12 +42,12 @@ export const TechniciansScreen = () => (
   <RecordsScreen
     thing="technician"
     icon="construct-outline"
-    source={technicians}
+    source={techniciansApi}
     search={t('operations.technicians.search')}
     groupOf={({ region }) => region}
     row={({ name }) => ({ leading: <Avatar name={name} />, title: name })}
     Facts={TechnicianFacts}
     Form={TechnicianForm}
-    remove={technicians.remove}
+    remove={techniciansApi.remove}
   />
 );

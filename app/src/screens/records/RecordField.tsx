@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { RecordReader } from '@/api/records/records.api';
+import type { Paging, RecordReader } from '@/api/records/records.api';
 import {
   EmptyState,
   FieldFrame,
@@ -24,7 +24,7 @@ interface Named {
 
 interface Picking<Item> {
   thing: Thing;
-  source: RecordReader<Item>;
+  source: RecordReader<Item, Paging & { q?: string }>;
   /** The line under a name. */
   describe(item: Item): string;
 }
@@ -75,9 +75,10 @@ export function RecordField<Item extends Named, Values extends FieldValues, Outp
 }: FieldProps<Values, Output> & Picking<Item> & { initialName?: string | null }) {
   const { field, fieldState } = useController({ control, name });
   const [isOpen, setOpen] = useState(false);
-  const [shown, setShown] = useState(initialName ?? undefined);
+  const [picked, setPicked] = useState<Named>();
+  const shown = picked?.id === field.value ? picked?.name : initialName;
   const choose = (item?: Named): void => {
-    setShown(item?.name);
+    setPicked(item);
     field.onChange(item?.id ?? null);
     field.onBlur();
   };
@@ -86,7 +87,7 @@ export function RecordField<Item extends Named, Values extends FieldValues, Outp
     <FieldFrame {...frame} error={fieldState.error?.message}>
       <PickerBox
         label={frame.label}
-        shown={shown}
+        shown={(field.value && shown) ?? undefined}
         isInvalid={fieldState.invalid}
         onPress={() => setOpen(true)}
         onClear={frame.optional ? () => choose() : undefined}

@@ -1,63 +1,57 @@
-import isEqual from 'lodash/isEqual';
-import pickBy from 'lodash/pickBy';
-import { type ReactNode, useState } from 'react';
+import type { Versioned } from '@payments-admin/contract';
+import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import type { RecordSource } from '@/api/records/records.api';
-import { isRefusal } from '@/api/refusal';
-import { type Form, FormSheet } from '@/components';
-import { type Identified, useRecordWrite } from '@/hooks/useRecords';
-import { newId } from '@/lib/ids';
+import type { Write } from '@/api/intention';
+import type { Identified, RecordWriter } from '@/api/records/records.api';
+import { type Form, FormSheet, touchedFields } from '@/components';
+import { useRecordWrite } from '@/hooks/useRecords';
+import { useSeen } from '@/hooks/useSeen';
 import type { RecordFormProps, Thing } from './types';
-
-type Versioned = Identified & ({ version: number } | { revision: number });
 
 const basisOf = (record: Versioned) =>
   'revision' in record ? { revision: record.revision } : { version: record.version };
 
 interface Props<Item, Values extends FieldValues, Fields> extends RecordFormProps<Item> {
   thing: Thing;
-  source: RecordSource<Item, NoInfer<Fields>>;
+  source: RecordWriter<Item, NoInfer<Fields>>;
   form: Form<Values, Fields>;
   children: ReactNode;
 }
 
 /** Saves a form as a new record, or saves what it changed in an existing one. */
-export function RecordForm<Item extends Versioned, Values extends FieldValues, Fields extends object>({
-  thing,
-  source,
-  form,
-  record,
-  onClose,
-  onAdded,
-  children,
-}: Props<Item, Values, Fields>) {
+export function RecordForm<
+  Item extends Identified & Versioned,
+  Values extends FieldValues,
+  Fields extends object,
+>({ thing, source, form, record, onClose, onAdded, children }: Props<Item, Values, Fields>) {
   const { t } = useTranslation();
-  // Named here, so that saving again after a lost reply makes no second record.
-  const [id] = useState(() => record?.id ?? newId(thing));
-  const [opened] = useState(record);
-  const [wasWarned, setWarned] = useState(false);
-  const noun = t(`things.${thing}.noun`);
+  const seen = useSeen(record ?? null, { targetType: thing, targetId: record?.id ?? '' });
+  const { create, edit } = source;
 
-  const save = useRecordWrite(source, async (fields: Fields) => {
-    if (!opened || !record) return source.create({ ...fields, id });
-    const changed = pickBy(fields, (value, field) => !isEqual(value, opened[field as keyof Item]));
-    try {
-      return await source.edit(id, { ...changed, ...basisOf(wasWarned ? record : opened) });
-    } catch (error) {
-      if (isRefusal(error, 'conflict')) setWarned(true);
-      throw error;
-    }
-  });
+  const editing =
+    edit &&
+    ((before: Item): Write<Fields, Item> =>
+      (fields, options) =>
+        edit(
+          { ...(record ? touchedFields(form, fields, before) : fields), ...basisOf(before), id: before.id },
+          options,
+        ));
+  const save = useRecordWrite(
+    source,
+    seen.record && editing ? editing(seen.record) : create,
+    record ? undefined : editing,
+  );
 
   return (
     <FormSheet
       form={form}
-      title={t(record ? 'records.edit' : 'records.add', { noun })}
+      seen={seen}
+      title={t(record ? 'records.edit' : 'records.add', { noun: t(`things.${thing}.noun`) })}
       savedMessage={t('kit.saved')}
-      onSubmit={save}
+      onSubmit={save.mutateAsync}
       onClose={onClose}
-      onSaved={() => onAdded?.(id)}
+      onSaved={() => save.data && onAdded?.(save.data.id)}
     >
       {children}
     </FormSheet>

@@ -1,7 +1,7 @@
 import { type ComponentType, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { ListFilters, RecordReader } from '@/api/records/records.api';
+import type { Identified, RecordReader } from '@/api/records/records.api';
 import {
   AddButton,
   Chip,
@@ -15,12 +15,14 @@ import {
   SearchField,
   Tabs,
 } from '@/components';
-import { type Identified, useRecords } from '@/hooks/useRecords';
+import { useRecords } from '@/hooks/useRecords';
 import { useSelection } from '@/navigation/ListDetail';
 import type { RecordFormProps, Row, Thing } from './types';
 import { useLinkParams } from './useLinkParams';
 
 const ALL = 'all';
+
+type LinkFilters = Partial<Record<string, string>>;
 
 /** A filter with one value at a time. `param` names it in the link and to the server. */
 interface Choice {
@@ -33,7 +35,7 @@ interface Choice {
 export interface RecordListProps<Item> {
   thing: Thing;
   icon: IconName;
-  source: RecordReader<Item>;
+  source: RecordReader<Item, LinkFilters>;
   row(record: Item): Row;
   groupOf?(record: Item): string;
   /** The search field's label, if the list has one. */
@@ -41,7 +43,7 @@ export interface RecordListProps<Item> {
   tabs?: Choice;
   chips?: Choice;
   /** A filter of the section's own, with the chip that sets it. */
-  extra?: { filters: ListFilters; chip: ReactNode };
+  extra?: { filters: LinkFilters; chip: ReactNode };
   Form?: ComponentType<RecordFormProps<Item>>;
 }
 

@@ -1,10 +1,11 @@
+import type { KeptRecord, Versioned } from '@payments-admin/contract';
 import upperFirst from 'lodash/upperFirst';
 import { type ComponentType, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { RecordReader } from '@/api/records/records.api';
+import type { Write } from '@/api/intention';
+import type { Identified, RecordReader } from '@/api/records/records.api';
 import {
   Button,
-  ConfirmSheet,
   History,
   IconButton,
   Labelled,
@@ -14,26 +15,27 @@ import {
   shownData,
 } from '@/components';
 import { useOnline } from '@/hooks/useOnline';
-import { type Identified, useRecord } from '@/hooks/useRecords';
-import { useWrite } from '@/hooks/useWrite';
-import { useSelection } from '@/navigation/ListDetail';
+import { useRecord } from '@/hooks/useRecords';
+import { DeleteSheet } from './DeleteSheet';
 import type { RecordFormProps, RecordProps, Row, Thing } from './types';
 
 export interface RecordPaneProps<Item> {
   thing: Thing;
-  source: RecordReader<Item>;
+  source: RecordReader<Item, never>;
   row(record: Item): Row;
   Facts: ComponentType<RecordProps<Item>>;
   /** Pinned under the facts. */
   Actions?: ComponentType<RecordProps<Item>>;
   Form?: ComponentType<RecordFormProps<Item>>;
-  remove?(id: string): Promise<unknown>;
+  remove?: Write<KeptRecord, unknown>;
   /** A final record can be neither edited nor deleted. */
   isFinal?(record: Item): boolean;
   /** Staff never change this kind, so it has no History. */
   readOnly?: boolean;
   formatChange?(field: string, value: unknown): string | undefined;
 }
+
+const isVersioned = (record: object): record is Versioned => 'version' in record;
 
 export function RecordPane<Item extends Identified>({
   id,
@@ -49,10 +51,8 @@ export function RecordPane<Item extends Identified>({
   formatChange,
 }: RecordPaneProps<Item> & { id: string }) {
   const { t } = useTranslation();
-  const { deselect } = useSelection();
   const isOnline = useOnline();
   const query = useRecord(source, id);
-  const deletion = useWrite({ write: async () => remove?.(id) });
   const [open, setOpen] = useState<'edit' | 'delete'>();
   const record = shownData(query);
   const noun = t(`things.${thing}.noun`);
@@ -96,16 +96,13 @@ export function RecordPane<Item extends Identified>({
       </ScrollBody>
       {record && Actions && <Actions record={record} />}
       {query.data && Form && open === 'edit' && <Form record={query.data} onClose={onClose} />}
-      {query.data && open === 'delete' && (
-        <ConfirmSheet
-          destructive
-          title={t('records.deleteQuestion', { noun })}
-          message={t('records.deleteWarning', { name: row(query.data).title })}
-          confirmLabel={t('kit.delete')}
-          savedMessage={t('records.deleted')}
-          onConfirm={deletion.mutateAsync}
+      {query.data && isVersioned(query.data) && remove && open === 'delete' && (
+        <DeleteSheet
+          thing={thing}
+          record={query.data}
+          name={row(query.data).title}
+          remove={remove}
           onClose={onClose}
-          onSaved={deselect}
         />
       )}
     </Screen>

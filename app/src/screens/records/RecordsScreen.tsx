@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import type { Identified } from '@/hooks/useRecords';
+import type { Identified } from '@/api/records/records.api';
 import { ListDetail } from '@/navigation/ListDetail';
 import { RecordList, type RecordListProps } from './RecordList';
 import { RecordPane, type RecordPaneProps } from './RecordPane';

@@ -1,3 +1,4 @@
+export * from './DecisionSheet';
 export * from './parts';
 export * from './RecordActions';
 export * from './RecordField';

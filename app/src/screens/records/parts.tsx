@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { path } from '@/api/client';
-import type { ListFilters, RecordReader } from '@/api/records/records.api';
+import type { Identified, Paging, RecordReader } from '@/api/records/records.api';
 import { Button, Card, Fact, Labelled, QueryView, RowCard, RowsSkeleton, Text } from '@/components';
-import { type Identified, useRecords } from '@/hooks/useRecords';
+import { useRecords } from '@/hooks/useRecords';
 import { useLinks } from '@/navigation/useLinks';
 import type { RecordProps, Row, Thing } from './types';
 
@@ -22,15 +22,20 @@ export const Passage = ({ label, text }: { label: string; text: string | null })
     </Labelled>
   ) : null;
 
-interface RelatedProps<Item> {
+interface RelatedProps<Item, Filters extends Paging> {
   thing: Thing;
-  source: RecordReader<Item>;
-  filters: ListFilters;
+  source: RecordReader<Item, Filters>;
+  filters: NoInfer<Filters>;
   row(record: Item): Row;
 }
 
 /** Records that belong to the open one. Each opens in its own section. */
-export function Related<Item extends Identified>({ thing, source, filters, row }: RelatedProps<Item>) {
+export function Related<Item extends Identified, Filters extends Paging>({
+  thing,
+  source,
+  filters,
+  row,
+}: RelatedProps<Item, Filters>) {
   const { t } = useTranslation();
   const { linkTo } = useLinks();
   const records = useRecords(source, { ...filters, limit: 5 });
@@ -49,7 +54,11 @@ export function Related<Item extends Identified>({ thing, source, filters, row }
       >
         {(items) =>
           items.map((item) => (
-            <RowCard key={item.id} {...row(item)} onPress={linkTo(path`/${source.name}/${item.id}`)} />
+            <RowCard
+              key={item.id}
+              {...row(item)}
+              onPress={linkTo(source.list.endpoint.path + path`/${item.id}`)}
+            />
           ))
         }
       </QueryView>

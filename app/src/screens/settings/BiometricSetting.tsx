@@ -1,6 +1,6 @@
+import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { Labelled, RowGroup, showToast, SwitchRow } from '@/components';
-import { useRead } from '@/hooks/useRead';
 import { hasBiometrics } from '@/services/biometrics';
 import { setUsesBiometrics } from '@/services/lock';
 import { useSettings } from '@/stores/settings';
@@ -9,7 +9,7 @@ export function BiometricSetting() {
   const { t } = useTranslation();
   const isOn = useSettings((settings) => settings.usesBiometrics);
   // As a read it is asked again on every return, after a finger may have been enrolled.
-  const { data: isAvailable } = useRead({ key: ['biometrics'], read: hasBiometrics });
+  const { data: isAvailable } = useQuery({ queryKey: ['biometrics'], queryFn: hasBiometrics });
   if (!isAvailable) return null;
 
   async function change(value: boolean): Promise<void> {

@@ -16,10 +16,10 @@ test('the local service prices a change as the server does, and keeps its rules'
     ],
   });
 
-  await expect(subscriptions.change('m', { couponId: 'old', version: 1 })).rejects.toThrow('has expired');
-  await subscriptions.change('m', { addOnIds: ['loyalty'], couponId: 'fifth', version: 1 });
-  expect(await subscriptions.read('m')).toMatchObject({ chargeMinor: 8640, couponCode: 'FIFTH' });
+  await expect(subscriptions.change({ id: 'm', couponId: 'old', version: 1 })).rejects.toThrow('has expired');
+  await subscriptions.change({ id: 'm', addOnIds: ['loyalty'], couponId: 'fifth', version: 1 });
+  expect(await subscriptions.read({ id: 'm' })).toMatchObject({ chargeMinor: 8640, couponCode: 'FIFTH' });
 
-  await subscriptions.cancel('m', '');
-  await expect(subscriptions.change('m', { version: 3 })).rejects.toThrow('cancelled');
+  await subscriptions.cancel({ id: 'm' });
+  await expect(subscriptions.change({ id: 'm', version: 3 })).rejects.toThrow('cancelled');
 });

@@ -4,21 +4,34 @@ import {
   couponProblem,
   divideRounded,
   type Subscription,
+  subscriptionEndpoints,
+  versionProblem,
 } from '@payments-admin/contract';
 import sumBy from 'lodash/sumBy';
+import { standingFor } from '@/api/calls';
 import { Refusal } from '@/api/refusal';
-import type { MerchantSubscriptions, SubscriptionService } from './service';
+import type { SubscriptionService } from './service';
 
 function discounted(listedMinor: number, coupon: Coupon | undefined): number {
   const offMinor = coupon?.amountOffMinor ?? divideRounded(listedMinor * (coupon?.percentOff ?? 0), 100);
   return Math.max(0, listedMinor - offMinor);
 }
 
+export function edited<Item extends { version: number }>(
+  current: Item,
+  basedOn: number | undefined,
+  values: object,
+): Item {
+  const problem = versionProblem(current, basedOn);
+  if (problem) throw new Refusal('conflict', problem);
+  return { ...current, ...values, version: current.version + 1 };
+}
+
 /** Subscriptions in memory, priced from the offers given. */
 export function localSubscriptions(
   seed: Subscription[],
   { plans, addOns, coupons }: Omit<SubscriptionService, 'subscriptions'>,
-): MerchantSubscriptions {
+): SubscriptionService['subscriptions'] {
   const held = new Map(seed.map((subscription) => [subscription.merchantId, subscription]));
 
   function running(merchantId: string): Subscription {
@@ -28,28 +41,32 @@ export function localSubscriptions(
     return current;
   }
 
-  function save(current: Subscription, values: Partial<Subscription>): Subscription {
-    const saved = { ...current, ...values, version: current.version + 1 };
+  function save(
+    current: Subscription,
+    basedOn: number | undefined,
+    values: Partial<Subscription>,
+  ): Subscription {
+    const saved = edited(current, basedOn, values);
     held.set(saved.merchantId, saved);
     return saved;
   }
 
   return {
-    read: async (merchantId) => held.get(merchantId) ?? null,
-    cancel: async (merchantId) => save(running(merchantId), { status: 'cancelled' }),
-    async change(merchantId, edit) {
+    read: standingFor(subscriptionEndpoints.read, async ({ id }) => held.get(id) ?? null),
+    cancel: standingFor(subscriptionEndpoints.cancel, async ({ id, version }) =>
+      save(running(id), version, { status: 'cancelled' }),
+    ),
+    change: standingFor(subscriptionEndpoints.change, async ({ id: merchantId, ...edit }) => {
       const current = running(merchantId);
       const { planId = current.planId, addOnIds = current.addOnIds, couponId = current.couponId } = edit;
-      const plan = await plans.read(planId);
-      const extras: AddOn[] = await Promise.all(addOnIds.map((id) => addOns.read(id)));
-      const coupon = couponId ? await coupons.read(couponId) : undefined;
+      const plan = await plans.read({ id: planId });
+      const extras: AddOn[] = await Promise.all(addOnIds.map((id) => addOns.read({ id })));
+      const coupon = couponId ? await coupons.read({ id: couponId }) : undefined;
 
       const problem = coupon && couponId !== current.couponId && couponProblem(coupon, new Date());
       if (problem) throw new Refusal('invalid', problem, { couponId: problem });
-      if (edit.version !== current.version)
-        throw new Refusal('conflict', 'This record changed after you opened it');
 
-      return save(current, {
+      return save(current, edit.version, {
         planId,
         planName: plan.name,
         interval: plan.interval,
@@ -59,6 +76,6 @@ export function localSubscriptions(
         couponCode: coupon?.code ?? null,
         chargeMinor: discounted(plan.priceMinor + sumBy(extras, 'priceMinor'), coupon),
       });
-    },
+    }),
   };
 }

@@ -1,19 +1,22 @@
 import {
   type AddOn,
-  type AddOnFields,
+  addOnEndpoints,
   type Coupon,
   COUPON_CODE_TAKEN,
-  type CouponFields,
+  couponEndpoints,
+  type Endpoint,
   type KeptRecord,
   ONE_DISCOUNT_RULE,
   type Plan,
-  type PlanFields,
+  planEndpoints,
   type Subscription,
 } from '@payments-admin/contract';
-import type { RecordSource } from '@/api/records/records.api';
+import { standingFor } from '@/api/calls';
+import type { Identified } from '@/api/records/records.api';
 import { Refusal } from '@/api/refusal';
+import { newId } from '@/lib/ids';
 import { containsLoosely } from '@/lib/text';
-import { localSubscriptions } from './local-subscriptions';
+import { edited, localSubscriptions } from './local-subscriptions';
 import type { SubscriptionService } from './service';
 
 type Offer = KeptRecord & { active: boolean } & ({ name: string } | { code: string });
@@ -21,12 +24,12 @@ type Offer = KeptRecord & { active: boolean } & ({ name: string } | { code: stri
 const invalid = (field: string, problem: string): Refusal =>
   new Refusal('invalid', problem, { [field]: problem });
 
-function inMemory<Item extends Offer, Fields>(
-  name: string,
+function inMemory<Item extends Offer>(
+  endpoints: Record<keyof typeof planEndpoints, Endpoint>,
   seed: Item[],
   defaults: Partial<Item> = {},
   check?: (item: Item, others: Item[]) => void,
-): RecordSource<Item, Fields> {
+) {
   const items = new Map(seed.map((item) => [item.id, item]));
 
   function find(id: string): Item {
@@ -45,22 +48,27 @@ function inMemory<Item extends Offer, Fields>(
   }
 
   return {
-    name,
-    list: async ({ q = '', active }) => ({
-      items: [...items.values()]
-        .filter((item) => active === undefined || String(item.active) === active)
-        .filter((item: Offer) => containsLoosely('name' in item ? item.name : item.code, String(q))),
-      nextCursor: null,
+    list: standingFor(
+      endpoints.list,
+      async ({ q = '', active }: { q?: string; active?: string | boolean }) => ({
+        items: [...items.values()]
+          .filter((item) => active === undefined || String(item.active) === String(active))
+          .filter((item: Offer) => containsLoosely('name' in item ? item.name : item.code, q)),
+        nextCursor: null,
+      }),
+    ),
+    read: standingFor(endpoints.read, async ({ id }: Identified) => find(id)),
+    create: standingFor(endpoints.create, async (fields: object) =>
+      put({ id: newId('local'), active: true, ...defaults, ...fields, version: 1 } as Item),
+    ),
+    edit: standingFor(endpoints.edit, async ({ id, version, ...fields }: Identified & { version?: number }) =>
+      put(edited(find(id), version, fields)),
+    ),
+    remove: standingFor(endpoints.remove, async ({ id }: Identified) => {
+      const item = find(id);
+      items.delete(id);
+      return item;
     }),
-    read: async (id) => find(id),
-    create: async (fields) => put({ active: true, ...defaults, ...fields, version: 1 } as unknown as Item),
-    async edit(id, { version, ...fields }) {
-      const current = find(id);
-      if (version !== undefined && version !== current.version)
-        throw new Refusal('conflict', 'This record changed after you opened it');
-      return put({ ...current, ...fields, version: current.version + 1 });
-    },
-    remove: async (id) => items.delete(find(id).id),
   };
 }
 
@@ -85,9 +93,9 @@ export function localSubscriptionService({
 } = {}): SubscriptionService {
   const noDiscount = { percentOff: null, amountOffMinor: null, expiresAt: null };
   const offers = {
-    plans: inMemory<Plan, PlanFields>('plans', plans),
-    addOns: inMemory<AddOn, AddOnFields>('add-ons', addOns),
-    coupons: inMemory<Coupon, CouponFields>('coupons', coupons, noDiscount, checkCoupon),
+    plans: inMemory<Plan>(planEndpoints, plans),
+    addOns: inMemory<AddOn>(addOnEndpoints, addOns),
+    coupons: inMemory<Coupon>(couponEndpoints, coupons, noDiscount, checkCoupon),
   };
   return { ...offers, subscriptions: localSubscriptions(subscriptions, offers) };
 }

@@ -1,14 +1,7 @@
-import { AuditEntry, AuditQuery, pageOf } from '@payments-admin/contract';
-import type { Routes } from '../http/routing';
+import { auditEndpoints } from '@payments-admin/contract';
+import { serve } from '../http/serve';
 import { listAudit } from './log';
 
-export const auditRoutes: Routes = (api, context) => {
-  api.get(
-    '/audit',
-    {
-      config: { access: 'admin' },
-      schema: { querystring: AuditQuery, response: { 200: pageOf(AuditEntry) } },
-    },
-    ({ actor, query }) => listAudit(context, actor, query),
-  );
-};
+export const auditRoutes = serve(auditEndpoints, {
+  list: ({ context, actor, query }) => listAudit(context, actor, query),
+});

@@ -1,5 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
-import type { AuditEntry } from '@payments-admin/contract';
+import { type AuditEntry, versionProblem } from '@payments-admin/contract';
 import { sql } from 'kysely';
 import { Refusal } from '../refusal';
 import type { Editable } from './columns';
@@ -18,9 +18,8 @@ export function changesBetween<Fields extends object>(current: Fields, values: P
 }
 
 export function requireVersion(current: { version: number }, basedOn: number | undefined): void {
-  if (basedOn !== undefined && basedOn !== current.version) {
-    throw new Refusal('conflict', 'This record changed after you opened it. Review it, then try again.');
-  }
+  const problem = versionProblem(current, basedOn);
+  if (problem) throw new Refusal('conflict', problem);
 }
 
 /**

@@ -1,20 +1,26 @@
+import type { Audience, ServerFrame } from '@payments-admin/contract';
 import { sql } from 'kysely';
-import type { Tx } from '../db/tables';
+import type { Db, Tx } from '../db/tables';
 
-export const LIVE_CHANNEL = 'live';
+export const EVENTS_CHANNEL = 'events';
 
-/** Holds ids only: each instance reads the record, and decides who may hear of it. */
+/** Holds an id only: each instance reads the record, and decides who may hear of it. */
 export interface Announcement {
   type: 'message.new' | 'message.read' | 'notification.new';
-  /** The message's, the conversation's or the notification's. */
   id: string;
 }
+
+/** Turns the ids of one type of announcement into frames, leaving out any record that has gone. */
+export type EventLoader = (
+  db: Db,
+  ids: string[],
+) => Promise<{ id: string; audience: Audience; frame: ServerFrame }[]>;
 
 /** Tells every instance, in this order, once the transaction commits. */
 export async function announce(tx: Tx, announcements: Announcement[]): Promise<void> {
   if (announcements.length === 0) return;
   const payloads = announcements.map((announcement) => JSON.stringify(announcement));
-  await sql`select pg_notify(${LIVE_CHANNEL}, payload) from unnest(${payloads}::text[]) as payload`.execute(
+  await sql`select pg_notify(${EVENTS_CHANNEL}, payload) from unnest(${payloads}::text[]) as payload`.execute(
     tx,
   );
 }

@@ -1,16 +1,21 @@
-import { ACCESS, type Audience, isAllowed, type ServerFrame } from '@payments-admin/contract';
-import { findActors } from '../sessions/sessions';
+import { isDeepStrictEqual } from 'node:util';
+import { isAllowed, type ServerFrame } from '@payments-admin/contract';
 import type { Context } from '../context';
 import type { Db } from '../db/tables';
-import { findMessages } from '../../domains/inbox/messages';
-import { findNewNotifications } from '../../domains/notifications/read';
+import type { Domain } from '../domain';
 import { repeat, type Stop } from '../repeat';
-import { type Announcement, LIVE_CHANNEL } from './announce';
+import { type Actor, findActors } from '../sessions/sessions';
+import { type Announcement, type EventLoader, EVENTS_CHANNEL } from './announce';
+import type { PendingTopics } from './pending-topics';
+import type { TopicChange } from './topic-triggers';
 
 const SESSION_CHECK_MS = 2000;
+const TOPIC_CHECK_MS = 100;
 
 export interface Subscriber {
-  tokenHash: string;
+  /** As last read. */
+  actor: Actor;
+  topics: PendingTopics;
   send(frame: ServerFrame): void;
   /** Called when its session has ended. */
   evict(): void;
@@ -21,30 +26,21 @@ export interface Hub {
   close: Stop;
 }
 
-interface Delivery {
-  audience: Audience;
-  frame: ServerFrame;
-}
-
-async function loadDeliveries(db: Db, announcements: Announcement[]): Promise<Delivery[]> {
-  if (announcements.length === 0) return [];
-  const ids = announcements.map(({ id }) => id);
-  const messages = new Map((await findMessages(db, ids)).map((message) => [message.id, message]));
-  const notifications = new Map((await findNewNotifications(db, ids)).map((item) => [item.id, item]));
-
-  return announcements.flatMap(({ type, id }): Delivery | [] => {
-    if (type === 'message.read') return { audience: ACCESS.support, frame: { type, conversationId: id } };
-    if (type === 'message.new') {
-      const message = messages.get(id);
-      return message ? { audience: ACCESS.support, frame: { type, message } } : [];
-    }
-    const notification = notifications.get(id);
-    return notification ? { audience: notification.audience, frame: { type, notification } } : [];
-  });
+async function loadEvents(
+  db: Db,
+  loaders: Domain['events'],
+  announcements: Announcement[],
+): ReturnType<EventLoader> {
+  const loaded = new Map<string, Awaited<ReturnType<EventLoader>>[number]>();
+  for (const [type, load] of Object.entries(loaders ?? {})) {
+    const ids = announcements.flatMap((announced) => (announced.type === type ? announced.id : []));
+    if (ids.length > 0) for (const event of await load(db, ids)) loaded.set(`${type} ${event.id}`, event);
+  }
+  return announcements.flatMap(({ type, id }) => loaded.get(`${type} ${id}`) ?? []);
 }
 
 /** Passes what any instance announces to this instance's sockets, in order. */
-export async function openHub(context: Context): Promise<Hub> {
+export async function openHub(context: Context, loaders: Domain['events']): Promise<Hub> {
   const subscribers = new Set<Subscriber>();
   const waiting: Announcement[] = [];
   let hasLostEvents = false;
@@ -55,45 +51,59 @@ export async function openHub(context: Context): Promise<Hub> {
     const recipients = [...subscribers];
     if (recipients.length === 0) return;
 
-    const deliveries = await loadDeliveries(context.db, announcements);
+    const events = await loadEvents(context.db, loaders, announcements);
     // Read last and every time, so that nothing follows a sign-out or a withdrawn permission.
     const actors = await findActors(
       context,
-      recipients.map(({ tokenHash }) => tokenHash),
+      recipients.map(({ actor }) => actor.tokenHash),
     );
-    const permissionsOf = new Map(actors.map(({ tokenHash, permissions }) => [tokenHash, permissions]));
+    const actorOf = new Map(actors.map((actor) => [actor.tokenHash, actor]));
 
-    for (const { tokenHash, send, evict } of recipients) {
-      const permissions = permissionsOf.get(tokenHash);
-      if (!permissions) {
-        evict();
+    for (const recipient of recipients) {
+      const { actor: before, send } = recipient;
+      const actor = actorOf.get(before.tokenHash);
+      if (!actor) {
+        recipient.evict();
         continue;
       }
-      if (hasLostEvents) send({ type: 'resync' });
-      for (const { audience, frame } of deliveries) if (isAllowed(permissions, audience)) send(frame);
+      recipient.actor = actor;
+      const topics = recipient.topics.takeDue();
+      if (hasLostEvents || !isDeepStrictEqual(actor.permissions, before.permissions))
+        send({ type: 'resync' });
+      else if (topics.length > 0) send({ type: 'changed', topics });
+      for (const { audience, frame } of events) if (isAllowed(actor.permissions, audience)) send(frame);
     }
     hasLostEvents = false;
   }
 
   const takeTurn = (): Promise<void> =>
     (turn = turn.then(deliverWaiting).catch((err: unknown) => {
-      if (!hasLostEvents) context.log.warn({ err }, 'live events could not be delivered');
+      if (!hasLostEvents) context.log.warn({ err }, 'events could not be delivered');
       hasLostEvents = true;
     }));
 
-  const stopListening = await context.listen(LIVE_CHANNEL, {
-    onMessage(payload) {
-      // Those that arrive before the turn begins share it.
-      if (waiting.push(JSON.parse(payload)) === 1) void takeTurn();
-    },
-    onResume: () => void (hasLostEvents = true),
-  });
-  const stopChecking = repeat('socket sessions', SESSION_CHECK_MS, context.log, takeTurn);
+  async function tellDueTopics(): Promise<void> {
+    if (!hasLostEvents && [...subscribers].some(({ topics }) => topics.due().length > 0)) await takeTurn();
+  }
+
+  const stops = [
+    await context.listen(EVENTS_CHANNEL, {
+      onMessage(payload) {
+        const heard: Announcement | TopicChange = JSON.parse(payload);
+        if (heard.type === 'changed') for (const { actor, topics } of subscribers) topics.add(actor, heard);
+        // Those that arrive before the turn begins share it.
+        else if (waiting.push(heard) === 1) void takeTurn();
+      },
+      onResume: () => void (hasLostEvents = true),
+    }),
+    repeat('socket sessions', SESSION_CHECK_MS, context.log, takeTurn),
+    repeat('changed topics', TOPIC_CHECK_MS, context.log, tellDueTopics),
+  ];
 
   return {
     subscribers,
     async close() {
-      await Promise.all([stopListening(), stopChecking()]);
+      await Promise.all(stops.map((stop) => stop()));
       await turn;
     },
   };

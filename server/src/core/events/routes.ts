@@ -1,5 +1,6 @@
 import websocket from '@fastify/websocket';
 import type { FastifyInstance } from 'fastify';
+import { type Domain, gathered } from '../domain';
 import type { Routes } from '../http/routing';
 import { openHub } from './hub';
 import { MAX_FRAME_BYTES, serveSocket } from './socket';
@@ -15,13 +16,16 @@ export function acceptSockets(app: FastifyInstance): void {
   });
 }
 
-export const liveRoutes: Routes = (api, context) => {
-  void api.register(async (scope) => {
-    const hub = await openHub(context);
-    scope.addHook('onClose', hub.close);
-    // The token comes in the first frame, since a URL may be logged.
-    scope.get('/ws', { websocket: true, config: { access: 'public' } }, (socket) =>
-      serveSocket(context, hub, socket),
-    );
-  });
-};
+export const socketRoutes =
+  (domains: Domain[]): Routes =>
+  (api, context) => {
+    const frames = gathered(domains, 'frames');
+    void api.register(async (scope) => {
+      const hub = await openHub(context, gathered(domains, 'events'));
+      scope.addHook('onClose', hub.close);
+      // The token comes in the first frame, since a URL may be logged.
+      scope.get('/ws', { websocket: true, config: { access: 'public' } }, (socket) =>
+        serveSocket(context, hub, frames, socket),
+      );
+    });
+  };

@@ -1,19 +1,13 @@
 import type { WebSocket } from '@fastify/websocket';
-import {
-  ACCESS,
-  AuthFrame,
-  isAllowed,
-  SendFrame,
-  type ServerFrame,
-  SOCKET_SESSION_ENDED,
-} from '@payments-admin/contract';
+import { AuthFrame, type ServerFrame, SOCKET_SESSION_ENDED } from '@payments-admin/contract';
 import type { FastifyError } from 'fastify';
-import { findActor, findActors } from '../sessions/sessions';
 import type { Context } from '../context';
+import type { Domain } from '../domain';
 import { asRefusal } from '../http/errors';
-import { sendReply } from '../../domains/inbox/messages';
-import { invalidFields, Refusal } from '../refusal';
+import { Refusal } from '../refusal';
+import { findActor, findActors } from '../sessions/sessions';
 import type { Hub, Subscriber } from './hub';
+import { PendingTopics } from './pending-topics';
 
 /** Fits the longest message with every character escaped. */
 export const MAX_FRAME_BYTES = 64 * 1024;
@@ -56,7 +50,7 @@ function frameAllowance({ clock }: Context): () => boolean {
 }
 
 /** Serves one socket: first its `auth` frame, then the others, one at a time. */
-export function serveSocket(context: Context, hub: Hub, socket: WebSocket): void {
+export function serveSocket(context: Context, hub: Hub, frames: Domain['frames'], socket: WebSocket): void {
   let subscriber: Subscriber | undefined;
   let turn = Promise.resolve();
   const isWithinRate = frameAllowance(context);
@@ -80,7 +74,7 @@ export function serveSocket(context: Context, hub: Hub, socket: WebSocket): void
     const actor = accessToken && (await findActor(context, accessToken));
     if (!actor) return evict();
     clearTimeout(authDeadline);
-    subscriber = { tokenHash: actor.tokenHash, send, evict };
+    subscriber = { actor, topics: new PendingTopics(), send, evict };
     if (socket.readyState === socket.OPEN) hub.subscribers.add(subscriber);
     send({ type: 'ready' });
   }
@@ -88,15 +82,12 @@ export function serveSocket(context: Context, hub: Hub, socket: WebSocket): void
   async function handle(frame: Frame): Promise<void> {
     if (!subscriber) return socket.readyState === socket.OPEN ? authenticate(frame) : undefined;
     if (frame.type === 'ping') return send({ type: 'pong' });
-    if (frame.type !== 'send')
+    if (frame.type !== 'send' || !frames?.send)
       throw new Refusal('bad_request', 'A frame is JSON with the type "send" or "ping"');
 
-    const [actor] = await findActors(context, [subscriber.tokenHash]);
+    const [actor] = await findActors(context, [subscriber.actor.tokenHash]);
     if (!actor) return evict();
-    if (!isAllowed(actor.permissions, ACCESS.support)) throw new Refusal('no_access', 'No access');
-    const { data: reply, error } = SendFrame.safeParse(frame);
-    if (error) throw invalidFields(error.issues.map(({ path, message }) => [path.join('.'), message]));
-    send({ type: 'ack', clientId: reply.clientId, id: await sendReply(context, actor.id, reply) });
+    send(await frames.send(context, actor, frame));
   }
 
   socket.on('message', (data) => {

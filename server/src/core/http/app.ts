@@ -5,7 +5,7 @@ import { sql } from 'kysely';
 import { actionRoutes } from '../actions/routes';
 import type { Context } from '../context';
 import type { Domain } from '../domain';
-import { acceptSockets, liveRoutes } from '../events/routes';
+import { acceptSockets, socketRoutes } from '../events/routes';
 import { ingestRoutes } from '../ingest/routes';
 import { sendRefusal } from './errors';
 import { guardRoutes } from './guard';
@@ -34,7 +34,7 @@ async function serveApi(api: Api, context: Context, domains: Domain[]): Promise<
     ...domains.flatMap((domain) => domain.routes ?? []),
     actionRoutes(domains),
     ingestRoutes(domains.flatMap((domain) => domain.resources ?? [])),
-    liveRoutes,
+    socketRoutes(domains),
   ];
   for (const addRoutes of routes) addRoutes(api, context);
 }

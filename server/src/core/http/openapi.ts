@@ -1,10 +1,10 @@
 import swagger from '@fastify/swagger';
-import { RefusalBody } from '@payments-admin/contract';
+import { type Access, RefusalBody } from '@payments-admin/contract';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import manifest from '../../../../package.json';
-import type { Access, Api } from './routing';
+import type { Api } from './routing';
 
-function describeAccess(access: Access | undefined): {
+function describeAccess(access: Access | 'platform' | undefined): {
   description?: string;
   security: Record<string, []>[];
 } {

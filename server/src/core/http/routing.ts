@@ -1,4 +1,4 @@
-import { type Audience, IdParams } from '@payments-admin/contract';
+import { type Access, IdParams } from '@payments-admin/contract';
 import type {
   FastifyBaseLogger,
   FastifyInstance,
@@ -9,17 +9,14 @@ import type {
 } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import { sql } from 'kysely';
-import type { Actor } from '../sessions/sessions';
 import type { Context } from '../context';
 import type { Db, TableName } from '../db/tables';
 import { notFound } from '../refusal';
-
-/** Who may call a route: anyone, the platform, any admin, or admins with one of some permissions. */
-export type Access = 'public' | 'platform' | 'admin' | Audience;
+import type { Actor } from '../sessions/sessions';
 
 declare module 'fastify' {
   interface FastifyContextConfig {
-    access?: Access;
+    access?: Access | 'platform';
   }
   interface FastifyRequest {
     /** Set on every route that needs an admin. */

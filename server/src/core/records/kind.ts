@@ -1,9 +1,16 @@
 import type { Audience } from '@payments-admin/contract';
 import type { SelectQueryBuilder } from 'kysely';
+import type { Context } from '../context';
 import type { Editable } from '../db/columns';
-import type { Db, TableWith } from '../db/tables';
+import type { Db, Row, TableWith, Tx } from '../db/tables';
 
 export type KeptTable = TableWith<Editable & { id: string }>;
+
+type RecordCheck<Table extends KeptTable> = (
+  tx: Tx,
+  row: Row<Table>,
+  context: Context,
+) => Promise<void> | void;
 
 /** What the shared reads and writes need to know about one kind of record. */
 export interface RecordKind<Table extends KeptTable, Item> {
@@ -18,6 +25,10 @@ export interface RecordKind<Table extends KeptTable, Item> {
   versionField?: 'revision';
   /** Sends `<thing>.updated` and `<thing>.deleted` to the platform. */
   tellsPlatform?: boolean;
+  /** These throw to refuse. Each sees the row locked, and a new one already in place. */
+  checkNew?: RecordCheck<Table>;
+  checkEditable?: RecordCheck<Table>;
+  checkDeletable?: RecordCheck<Table>;
   /** By constraint name, the field to blame and the message when a write breaks it. */
   constraints?: Record<string, [field: string, problem: string]>;
 }

@@ -1,15 +1,15 @@
 import { groupThousands } from '@payments-admin/contract';
 import { sql } from 'kysely';
 import { type AuditNote, writeAudit } from '../audit/log';
-import type { Actor } from '../sessions/sessions';
 import type { Context } from '../context';
-import { insertAll } from '../db/bulk';
+import { createOnce } from '../db/create-once';
 import { changesBetween, requireVersion, saveEdit } from '../db/edits';
 import type { Db, Row, Tx } from '../db/tables';
 import { transact } from '../db/transact';
 import { newId } from '../ids';
 import { tellPlatform } from '../platform/commands';
 import { invalidField, notFound, Refusal } from '../refusal';
+import type { Actor } from '../sessions/sessions';
 import { type KeptTable, nounOf, type RecordKind } from './kind';
 
 /** `changes` are worked out unless given: null suits a decision, whose verb and reason say it all. */
@@ -36,14 +36,13 @@ export function requireUnused(count: number, user: string, remedy: string): void
 
 /**
  * Reads and writes one kind of record. Each write is one transaction that holds the change, its audit entry and
- * its command to the platform. A `check` runs inside it, with the row locked, and throws to refuse.
+ * its command to the platform.
  */
 export function recordStore<Table extends KeptTable, Item extends object>(
   context: Context,
   kind: RecordKind<Table, Item>,
 ) {
   type Values = Partial<Row<Table>>;
-  type Check = (tx: Tx, current: Row<Table>) => Promise<void> | void;
   const { table, thing, audience, versionField = 'version' } = kind;
 
   async function read(id: string, db: Db = context.db): Promise<Item> {
@@ -84,16 +83,17 @@ export function recordStore<Table extends KeptTable, Item extends object>(
     return item;
   }
 
-  /** Saves the values that `decide` gives for the locked row. */
+  /** Saves the values that `decide` gives for the locked row, unless it has changed since `version`. */
   const change = (
     actor: Actor,
     id: string,
-    note: Note,
+    { version, ...note }: Note & { version?: number },
     decide: (tx: Tx, current: Row<Table>) => Promise<Values> | Values,
   ): Promise<Item> =>
     write(async (tx) => {
       const current = await lock(tx, id);
       const values = await decide(tx, current);
+      requireVersion(current as { version: number }, version);
       const before = await read(id, tx);
       const key = ['id' as keyof Row<Table> & string];
       if (!(await saveEdit(tx, { table, key, current, values, at: context.clock.now() }))) return before;
@@ -109,36 +109,31 @@ export function recordStore<Table extends KeptTable, Item extends object>(
     change,
     all: () => kind.select(context.db, context.clock.now()),
 
-    /** `check` sees the new row already in place, and is skipped for a repeat. */
-    create: (actor: Actor, { id = newId(thing), ...values }: Values & { id?: string }, check?: Check) =>
+    create: (actor: Actor, { id = newId(thing), ...values }: Values & { id?: string }, stamps?: Values) =>
       write(async (tx) => {
-        const insert = insertAll(table, [{ ...(values as object), id } as object]);
-        const { rows } = await sql<Row<Table>>`${insert} on conflict (id) do nothing returning *`.execute(tx);
+        const row = await createOnce(
+          tx,
+          { table, noun: nounOf(kind) },
+          { ...(values as Values), id },
+          stamps,
+        );
         const item = await read(id, tx);
-        if (!rows[0]) {
-          if (
-            Object.keys(changesBetween<object>(await lock(tx, id), values)).every(
-              (field) => field === 'createdAt',
-            )
-          )
-            return item;
-          throw new Refusal('conflict', `This ${nounOf(kind)} was already saved, with other details`);
-        }
-        await check?.(tx, rows[0]);
+        if (!row) return item;
+        await kind.checkNew?.(tx, row, context);
         return record(tx, actor, id, item, { verb: 'create', details: values });
       }),
 
-    edit: (actor: Actor, id: string, { version, ...values }: Values & { version?: number }, check?: Check) =>
-      change(actor, id, { verb: 'update' }, async (tx, current) => {
-        await check?.(tx, current);
-        requireVersion(current as { version: number }, version);
+    edit: (actor: Actor, id: string, { version, ...values }: Values & { version?: number }) =>
+      change(actor, id, { verb: 'update', version }, async (tx, current) => {
+        await kind.checkEditable?.(tx, current, context);
         return values as Values;
       }),
 
-    remove: (actor: Actor, id: string, check?: Check) =>
+    remove: (actor: Actor, id: string, version?: number) =>
       write(async (tx) => {
         const current = await lock(tx, id);
-        await check?.(tx, current);
+        await kind.checkDeletable?.(tx, current, context);
+        requireVersion(current as { version: number }, version);
         const item = await read(id, tx);
         await sql`delete from ${sql.table(table)} where id = ${id}`.execute(tx);
         // A deletion is the record's last version, so that the platform can drop a late edit.

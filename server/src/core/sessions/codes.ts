@@ -1,19 +1,19 @@
 import type { Context } from '../context';
 import type { Row, Tx } from '../db/tables';
 import { transact } from '../db/transact';
-import { Refusal } from '../refusal';
+import { RecordedRefusal, Refusal } from '../refusal';
 import { MINUTE, secondsAfter } from '../time';
 
 const WRONG_CODE_LIMIT = 10;
 const LOCK_MINUTES = 30;
 
 /** Checks a code under the account's lock and, if it is right, runs `onRight` in the same transaction. */
-export async function withRightCode<Result>(
+export function withRightCode<Result>(
   { db, clock, credentials }: Context,
   attempt: { adminId: string; code: string },
   onRight: (tx: Tx, account: Row<'admins'>) => Promise<Result>,
 ): Promise<Result> {
-  const outcome = await transact(db, async (tx) => {
+  return transact(db, async (tx) => {
     const now = clock.now();
     const account = await tx
       .selectFrom('admins')
@@ -36,14 +36,10 @@ export async function withRightCode<Result>(
       const wrongCodes = account.wrongCodes + 1;
       const lockedUntil = wrongCodes >= WRONG_CODE_LIMIT ? secondsAfter(now, LOCK_MINUTES * MINUTE) : null;
       await update.set({ wrongCodes, lockedUntil }).execute();
-      // Returned, since throwing would roll the count back.
-      return new Refusal('invalid_code', 'That code is invalid or has expired');
+      throw new RecordedRefusal('invalid_code', 'That code is invalid or has expired');
     }
 
     await update.set({ wrongCodes: 0, lockedUntil: null, lastTotpStep: verdict.step }).execute();
     return onRight(tx, account);
   });
-
-  if (outcome instanceof Refusal) throw outcome;
-  return outcome;
 }

@@ -1,11 +1,12 @@
-import { ACCESS, Agreement, AgreementEdit, AgreementFields, AgreementQuery } from '@payments-admin/contract';
+import { ACCESS, type Agreement, agreementEndpoints } from '@payments-admin/contract';
 import { sql } from 'kysely';
+import type { Context } from '../../core/context';
 import { matching } from '../../core/db/expressions';
 import { fetchPage } from '../../core/db/paging';
 import type { Row, Tx } from '../../core/db/tables';
-import type { Routes } from '../../core/http/routing';
+import { serve } from '../../core/http/serve';
+import { recordHandlers } from '../../core/records/handlers';
 import type { RecordKind } from '../../core/records/kind';
-import { routeOptions } from '../../core/records/route-options';
 import { recordStore } from '../../core/records/store';
 import { Refusal } from '../../core/refusal';
 
@@ -33,33 +34,31 @@ const AGREEMENTS: RecordKind<'agreements', Agreement> = {
     agreements_label_key: ['version', 'This version already exists'],
     agreements_effective_at_key: ['effectiveAt', 'Another version takes effect at the same time'],
   },
+  checkEditable: requireNotInEffect,
+  checkDeletable: requireNotInEffect,
 };
 
-export const agreementRoutes: Routes = (api, context) => {
-  const agreements = recordStore(context, AGREEMENTS);
-  const route = routeOptions(context.db, AGREEMENTS, Agreement);
+function requireNotInEffect(_tx: Tx, { effectiveAt }: Row<'agreements'>, { clock }: Context): void {
+  if (new Date(effectiveAt) <= clock.now())
+    throw new Refusal('conflict', 'This version has taken effect, so it cannot change. Add a new version.');
+}
 
-  function requireNotInEffect(_tx: Tx, { effectiveAt }: Row<'agreements'>): void {
-    if (new Date(effectiveAt) <= context.clock.now())
-      throw new Refusal('conflict', 'This version has taken effect, so it cannot change. Add a new version.');
-  }
-
-  api.get('/agreements', route.list(AgreementQuery), ({ query }) =>
-    fetchPage(
-      agreements.all().where(matching({ kind: query.kind })),
-      { list: 'agreements', direction: 'desc', by: { effectiveAt: 'timestamptz', id: 'text' } },
-      query,
-    ),
-  );
-  api.get('/agreements/:id', route.read, ({ params }) => agreements.read(params.id));
-  api.post('/agreements', route.create(AgreementFields), ({ actor, body: { version, ...fields } }) =>
-    agreements.create(actor, { ...fields, label: version }),
-  );
-  api.patch('/agreements/:id', route.action(AgreementEdit), ({ actor, params, body }) => {
-    const { version: label, revision: version, ...fields } = body;
-    return agreements.edit(actor, params.id, { ...fields, label, version }, requireNotInEffect);
-  });
-  api.delete('/agreements/:id', route.remove, ({ actor, params }) =>
-    agreements.remove(actor, params.id, requireNotInEffect),
-  );
-};
+export const agreementRoutes = serve(
+  agreementEndpoints,
+  {
+    ...recordHandlers(AGREEMENTS),
+    list: ({ context, query }) =>
+      fetchPage(
+        recordStore(context, AGREEMENTS)
+          .all()
+          .where(matching({ kind: query.kind })),
+        { list: 'agreements', direction: 'desc', by: { effectiveAt: 'timestamptz', id: 'text' } },
+        query,
+      ),
+    create: ({ context, actor, body: { version: label, ...fields } }) =>
+      recordStore(context, AGREEMENTS).create(actor, { ...fields, label }),
+    edit: ({ context, actor, params, body: { version: label, revision: version, ...fields } }) =>
+      recordStore(context, AGREEMENTS).edit(actor, params.id, { ...fields, label, version }),
+  },
+  { about: AGREEMENTS },
+);

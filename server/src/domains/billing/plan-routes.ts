@@ -1,10 +1,10 @@
-import { ACCESS, OfferQuery, Plan, PlanFields } from '@payments-admin/contract';
+import { ACCESS, type Plan, planEndpoints } from '@payments-admin/contract';
 import { containing, countRows, matching } from '../../core/db/expressions';
 import { fetchPage } from '../../core/db/paging';
 import type { Tx } from '../../core/db/tables';
-import type { Routes } from '../../core/http/routing';
+import { serve } from '../../core/http/serve';
+import { recordHandlers } from '../../core/records/handlers';
 import type { RecordKind } from '../../core/records/kind';
-import { routeOptions } from '../../core/records/route-options';
 import { recordStore, requireUnused } from '../../core/records/store';
 
 export const PLANS: RecordKind<'plans', Plan> = {
@@ -14,6 +14,7 @@ export const PLANS: RecordKind<'plans', Plan> = {
   select: (db) =>
     db.selectFrom('plans').select(['id', 'name', 'priceMinor', 'interval', 'active', 'version']),
   tellsPlatform: true,
+  checkDeletable: requireNoMerchants,
 };
 
 async function requireNoMerchants(tx: Tx, { id }: { id: string }): Promise<void> {
@@ -25,26 +26,19 @@ async function requireNoMerchants(tx: Tx, { id }: { id: string }): Promise<void>
   requireUnused(await countRows(tx.selectFrom(users.as('users'))), 'merchant', 'Deactivate it instead.');
 }
 
-export const planRoutes: Routes = (api, context) => {
-  const plans = recordStore(context, PLANS);
-  const route = routeOptions(context.db, PLANS, Plan, ACCESS.readPlans);
-
-  api.get('/plans', route.list(OfferQuery), ({ query }) =>
-    fetchPage(
-      plans
-        .all()
-        .where(matching({ active: query.active }))
-        .where(containing(query.q, 'name')),
-      { list: 'plans', direction: 'asc', by: { priceMinor: 'bigint', id: 'text' } },
-      query,
-    ),
-  );
-  api.get('/plans/:id', route.read, ({ params }) => plans.read(params.id));
-  api.post('/plans', route.create(PlanFields), ({ actor, body }) => plans.create(actor, body));
-  api.patch('/plans/:id', route.edit(PlanFields), ({ actor, params, body }) =>
-    plans.edit(actor, params.id, body),
-  );
-  api.delete('/plans/:id', route.remove, ({ actor, params }) =>
-    plans.remove(actor, params.id, requireNoMerchants),
-  );
-};
+export const planRoutes = serve(
+  planEndpoints,
+  {
+    ...recordHandlers(PLANS),
+    list: ({ context, query }) =>
+      fetchPage(
+        recordStore(context, PLANS)
+          .all()
+          .where(matching({ active: query.active }))
+          .where(containing(query.q, 'name')),
+        { list: 'plans', direction: 'asc', by: { priceMinor: 'bigint', id: 'text' } },
+        query,
+      ),
+  },
+  { about: PLANS },
+);

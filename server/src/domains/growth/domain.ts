@@ -7,7 +7,7 @@ import { campaignResource, programmeRoutes, ruleResource, tierResource } from '.
 import { royaltyResource, royaltyRoutes } from './royalties';
 
 export const growth: Domain = {
-  routes: [leadRoutes, royaltyRoutes, fraudFlagRoutes, partnerRoutes, payoutRoutes, programmeRoutes],
+  routes: [leadRoutes, royaltyRoutes, fraudFlagRoutes, partnerRoutes, payoutRoutes, ...programmeRoutes],
   resources: [
     leadResource,
     royaltyResource,

@@ -1,9 +1,8 @@
 import {
   ACCESS,
   Email,
-  Lead,
-  LeadFields,
-  LeadQuery,
+  type Lead,
+  leadEndpoints,
   LeadSource,
   LeadStatus,
   optionalCode,
@@ -15,13 +14,13 @@ import {
 import type { Context } from '../../core/context';
 import { containing, countRows, matching } from '../../core/db/expressions';
 import { fetchPage } from '../../core/db/paging';
-import type { Routes } from '../../core/http/routing';
+import { serve } from '../../core/http/serve';
 import { defineResource, IngestRecord } from '../../core/ingest/resource';
-import { notify } from '../notifications/notify';
+import { recordHandlers } from '../../core/records/handlers';
 import { firstKnownAt, mergeKept } from '../../core/records/ingest';
 import type { RecordKind } from '../../core/records/kind';
-import { routeOptions } from '../../core/records/route-options';
 import { recordStore } from '../../core/records/store';
+import { notify } from '../notifications/notify';
 
 const LEADS: RecordKind<'leads', Lead> = {
   table: 'leads',
@@ -48,25 +47,22 @@ const LEADS: RecordKind<'leads', Lead> = {
 export const countNewLeads = ({ db }: Context): Promise<number> =>
   countRows(db.selectFrom('leads').where('status', '=', 'new'));
 
-export const leadRoutes: Routes = (api, context) => {
-  const leads = recordStore(context, LEADS);
-  const route = routeOptions(context.db, LEADS, Lead);
-
-  api.get('/leads', route.list(LeadQuery), ({ query }) =>
-    fetchPage(
-      leads
-        .all()
-        .where(matching({ source: query.source, status: query.status }))
-        .where(containing(query.q, 'name', 'email', 'company')),
-      { list: 'leads', direction: 'desc', by: { createdAt: 'timestamptz', id: 'text' } },
-      query,
-    ),
-  );
-  api.get('/leads/:id', route.read, ({ params }) => leads.read(params.id));
-  api.patch('/leads/:id', route.edit(LeadFields), ({ actor, params, body }) =>
-    leads.edit(actor, params.id, body),
-  );
-};
+export const leadRoutes = serve(
+  leadEndpoints,
+  {
+    ...recordHandlers(LEADS),
+    list: ({ context, query }) =>
+      fetchPage(
+        recordStore(context, LEADS)
+          .all()
+          .where(matching({ source: query.source, status: query.status }))
+          .where(containing(query.q, 'name', 'email', 'company')),
+        { list: 'leads', direction: 'desc', by: { createdAt: 'timestamptz', id: 'text' } },
+        query,
+      ),
+  },
+  { about: LEADS },
+);
 
 const HEADLINES: Record<Lead['source'], string> = {
   demo: 'New demo request',

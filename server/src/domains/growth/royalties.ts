@@ -1,61 +1,48 @@
 import {
-  ACCESS,
   Currency,
   MAX_AMOUNT_MINOR,
   optionalText,
-  pageOf,
   RecordId,
-  RoyaltyFilters,
-  RoyaltyLine,
+  royaltyEndpoints,
+  type RoyaltyFilters,
   RoyaltyPeriod,
-  RoyaltyQuery,
-  RoyaltySummary,
   wholeNumber,
 } from '@payments-admin/contract';
 import { sql } from 'kysely';
 import type { z } from 'zod';
 import { matching } from '../../core/db/expressions';
 import { fetchPage } from '../../core/db/paging';
-import type { Routes } from '../../core/http/routing';
+import type { Db } from '../../core/db/tables';
+import { serve } from '../../core/http/serve';
 import { defineResource, IngestRecord } from '../../core/ingest/resource';
 import { upsertNewer } from '../../core/ingest/upsert';
 
-export const royaltyRoutes: Routes = (api, { db }) => {
-  const config = { access: ACCESS.growth };
-  const linesMatching = ({ franchiseId, period }: z.infer<typeof RoyaltyFilters>) =>
-    db.selectFrom('royalties').where(matching({ franchiseId, period }));
+const linesMatching = (db: Db, { franchiseId, period }: z.infer<typeof RoyaltyFilters>) =>
+  db.selectFrom('royalties').where(matching({ franchiseId, period }));
 
-  api.get(
-    '/royalties',
-    { config, schema: { querystring: RoyaltyQuery, response: { 200: pageOf(RoyaltyLine) } } },
-    ({ query }) =>
-      fetchPage(
-        linesMatching(query).selectAll(),
-        {
-          list: 'royalties',
-          direction: 'desc',
-          by: { period: 'text', amountMinor: 'bigint', franchiseId: 'text' },
-        },
-        query,
-      ),
-  );
-
-  api.get(
-    '/royalties/summary',
-    { config, schema: { querystring: RoyaltyFilters, response: { 200: RoyaltySummary } } },
-    async ({ query }) => {
-      const [totals, periods] = await Promise.all([
-        linesMatching(query)
-          .select(['currency', sql<number>`sum(amount_minor)`.as('amountMinor')])
-          .groupBy('currency')
-          .orderBy('currency')
-          .execute(),
-        db.selectFrom('royalties').select('period').distinct().orderBy('period', 'desc').execute(),
-      ]);
-      return { totals, periods: periods.map(({ period }) => period) };
-    },
-  );
-};
+export const royaltyRoutes = serve(royaltyEndpoints, {
+  list: ({ db, query }) =>
+    fetchPage(
+      linesMatching(db, query).selectAll(),
+      {
+        list: 'royalties',
+        direction: 'desc',
+        by: { period: 'text', amountMinor: 'bigint', franchiseId: 'text' },
+      },
+      query,
+    ),
+  async summarise({ db, query }) {
+    const [totals, periods] = await Promise.all([
+      linesMatching(db, query)
+        .select(['currency', sql<number>`sum(amount_minor)`.as('amountMinor')])
+        .groupBy('currency')
+        .orderBy('currency')
+        .execute(),
+      db.selectFrom('royalties').select('period').distinct().orderBy('period', 'desc').execute(),
+    ]);
+    return { totals, periods: periods.map(({ period }) => period) };
+  },
+});
 
 export const royaltyResource = defineResource({
   name: 'royalties',

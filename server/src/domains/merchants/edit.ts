@@ -5,16 +5,17 @@ import {
   PHONE_PROBLEM,
   readPhone,
 } from '@payments-admin/contract';
-import type { Actor } from '../../core/sessions/sessions';
 import type { Context } from '../../core/context';
-import { changesBetween, requireVersion } from '../../core/db/edits';
+import { createOnce } from '../../core/db/create-once';
+import { requireVersion } from '../../core/db/edits';
 import { transact } from '../../core/db/transact';
-import { invalidField, Refusal } from '../../core/refusal';
-import { reindexMerchants } from './search/reindex';
+import { invalidField } from '../../core/refusal';
+import type { Actor } from '../../core/sessions/sessions';
 import { followMerchantPlan } from '../billing/subscriptions/change';
 import { requireActivePlan } from '../billing/subscriptions/offers';
 import { announceMerchant, auditMerchant, saveMerchant } from './changes';
 import { lockMerchant, readMerchant } from './read';
+import { reindexMerchants } from './search/reindex';
 
 function toE164(phone: string, country: string): string {
   const number = readPhone(phone, country);
@@ -22,7 +23,6 @@ function toE164(phone: string, country: string): string {
   return number;
 }
 
-/** The app chooses the id, so a request that is sent twice makes one merchant. */
 export function createMerchant(
   context: Context,
   actor: Actor,
@@ -30,31 +30,15 @@ export function createMerchant(
   form: NewMerchant,
 ): Promise<MerchantDetail> {
   const values = { ...form, phone: toE164(form.phone, form.country), planId: form.planId ?? null };
-  const now = context.clock.now();
+  const now = context.clock.now().toISOString();
 
   return transact(context.db, async (tx) => {
     // A repeat is answered even if its plan has been withdrawn since.
     const isRepeat = await tx.selectFrom('merchants').select('id').where('id', '=', id).executeTakeFirst();
     if (values.planId && !isRepeat) await requireActivePlan(tx, values.planId);
-    const created = await tx
-      .insertInto('merchants')
-      .values({
-        id,
-        ...values,
-        status: 'draft',
-        kycStatus: 'not_started',
-        createdAt: now,
-        stepChangedAt: now,
-      })
-      .onConflict((conflict) => conflict.column('id').doNothing())
-      .returning('id')
-      .executeTakeFirst();
-
-    if (!created) {
-      const existing = await readMerchant(tx, id);
-      if (Object.keys(changesBetween(existing, values)).length === 0) return existing;
-      throw new Refusal('conflict', 'A merchant with this ID already exists, with other details');
-    }
+    const stamps = { status: 'draft', kycStatus: 'not_started', createdAt: now, stepChangedAt: now } as const;
+    if (!(await createOnce(tx, { table: 'merchants', noun: 'merchant' }, { id, ...values }, stamps)))
+      return readMerchant(tx, id);
     await reindexMerchants(tx, [id]);
     await auditMerchant(context, tx, actor, { action: 'merchant.create', targetId: id });
     return announceMerchant(context, tx, id);

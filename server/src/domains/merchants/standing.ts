@@ -4,14 +4,17 @@ import {
   type MerchantDetail,
   type PublishBlocker,
   publishBlockers,
+  type PublishRequest,
   type StandingChange,
   standingChangesFor,
+  type StandingRequest,
 } from '@payments-admin/contract';
-import type { Actor } from '../../core/sessions/sessions';
 import type { Context } from '../../core/context';
+import { changesBetween, requireVersion } from '../../core/db/edits';
 import type { Row, Tx } from '../../core/db/tables';
 import { transact } from '../../core/db/transact';
 import { Refusal } from '../../core/refusal';
+import type { Actor } from '../../core/sessions/sessions';
 import { announceMerchant, auditMerchant, saveMerchant } from './changes';
 import { lockMerchant, readMerchant } from './read';
 
@@ -43,7 +46,12 @@ export async function unpublish(
   const keptUnpublished = merchant.keptUnpublished || admin !== null;
   await saveMerchant(context, tx, merchant, { ...alongside, published: false, keptUnpublished });
   if (merchant.published) {
-    await auditMerchant(context, tx, admin, { action: 'merchant.unpublish', targetId: merchant.id, reason });
+    await auditMerchant(context, tx, admin, {
+      action: 'merchant.unpublish',
+      targetId: merchant.id,
+      reason,
+      changes: changesBetween(merchant, { published: false }),
+    });
   }
 }
 
@@ -51,17 +59,23 @@ export function setPublished(
   context: Context,
   actor: Actor,
   id: string,
-  { published, reason }: { published: boolean; reason: string | null },
+  { published, reason = null, version }: PublishRequest,
 ): Promise<MerchantDetail> {
   return transact(context.db, async (tx) => {
     const current = await lockMerchant(tx, id);
     const merchant = await readMerchant(tx, id);
     if (published) requirePublishable(merchant);
     if (published === current.published) return merchant;
+    requireVersion(current, version);
 
     if (published) {
       await saveMerchant(context, tx, current, { published, keptUnpublished: false, status: 'active' });
-      await auditMerchant(context, tx, actor, { action: 'merchant.publish', targetId: id, reason });
+      await auditMerchant(context, tx, actor, {
+        action: 'merchant.publish',
+        targetId: id,
+        reason,
+        changes: changesBetween(current, { published }),
+      });
     } else {
       await unpublish(context, tx, actor, current, { reason });
     }
@@ -80,13 +94,14 @@ export function changeStanding(
   actor: Actor,
   id: string,
   change: StandingChange,
-  reason: string,
+  { reason, version }: StandingRequest,
 ): Promise<MerchantDetail> {
   return transact(context.db, async (tx) => {
     const current = await lockMerchant(tx, id);
     if (!standingChangesFor(current.status).includes(change)) {
       throw new Refusal('conflict', `Cannot ${change} this merchant: it is ${current.status}`);
     }
+    requireVersion(current, version);
 
     const inService = statusInService(current);
     const status = ({ suspend: 'suspended', close: 'closed', reinstate: inService } as const)[change];

@@ -1,9 +1,10 @@
-import type { AdminNotification, AdminUser, NotificationPage, PageQuery } from '@payments-admin/contract';
+import type { AdminUser, NotificationPage, PageQuery } from '@payments-admin/contract';
 import { sql } from 'kysely';
 import type { Context } from '../../core/context';
 import { countRows, isAnyOf, matching } from '../../core/db/expressions';
 import { fetchPage } from '../../core/db/paging';
 import type { Db } from '../../core/db/tables';
+import type { EventLoader } from '../../core/events/announce';
 import { notFound } from '../../core/refusal';
 import { DAY, secondsBefore } from '../../core/time';
 
@@ -33,13 +34,19 @@ export async function listNotifications(
   return { ...page, unreadCount: await countRows(unreadBy(db, admin)) };
 }
 
-/** Notifications that were just made, so that nobody has read them. The caller checks their audience. */
-export const findNewNotifications = (db: Db, ids: string[]): Promise<AdminNotification[]> =>
-  db
+/** Notifications that were just made, so that nobody has read them. */
+export const loadNewNotifications: EventLoader = async (db, ids) => {
+  const made = await db
     .selectFrom('notifications')
     .select([...COLUMNS, sql.lit(false).as('read')])
     .where(isAnyOf('id', ids))
     .execute();
+  return made.map((notification) => ({
+    id: notification.id,
+    audience: notification.audience,
+    frame: { type: 'notification.new', notification },
+  }));
+};
 
 /** Marks one notification as read by this admin or, with no `id`, all that they may see. */
 export async function markNotificationsRead(db: Db, admin: AdminUser, id?: string): Promise<void> {

@@ -1,9 +1,9 @@
 import {
   ACCESS,
-  FundraisingDecision,
-  FundraisingQuery,
+  fundraiserEndpoints,
+  type FundraisingDecision,
   FundraisingStatus,
-  FundraisingVerification,
+  type FundraisingVerification,
   optionalCode,
   optionalText,
   RecordId,
@@ -12,13 +12,14 @@ import {
 import type { Context } from '../../core/context';
 import { countRows, matching } from '../../core/db/expressions';
 import { fetchPage } from '../../core/db/paging';
-import type { Routes } from '../../core/http/routing';
+import { serve } from '../../core/http/serve';
 import { defineResource, IngestRecord, orDefault } from '../../core/ingest/resource';
+import { recordHandlers } from '../../core/records/handlers';
 import { firstKnownAt, mergeKept } from '../../core/records/ingest';
 import type { RecordKind } from '../../core/records/kind';
-import { routeOptions } from '../../core/records/route-options';
 import { recordStore } from '../../core/records/store';
 import { Refusal } from '../../core/refusal';
+import type { Actor } from '../../core/sessions/sessions';
 
 const FUNDRAISING: RecordKind<'fundraising', FundraisingVerification> = {
   table: 'fundraising',
@@ -36,35 +37,40 @@ const FUNDRAISING: RecordKind<'fundraising', FundraisingVerification> = {
 export const countPendingFundraisers = ({ db }: Context): Promise<number> =>
   countRows(db.selectFrom('fundraising').where('status', '=', 'pending'));
 
-export const fundraisingRoutes: Routes = (api, context) => {
-  const fundraisers = recordStore(context, FUNDRAISING);
-  const route = routeOptions(context.db, FUNDRAISING, FundraisingVerification);
+function decideFundraiser(
+  context: Context,
+  actor: Actor,
+  id: string,
+  { status, reason, version }: FundraisingDecision,
+): Promise<FundraisingVerification> {
+  const note = { verb: status === 'verified' ? 'verify' : 'reject', reason, version, changes: null };
+  return recordStore(context, FUNDRAISING).change(actor, id, note, (_tx, current) => {
+    if (current.status !== 'pending')
+      throw new Refusal('already_decided', `This fundraiser is already ${current.status}`);
+    return { status, decisionReason: reason };
+  });
+}
 
-  api.get('/fundraising', route.list(FundraisingQuery), ({ query }) =>
-    fetchPage(
-      fundraisers.all().where(matching({ 'fundraising.status': query.status })),
-      {
-        list: 'fundraising',
-        direction: 'desc',
-        by: { submittedAt: 'timestamptz', 'fundraising.id': 'text' },
-      },
-      query,
-    ),
-  );
-  api.get('/fundraising/:id', route.read, ({ params }) => fundraisers.read(params.id));
-  api.patch(
-    '/fundraising/:id',
-    route.action(FundraisingDecision),
-    ({ actor, params, body: { status, reason } }) => {
-      const verb = status === 'verified' ? 'verify' : 'reject';
-      return fundraisers.change(actor, params.id, { verb, reason, changes: null }, (_tx, current) => {
-        if (current.status !== 'pending')
-          throw new Refusal('already_decided', `This fundraiser is already ${current.status}`);
-        return { status, decisionReason: reason };
-      });
-    },
-  );
-};
+export const fundraisingRoutes = serve(
+  fundraiserEndpoints,
+  {
+    ...recordHandlers(FUNDRAISING),
+    list: ({ context, query }) =>
+      fetchPage(
+        recordStore(context, FUNDRAISING)
+          .all()
+          .where(matching({ 'fundraising.status': query.status })),
+        {
+          list: 'fundraising',
+          direction: 'desc',
+          by: { submittedAt: 'timestamptz', 'fundraising.id': 'text' },
+        },
+        query,
+      ),
+    decide: ({ context, actor, params, body }) => decideFundraiser(context, actor, params.id, body),
+  },
+  { about: FUNDRAISING },
+);
 
 export const fundraisingResource = defineResource({
   name: 'fundraising',

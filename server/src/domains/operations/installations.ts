@@ -1,18 +1,18 @@
 import {
   ACCESS,
-  Installation,
-  InstallationFields,
-  InstallationQuery,
-  NewInstallation,
+  type Installation,
+  installationEndpoints,
+  type InstallationFields,
 } from '@payments-admin/contract';
-import { requireVersion } from '../../core/db/edits';
+import type { Context } from '../../core/context';
 import { matching } from '../../core/db/expressions';
 import { fetchPage } from '../../core/db/paging';
-import type { Routes } from '../../core/http/routing';
+import { serve } from '../../core/http/serve';
+import { recordHandlers } from '../../core/records/handlers';
 import type { RecordKind } from '../../core/records/kind';
-import { routeOptions } from '../../core/records/route-options';
 import { recordStore } from '../../core/records/store';
 import { Refusal } from '../../core/refusal';
+import type { Actor } from '../../core/sessions/sessions';
 
 const INSTALLATIONS: RecordKind<'installations', Installation> = {
   table: 'installations',
@@ -36,43 +36,40 @@ const INSTALLATIONS: RecordKind<'installations', Installation> = {
 
 const VERBS = { scheduled: 'update', done: 'complete', cancelled: 'cancel' };
 
-export const installationRoutes: Routes = (api, context) => {
-  const installations = recordStore(context, INSTALLATIONS);
-  const route = routeOptions(context.db, INSTALLATIONS, Installation);
-
-  api.get('/installations', route.list(InstallationQuery), ({ query }) => {
-    // A diary reads forwards, and a record of past work backwards.
-    const direction = query.status?.join() === 'scheduled' ? 'asc' : 'desc';
-    return fetchPage(
-      installations
-        .all()
-        .where(matching({ 'installations.status': query.status, technicianId: query.technicianId })),
-      {
-        list: `installations-${direction}`,
-        direction,
-        by: { scheduledAt: 'timestamptz', 'installations.id': 'text' },
-      },
-      query,
-    );
+function editInstallation(
+  context: Context,
+  actor: Actor,
+  id: string,
+  { version, ...values }: Partial<InstallationFields> & { version?: number },
+): Promise<Installation> {
+  const verb = VERBS[values.status ?? 'scheduled'];
+  return recordStore(context, INSTALLATIONS).change(actor, id, { verb, version }, (_tx, current) => {
+    if (current.status !== 'scheduled')
+      throw new Refusal('conflict', `This installation is already ${current.status}`);
+    return values;
   });
-  api.get('/installations/:id', route.read, ({ params }) => installations.read(params.id));
-  api.post('/installations', route.create(NewInstallation), ({ actor, body }) =>
-    installations.create(actor, body),
-  );
-  api.patch(
-    '/installations/:id',
-    route.edit(InstallationFields),
-    ({ actor, params, body: { version, ...values } }) =>
-      installations.change(
-        actor,
-        params.id,
-        { verb: VERBS[values.status ?? 'scheduled'] },
-        (_tx, current) => {
-          if (current.status !== 'scheduled')
-            throw new Refusal('conflict', `This installation is already ${current.status}`);
-          requireVersion(current, version);
-          return values;
+}
+
+export const installationRoutes = serve(
+  installationEndpoints,
+  {
+    ...recordHandlers(INSTALLATIONS),
+    list: ({ context, query }) => {
+      // A diary reads forwards, and a record of past work backwards.
+      const direction = query.status?.join() === 'scheduled' ? 'asc' : 'desc';
+      return fetchPage(
+        recordStore(context, INSTALLATIONS)
+          .all()
+          .where(matching({ 'installations.status': query.status, technicianId: query.technicianId })),
+        {
+          list: `installations-${direction}`,
+          direction,
+          by: { scheduledAt: 'timestamptz', 'installations.id': 'text' },
         },
-      ),
-  );
-};
+        query,
+      );
+    },
+    edit: ({ context, actor, params, body }) => editInstallation(context, actor, params.id, body),
+  },
+  { about: INSTALLATIONS },
+);

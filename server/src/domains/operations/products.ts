@@ -2,23 +2,20 @@ import {
   ACCESS,
   groupThousands,
   MAX_STOCK,
-  NewProduct,
-  Product,
+  type Product,
+  productEndpoints,
   ProductFields,
-  ProductQuery,
   RecordId,
-  StockAdjustment,
   StockCount,
 } from '@payments-admin/contract';
 import { sql } from 'kysely';
-import { requireVersion } from '../../core/db/edits';
 import { containing } from '../../core/db/expressions';
 import { fetchPage } from '../../core/db/paging';
-import type { Routes } from '../../core/http/routing';
+import { serve } from '../../core/http/serve';
 import { defineResource, IngestRecord } from '../../core/ingest/resource';
+import { recordHandlers } from '../../core/records/handlers';
 import { keepingUnique, mergeKept } from '../../core/records/ingest';
 import type { RecordKind } from '../../core/records/kind';
-import { routeOptions } from '../../core/records/route-options';
 import { recordStore } from '../../core/records/store';
 import { invalidField } from '../../core/refusal';
 
@@ -40,32 +37,32 @@ function stockAfter(stock: number, by: number): number {
   return stock + by;
 }
 
-export const productRoutes: Routes = (api, context) => {
-  const products = recordStore(context, PRODUCTS);
-  const route = routeOptions(context.db, PRODUCTS, Product);
-
-  api.get('/products', route.list(ProductQuery), ({ query }) => {
-    const found = products.all().where(containing(query.q, 'name', 'sku'));
-    return fetchPage(
-      query.low === undefined ? found : found.where('stock', query.low ? '<=' : '>', sql.ref('reorderLevel')),
-      { list: 'products', direction: 'asc', by: { name: 'text', id: 'text' } },
-      query,
-    );
-  });
-  api.get('/products/:id', route.read, ({ params }) => products.read(params.id));
-  api.post('/products', route.create(NewProduct), ({ actor, body }) => products.create(actor, body));
-  api.patch('/products/:id', route.edit(ProductFields), ({ actor, params, body }) =>
-    products.edit(actor, params.id, body),
-  );
-  api.delete('/products/:id', route.remove, ({ actor, params }) => products.remove(actor, params.id));
-  api.post('/products/:id/adjustments', route.action(StockAdjustment), ({ actor, params, body }) =>
-    products.change(actor, params.id, { verb: 'adjust', reason: body.reason }, (_tx, current) => {
-      const stock = stockAfter(current.stock, body.by);
-      requireVersion(current, body.version);
-      return { stock };
-    }),
-  );
-};
+export const productRoutes = serve(
+  productEndpoints,
+  {
+    ...recordHandlers(PRODUCTS),
+    list: ({ context, query }) => {
+      const found = recordStore(context, PRODUCTS)
+        .all()
+        .where(containing(query.q, 'name', 'sku'));
+      return fetchPage(
+        query.low === undefined
+          ? found
+          : found.where('stock', query.low ? '<=' : '>', sql.ref('reorderLevel')),
+        { list: 'products', direction: 'asc', by: { name: 'text', id: 'text' } },
+        query,
+      );
+    },
+    adjustStock: ({ context, actor, params, body: { by, ...note } }) =>
+      recordStore(context, PRODUCTS).change(
+        actor,
+        params.id,
+        { verb: 'adjust', ...note },
+        (_tx, { stock }) => ({ stock: stockAfter(stock, by) }),
+      ),
+  },
+  { about: PRODUCTS },
+);
 
 export const productResource = defineResource({
   name: 'products',

@@ -1,9 +1,9 @@
-import { ACCESS, AppRelease, ReleaseEdit, ReleaseFields, ReleaseQuery } from '@payments-admin/contract';
+import { ACCESS, type AppRelease, releaseEndpoints } from '@payments-admin/contract';
 import { matching } from '../../core/db/expressions';
 import { fetchPage } from '../../core/db/paging';
-import type { Routes } from '../../core/http/routing';
+import { serve } from '../../core/http/serve';
+import { recordHandlers } from '../../core/records/handlers';
 import type { RecordKind } from '../../core/records/kind';
-import { routeOptions } from '../../core/records/route-options';
 import { recordStore } from '../../core/records/store';
 
 const RELEASES: RecordKind<'releases', AppRelease> = {
@@ -18,24 +18,22 @@ const RELEASES: RecordKind<'releases', AppRelease> = {
   constraints: { releases_label_key: ['version', 'This platform already has this version'] },
 };
 
-export const releaseRoutes: Routes = (api, context) => {
-  const releases = recordStore(context, RELEASES);
-  const route = routeOptions(context.db, RELEASES, AppRelease);
-
-  api.get('/releases', route.list(ReleaseQuery), ({ query }) =>
-    fetchPage(
-      releases.all().where(matching({ platform: query.platform })),
-      { list: 'releases', direction: 'desc', by: { releasedAt: 'timestamptz', id: 'text' } },
-      query,
-    ),
-  );
-  api.get('/releases/:id', route.read, ({ params }) => releases.read(params.id));
-  api.post('/releases', route.create(ReleaseFields), ({ actor, body: { version, ...fields } }) =>
-    releases.create(actor, { ...fields, label: version }),
-  );
-  api.patch('/releases/:id', route.action(ReleaseEdit), ({ actor, params, body }) => {
-    const { version: label, revision: version, ...fields } = body;
-    return releases.edit(actor, params.id, { ...fields, label, version });
-  });
-  api.delete('/releases/:id', route.remove, ({ actor, params }) => releases.remove(actor, params.id));
-};
+export const releaseRoutes = serve(
+  releaseEndpoints,
+  {
+    ...recordHandlers(RELEASES),
+    list: ({ context, query }) =>
+      fetchPage(
+        recordStore(context, RELEASES)
+          .all()
+          .where(matching({ platform: query.platform })),
+        { list: 'releases', direction: 'desc', by: { releasedAt: 'timestamptz', id: 'text' } },
+        query,
+      ),
+    create: ({ context, actor, body: { version: label, ...fields } }) =>
+      recordStore(context, RELEASES).create(actor, { ...fields, label }),
+    edit: ({ context, actor, params, body: { version: label, revision: version, ...fields } }) =>
+      recordStore(context, RELEASES).edit(actor, params.id, { ...fields, label, version }),
+  },
+  { about: RELEASES },
+);

@@ -1,56 +1,29 @@
-import {
-  ACCESS,
-  EarningsPage,
-  EarningsQuery,
-  GeoQuery,
-  GeoReport,
-  MetricSnapshot,
-  PlaceMerchantPage,
-  PlaceMerchantQuery,
-  PlaceQuery,
-  PlaceTrend,
-  ReportQuery,
-} from '@payments-admin/contract';
-import type { Routes } from '../../core/http/routing';
+import { reportEndpoints } from '@payments-admin/contract';
+import { wholeList } from '../../core/db/paging';
+import { serve } from '../../core/http/serve';
+import { recentVolume } from '../merchants/profile/volume';
+import { MERCHANT } from '../merchants/routes';
 import { listEarnings } from './earnings';
 import { listPlaceMerchants, readGeoReport, readPlaceTrend } from './geo';
 import { readMetrics } from './metrics';
 
-export const metricRoutes: Routes = (api, context) => {
-  const config = { access: ACCESS.dashboard };
+const { readGeography, ...others } = reportEndpoints;
 
-  api.get(
-    '/metrics',
-    { config, schema: { querystring: ReportQuery, response: { 200: MetricSnapshot } } },
-    ({ query }) => readMetrics(context, query),
-  );
+export const metricRoutes = serve(
+  others,
+  {
+    readMetrics: ({ context, query }) => readMetrics(context, query),
+    listEarnings: ({ context, query }) => listEarnings(context, query),
+    readPlaceTrend: ({ context, query }) => readPlaceTrend(context, query),
+    listPlaceMerchants: ({ context, query }) => listPlaceMerchants(context, query),
+    listMerchantVolume: async ({ context, params }) => wholeList(await recentVolume(context, params.id)),
+  },
+  { about: MERCHANT },
+);
 
-  api.get(
-    '/earnings',
-    { config, schema: { querystring: EarningsQuery, response: { 200: EarningsPage } } },
-    ({ query }) => listEarnings(context, query),
-  );
-
-  api.get(
-    '/analytics/geo',
-    {
-      config,
-      schema: { querystring: GeoQuery, response: { 200: GeoReport } },
-      // Checking hundreds of rows against the schema would take longer than finding them.
-      serializerCompiler: () => JSON.stringify,
-    },
-    ({ query }) => readGeoReport(context, query),
-  );
-
-  api.get(
-    '/analytics/geo/trend',
-    { config, schema: { querystring: PlaceQuery, response: { 200: PlaceTrend } } },
-    ({ query }) => readPlaceTrend(context, query),
-  );
-
-  api.get(
-    '/analytics/geo/merchants',
-    { config, schema: { querystring: PlaceMerchantQuery, response: { 200: PlaceMerchantPage } } },
-    ({ query }) => listPlaceMerchants(context, query),
-  );
-};
+export const geographyRoutes = serve(
+  { readGeography },
+  { readGeography: ({ context, query }) => readGeoReport(context, query) },
+  // Checking hundreds of rows against the schema would take longer than finding them.
+  { serializerCompiler: () => JSON.stringify },
+);

@@ -12,6 +12,7 @@ import operations from './095-operations';
 import refundsAndDisputes from './110-refunds-and-disputes';
 import caseEvidence from './120-case-evidence';
 import places from './160-places';
+import writeOutcomes from './100-write-outcomes';
 
 /** Run in the order of their names, in SQL that PostgreSQL 15 has. A released one is never changed. */
 export const MIGRATIONS: Record<string, string | ((tx: Tx) => Promise<void>)> = {
@@ -28,4 +29,5 @@ export const MIGRATIONS: Record<string, string | ((tx: Tx) => Promise<void>)> = 
   '110-refunds-and-disputes': refundsAndDisputes,
   '120-case-evidence': caseEvidence,
   '160-places': places,
+  '100-write-outcomes': writeOutcomes,
 };

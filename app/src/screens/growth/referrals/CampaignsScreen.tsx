@@ -7,7 +7,7 @@ import {
   typedAmount,
 } from '@payments-admin/contract';
 import { t } from 'i18next';
-import { campaigns } from '@/api/growth/referrals.api';
+import { campaignsApi } from '@/api/growth/growth.api';
 import {
   AmountField,
   DateField,
@@ -76,7 +76,7 @@ function CampaignForm(props: RecordFormProps<Campaign>) {
   });
   const { control } = form;
   return (
-    <RecordForm thing="campaign" source={campaigns} form={form} {...props}>
+    <RecordForm thing="campaign" source={campaignsApi} form={form} {...props}>
       <TextField control={control} name="name" label={t('records.name')} />
       <AmountField
         control={control}
@@ -96,7 +96,7 @@ export function CampaignsScreen() {
     <RecordsScreen
       thing="campaign"
       icon="megaphone-outline"
-      source={campaigns}
+      source={campaignsApi}
       search={t('records.searchNames')}
       row={(campaign) => ({
         title: campaign.name,
@@ -106,7 +106,7 @@ export function CampaignsScreen() {
       })}
       Facts={CampaignFacts}
       Form={CampaignForm}
-      remove={campaigns.remove}
+      remove={campaignsApi.remove}
     />
   );
 }

@@ -1,10 +1,16 @@
 import type { FraudFlag } from '@payments-admin/contract';
 import { t } from 'i18next';
-import { fraudFlags, resolveFlag } from '@/api/growth/referrals.api';
-import { Hero, IconTile, ReasonSheet, RowGroup, StatusPill } from '@/components';
-import { useRecordWrite } from '@/hooks/useRecords';
+import { fraudFlagsApi } from '@/api/growth/growth.api';
+import { Hero, IconTile, RowGroup, StatusPill } from '@/components';
 import { formatDate, formatDay } from '@/lib/dates';
-import { Passage, type RecordAction, RecordActions, type RecordProps, RecordsScreen } from '../../records';
+import {
+  DecisionSheet,
+  Passage,
+  type RecordAction,
+  RecordActions,
+  type RecordProps,
+  RecordsScreen,
+} from '../../records';
 import { PartnerFact } from './PartnerFact';
 
 const pill = ({ resolved }: FraudFlag) => (
@@ -30,14 +36,18 @@ const FlagFacts = ({ record: flag }: RecordProps<FraudFlag>) => (
 );
 
 function FlagActions({ record: flag }: RecordProps<FraudFlag>) {
-  const resolve = useRecordWrite(fraudFlags, (reason: string) => resolveFlag(flag.id, reason));
   const label = t('referrals.flags.resolve');
   const sheet: RecordAction['sheet'] = (props) => (
-    <ReasonSheet
+    <DecisionSheet
+      thing="fraud_flag"
+      source={fraudFlagsApi}
+      record={flag}
+      write={fraudFlagsApi.resolve}
+      outcome={{ resolved: true as const }}
+      reason="required"
       message={t('referrals.flags.resolveMessage', { partner: flag.partnerName })}
       confirmLabel={label}
       savedMessage={t('referrals.flags.resolved')}
-      onConfirm={resolve}
       {...props}
     />
   );
@@ -48,7 +58,7 @@ export const FraudFlagsScreen = () => (
   <RecordsScreen
     thing="fraud_flag"
     icon="flag-outline"
-    source={fraudFlags}
+    source={fraudFlagsApi}
     chips={{
       param: 'resolved',
       initial: 'false',

@@ -1,6 +1,6 @@
 import { Email, formatBps, type Partner, PartnerFields } from '@payments-admin/contract';
 import { t } from 'i18next';
-import { partners, payouts, tiers } from '@/api/growth/referrals.api';
+import { partnersApi, payoutsApi, tiersApi } from '@/api/growth/growth.api';
 import {
   Avatar,
   Banner,
@@ -58,7 +58,7 @@ function PartnerFacts({ record: partner }: RecordProps<Partner>) {
       </RowGroup>
       <Related
         thing="payout"
-        source={payouts}
+        source={payoutsApi}
         filters={{ partnerId: partner.id }}
         row={(payout) => ({
           title: money(payout.amountMinor),
@@ -89,7 +89,7 @@ function PartnerForm(props: RecordFormProps<Partner>) {
   const form = useSchemaForm(PartnerSchema, { name, email: email ?? '', tierId });
   const { control } = form;
   return (
-    <RecordForm thing="partner" source={partners} form={form} {...props}>
+    <RecordForm thing="partner" source={partnersApi} form={form} {...props}>
       <TextField control={control} name="name" kind="name" label={t('records.name')} />
       <TextField control={control} name="email" kind="email" optional label={t('records.email')} />
       <RecordField
@@ -98,7 +98,7 @@ function PartnerForm(props: RecordFormProps<Partner>) {
         optional
         label={t('referrals.partners.tier')}
         thing="tier"
-        source={tiers}
+        source={tiersApi}
         initialName={tierName}
         describe={({ params }) => `${t('referrals.tiers.commission')} ${formatBps(params.commissionBps)}%`}
       />
@@ -112,7 +112,7 @@ export function PartnersScreen() {
     <RecordsScreen
       thing="partner"
       icon="people-outline"
-      source={partners}
+      source={partnersApi}
       search={t('referrals.partners.search')}
       row={(partner) => ({
         leading: <Avatar name={partner.name} />,

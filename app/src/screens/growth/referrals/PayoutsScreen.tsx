@@ -8,21 +8,12 @@ import {
 } from '@payments-admin/contract';
 import { t } from 'i18next';
 import { z } from 'zod';
-import { partners, payouts, settlePayout } from '@/api/growth/referrals.api';
-import {
-  AmountField,
-  Avatar,
-  ConfirmSheet,
-  Fact,
-  Hero,
-  RowGroup,
-  StatusPill,
-  useSchemaForm,
-} from '@/components';
-import { useRecordWrite } from '@/hooks/useRecords';
+import { partnersApi, payoutsApi } from '@/api/growth/growth.api';
+import { AmountField, Avatar, Fact, Hero, RowGroup, StatusPill, useSchemaForm } from '@/components';
 import { formatDate, formatDateTime } from '@/lib/dates';
 import {
   chosen,
+  DecisionSheet,
   labelled,
   type RecordAction,
   RecordActions,
@@ -57,19 +48,22 @@ function PayoutFacts({ record: payout }: RecordProps<Payout>) {
 
 function PayoutActions({ record: payout }: RecordProps<Payout>) {
   const { money } = useMoney();
-  const settle = useRecordWrite(payouts, (outcome: PayoutOutcome) => settlePayout(payout.id, outcome));
   const action = (verb: 'pay' | 'cancel', status: PayoutOutcome['status']): RecordAction => ({
     label: t(`referrals.payouts.${verb}`),
     destructive: verb === 'cancel',
     sheet: (sheet) => (
-      <ConfirmSheet
+      <DecisionSheet
+        thing="payout"
+        source={payoutsApi}
+        record={payout}
+        write={payoutsApi.settle}
+        outcome={{ status }}
         message={t(`referrals.payouts.${verb}Message`, {
           amount: money(payout.amountMinor),
           partner: payout.partnerName,
         })}
         confirmLabel={t('records.confirm')}
         savedMessage={statusName(status)}
-        onConfirm={() => settle({ status })}
         {...sheet}
       />
     ),
@@ -94,13 +88,13 @@ export function PayoutForm({ partner, ...props }: RecordFormProps<Payout> & { pa
   );
   const { control } = form;
   return (
-    <RecordForm thing="payout" source={payouts} form={form} {...props}>
+    <RecordForm thing="payout" source={payoutsApi} form={form} {...props}>
       <RecordField
         control={control}
         name="partnerId"
         label={t('referrals.partner')}
         thing="partner"
-        source={partners}
+        source={partnersApi}
         initialName={partner?.name}
         describe={({ balanceMinor }) => t('referrals.partners.balanceOf', { amount: money(balanceMinor) })}
       />
@@ -121,7 +115,7 @@ export function PayoutsScreen() {
     <RecordsScreen
       thing="payout"
       icon="cash-outline"
-      source={payouts}
+      source={payoutsApi}
       chips={{ param: 'status', options: labelled(PayoutStatus.options, statusName) }}
       row={(payout) => ({
         leading: <Avatar name={payout.partnerName} />,

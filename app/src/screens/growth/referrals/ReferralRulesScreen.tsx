@@ -7,7 +7,7 @@ import {
   typedAmount,
 } from '@payments-admin/contract';
 import { t } from 'i18next';
-import { referralRules } from '@/api/growth/referrals.api';
+import { referralRulesApi } from '@/api/growth/growth.api';
 import { AmountField, Fact, Hero, RowGroup, SelectField, TextField, useSchemaForm } from '@/components';
 import {
   labelled,
@@ -55,7 +55,7 @@ function RuleForm(props: RecordFormProps<ReferralRule>) {
   });
   const { control } = form;
   return (
-    <RecordForm thing="referral_rule" source={referralRules} form={form} {...props}>
+    <RecordForm thing="referral_rule" source={referralRulesApi} form={form} {...props}>
       <TextField control={control} name="name" label={t('records.name')} />
       <SelectField
         control={control}
@@ -86,7 +86,7 @@ export function ReferralRulesScreen() {
     <RecordsScreen
       thing="referral_rule"
       icon="git-branch-outline"
-      source={referralRules}
+      source={referralRulesApi}
       row={({ name, params }) => ({
         title: name,
         value: money(params.rewardMinor),
@@ -94,7 +94,7 @@ export function ReferralRulesScreen() {
       })}
       Facts={RuleFacts}
       Form={RuleForm}
-      remove={referralRules.remove}
+      remove={referralRulesApi.remove}
       formatChange={(field, value) => (field === 'trigger' ? triggerName(value as Trigger) : undefined)}
     />
   );

@@ -1,7 +1,7 @@
 import { formatBps, type Tier, TierFields, TierParams, TypedPercent } from '@payments-admin/contract';
 import { t } from 'i18next';
 import { z } from 'zod';
-import { partners, tiers } from '@/api/growth/referrals.api';
+import { partnersApi, tiersApi } from '@/api/growth/growth.api';
 import { Hero, TextField, useSchemaForm } from '@/components';
 import {
   RecordForm,
@@ -30,7 +30,7 @@ function TierFacts({ record: tier }: RecordProps<Tier>) {
       />
       <Related
         thing="partner"
-        source={partners}
+        source={partnersApi}
         filters={{ tierId: tier.id }}
         row={({ name, balanceMinor }) => ({ title: name, value: money(balanceMinor) })}
       />
@@ -53,7 +53,7 @@ function TierForm(props: RecordFormProps<Tier>) {
   });
   const { control } = form;
   return (
-    <RecordForm thing="tier" source={tiers} form={form} {...props}>
+    <RecordForm thing="tier" source={tiersApi} form={form} {...props}>
       <TextField control={control} name="name" label={t('records.name')} />
       <TextField
         control={control}
@@ -75,10 +75,10 @@ export const TiersScreen = () => (
   <RecordsScreen
     thing="tier"
     icon="podium-outline"
-    source={tiers}
+    source={tiersApi}
     row={(tier) => ({ title: tier.name, value: percent(tier.params.commissionBps), meta: entry(tier) })}
     Facts={TierFacts}
     Form={TierForm}
-    remove={tiers.remove}
+    remove={tiersApi.remove}
   />
 );

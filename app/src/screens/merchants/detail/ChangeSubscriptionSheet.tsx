@@ -12,12 +12,13 @@ import {
   QueryView,
   SelectField,
   SwitchRow,
+  touchedFields,
   useSchemaForm,
 } from '@/components';
 import { useAllAddOns, useAllCoupons } from '@/hooks/useAllPlans';
+import { useSeenOfMerchant } from '@/hooks/useMerchant';
 import { usePlanOptions } from '@/hooks/usePlanOptions';
-import { useChangeSubscription, useSubscription } from '@/hooks/useSubscription';
-import { useVersionGuard } from '@/hooks/useVersionGuard';
+import { useChangeSubscription } from '@/hooks/useSubscription';
 import { useSignedIn } from '@/stores/session';
 
 const Choices = SubscriptionEdit.omit({ version: true });
@@ -114,10 +115,10 @@ export function ChangeSubscriptionSheet({
   onClose(): void;
 }) {
   const { t } = useTranslation();
-  const { merchantId, planId, addOnIds, couponId } = subscription;
+  const seen = useSeenOfMerchant(subscription.merchantId, subscription);
+  const { merchantId: id, planId, addOnIds, couponId, version } = seen.record;
   const form = useSchemaForm(Choices, { planId, addOnIds, couponId });
-  const change = useChangeSubscription(merchantId);
-  const guarded = useVersionGuard(subscription.version, useSubscription(merchantId));
+  const change = useChangeSubscription();
   const field = { control: form.control, subscription };
 
   return (
@@ -126,7 +127,10 @@ export function ChangeSubscriptionSheet({
       title={t('profile.subscription.change')}
       subtitle={t('profile.subscription.changeHint')}
       savedMessage={t('profile.subscription.changed')}
-      onSubmit={(choices) => guarded((version) => change.mutateAsync({ ...choices, version }))}
+      seen={seen}
+      onSubmit={(choices) =>
+        change.mutateAsync({ ...touchedFields(form, choices, seen.record), id, version })
+      }
       onClose={onClose}
     >
       <PlanField {...field} />

@@ -21,19 +21,19 @@ import {
   RowGroup,
   Text,
   TextField,
+  touchedFields,
   useSchemaForm,
 } from '@/components';
+import { useSeenOfMerchant } from '@/hooks/useMerchant';
 import { useFees, useSetFees } from '@/hooks/useProfile';
-import { useVersionGuard } from '@/hooks/useVersionGuard';
 import { useSignedIn } from '@/stores/session';
 
 function FeeSheet({ merchant, onClose }: { merchant: Merchant; onClose(): void }) {
   const { t } = useTranslation();
   const { currency } = useSignedIn().info;
-  const query = useFees(merchant.id);
-  const fees = query.data;
-  const save = useSetFees(merchant.id);
-  const guarded = useVersionGuard(fees?.version ?? null, query);
+  const seen = useSeenOfMerchant(merchant.id, useFees(merchant.id).data ?? null);
+  const fees = seen.record;
+  const save = useSetFees();
   const form = useSchemaForm(z.object({ percentBps: TypedPercent, fixedMinor: typedAmount(currency) }), {
     percentBps: fees ? formatBps(fees.percentBps) : '',
     fixedMinor: formatDecimal(fees?.fixedMinor ?? 0, currency),
@@ -45,7 +45,14 @@ function FeeSheet({ merchant, onClose }: { merchant: Merchant; onClose(): void }
       title={t('profile.fees.title')}
       subtitle={merchant.tradingName}
       savedMessage={t('kit.saved')}
-      onSubmit={(values) => guarded((version) => save.mutateAsync({ ...values, version }))}
+      seen={seen}
+      onSubmit={(values) =>
+        save.mutateAsync({
+          ...touchedFields(form, values, fees),
+          id: merchant.id,
+          version: fees?.version ?? null,
+        })
+      }
       onClose={onClose}
     >
       <TextField

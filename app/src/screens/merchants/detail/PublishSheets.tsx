@@ -1,7 +1,7 @@
 import { type MerchantDetail, type PublishBlocker, publishBlockers } from '@payments-admin/contract';
 import { useTranslation } from 'react-i18next';
 import { Button, ConfirmSheet, MenuRow, ReasonSheet, RowGroup, Sheet, useSheet } from '@/components';
-import { usePublishMerchant } from '@/hooks/useMerchant';
+import { usePublishMerchant, useSeenOfMerchant } from '@/hooks/useMerchant';
 
 const CONDITIONS: PublishBlocker[] = ['kyc', 'charges', 'standing'];
 
@@ -12,14 +12,17 @@ interface MerchantSheetProps {
 
 export function PublishSheet({ merchant, onClose }: MerchantSheetProps) {
   const { t } = useTranslation();
-  const publish = usePublishMerchant(merchant.id);
+  const publish = usePublishMerchant();
+  const seen = useSeenOfMerchant(merchant.id, merchant);
+  const { id, version } = seen.record;
   return (
     <ConfirmSheet
       title={t('merchants.publish.question', { name: merchant.tradingName })}
       message={t('merchants.publish.effect')}
       confirmLabel={t('merchants.publish.action')}
       savedMessage={t('merchants.publish.done')}
-      onConfirm={() => publish.mutateAsync({ published: true })}
+      seen={seen}
+      onConfirm={() => publish.mutateAsync({ id, version, published: true })}
       onClose={onClose}
     />
   );
@@ -27,7 +30,9 @@ export function PublishSheet({ merchant, onClose }: MerchantSheetProps) {
 
 export function UnpublishSheet({ merchant, onClose }: MerchantSheetProps) {
   const { t } = useTranslation();
-  const publish = usePublishMerchant(merchant.id);
+  const publish = usePublishMerchant();
+  const seen = useSeenOfMerchant(merchant.id, merchant);
+  const { id, version } = seen.record;
   return (
     <ReasonSheet
       optional
@@ -35,7 +40,8 @@ export function UnpublishSheet({ merchant, onClose }: MerchantSheetProps) {
       message={t('merchants.unpublish.effect')}
       confirmLabel={t('merchants.unpublish.action')}
       savedMessage={t('merchants.unpublish.done')}
-      onConfirm={(reason) => publish.mutateAsync({ published: false, reason })}
+      seen={seen}
+      onConfirm={(reason) => publish.mutateAsync({ id, version, published: false, reason })}
       onClose={onClose}
     />
   );

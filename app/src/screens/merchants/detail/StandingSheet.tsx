@@ -1,7 +1,7 @@
 import type { Merchant, StandingChange } from '@payments-admin/contract';
 import { useTranslation } from 'react-i18next';
 import { type IconName, ReasonSheet } from '@/components';
-import { useChangeStanding } from '@/hooks/useMerchant';
+import { useChangeStanding, useSeenOfMerchant } from '@/hooks/useMerchant';
 import type { Tone } from '@/theme';
 
 export const STANDING_LOOKS: Record<StandingChange, { icon: IconName; tone: Tone }> = {
@@ -18,7 +18,9 @@ interface StandingSheetProps {
 
 export function StandingSheet({ merchant, change, onClose }: StandingSheetProps) {
   const { t } = useTranslation();
-  const changeStanding = useChangeStanding(merchant.id, change);
+  const changeStanding = useChangeStanding(change);
+  const seen = useSeenOfMerchant(merchant.id, merchant);
+  const { id, version } = seen.record;
   return (
     <ReasonSheet
       destructive={change !== 'reinstate'}
@@ -26,7 +28,8 @@ export function StandingSheet({ merchant, change, onClose }: StandingSheetProps)
       message={t(`merchants.${change}.effect`)}
       confirmLabel={t(`merchants.${change}.action`)}
       savedMessage={t(`merchants.${change}.done`)}
-      onConfirm={changeStanding.mutateAsync}
+      seen={seen}
+      onConfirm={(reason) => changeStanding.mutateAsync({ id, version, reason })}
       onClose={onClose}
     />
   );

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, EmptyState, Fact, Hero, QueryView, ReasonSheet, RowGroup, StatusPill } from '@/components';
+import { useSeenOfMerchant } from '@/hooks/useMerchant';
 import { formatPlanPrice } from '@/hooks/usePlanOptions';
 import { useCancelSubscription, useSubscription } from '@/hooks/useSubscription';
 import { formatDate } from '@/lib/dates';
@@ -47,10 +48,34 @@ function Terms({ subscription }: { subscription: Subscription }) {
   );
 }
 
+interface CancelSheetProps {
+  merchant: Merchant;
+  subscription: Subscription;
+  onClose(): void;
+}
+
+function CancelSheet({ merchant, subscription, onClose }: CancelSheetProps) {
+  const { t } = useTranslation();
+  const seen = useSeenOfMerchant(merchant.id, subscription);
+  const cancel = useCancelSubscription();
+  return (
+    <ReasonSheet
+      optional
+      destructive
+      title={t('profile.subscription.cancelQuestion', { name: merchant.tradingName })}
+      message={t('profile.subscription.cancelEffect')}
+      confirmLabel={t('profile.subscription.cancelConfirm')}
+      savedMessage={t('profile.subscription.cancelled')}
+      seen={seen}
+      onConfirm={(reason) => cancel.mutateAsync({ id: merchant.id, version: seen.record.version, reason })}
+      onClose={onClose}
+    />
+  );
+}
+
 export function SubscriptionTab({ merchant }: { merchant: Merchant }) {
   const { t } = useTranslation();
   const query = useSubscription(merchant.id);
-  const cancel = useCancelSubscription(merchant.id);
   const [open, setOpen] = useState<'change' | 'cancel' | 'email'>();
   const onClose = (): void => setOpen(undefined);
 
@@ -103,17 +128,8 @@ export function SubscriptionTab({ merchant }: { merchant: Merchant }) {
       {open === 'change' && query.data && (
         <ChangeSubscriptionSheet subscription={query.data} onClose={onClose} />
       )}
-      {open === 'cancel' && (
-        <ReasonSheet
-          optional
-          destructive
-          title={t('profile.subscription.cancelQuestion', { name: merchant.tradingName })}
-          message={t('profile.subscription.cancelEffect')}
-          confirmLabel={t('profile.subscription.cancelConfirm')}
-          savedMessage={t('profile.subscription.cancelled')}
-          onConfirm={cancel.mutateAsync}
-          onClose={onClose}
-        />
+      {open === 'cancel' && query.data && (
+        <CancelSheet merchant={merchant} subscription={query.data} onClose={onClose} />
       )}
     </>
   );

@@ -10,7 +10,6 @@ const BLANK = { legalName: '', tradingName: '', email: '', phone: '', country: '
 
 export function AddMerchantSheet({ onClose, onAdded }: { onClose(): void; onAdded(id: string): void }) {
   const { t } = useTranslation();
-  // Made as the form opens, so that saving again after a lost reply adds no second merchant.
   const [id] = useState(() => newId('mer'));
   const form = useSchemaForm(NewMerchant, BLANK);
   const create = useCreateMerchant(id);

@@ -6,13 +6,10 @@ import {
   PHONE_PROBLEM,
   readPhone,
 } from '@payments-admin/contract';
-import pickBy from 'lodash/pickBy';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { isRefusal, Refusal } from '@/api/refusal';
-import { FormSheet, useSchemaForm } from '@/components';
-import { useEditMerchant, useMerchant } from '@/hooks/useMerchant';
+import { FormSheet, touchedFields, useSchemaForm } from '@/components';
+import { useEditMerchant, useSeenOfMerchant } from '@/hooks/useMerchant';
 import { MerchantFields } from './MerchantFields';
 
 const toValues = ({ legalName, tradingName, email, phone, country, planId }: Merchant): NewMerchant => ({
@@ -35,36 +32,27 @@ const editSchema = (before: NewMerchant) =>
 
 export function EditMerchantSheet({ merchant, onClose }: { merchant: Merchant; onClose(): void }) {
   const { t } = useTranslation();
-  // The version that was on screen, not whatever a refresh has brought since.
-  const [base, setBase] = useState(merchant);
-  const before = toValues(base);
+  const seen = useSeenOfMerchant(merchant.id, merchant);
+  const before = toValues(seen.record);
   const form = useSchemaForm(editSchema(before), before);
-  const edit = useEditMerchant(base.id);
-  const { refetch } = useMerchant(base.id);
+  const edit = useEditMerchant();
 
   const save = async (values: NewMerchant): Promise<void> => {
-    const changes = pickBy(values, (value, field) => value !== before[field as keyof NewMerchant]);
-    if (Object.keys(changes).length === 0) return;
-    try {
-      await edit.mutateAsync({ ...changes, version: base.version });
-    } catch (error) {
-      const latest = isRefusal(error, 'conflict') && (await refetch()).data;
-      if (!latest || latest.version === base.version) throw error;
-      setBase(latest);
-      form.reset({ ...toValues(latest), ...changes }, { keepDefaultValues: true });
-      throw new Refusal('conflict', t('merchants.form.conflict'));
-    }
+    const touched = touchedFields(form, values, seen.record);
+    if (Object.keys(touched).length > 0)
+      await edit.mutateAsync({ ...touched, id: merchant.id, version: seen.record.version });
   };
 
   return (
     <FormSheet
       form={form}
+      seen={seen}
       title={t('merchants.form.editTitle')}
       savedMessage={t('kit.saved')}
       onSubmit={save}
       onClose={onClose}
     >
-      <MerchantFields form={form} currentPlanId={base.planId} />
+      <MerchantFields form={form} currentPlanId={before.planId} />
     </FormSheet>
   );
 }

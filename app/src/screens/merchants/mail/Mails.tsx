@@ -14,7 +14,7 @@ import {
   Text,
   useSheet,
 } from '@/components';
-import { useMails } from '@/hooks/useOutreach';
+import { useMails } from '@/hooks/useMail';
 import { formatDateTime } from '@/lib/dates';
 import type { Tone } from '@/theme';
 

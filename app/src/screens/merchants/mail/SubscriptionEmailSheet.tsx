@@ -1,7 +1,7 @@
 import { type Merchant, SubscriptionEmailRequest } from '@payments-admin/contract';
 import { useTranslation } from 'react-i18next';
 import { Banner, BlocksSkeleton, FormSheet, QueryView, SelectField, useSchemaForm } from '@/components';
-import { useSendSubscriptionEmail } from '@/hooks/useOutreach';
+import { useSendSubscriptionEmail } from '@/hooks/useMemberships';
 import { usePlanOptions } from '@/hooks/usePlanOptions';
 
 interface SubscriptionEmailSheetProps {
@@ -12,7 +12,7 @@ interface SubscriptionEmailSheetProps {
 export function SubscriptionEmailSheet({ merchant, onClose }: SubscriptionEmailSheetProps) {
   const { t } = useTranslation();
   const { plans, planOptions } = usePlanOptions(merchant.planId);
-  const send = useSendSubscriptionEmail(merchant.id);
+  const send = useSendSubscriptionEmail();
   const form = useSchemaForm(SubscriptionEmailRequest, { planId: merchant.planId ?? undefined });
 
   return (
@@ -24,7 +24,7 @@ export function SubscriptionEmailSheet({ merchant, onClose }: SubscriptionEmailS
       busyLabel={t('profile.link.sending')}
       savedMessage={t('profile.email.queued')}
       requireValid={planOptions.length === 0}
-      onSubmit={({ planId }) => send.mutateAsync(planId)}
+      onSubmit={({ planId }) => send.mutateAsync({ id: merchant.id, planId })}
       onClose={onClose}
     >
       <QueryView quiet query={plans} skeleton={<BlocksSkeleton heights={[72]} />}>

@@ -2,7 +2,7 @@ import { formatMoney } from '@payments-admin/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconTile, Labelled, QueryView, RowCard, RowsSkeleton, ShowMore, StatusPill } from '@/components';
-import { usePaymentLinks } from '@/hooks/useOutreach';
+import { usePaymentLinks } from '@/hooks/useMail';
 import { formatDateTime } from '@/lib/dates';
 import { PaymentLinkSheet } from './PaymentLinkSheet';
 

@@ -3,8 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { AmountField, FormSheet, TextField, useSchemaForm } from '@/components';
-import { useSendPaymentLink } from '@/hooks/useOutreach';
-import { newId } from '@/lib/ids';
+import { useSendPaymentLink } from '@/hooks/useMail';
 import { useSignedIn } from '@/stores/session';
 import { PaymentLinkSheet } from './PaymentLinkSheet';
 
@@ -12,9 +11,8 @@ import { PaymentLinkSheet } from './PaymentLinkSheet';
 export function SendPaymentLink({ merchant, onClose }: { merchant: Merchant; onClose(): void }) {
   const { t } = useTranslation();
   const { currency } = useSignedIn().info;
-  const [id] = useState(() => newId('link'));
   const [isFormGone, setFormGone] = useState(false);
-  const send = useSendPaymentLink(merchant.id);
+  const send = useSendPaymentLink();
   const form = useSchemaForm(
     z.object({
       amountMinor: typedAmount(currency).pipe(AmountMinor),
@@ -31,7 +29,7 @@ export function SendPaymentLink({ merchant, onClose }: { merchant: Merchant; onC
       subtitle={t('profile.link.to', { email: merchant.email })}
       submitLabel={t('profile.link.send')}
       busyLabel={t('profile.link.sending')}
-      onSubmit={(values) => send.mutateAsync({ id, currency, ...values })}
+      onSubmit={(values) => send.mutateAsync({ id: merchant.id, currency, ...values })}
       onClose={send.data ? () => setFormGone(true) : onClose}
     >
       <AmountField

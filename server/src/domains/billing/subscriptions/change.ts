@@ -1,13 +1,13 @@
-import type { Subscription, SubscriptionEdit } from '@payments-admin/contract';
-import type { Actor } from '../../../core/sessions/sessions';
+import type { Subscription, SubscriptionCancellation, SubscriptionEdit } from '@payments-admin/contract';
 import type { Context } from '../../../core/context';
 import { requireVersion, saveEdit } from '../../../core/db/edits';
 import type { Row, Tx } from '../../../core/db/tables';
 import { transact } from '../../../core/db/transact';
-import { announceMerchant, auditMerchant, saveMerchant } from '../../merchants/changes';
-import { lockMerchant } from '../../merchants/read';
 import { tellPlatform } from '../../../core/platform/commands';
 import { notFound, Refusal } from '../../../core/refusal';
+import type { Actor } from '../../../core/sessions/sessions';
+import { announceMerchant, auditMerchant, saveMerchant } from '../../merchants/changes';
+import { lockMerchant } from '../../merchants/read';
 import { requireActiveAddOns, requireActivePlan, requireUsableCoupon } from './offers';
 import { selectSubscription } from './read';
 
@@ -77,14 +77,13 @@ export const cancelSubscription = (
   context: Context,
   actor: Actor,
   merchantId: string,
-  reason: string | null,
+  { reason, version }: SubscriptionCancellation,
 ): Promise<Subscription> =>
-  transact(context.db, async (tx) =>
-    saveSubscription(context, tx, actor, await lockRunning(tx, merchantId), {
-      values: { status: 'cancelled' },
-      reason,
-    }),
-  );
+  transact(context.db, async (tx) => {
+    const current = await lockRunning(tx, merchantId);
+    requireVersion(current, version);
+    return saveSubscription(context, tx, actor, current, { values: { status: 'cancelled' }, reason });
+  });
 
 /** Moves a running subscription to the plan just set on its merchant, so that the two agree. */
 export async function followMerchantPlan(

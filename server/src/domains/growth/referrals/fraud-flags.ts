@@ -1,8 +1,8 @@
 import {
   ACCESS,
-  FlagResolution,
-  FraudFlag,
-  FraudFlagQuery,
+  type FlagResolution,
+  type FraudFlag,
+  fraudFlagEndpoints,
   Reason,
   RecordId,
   TimestampInput,
@@ -11,13 +11,14 @@ import { z } from 'zod';
 import type { Context } from '../../../core/context';
 import { countRows, matching } from '../../../core/db/expressions';
 import { fetchPage } from '../../../core/db/paging';
-import type { Routes } from '../../../core/http/routing';
+import { serve } from '../../../core/http/serve';
 import { defineResource, IngestRecord, orDefault } from '../../../core/ingest/resource';
+import { recordHandlers } from '../../../core/records/handlers';
 import { firstKnownAt, mergeKept } from '../../../core/records/ingest';
 import type { RecordKind } from '../../../core/records/kind';
-import { routeOptions } from '../../../core/records/route-options';
 import { recordStore } from '../../../core/records/store';
 import { Refusal } from '../../../core/refusal';
+import type { Actor } from '../../../core/sessions/sessions';
 
 const FRAUD_FLAGS: RecordKind<'fraudFlags', FraudFlag> = {
   table: 'fraudFlags',
@@ -35,25 +36,35 @@ const FRAUD_FLAGS: RecordKind<'fraudFlags', FraudFlag> = {
 export const countOpenFlags = ({ db }: Context): Promise<number> =>
   countRows(db.selectFrom('fraudFlags').where('resolved', '=', false));
 
-export const fraudFlagRoutes: Routes = (api, context) => {
-  const flags = recordStore(context, FRAUD_FLAGS);
-  const route = routeOptions(context.db, FRAUD_FLAGS, FraudFlag);
+function resolveFlag(
+  context: Context,
+  actor: Actor,
+  id: string,
+  { reason, version }: FlagResolution,
+): Promise<FraudFlag> {
+  const note = { verb: 'resolve', reason, version, changes: null };
+  return recordStore(context, FRAUD_FLAGS).change(actor, id, note, (_tx, current) => {
+    if (current.resolved) throw new Refusal('already_decided', 'This flag is already resolved');
+    return { resolved: true, resolution: reason };
+  });
+}
 
-  api.get('/fraud-flags', route.list(FraudFlagQuery), ({ query }) =>
-    fetchPage(
-      flags.all().where(matching({ partnerId: query.partnerId, resolved: query.resolved })),
-      { list: 'fraud-flags', direction: 'desc', by: { createdAt: 'timestamptz', 'fraudFlags.id': 'text' } },
-      query,
-    ),
-  );
-  api.get('/fraud-flags/:id', route.read, ({ params }) => flags.read(params.id));
-  api.patch('/fraud-flags/:id', route.action(FlagResolution), ({ actor, params, body: { reason } }) =>
-    flags.change(actor, params.id, { verb: 'resolve', reason, changes: null }, (_tx, current) => {
-      if (current.resolved) throw new Refusal('already_decided', 'This flag is already resolved');
-      return { resolved: true, resolution: reason };
-    }),
-  );
-};
+export const fraudFlagRoutes = serve(
+  fraudFlagEndpoints,
+  {
+    ...recordHandlers(FRAUD_FLAGS),
+    list: ({ context, query }) =>
+      fetchPage(
+        recordStore(context, FRAUD_FLAGS)
+          .all()
+          .where(matching({ partnerId: query.partnerId, resolved: query.resolved })),
+        { list: 'fraud-flags', direction: 'desc', by: { createdAt: 'timestamptz', 'fraudFlags.id': 'text' } },
+        query,
+      ),
+    resolve: ({ context, actor, params, body }) => resolveFlag(context, actor, params.id, body),
+  },
+  { about: FRAUD_FLAGS },
+);
 
 export const fraudFlagResource = defineResource({
   name: 'fraud-flags',

@@ -1,12 +1,19 @@
-import { ACCESS, Partner, PartnerFields, PartnerQuery, PriceMinor, RecordId } from '@payments-admin/contract';
+import {
+  ACCESS,
+  type Partner,
+  partnerEndpoints,
+  PartnerFields,
+  PriceMinor,
+  RecordId,
+} from '@payments-admin/contract';
 import { sql } from 'kysely';
 import { containing, matching } from '../../../core/db/expressions';
 import { fetchPage } from '../../../core/db/paging';
-import type { Routes } from '../../../core/http/routing';
+import { serve } from '../../../core/http/serve';
 import { defineResource, IngestRecord } from '../../../core/ingest/resource';
+import { recordHandlers } from '../../../core/records/handlers';
 import { mergeKept } from '../../../core/records/ingest';
 import type { RecordKind } from '../../../core/records/kind';
-import { routeOptions } from '../../../core/records/route-options';
 import { recordStore } from '../../../core/records/store';
 
 const balanceMinor = sql<number>`partners.earned_minor - (
@@ -35,26 +42,22 @@ export const PARTNERS: RecordKind<'partners', Partner> = {
   constraints: { partners_tier_id_fkey: ['tierId', 'No such tier'] },
 };
 
-export const partnerRoutes: Routes = (api, context) => {
-  const partners = recordStore(context, PARTNERS);
-  const route = routeOptions(context.db, PARTNERS, Partner);
-
-  api.get('/partners', route.list(PartnerQuery), ({ query }) =>
-    fetchPage(
-      partners
-        .all()
-        .where(matching({ tierId: query.tierId }))
-        .where(containing(query.q, 'partners.name', 'email')),
-      { list: 'partners', direction: 'asc', by: { 'partners.name': 'text', 'partners.id': 'text' } },
-      query,
-    ),
-  );
-  api.get('/partners/:id', route.read, ({ params }) => partners.read(params.id));
-  api.post('/partners', route.create(PartnerFields), ({ actor, body }) => partners.create(actor, body));
-  api.patch('/partners/:id', route.edit(PartnerFields), ({ actor, params, body }) =>
-    partners.edit(actor, params.id, body),
-  );
-};
+export const partnerRoutes = serve(
+  partnerEndpoints,
+  {
+    ...recordHandlers(PARTNERS),
+    list: ({ context, query }) =>
+      fetchPage(
+        recordStore(context, PARTNERS)
+          .all()
+          .where(matching({ tierId: query.tierId }))
+          .where(containing(query.q, 'partners.name', 'email')),
+        { list: 'partners', direction: 'asc', by: { 'partners.name': 'text', 'partners.id': 'text' } },
+        query,
+      ),
+  },
+  { about: PARTNERS },
+);
 
 export const partnerResource = defineResource({
   name: 'partners',

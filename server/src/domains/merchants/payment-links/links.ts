@@ -1,14 +1,14 @@
 import { formatMoney, type PaymentLink, type PaymentLinkRequest } from '@payments-admin/contract';
-import type { Actor } from '../../../core/sessions/sessions';
 import type { Context } from '../../../core/context';
-import { changesBetween } from '../../../core/db/edits';
+import { createOnce } from '../../../core/db/create-once';
 import type { Db } from '../../../core/db/tables';
 import { transact } from '../../../core/db/transact';
+import { newId } from '../../../core/ids';
 import type { Job } from '../../../core/jobs/queue';
 import { type Letter, queueMail } from '../../../core/mail/outbox';
+import type { Actor } from '../../../core/sessions/sessions';
 import { auditMerchant } from '../changes';
 import { readMerchant } from '../read';
-import { Refusal } from '../../../core/refusal';
 
 // Leaves the first attempt to the request, which waits five seconds for the platform.
 const CHASE_AFTER_SECONDS = 6;
@@ -46,37 +46,32 @@ export const chasePaymentLink: Job<{ linkId: string }> = {
   },
 };
 
-/** If the platform does not answer at once, the link has no `url` yet and a job keeps asking. */
-export async function sendPaymentLink(
+export function recordPaymentLink(
   context: Context,
   actor: Actor,
   merchantId: string,
-  { id, currency = context.settings.currency, ...request }: PaymentLinkRequest,
+  { id = newId('link'), currency = context.settings.currency, ...request }: PaymentLinkRequest,
 ): Promise<PaymentLink> {
   const details = { ...request, currency };
+  const stamps = { createdAt: context.clock.now().toISOString() };
 
-  await transact(context.db, async (tx) => {
-    const created = await tx
-      .insertInto('paymentLinks')
-      .values({ id, merchantId, ...details, createdAt: context.clock.now() })
-      .onConflict((conflict) => conflict.column('id').doNothing())
-      .returning('id')
-      .executeTakeFirst();
-    if (created) {
+  return transact(context.db, async (tx) => {
+    if (
+      await createOnce(tx, { table: 'paymentLinks', noun: 'link' }, { id, merchantId, ...details }, stamps)
+    ) {
       await auditMerchant(context, tx, actor, {
         action: 'payment_link.create',
         targetId: merchantId,
         details,
       });
-      return context.jobs.enqueue(tx, chasePaymentLink, { linkId: id }, CHASE_AFTER_SECONDS);
+      await context.jobs.enqueue(tx, chasePaymentLink, { linkId: id }, CHASE_AFTER_SECONDS);
     }
-
-    const existing = await selectLink(tx, id).executeTakeFirstOrThrow();
-    if (Object.keys(changesBetween(existing, { merchantId, ...details })).length > 0) {
-      throw new Refusal('conflict', 'This link was already made, with other details. Start a new one.');
-    }
+    return selectLink(tx, id).executeTakeFirstOrThrow();
   });
+}
 
+/** If the platform does not answer at once, the link has no `url` yet and a job keeps asking. */
+export async function tryToCompleteLink(context: Context, { id }: PaymentLink): Promise<PaymentLink> {
   await completeLink(context, id).catch((err: unknown) =>
     context.log.warn({ err, linkId: id }, 'payment link is still unanswered'),
   );

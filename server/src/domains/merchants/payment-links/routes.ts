@@ -1,29 +1,22 @@
-import { IdParams, pageOf, PageQuery, PaymentLink, PaymentLinkRequest } from '@payments-admin/contract';
+import { paymentLinkEndpoints } from '@payments-admin/contract';
 import { fetchPage } from '../../../core/db/paging';
-import type { Routes } from '../../../core/http/routing';
-import { partOfMerchant } from '../routes';
-import { sendPaymentLink } from './links';
+import { serve } from '../../../core/http/serve';
+import { MERCHANT } from '../routes';
+import { recordPaymentLink, tryToCompleteLink } from './links';
 
-export const paymentLinkRoutes: Routes = (api, context) => {
-  const options = partOfMerchant(context.db);
-
-  api.post(
-    '/merchants/:id/payment-links',
-    { ...options, schema: { params: IdParams, body: PaymentLinkRequest, response: { 200: PaymentLink } } },
-    ({ actor, params, body }) => sendPaymentLink(context, actor, params.id, body),
-  );
-
-  api.get(
-    '/merchants/:id/payment-links',
-    {
-      ...options,
-      schema: { params: IdParams, querystring: PageQuery, response: { 200: pageOf(PaymentLink) } },
-    },
-    ({ params, query }) =>
+export const paymentLinkRoutes = serve(
+  paymentLinkEndpoints,
+  {
+    list: ({ db, params, query }) =>
       fetchPage(
-        context.db.selectFrom('paymentLinks').selectAll().where('merchantId', '=', params.id),
+        db.selectFrom('paymentLinks').selectAll().where('merchantId', '=', params.id),
         { list: 'payment-links', direction: 'desc', by: { createdAt: 'timestamptz', id: 'text' } },
         query,
       ),
-  );
-};
+    send: {
+      record: ({ context, actor, params, body }) => recordPaymentLink(context, actor, params.id, body),
+      finish: tryToCompleteLink,
+    },
+  },
+  { about: MERCHANT },
+);

@@ -1,11 +1,12 @@
 import type { FeeEdit, FeeSchedule } from '@payments-admin/contract';
-import type { Actor } from '../../../core/sessions/sessions';
 import type { Context } from '../../../core/context';
 import { type Changes, changesBetween, requireVersion, saveEdit } from '../../../core/db/edits';
 import type { Db, Tx } from '../../../core/db/tables';
 import { transact } from '../../../core/db/transact';
-import { auditMerchant } from '../changes';
 import { tellPlatform } from '../../../core/platform/commands';
+import { invalidField } from '../../../core/refusal';
+import type { Actor } from '../../../core/sessions/sessions';
+import { auditMerchant } from '../changes';
 
 export const selectFees = (db: Db, merchantId: string) =>
   db
@@ -19,18 +20,28 @@ async function storeFees(
   { version, ...values }: FeeEdit,
   at: Date,
 ): Promise<Changes | null> {
-  const created = await tx
-    .insertInto('feeSchedules')
-    .values({ merchantId, ...values, editedAt: JSON.stringify({ percentBps: at, fixedMinor: at }) })
-    .onConflict((conflict) => conflict.column('merchantId').doNothing())
-    .returning('merchantId')
-    .executeTakeFirst();
-  if (created) return changesBetween<object>({ percentBps: null, fixedMinor: null }, values);
+  const { percentBps, fixedMinor } = values;
+  if (percentBps !== undefined && fixedMinor !== undefined) {
+    const created = await tx
+      .insertInto('feeSchedules')
+      .values({
+        merchantId,
+        percentBps,
+        fixedMinor,
+        editedAt: JSON.stringify({ percentBps: at, fixedMinor: at }),
+      })
+      .onConflict((conflict) => conflict.column('merchantId').doNothing())
+      .returning('merchantId')
+      .executeTakeFirst();
+    if (created) return changesBetween<object>({ percentBps: null, fixedMinor: null }, values);
+  }
 
   const current = await selectFees(tx, merchantId)
     .select(['editedAt', 'updatedAt'])
     .forUpdate()
-    .executeTakeFirstOrThrow();
+    .executeTakeFirstOrThrow(() =>
+      invalidField(percentBps === undefined ? 'percentBps' : 'fixedMinor', 'Required'),
+    );
   // An admin who saw no fees has not seen these.
   requireVersion(current, version ?? 0);
   return saveEdit(tx, { table: 'feeSchedules', key: ['merchantId'], current, values, at });

@@ -1,42 +1,24 @@
-import {
-  ACCESS,
-  anyOf,
-  FoundMerchantOption,
-  isAllowed,
-  MerchantOptionQuery,
-  MerchantPage,
-  MerchantQuery,
-  pageOf,
-} from '@payments-admin/contract';
-import type { Routes } from '../../../core/http/routing';
+import { ACCESS, anyOf, isAllowed, MerchantQuery, searchEndpoints } from '@payments-admin/contract';
+import { serve } from '../../../core/http/serve';
 import { CountryInput } from '../../places/countries';
 import { browseMerchants } from './browse';
 import { searchAndCount, searchMerchants } from './search';
 
-export const searchRoutes: Routes = (api, { db }) => {
-  api.get(
-    '/merchants',
-    {
-      config: { access: ACCESS.merchants },
-      schema: {
-        querystring: MerchantQuery.extend({ country: anyOf(CountryInput) }),
-        response: { 200: MerchantPage },
-      },
-    },
-    ({ query: { q, cursor, limit, ...filters } }) => {
+// Only the server carries the data to read a country by its name.
+const listMerchants = {
+  ...searchEndpoints.listMerchants,
+  query: MerchantQuery.extend({ country: anyOf(CountryInput) }),
+};
+
+export const searchRoutes = serve(
+  { ...searchEndpoints, listMerchants },
+  {
+    listMerchants({ db, query: { q, cursor, limit, ...filters } }) {
       if (!q?.trim()) return browseMerchants(db, filters, { cursor, limit });
       const search = cursor === undefined ? searchAndCount : searchMerchants;
       return search(db, { q, filters, scope: 'everything', cursor, limit });
     },
-  );
-
-  api.get(
-    '/merchant-options',
-    {
-      config: { access: ACCESS.pickMerchant },
-      schema: { querystring: MerchantOptionQuery, response: { 200: pageOf(FoundMerchantOption) } },
-    },
-    async ({ actor, query: { q, ...page } }) => {
+    async listOptions({ db, actor, query: { q, ...page } }) {
       const scope = isAllowed(actor.permissions, ACCESS.merchants) ? 'everything' : 'names';
       const { items, nextCursor } = await (q?.trim()
         ? searchMerchants(db, { q, filters: {}, scope, ...page })
@@ -49,5 +31,5 @@ export const searchRoutes: Routes = (api, { db }) => {
       }));
       return { items: options, nextCursor };
     },
-  );
-};
+  },
+);

@@ -1,5 +1,6 @@
 import type { Message, Page, ServerFrame } from '@payments-admin/contract';
-import type { InfiniteData } from '@tanstack/react-query';
+import { focusManager, type InfiniteData } from '@tanstack/react-query';
+import { conversationsApi } from '@/api/inbox/inbox.api';
 import { showToast } from '@/components/Toast';
 import type { Unsent } from '@/stores/outbox';
 import type { DeviceSession } from '@/stores/session';
@@ -7,20 +8,12 @@ import { reportCrash } from './crash-reports';
 import { sendOutbox } from './outbox';
 import { storeOutbox } from './outbox-storage';
 import { pushService } from './push';
-import { queryClient } from './query-cache';
-import { startRereads } from './rereads';
+import { pagesKeyOf, queryClient } from './query-cache';
+import { rereadTopics } from './rereads';
 import { endSession } from './session';
 import { keepSocket } from './socket';
 
-/** The reads that each frame outdates. After a break, anything may have been missed. */
-const OUTDATES: Partial<Record<ServerFrame['type'], string[]>> = {
-  ready: ['inbox', 'notifications', 'actions'],
-  resync: ['inbox', 'notifications', 'actions'],
-  ack: ['inbox'],
-  'message.new': ['inbox', 'actions'],
-  'message.read': ['inbox', 'actions'],
-  'notification.new': ['notifications', 'actions'],
-};
+const CLOCK_MS = 30_000;
 
 /** Moves a message from the outbox to its thread at once, so that it never blinks out of view. */
 function addToThread({ user }: DeviceSession, { conversationId, body, clientId }: Unsent, id: string): void {
@@ -34,7 +27,7 @@ function addToThread({ user }: DeviceSession, { conversationId, body, clientId }
     state: 'sent',
     sentAt: new Date().toISOString(),
   };
-  const queryKey = ['inbox', 'messages', conversationId];
+  const queryKey = pagesKeyOf(conversationsApi.listMessages, { id: conversationId });
   // A read that is under way may lack it.
   void queryClient.cancelQueries({ queryKey });
   queryClient.setQueryData<InfiniteData<Page<Message>>>(queryKey, (thread) => {
@@ -47,9 +40,18 @@ function addToThread({ user }: DeviceSession, { conversationId, body, clientId }
   });
 }
 
-/** Keeps the inbox and notifications live, and the outbox moving. Returns a function that stops it. */
-export function watchLiveEvents(session: DeviceSession): () => void {
-  const rereads = startRereads();
+function followFrame(frame: ServerFrame): void {
+  // A hidden app reads everything again when it returns.
+  if (!focusManager.isFocused()) return;
+  if (frame.type === 'ready' || frame.type === 'resync') rereadTopics();
+  if (frame.type === 'changed') rereadTopics(frame.topics);
+  // A chat cannot wait out the pause between a busy topic's frames.
+  if (['ack', 'message.new', 'message.read'].includes(frame.type)) rereadTopics(['inbox']);
+}
+
+/** Keeps the screens fresh and the outbox moving. Returns a function that stops it. */
+export function watchEvents(session: DeviceSession): () => void {
+  const clock = setInterval(() => focusManager.isFocused() && rereadTopics(['clock']), CLOCK_MS);
   const stopStoring = storeOutbox(session);
   const sender = sendOutbox(
     (frame) => socket.send(frame),
@@ -58,7 +60,7 @@ export function watchLiveEvents(session: DeviceSession): () => void {
   const socket = keepSocket(session, {
     onFrame(frame) {
       sender.onFrame(frame);
-      rereads.outdate(OUTDATES[frame.type] ?? []);
+      followFrame(frame);
     },
     onDrop: sender.onDrop,
     onSessionEnd: () => void endSession('expired'),
@@ -67,7 +69,7 @@ export function watchLiveEvents(session: DeviceSession): () => void {
   pushService.register().catch(reportCrash);
   const stopReceiving = pushService.onReceive(({ title }) => {
     showToast(title, 'info');
-    rereads.outdate(['notifications']);
+    rereadTopics(['notifications']);
   });
 
   return () => {
@@ -75,6 +77,6 @@ export function watchLiveEvents(session: DeviceSession): () => void {
     sender.stop();
     socket.close();
     stopStoring();
-    rereads.stop();
+    clearInterval(clock);
   };
 }

@@ -1,0 +1,4 @@
+import { actionEndpoints } from '@payments-admin/contract';
+import { callsTo } from '../calls';
+
+export const actionsApi = callsTo(actionEndpoints);

@@ -1,0 +1,82 @@
+import type { TableName } from '../core/db/tables';
+import type { TableTopic } from '../core/events/topic-triggers';
+
+/** Every table, so that a new one does not compile until it says which screens follow it. */
+export const TABLE_TOPICS: Record<TableName, TableTopic> = {
+  merchants: 'merchants',
+  paymentSetups: 'merchants',
+
+  teamMembers: 'profiles',
+  feeSchedules: 'profiles',
+  featureFlags: 'profiles',
+  bankAccounts: 'profiles',
+
+  mails: 'mail',
+  paymentLinks: 'mail',
+
+  plans: 'billing',
+  addOns: 'billing',
+  coupons: 'billing',
+  subscriptions: 'billing',
+  agreements: 'billing',
+
+  transactions: 'payments',
+  timelineEvents: 'payments',
+
+  refunds: 'refunds',
+
+  complianceCases: 'cases',
+  documentContents: 'cases',
+
+  conversations: 'inbox',
+  messages: 'inbox',
+
+  leads: 'growth',
+  royalties: 'growth',
+  tiers: 'growth',
+  campaigns: 'growth',
+  referralRules: 'growth',
+  partners: 'growth',
+  payouts: 'growth',
+  fraudFlags: 'growth',
+
+  products: 'operations',
+  technicians: 'operations',
+  installations: 'operations',
+  fundraising: 'operations',
+  releases: 'operations',
+
+  devices: 'devices',
+
+  auditEntries: { topic: 'history', only: 'audience' },
+  notifications: { topic: 'notifications', only: 'audience' },
+  notificationReads: { topic: 'notifications', only: 'admin_id' },
+
+  // Search follows the merchants.
+  teamMemberReports: null,
+  searchEntries: null,
+  searchWords: null,
+  merchantTallies: null,
+
+  // Rollups follow the payments.
+  placeRollups: null,
+  trailingStarts: null,
+  merchantRollups: null,
+  merchantCaptures: null,
+  subscriptionKinds: null,
+
+  // Health follows the clock.
+  healthChecks: null,
+  healthReports: null,
+  platformOutcomes: null,
+
+  // No screen shows these.
+  admins: null,
+  challenges: null,
+  sessions: null,
+  knownAddresses: null,
+  passwordAttempts: null,
+  writeOutcomes: null,
+  demoProgress: null,
+  databaseStamp: null,
+};
