@@ -22,7 +22,7 @@ export interface Asked<Served extends Endpoint> {
   reply: FastifyReply;
 }
 
-type Answer<Served extends Endpoint> = ReplyOf<Served, FastifyReply>;
+type Answer<Served extends Endpoint> = ReplyOf<Served, FastifyReply | Response>;
 type Step<Served extends Endpoint> = (asked: Asked<Served>) => Promise<Answer<Served>>;
 
 /** A write that must wait on the network, which it may do only once what it recorded has committed. */
