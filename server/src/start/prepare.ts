@@ -45,6 +45,13 @@ async function checkStamp(db: Db, wanted: Stamp): Promise<void> {
   });
 }
 
+/** For commands that suit either mode, and have no business making a database. */
+export async function storedMode(db: Db): Promise<Stamp['mode']> {
+  const { rows } = await sql`select where to_regclass('database_stamp') is not null`.execute(db);
+  if (rows.length === 0) throw new SetupError('DATABASE_URL: this database has never held the console.');
+  return (await db.selectFrom('databaseStamp').select('mode').executeTakeFirstOrThrow()).mode;
+}
+
 async function migrate(db: Db): Promise<void> {
   const migrations = Object.entries(MIGRATIONS).map(([name, migration]) => [
     name,

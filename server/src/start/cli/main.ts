@@ -6,6 +6,7 @@ import { SetupError } from '../../core/refusal';
 import { adminCommand } from './admin';
 import { parsedWith } from './arguments';
 import type { DemoOptions } from './demo';
+import { checkCommand, rebuildCommand } from './derived';
 import { serve } from './live';
 
 const PORT_RULE = 'Use a port from 0 to 65535';
@@ -29,7 +30,7 @@ listeningCommand('demo', 'run with sample data and a stand-in platform')
 
 listeningCommand('serve', 'run against PostgreSQL and your platform').action(serve);
 
-program.addCommand(adminCommand());
+program.addCommand(adminCommand()).addCommand(checkCommand()).addCommand(rebuildCommand());
 
 try {
   await program.parseAsync();
