@@ -1,4 +1,5 @@
 import js from '@eslint/js';
+import boundaries from 'eslint-plugin-boundaries';
 import reactHooks from 'eslint-plugin-react-hooks';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
@@ -12,6 +13,23 @@ const TESTS = [
   'e2e/**',
   'faults/**',
 ];
+
+// Lowest first: a domain may import only those before it.
+const DOMAINS = [
+  'places',
+  'notifications',
+  'merchants',
+  'billing',
+  'operations',
+  'growth',
+  'inbox',
+  'reporting',
+  'payments',
+  'compliance',
+  'health',
+  'team',
+];
+const SERVER_FLOORS = ['core', ...DOMAINS.map((name) => `domains/${name}`), 'start'];
 
 const notOnHermes = 'Hermes lacks this, though Jest and Chromium have it.';
 const missingOnHermes = [
@@ -41,7 +59,23 @@ export default defineConfig(
     files: ['server/src/**/*.ts'],
     ignores: TESTS,
     languageOptions: { parserOptions: { projectService: true } },
+    plugins: { boundaries },
+    settings: {
+      'import/resolver': { node: { extensions: ['.ts'] } },
+      'boundaries/elements': SERVER_FLOORS.map((type) => ({ type, pattern: `server/src/${type}` })),
+    },
     rules: {
+      'boundaries/no-unknown-files': 'error',
+      'boundaries/dependencies': [
+        'error',
+        {
+          default: 'allow',
+          policies: SERVER_FLOORS.slice(0, -1).map((type, floor) => ({
+            from: { element: { type } },
+            disallow: { to: { element: { type: SERVER_FLOORS.slice(floor + 1) } } },
+          })),
+        },
+      ],
       '@typescript-eslint/no-floating-promises': 'error',
       'no-restricted-imports': ['error', { patterns: ['@payments-admin/app', '**/app/src/**'] }],
     },
