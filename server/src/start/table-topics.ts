@@ -24,6 +24,7 @@ export const TABLE_TOPICS: Record<TableName, TableTopic> = {
   timelineEvents: 'payments',
 
   refunds: 'refunds',
+  disputes: 'refunds',
 
   complianceCases: 'cases',
   documentContents: 'cases',
@@ -77,6 +78,7 @@ export const TABLE_TOPICS: Record<TableName, TableTopic> = {
   knownAddresses: null,
   passwordAttempts: null,
   writeOutcomes: null,
+  cancelledRefundKeys: null,
   demoProgress: null,
   databaseStamp: null,
 };

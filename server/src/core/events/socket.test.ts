@@ -9,7 +9,7 @@ import { MAX_FRAME_BYTES, MAX_FRAMES_PER_MINUTE } from './socket';
 const { app, db, clock, databaseUrl, signIn, ingest, addMerchant } = await startConsole();
 const merchantId = await addMerchant();
 
-const typesOf = (socket) => socket.frames.map(({ type }) => type);
+const typesOf = (socket) => socket.frames.map(({ type }) => type).filter((type) => type !== 'changed');
 
 test.each([
   ['an unknown token', { type: 'auth', accessToken: 'unknown' }],
@@ -35,7 +35,11 @@ test('events reach only those who may see them', async () => {
   expect(await compliance.receive('error')).toMatchObject([{ code: 'no_access' }]);
 
   expect(typesOf(support)).toEqual(['ready', 'message.new', 'message.read']);
-  expect(support.frames[1].message).toMatchObject({ body: 'Hello', sender: 'merchant', state: 'sent' });
+  expect(support.ofType('message.new')[0].message).toMatchObject({
+    body: 'Hello',
+    sender: 'merchant',
+    state: 'sent',
+  });
   expect(typesOf(compliance)).toEqual(['ready', 'notification.new', 'error']);
 });
 
@@ -56,7 +60,7 @@ test('no frame follows a sign-out or the loss of `support`', async () => {
 
   expect(await leaving.closed).toBe(4401);
   expect(typesOf(leaving)).toEqual(['ready']);
-  expect(typesOf(demoted)).toEqual(['ready', 'pong']);
+  expect(typesOf(demoted)).toEqual(['ready', 'resync', 'pong']);
 });
 
 test('an idle socket is closed when its session expires', async () => {

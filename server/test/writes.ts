@@ -1,0 +1,142 @@
+import {
+  aCase,
+  aMessage,
+  aPayment,
+  aPaymentSetup,
+  aPlan,
+  aRefund,
+  aSubscription,
+  daysAgo,
+  minutesAgo,
+  uniqueId,
+} from './records';
+
+const REASON = { reason: 'As agreed on the call' };
+const NEW_MERCHANT = {
+  legalName: 'Quay Ltd',
+  tradingName: 'Quay',
+  email: 'hello@quay.example',
+  phone: '+447400123456',
+  country: 'GB',
+};
+
+/** For each write of the API, a function that makes records for it and gives `[id, body]` of a request that succeeds. */
+export function exampleWrites({ ingest, addMerchant }, admin) {
+  async function sent(resource, fields) {
+    const record = { id: uniqueId('rec'), updatedAt: minutesAgo(60), ...fields };
+    await ingest(resource, record);
+    return record.id;
+  }
+  async function merchantWith(resource, make) {
+    const merchantId = await addMerchant();
+    await sent(resource, make({ merchantId }));
+    return merchantId;
+  }
+  const plan = () => sent('plans', aPlan());
+  const partner = () => sent('partners', { name: 'Ledger & Co', earnedMinor: 9000 });
+  const payment = async () => sent('transactions', aPayment({ merchantId: await addMerchant() }));
+  const failedRefund = async () =>
+    sent('refunds', aRefund({ transactionId: await payment(), status: 'failed' }));
+  const openCase = async () =>
+    sent('compliance-cases', aCase({ merchantId: await addMerchant(), riskTier: 'high' }));
+  async function subscriber() {
+    const planId = await plan();
+    return merchantWith('subscriptions', (fields) => aSubscription({ planId, ...fields }));
+  }
+  async function notification() {
+    const id = await openCase();
+    return (await admin.read('/notifications?limit=100')).items.find(({ targetRoute }) =>
+      targetRoute.includes(id),
+    ).id;
+  }
+  const on = (make, body) => async () => [await make(), body];
+
+  /** The usual writes of a record that staff keep. */
+  function kept(path, fields, edit) {
+    const made = async () => (await admin.post(path, await fields())).body.id;
+    return {
+      [`POST ${path}`]: async () => ['', await fields()],
+      [`PATCH ${path}/:id`]: on(made, edit),
+      [`DELETE ${path}/:id`]: on(made),
+    };
+  }
+  const named = (path, fields) => kept(path, () => ({ name: 'First', ...fields }), { name: 'Second' });
+  let agreements = 0;
+
+  return {
+    'POST /auth/stepup': async () => ['', { code: '123456' }],
+    'POST /notifications/read': on(notification),
+    'POST /notifications/:id/read': on(notification),
+    'POST /conversations/:id/read': on(() => merchantWith('messages', aMessage), {}),
+
+    'POST /merchants/:id': on(() => uniqueId('mer'), NEW_MERCHANT),
+    'PATCH /merchants/:id': on(addMerchant, { tradingName: 'Renamed', version: 1 }),
+    'POST /merchants/:id/publish': on(() => merchantWith('payment-setups', aPaymentSetup), {
+      published: true,
+    }),
+    'POST /merchants/:id/suspend': on(addMerchant, REASON),
+    'POST /merchants/:id/reinstate': on(() => addMerchant({ status: 'suspended' }), REASON),
+    'POST /merchants/:id/close': on(subscriber, REASON),
+    'PUT /merchants/:id/fees': on(
+      () => merchantWith('fee-schedules', (fields) => ({ ...fields, percentBps: 300, fixedMinor: 20 })),
+      { percentBps: 120, version: 1 },
+    ),
+    'PUT /merchants/:id/features/:key': on(
+      () => merchantWith('feature-flags', (fields) => ({ ...fields, key: 'key', enabled: false })),
+      { enabled: true },
+    ),
+    'POST /merchants/:id/payment-links': on(addMerchant, { amountMinor: 500, description: 'Paper rolls' }),
+
+    'PATCH /merchants/:id/subscription': async () => [
+      await subscriber(),
+      { planId: await plan(), version: 1 },
+    ],
+    'POST /merchants/:id/subscription/cancel': on(subscriber, REASON),
+    'POST /merchants/:id/subscription-emails': async () => [await addMerchant(), { planId: await plan() }],
+    ...named('/plans', { priceMinor: 900, interval: 'month' }),
+    ...named('/add-ons', { priceMinor: 900 }),
+    ...kept('/coupons', () => ({ code: uniqueId('CODE'), percentOff: 10 }), { percentOff: 20 }),
+    ...kept(
+      '/agreements',
+      () => ({ kind: 'terms', version: uniqueId('v'), body: 'Terms', effectiveAt: daysAgo(-++agreements) }),
+      { body: 'Other terms' },
+    ),
+
+    'POST /transactions/:id/refunds': on(payment, { amountMinor: 1000 }),
+    'POST /transactions/:id/refunds/cancel': on(payment),
+    'POST /refunds/:id/retry': on(failedRefund),
+    'POST /refunds/:id/dismiss': on(failedRefund, REASON),
+
+    'POST /compliance/:id/decision': on(openCase, { decision: 'approve' }),
+
+    'PATCH /leads/:id': on(
+      () => sent('leads', { source: 'demo', name: 'Jo', email: 'jo@shop.example', status: 'new' }),
+      { status: 'won' },
+    ),
+    'PATCH /fraud-flags/:id': on(async () => sent('fraud-flags', { partnerId: await partner(), ...REASON }), {
+      resolved: true,
+      ...REASON,
+    }),
+    ...named('/partners'),
+    ...kept('/payouts', async () => ({ partnerId: await partner(), amountMinor: 100 }), { status: 'paid' }),
+    ...named('/tiers', { params: { commissionBps: 100, minReferrals: 0 } }),
+    ...named('/campaigns', { params: { bonusMinor: 100, startsOn: '2026-07-01', endsOn: null } }),
+    ...named('/referral-rules', { params: { trigger: 'registered', rewardMinor: 100, holdDays: 0 } }),
+
+    ...kept('/products', () => ({ sku: uniqueId('SKU'), name: 'Reader', priceMinor: 900 }), { name: 'Dock' }),
+    'POST /products/:id/adjustments': on(
+      () => sent('products', { sku: uniqueId('SKU'), name: 'Reader', priceMinor: 900, stock: 5 }),
+      { by: 3, ...REASON },
+    ),
+    ...named('/technicians', { region: 'Kent' }),
+    ...kept('/installations', async () => ({ merchantId: await addMerchant(), scheduledAt: daysAgo(-3) }), {
+      status: 'cancelled',
+    }),
+    'PATCH /fundraising/:id': on(async () => sent('fundraising', { merchantId: await addMerchant() }), {
+      status: 'verified',
+    }),
+    ...kept('/releases', () => ({ platform: 'ios', version: uniqueId('1'), releasedAt: daysAgo(1) }), {
+      notes: 'Faster',
+    }),
+  };
+}
