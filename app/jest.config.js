@@ -14,7 +14,7 @@ function project(os) {
       '^axios$': require.resolve('axios'),
     },
     transformIgnorePatterns: [
-      untransformed.replace('(.pnpm|', '(.pnpm|nativewind|@shopify/flash-list|'),
+      untransformed.replace('(.pnpm|', '(.pnpm|nativewind|@shopify/flash-list|double-metaphone|'),
       ...otherPatterns,
     ],
   };

@@ -1,11 +1,13 @@
 import {
+  facetValuesOf,
   type FoundMerchant,
   type KycStatus,
   type MerchantFacets,
   type MerchantPage,
   type MerchantStatus,
+  passesFilters,
   readSearch,
-  searchAmong,
+  searcherOf,
   type TypedSearch,
 } from '@payments-admin/contract';
 import sum from 'lodash/sum';
@@ -59,30 +61,17 @@ export function useCachedMatches(
   const isNeeded = !useOnline() && (remote.data === undefined || remote.isPlaceholderData);
   const typed = useTypedSearch(q);
   const cached = useMemo(() => (isNeeded ? cachedMerchants() : undefined), [isNeeded]);
-  const data = useMemo(
-    () => (cached && typed ? searchAmong(cached.merchants, typed) : cached?.merchants),
-    [cached, typed],
-  );
+  const search = useMemo(() => cached && searcherOf(cached.merchants), [cached]);
+  const data = useMemo(() => (search && typed ? search(typed) : cached?.merchants), [cached, search, typed]);
   if (!cached?.merchants.length) return undefined;
 
   const list = { ...remote, data, dataUpdatedAt: cached.asOf, isPlaceholderData: false, hasMore: false };
   return { list, typed, searchedOffline: cached.merchants.length };
 }
 
-function passes(merchant: FoundMerchant, { status, plan, kyc, country }: MerchantFilters): boolean {
-  const allows = (chosen: (string | null)[], value: string | null) =>
-    !chosen.length || chosen.includes(value);
-  return (
-    allows(status, merchant.status) &&
-    allows(plan, merchant.planId) &&
-    allows(kyc, merchant.kycStatus) &&
-    allows(country, merchant.country)
-  );
-}
-
 function filterCached(matches: SearchResults<FoundMerchant>, filters: MerchantFilters): MerchantSearch {
   const all = matches.list.data ?? [];
-  const data = all.filter((merchant) => passes(merchant, filters));
+  const data = all.filter((merchant) => passesFilters(facetValuesOf(merchant), filters));
   return {
     ...matches,
     list: { ...matches.list, data },

@@ -7,6 +7,14 @@ export const COUNTRY_NAMES: ReadonlyMap<string, string> = new Map(Object.entries
 
 export const countryName = (code: string): string => COUNTRY_NAMES.get(code) ?? code;
 
+/** What else people call a country. */
+export const OTHER_COUNTRY_NAMES: Partial<Record<string, string>> = {
+  AE: 'UAE',
+  GB: 'UK GB Great Britain',
+  NL: 'Holland',
+  US: 'US USA America',
+};
+
 export const CountryCode = z
   .string('Choose a country')
   .overwrite(withoutInvisibles)

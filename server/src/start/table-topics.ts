@@ -56,8 +56,6 @@ export const TABLE_TOPICS: Record<TableName, TableTopic> = {
   // Search follows the merchants.
   teamMemberReports: null,
   searchEntries: null,
-  searchWords: null,
-  merchantTallies: null,
 
   // Rollups follow the payments.
   placeRollups: null,

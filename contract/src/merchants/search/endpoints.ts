@@ -1,8 +1,7 @@
 import { read } from '../../core/endpoint';
-import { pageOf } from '../../core/lists';
 import { ACCESS } from '../../core/permissions';
 import { MerchantOptionQuery, MerchantQuery } from '../merchants';
-import { FoundMerchantOption, MerchantPage } from './results';
+import { MerchantOptionPage, MerchantPage } from './results';
 
 export const searchEndpoints = {
   listMerchants: read('/merchants', {
@@ -14,7 +13,7 @@ export const searchEndpoints = {
   listOptions: read('/merchant-options', {
     access: ACCESS.pickMerchant,
     query: MerchantOptionQuery,
-    reply: pageOf(FoundMerchantOption),
+    reply: MerchantOptionPage,
     topics: ['merchants'],
   }),
 };

@@ -1,5 +1,7 @@
 import { digitsOf, type TypedSearch } from './query';
-import { foldText, isFragment, isNearSpelling, otherForm, spellOut, WORD } from './text';
+import { Vocabulary } from './vocabulary';
+import { foldText, isFragment, spellOut, WORD } from './words/folding';
+import { twinOf } from './words/forms';
 
 /** Offsets as `slice` takes them. */
 export interface TextRange {
@@ -33,7 +35,7 @@ function findWord(folded: string, typed: string): TextRange[] {
     word: spellOut(word),
     range: { start, end: start + word.length },
   }));
-  const whole = words.find(({ word }) => word === typed || otherForm(word) === typed);
+  const whole = words.find(({ word }) => word === typed || twinOf(word) === typed);
   if (whole) return [whole.range];
 
   // From the start of a word, and on into the next ones if it was typed without its spaces.
@@ -46,7 +48,13 @@ function findWord(folded: string, typed: string): TextRange[] {
 
   const inside = isFragment(typed) ? folded.indexOf(typed) : -1;
   if (inside >= 0) return [{ start: inside, end: inside + typed.length }];
-  return words.filter(({ word }) => isNearSpelling(typed, word)).map(({ range }) => range);
+
+  const vocabulary = new Vocabulary();
+  const ids = words.map(({ word }) => vocabulary.add(word));
+  const closest = (['slip', 'respelt', 'guess', 'sound'] as const)
+    .map((likeness) => vocabulary.alike(typed, likeness))
+    .find((alike) => alike.length > 0);
+  return words.filter((_, at) => closest?.includes(ids[at] ?? 0)).map(({ range }) => range);
 }
 
 function findNumber(folded: string, numbers: string[]): TextRange[] {
@@ -58,11 +66,15 @@ function findNumber(folded: string, numbers: string[]): TextRange[] {
   return number ? sourceOf(digits, digits.text.indexOf(number), number.length) : [];
 }
 
-function findTyped(folded: string, { handle, mentions, numbers, words }: TypedSearch): TextRange[] {
+function findTyped(
+  folded: string,
+  { handle, mentions, numbers, words, rewordings }: TypedSearch,
+): TextRange[] {
   const found = [handle, ...mentions].find((text) => text && !words.includes(text) && folded.includes(text));
   if (found) return [{ start: folded.indexOf(found), end: folded.indexOf(found) + found.length }];
   const number = findNumber(folded, numbers);
-  return number.length > 0 ? number : words.flatMap((word) => findWord(folded, word));
+  if (number.length > 0) return number;
+  return [...new Set([words, ...rewordings].flat())].flatMap((word) => findWord(folded, word));
 }
 
 /** The parts of a name, ID, address or phone number that a search matched, in order and apart. */

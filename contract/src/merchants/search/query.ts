@@ -1,14 +1,20 @@
 import { readPhone } from '../../core/phones';
-import { foldText, isSpellable, titleOf, wordsOf } from './text';
+import { foldText, wordsOf } from './words/folding';
+import { joinName } from './words/forms';
+import { withDigits, withJoinedDigits, withNumberWords } from './words/numbers';
+import { withVowelsSpeltOut } from './words/respelling';
 
 /** The ways in which typed text can be read. A merchant needs to match only one. */
 export interface TypedSearch {
+  q: string;
   /** As a name. */
   words: string[];
   /** As a whole name, which may look like an address. */
-  title: string;
-  /** The words that are forgiven a slip. */
-  spellable: string[];
+  joined: string;
+  /** The name with its numbers or its vowels written in other ways. */
+  rewordings: string[][];
+  /** It is or holds an ID, an address or a phone number, so nothing is guessed and no word is left out. */
+  isLiteral: boolean;
   /** As an ID, an email address or a domain, or a part of one. */
   handle?: string;
   /** As a message or a link: the whole IDs and addresses that may be in it. */
@@ -18,8 +24,6 @@ export interface TypedSearch {
   /** Nothing but a number was typed, so it may be a part of one. */
   isOnlyNumber: boolean;
 }
-
-const MAX_SPELLABLE_WORDS = 8;
 
 // Chinese and Japanese put no space around an address.
 const ADDRESS = /[^\s<>()[\],;:"“”«»@\u3000-\u9fff]*@[^\s<>()[\],;:"“”«»@\u3000-\u9fff?!]*/g;
@@ -56,21 +60,38 @@ const addressesIn = (text: string): string[] =>
 const idsIn = (text: string): string[] =>
   (text.replace(ADDRESS, ' ').match(ID) ?? []).filter((found) => /[a-z]/.test(found) && /[\d_]/.test(found));
 
+// "mer_ab12", "ab12cd34", "m-1042", "zoe.example" and "123456", but not "7-eleven", "b2b" or "dr.oetker".
+const LIKE_A_HANDLE = /_|\d{5}|\d[a-z]+\d|^[a-z]+-[a-z]*\d{2}\S*$|^\S{3,}\.[a-z]{2,}\S*$/;
+
+function rewordingsOf(q: string, words: string[]): string[][] {
+  const all = [
+    withDigits(words),
+    withJoinedDigits(words),
+    withNumberWords(words),
+    wordsOf(withVowelsSpeltOut(q)),
+  ];
+  const distinct = new Set([words, ...all].map((wording) => wording.join(' ')));
+  return [...distinct].slice(1).map((wording) => wording.split(' '));
+}
+
 export function readSearch(q: string): TypedSearch {
   const text = foldText(q).trim();
   const words = wordsOf(text);
   const addresses = addressesIn(text);
-  const whole = { title: titleOf(words), mentions: [...addresses, ...idsIn(text)] };
+  const whole = { q, joined: joinName(words), mentions: [...addresses, ...idsIn(text)] };
   if (addresses.length > 0) {
-    return { ...whole, words: [], spellable: [], handle: addresses[0], numbers: [], isOnlyNumber: false };
+    const [handle] = addresses;
+    return { ...whole, words: [], rewordings: [], isLiteral: true, handle, numbers: [], isOnlyNumber: false };
   }
 
   const isOnlyNumber = ONLY_NUMBER.test(text);
   const number = isOnlyNumber ? text : NUMBER_IN_TEXT.exec(text)?.[1];
+  const isLiteral = NUMBER_IN_TEXT.test(text) || LIKE_A_HANDLE.test(text);
   return {
     ...whole,
     words,
-    spellable: words.length > MAX_SPELLABLE_WORDS ? [] : [...new Set(words.filter(isSpellable))],
+    rewordings: isLiteral ? [] : rewordingsOf(q, words),
+    isLiteral,
     handle: readHandle(text),
     numbers: number ? readNumbers(number).filter(Boolean) : [],
     isOnlyNumber,

@@ -2,10 +2,10 @@ import { z } from 'zod';
 import { pageOf } from '../../core/lists';
 import { Merchant, MerchantOption } from '../merchants';
 
-/** A search counts this many matches and no more. */
+/** `total` goes no higher. The facets do. */
 export const SEARCH_COUNT_CAP = 1000;
 
-export const MatchKind = z.enum(['exact', 'word', 'prefix', 'substring', 'typo']);
+export const MatchKind = z.enum(['exact', 'word', 'prefix', 'substring', 'typo', 'partial']);
 export type MatchKind = z.infer<typeof MatchKind>;
 
 export const MatchField = z.enum([
@@ -25,6 +25,8 @@ export const SearchMatch = z.object({
   kind: MatchKind,
   /** The field's value, unless it is one of the merchant's two names. */
   text: z.string().optional(),
+  /** In a `partial` match, the typed words that the merchant does not have. */
+  missing: z.array(z.string()).optional(),
 });
 export type SearchMatch = z.infer<typeof SearchMatch>;
 
@@ -44,14 +46,23 @@ export const MerchantCounts = z.object({
   facets: MerchantFacets,
   /** The matches that clearing the filters would add. */
   hiddenByFilters: z.int(),
-  /** `facets` and `hiddenByFilters` mean "at least". Never so without `q`. */
+  /** `facets` and `hiddenByFilters` mean "at least". Only so while `indexing`. */
   facetsCapped: z.boolean(),
 });
 export type MerchantCounts = z.infer<typeof MerchantCounts>;
 
+export const IndexingProgress = z.object({ done: z.int(), total: z.int() });
+export type IndexingProgress = z.infer<typeof IndexingProgress>;
+
+/** Set on a search while the server reads the merchants into its index. Until it has, close matches may be missed. */
+const indexing = IndexingProgress.optional();
+
 /** Only the first page has the counts. */
-export const MerchantPage = pageOf(FoundMerchant).extend(MerchantCounts.partial().shape);
+export const MerchantPage = pageOf(FoundMerchant).extend({ ...MerchantCounts.partial().shape, indexing });
 export type MerchantPage = z.infer<typeof MerchantPage>;
 
 export const FoundMerchantOption = MerchantOption.extend({ match: SearchMatch.optional() });
 export type FoundMerchantOption = z.infer<typeof FoundMerchantOption>;
+
+export const MerchantOptionPage = pageOf(FoundMerchantOption).extend({ indexing });
+export type MerchantOptionPage = z.infer<typeof MerchantOptionPage>;

@@ -9,7 +9,6 @@ import { transact } from '../../core/db/transact';
 import { MINUTE, secondsAfter } from '../../core/time';
 import { announceMerchant } from '../merchants/changes';
 import { KYC_REJECTED } from '../merchants/reported-kyc';
-import { reindexMerchants } from '../merchants/search/reindex';
 import { unpublish } from '../merchants/standing';
 
 type MerchantRow = Row<'merchants'>;
@@ -101,10 +100,6 @@ export async function followKycCases(
       version = merchants.version + (merchants.kyc_status <> kyc.kyc_status)::int
     from ${recordSet('merchants', rows)} as kyc
     where merchants.id = kyc.id`.execute(tx);
-  await reindexMerchants(
-    tx,
-    rows.map(({ id }) => id),
-  );
 
   for (const { merchant, kyc } of updates) {
     const isRejected = kyc.kycStatus === 'rejected';

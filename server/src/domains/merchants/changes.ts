@@ -4,7 +4,6 @@ import type { Context } from '../../core/context';
 import { type Changes, saveEdit } from '../../core/db/edits';
 import type { Row, Tx } from '../../core/db/tables';
 import { tellPlatform } from '../../core/platform/commands';
-import { reindexMerchants } from './search/reindex';
 import { readMerchant } from './read';
 
 type MerchantRow = Row<'merchants'>;
@@ -15,9 +14,7 @@ export async function saveMerchant(
   current: MerchantRow,
   values: Partial<MerchantRow>,
 ): Promise<Changes | null> {
-  const changes = await saveEdit(tx, { table: 'merchants', key: ['id'], current, values, at: clock.now() });
-  if (changes) await reindexMerchants(tx, [current.id]);
-  return changes;
+  return saveEdit(tx, { table: 'merchants', key: ['id'], current, values, at: clock.now() });
 }
 
 /** Adds an entry to the merchant's History. */

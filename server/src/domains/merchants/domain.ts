@@ -6,7 +6,9 @@ import { paymentLinkRoutes } from './payment-links/routes';
 import { bankAccountResource, featureResource, feeResource } from './profile/ingest';
 import { profileRoutes } from './profile/routes';
 import { merchantRoutes } from './routes';
+import { searchChores } from './search/chores';
 import { searchRoutes } from './search/routes';
+import { searchUpkeep } from './search/upkeep';
 import { teamMemberResource } from './team-ingest';
 
 export const merchants: Domain = {
@@ -20,4 +22,6 @@ export const merchants: Domain = {
     feeResource,
   ],
   jobs: [chasePaymentLink],
+  chores: searchChores,
+  derived: { search: searchUpkeep },
 };

@@ -15,7 +15,6 @@ import { followMerchantPlan } from '../billing/subscriptions/change';
 import { requireActivePlan } from '../billing/subscriptions/offers';
 import { announceMerchant, auditMerchant, saveMerchant } from './changes';
 import { lockMerchant, readMerchant } from './read';
-import { reindexMerchants } from './search/reindex';
 
 function toE164(phone: string, country: string): string {
   const number = readPhone(phone, country);
@@ -39,7 +38,6 @@ export function createMerchant(
     const stamps = { status: 'draft', kycStatus: 'not_started', createdAt: now, stepChangedAt: now } as const;
     if (!(await createOnce(tx, { table: 'merchants', noun: 'merchant' }, { id, ...values }, stamps)))
       return readMerchant(tx, id);
-    await reindexMerchants(tx, [id]);
     await auditMerchant(context, tx, actor, { action: 'merchant.create', targetId: id });
     return announceMerchant(context, tx, id);
   });

@@ -17,7 +17,6 @@ import { defineResource, IngestRecord } from '../../core/ingest/resource';
 import { mergeNewer, upsertNewer } from '../../core/ingest/upsert';
 import { addressOf, TerritoryInput } from '../places/place';
 import { kycAfterReport, type Rejection, rejectionIn, reportRejections } from './reported-kyc';
-import { reindexMerchants } from './search/reindex';
 
 const MerchantRecord = IngestRecord.extend({
   id: RecordId,
@@ -74,9 +73,7 @@ export const merchantResource = defineResource({
       return row;
     });
     await reportRejections(context, tx, rejections);
-    const ids = written.map(({ id }) => id);
-    await reindexMerchants(tx, ids);
-    return ids.length;
+    return written.length;
   },
 });
 
@@ -91,8 +88,6 @@ export const paymentSetupResource = defineResource({
   references: { merchantId: 'merchants' },
   async write(tx, records) {
     const written = await upsertNewer(tx, { table: 'paymentSetups', key: ['merchantId'] }, records);
-    const ids = written.map(({ merchantId }) => merchantId);
-    await reindexMerchants(tx, ids);
-    return ids.length;
+    return written.length;
   },
 });

@@ -4,7 +4,6 @@ import { insertAll } from '../../core/db/bulk';
 import { isAnyOf } from '../../core/db/expressions';
 import { defineResource, IngestRecord } from '../../core/ingest/resource';
 import { latestByKey, upsertNewer } from '../../core/ingest/upsert';
-import { reindexMerchants } from './search/reindex';
 
 const Member = IngestRecord.extend({
   id: RecordId,
@@ -30,14 +29,11 @@ export const teamMemberResource = defineResource({
       .filter((record) => record.removed !== true)
       .filter(({ id }) => ids.has(id))
       .map(({ id, merchantId, name, email, role }) => ({ id, merchantId, name, email, role }));
-    const former = await tx
+    await tx
       .deleteFrom('teamMembers')
       .where(isAnyOf('id', [...ids]))
-      .returning('merchantId')
       .execute();
     if (members.length > 0) await insertAll('teamMembers', members).execute(tx);
-    const merchantIds = [...former, ...members].map(({ merchantId }) => merchantId);
-    await reindexMerchants(tx, merchantIds);
     return ids.size;
   },
 });

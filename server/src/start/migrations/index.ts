@@ -13,6 +13,7 @@ import refundsAndDisputes from './110-refunds-and-disputes';
 import caseEvidence from './120-case-evidence';
 import places from './160-places';
 import writeOutcomes from './100-write-outcomes';
+import searchEntries from './150-search-entries';
 
 /** Run in the order of their names, in SQL that PostgreSQL 15 has. A released one is never changed. */
 export const MIGRATIONS: Record<string, string | ((tx: Tx) => Promise<void>)> = {
@@ -30,4 +31,5 @@ export const MIGRATIONS: Record<string, string | ((tx: Tx) => Promise<void>)> = 
   '120-case-evidence': caseEvidence,
   '160-places': places,
   '100-write-outcomes': writeOutcomes,
+  '150-search-entries': searchEntries,
 };

@@ -1,11 +1,19 @@
-import type { MerchantPage, PageQuery } from '@payments-admin/contract';
+import {
+  countsFrom,
+  type FacetFilters,
+  facetValuesOf,
+  type MerchantPage,
+  type PageQuery,
+  type Tally,
+} from '@payments-admin/contract';
 import { sql } from 'kysely';
-import { matching } from '../../../core/db/expressions';
+import type { Context } from '../../../core/context';
+import { countAll, matching } from '../../../core/db/expressions';
 import { fetchPage, type ListOrder } from '../../../core/db/paging';
 import type { Db } from '../../../core/db/tables';
 import { selectMerchants } from '../read';
-import { countsFrom, type FacetFilters, passing, sumOf } from './facets';
-import { filterClauses, passes } from './keys';
+import { selectMerchantIds } from './entries';
+import { followerOf } from './follower';
 
 const NEWEST_FIRST: ListOrder = {
   list: 'merchants',
@@ -13,24 +21,38 @@ const NEWEST_FIRST: ListOrder = {
   by: { 'merchants.createdAt': 'timestamptz', 'merchants.id': 'text' },
 };
 
-/** Fetching a merchant through the search index takes as long as walking past this many. */
+/** Fetching a merchant by its row in the index takes as long as walking past this many. */
 const FETCH_COST = 16;
 
-/** The list without a search, newest first. Its facets are exact at any size. */
-export async function browseMerchants(db: Db, filters: FacetFilters, page: PageQuery): Promise<MerchantPage> {
-  const tallies = await db.selectFrom('merchantTallies').selectAll().where('count', '>', 0).execute();
+async function countInDatabase(db: Db): Promise<Tally[]> {
+  const columns = ['status', 'planId', 'kycStatus', 'country'] as const;
+  const groups = await db
+    .selectFrom('merchants')
+    .select([...columns, countAll])
+    .groupBy(columns)
+    .execute();
+  return groups.map((group) => ({ values: facetValuesOf(group), count: group.count }));
+}
+
+/** The list without a search, newest first. */
+export async function browseMerchants(
+  context: Context,
+  filters: FacetFilters,
+  page: PageQuery,
+): Promise<MerchantPage> {
+  const { db } = context;
+  const index = await followerOf(context).current();
+  const counts = countsFrom(index?.tallies ?? (await countInDatabase(db)), filters);
   const { status, plan, kyc, country } = filters;
   let merchants = selectMerchants(db).where(matching({ status, planId: plan, kycStatus: kyc, country }));
 
   // Walking back from the newest passes many merchants for each that a rare filter keeps. Then it is less work to
   // fetch all that it keeps.
-  const kept = sumOf(passing(tallies, filters));
-  const clauses = filterClauses(filters).map(passes);
-  if (clauses.length > 0 && kept * kept * FETCH_COST < sumOf(tallies) * page.limit) {
-    const ids = sql`array(select merchant_id from search_entries where ${sql.join(clauses, sql` and `)})`;
-    merchants = merchants.where(sql<boolean>`merchants.id = any(${ids}::text[])`);
+  if (index && (index.size - counts.hiddenByFilters) ** 2 * FETCH_COST < index.size * page.limit) {
+    const ids = selectMerchantIds(db, index.rowsPassing(filters));
+    merchants = merchants.where(sql<boolean>`merchants.id = any(array${ids}::text[])`);
   }
 
   const found = await fetchPage(merchants, NEWEST_FIRST, page);
-  return page.cursor === undefined ? { ...found, ...countsFrom([tallies], filters, false) } : found;
+  return page.cursor === undefined ? { ...found, ...counts } : found;
 }

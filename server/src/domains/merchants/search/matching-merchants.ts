@@ -1,20 +1,35 @@
-import { ACCESS, type AdminUser, isAllowed, SEARCH_COUNT_CAP } from '@payments-admin/contract';
-import type { RawBuilder } from 'kysely';
+// For other lists' search boxes. They cannot say which words were left out, so only fillers ever are.
+import { type AdminUser, isFiller, readSearch, type TypedSearch } from '@payments-admin/contract';
+import { type RawBuilder, sql } from 'kysely';
 import type { Context } from '../../../core/context';
-import { isAnyOf } from '../../../core/db/expressions';
-import { searchMerchants } from './search';
+import { selectMerchantIds } from './entries';
+import { findMatches, scopeOf } from './search';
 
-/** For other lists' search boxes: a condition that holds where `column` is the ID of a merchant that `q` finds. */
+type Searcher = Pick<AdminUser, 'permissions'>;
+
+async function matchingRows(context: Context, admin: Searcher, q: string): Promise<number[]> {
+  const rowsFor = async (typed: TypedSearch): Promise<number[]> =>
+    (await findMatches(context, { typed, scope: scopeOf(admin), needsEveryWord: true })).hits.map(
+      ({ row }) => row,
+    );
+  const typed = readSearch(q);
+  const rows = await rowsFor(typed);
+  if (rows.length > 0 || typed.isLiteral || !typed.words.some(isFiller)) return rows;
+  return rowsFor(readSearch(typed.words.filter((word) => !isFiller(word)).join(' ')));
+}
+
+/** A condition that holds where `column` is the ID of a merchant that `q` finds. */
 export async function matchesMerchant(
-  { db }: Context,
-  admin: Pick<AdminUser, 'permissions'>,
+  context: Context,
+  admin: Searcher,
   column: string,
   q: string,
 ): Promise<RawBuilder<boolean>> {
-  const scope = isAllowed(admin.permissions, ACCESS.merchants) ? 'everything' : 'names';
-  const { items } = await searchMerchants(db, { q, filters: {}, scope, limit: SEARCH_COUNT_CAP });
-  return isAnyOf(
-    column,
-    items.map(({ id }) => id),
-  );
+  return sql`${sql.ref(column)} in ${selectMerchantIds(context.db, await matchingRows(context, admin, q))}`;
+}
+
+/** In no order. */
+export async function matchingMerchantIds(context: Context, admin: Searcher, q: string): Promise<string[]> {
+  const entries = await selectMerchantIds(context.db, await matchingRows(context, admin, q)).execute();
+  return entries.map(({ merchantId }) => merchantId);
 }

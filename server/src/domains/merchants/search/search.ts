@@ -1,28 +1,28 @@
 import {
-  explainMatch,
+  ACCESS,
+  type AdminUser,
+  type FacetFilters,
   type FoundMerchant,
-  type MerchantCounts,
+  type IndexingProgress,
+  type IndexResults,
+  type IndexSearch,
+  isAllowed,
   type MerchantPage,
   type PageQuery,
-  rankerFor,
-  rankingFor,
   readSearch,
-  SEARCH_COUNT_CAP,
+  searchIndex,
   type SearchScope,
-  spellingsAmong,
 } from '@payments-admin/contract';
-import { sql } from 'kysely';
 import { z } from 'zod';
+import type { Context } from '../../../core/context';
 import { isAnyOf } from '../../../core/db/expressions';
 import { readCursor, writeCursor } from '../../../core/db/paging';
 import { runPrepared } from '../../../core/db/prepared';
 import type { Db } from '../../../core/db/tables';
 import { selectMerchants } from '../read';
-import { activeFacets, countsFrom, type FacetFilters, sumOf, without } from './facets';
-import { keyShares } from './plan';
-import { RELATED_FIELDS } from './reindex';
-import { type Entry, type Hit, looksBroad, type Position, scanRanks, type Scope, survey } from './scan';
-import { wordsLike } from './spellings';
+import { readDocument } from './entries';
+import { followerOf } from './follower';
+import { searchWhileIndexing } from './while-indexing';
 
 interface SearchRequest extends PageQuery {
   q: string;
@@ -30,88 +30,55 @@ interface SearchRequest extends PageQuery {
   scope: SearchScope;
 }
 
-const LIST = 'merchant-search';
-const Position = z.object({ rank: z.int().min(0), seq: z.int().min(0) });
-const START: Position = { rank: -1, seq: 0 };
+const LIST = 'merchant-matches';
+const Position = z.object({ rank: z.int().min(0), row: z.int32().min(0) });
 
-async function prepare(db: Db, { q, filters, scope }: SearchRequest): Promise<Scope | undefined> {
-  const typed = readSearch(q);
-  const [{ newest = 0, known = [] } = {}] = await runPrepared(
+export const scopeOf = ({ permissions }: Pick<AdminUser, 'permissions'>): SearchScope =>
+  isAllowed(permissions, ACCESS.merchants) ? 'everything' : 'names';
+
+export async function findMatches(
+  context: Context,
+  search: IndexSearch,
+): Promise<IndexResults & { indexing?: IndexingProgress }> {
+  const follower = followerOf(context);
+  const index = await follower.current();
+  if (index) return searchIndex(index, search);
+  return { indexing: follower.progress, ...(await searchWhileIndexing(context.db, follower.index, search)) };
+}
+
+async function readHits(db: Db, hits: IndexResults['hits']): Promise<FoundMerchant[]> {
+  if (hits.length === 0) return [];
+  const rows = hits.map(({ row }) => row);
+  const stored = await runPrepared(
     db,
-    sql<{ newest: number; known: string[] }>`
-      select (select coalesce(max(seq), 0) from search_entries) as newest, ${wordsLike(typed.spellable)} as known`,
+    selectMerchants(db)
+      .innerJoin('searchEntries', 'searchEntries.merchantId', 'merchants.id')
+      .select(['seq', 'document'])
+      .where(isAnyOf('seq', rows)),
   );
-  const ranking = rankingFor(typed, spellingsAmong(typed.spellable, known), scope);
-  return ranking && { ranking, filters, newest, shares: keyShares(db, newest) };
-}
-
-const inOrder = (a: Position, b: Position): number => a.rank - b.rank || b.seq - a.seq;
-
-/** Ranks the entries of a survey that found them all, or else has the index find the next ones. */
-async function nextHits(db: Db, scope: Scope, entries: Entry[] | null, after: Position, limit: number) {
-  if (!entries) return scanRanks(db, scope, after, limit);
-  const rankOf = rankerFor(scope.ranking.ranks);
-  return entries
-    .map((entry): Hit => ({ rank: rankOf(entry), seq: entry.seq, merchantId: entry.merchantId }))
-    .filter((hit) => inOrder(after, hit) < 0)
-    .sort(inOrder)
-    .slice(0, limit);
-}
-
-async function pageFrom(
-  db: Db,
-  scope: Scope,
-  entries: Entry[] | null,
-  after: Position,
-  request: SearchRequest,
-) {
-  const next = await nextHits(db, scope, entries, after, request.limit + 1);
-  const hits = next.slice(0, request.limit);
-  const last = next.length > hits.length && hits.at(-1);
-  const ids = hits.map(({ merchantId }) => merchantId);
-  const rows =
-    hits.length === 0
-      ? []
-      : await runPrepared(db, selectMerchants(db).select(RELATED_FIELDS).where(isAnyOf('merchants.id', ids)));
-
-  const items = hits.flatMap(({ merchantId, rank }): FoundMerchant | [] => {
-    const [row, earned] = [rows.find(({ id }) => id === merchantId), scope.ranking.ranks[rank]];
-    if (!row || !earned) return [];
-    const { team: _team, processorAccountId: _account, ...merchant } = row;
-    return { ...merchant, match: explainMatch(row, earned) };
+  const byRow = new Map(stored.map(({ seq, document, ...merchant }) => [seq, { document, merchant }]));
+  return hits.flatMap(({ row, explain }) => {
+    const found = byRow.get(row);
+    return found?.document ? { ...found.merchant, match: explain(readDocument(found.document)) } : [];
   });
-  return { items, nextCursor: last ? writeCursor(LIST, { rank: last.rank, seq: last.seq }) : null };
 }
 
-/** One page of the merchants that match, best first. */
-export async function searchMerchants(db: Db, request: SearchRequest): Promise<MerchantPage> {
-  const after = request.cursor === undefined ? START : readCursor(request.cursor, LIST, Position);
-  const scope = await prepare(db, request);
-  if (!scope) return { items: [], nextCursor: null };
-  const entries = looksBroad(scope) ? null : (await survey(db, scope, scope.filters)).entries;
-  return pageFrom(db, scope, entries, after, request);
-}
-
-/** The first page, with its counts. */
-export async function searchAndCount(db: Db, request: SearchRequest): Promise<MerchantPage & MerchantCounts> {
-  const { filters } = request;
-  const scope = await prepare(db, request);
-  if (!scope) return { items: [], nextCursor: null, ...countsFrom([[]], filters, false) };
-
-  // Most searches have few matches, and then this one survey tells everything. A broad one need not wait for it.
-  const isBroad = looksBroad(scope);
-  const unfiltered = survey(db, { ...scope, filters: {} }, filters);
-  const narrowing = isBroad || !(await unfiltered).entries ? activeFacets(filters) : [];
-  const filtered = narrowing.length > 0 ? survey(db, scope, isBroad ? undefined : filters) : unfiltered;
-  const entries = isBroad ? Promise.resolve(null) : filtered.then((found) => found.entries);
-  const [page, ...surveys] = await Promise.all([
-    entries.then((found) => pageFrom(db, scope, found, START, request)),
-    unfiltered,
-    filtered,
-    ...(narrowing.length > 1 ? narrowing : []).map((facet) =>
-      survey(db, { ...scope, filters: without(filters, facet) }),
-    ),
-  ]);
-  const samples = surveys.map(({ tallies }) => tallies);
-  return { ...page, ...countsFrom(samples, filters, sumOf(surveys[0].tallies) > SEARCH_COUNT_CAP) };
+/** One page of the merchants that match, best first. The first page has the counts. */
+export async function searchMerchants(
+  context: Context,
+  { q, cursor, ...search }: SearchRequest,
+): Promise<MerchantPage> {
+  const after = cursor === undefined ? undefined : readCursor(cursor, LIST, Position);
+  const { hits, hasMore, counts, indexing } = await findMatches(context, {
+    ...search,
+    typed: readSearch(q),
+    after,
+  });
+  const last = hasMore && hits.at(-1);
+  return {
+    items: await readHits(context.db, hits),
+    nextCursor: last ? writeCursor(LIST, { rank: last.rank, row: last.row }) : null,
+    ...(after ? {} : counts),
+    indexing,
+  };
 }

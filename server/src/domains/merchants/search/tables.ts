@@ -1,12 +1,16 @@
-import type { SearchDocument } from '@payments-admin/contract';
-import type { FacetValues, Tally } from './facets';
+import type { Generated } from 'kysely';
 
 declare module '../../../core/db/tables' {
   interface Tables {
-    /** One for each merchant. `seq` rises with each new merchant and never changes. */
-    searchEntries: SearchDocument & FacetValues & { seq: number; merchantId: string; keys: number[] };
-    /** Every word that a name has had, with the keys by which its misspellings find it. */
-    searchWords: { word: string; keys: number[] };
-    merchantTallies: Tally;
+    /** One for each merchant, written by triggers on the tables that its document is made from. */
+    searchEntries: {
+      /** The merchant's row in the index. It rises with each new merchant and never changes. */
+      seq: Generated<number>;
+      merchantId: string;
+      /** Null once the merchant is deleted. */
+      document: string | null;
+      /** The transaction that last wrote the entry. */
+      changedBy: Generated<string>;
+    };
   }
 }

@@ -44,22 +44,6 @@ export const spellOut = (word: string): string => (word === '&' ? 'and' : word);
 
 export const wordsOf = (text: string): string[] => (foldText(text).match(WORD) ?? []).map(spellOut);
 
-const SHORT_FORMS = new Map([
-  ['limited', 'ltd'],
-  ['company', 'co'],
-  ['incorporated', 'inc'],
-  ['corporation', 'corp'],
-  ['brothers', 'bros'],
-]);
-const LONG_FORMS = new Map([...SHORT_FORMS].map(([long, short]) => [short, long]));
-
-/** "limited" for "ltd", and the reverse. */
-export const otherForm = (word: string): string | undefined => SHORT_FORMS.get(word) ?? LONG_FORMS.get(word);
-
-/** A whole name as one word, the same however it is spaced or abbreviated. */
-export const titleOf = (words: string[]): string =>
-  words.map((word) => SHORT_FORMS.get(word) ?? word).join('');
-
 // Thai, Lao, Burmese, Khmer, Japanese, Chinese and Korean.
 const UNSPACED = /[\u0e00-\u0eff\u1000-\u109f\u1780-\u17ff\u3040-\u9fff\uac00-\ud7af\u{20000}-\u{3ffff}]/u;
 
@@ -70,34 +54,3 @@ export const lengthOf = (text: string): number => [...text].length;
 
 /** Whether enough was typed to look for it in the middle of a name's words. */
 export const isFragment = (text: string): boolean => lengthOf(text) >= 3 || isUnspaced(text);
-
-const ONE_SLIP_FROM = 4;
-export const TWO_SLIPS_FROM = 9;
-const SPELLABLE = /^[\p{L}\p{M}]{3,40}$/u;
-
-/** Only words of letters are forgiven a slip: a wrong digit means something else. */
-export const isSpellable = (word: string): boolean => SPELLABLE.test(word);
-
-function isWithinSlips(a: string[], b: string[], slips: number, i = 0, j = 0): boolean {
-  while (i < a.length && a[i] === b[j]) {
-    i++;
-    j++;
-  }
-  if (i >= a.length || j >= b.length) return Math.max(a.length - i, b.length - j) <= slips;
-  if (slips === 0) return false;
-  const isSwap = a[i] === b[j + 1] && a[i + 1] === b[j];
-  return (
-    isWithinSlips(a, b, slips - 1, i + 1, j + 1) ||
-    isWithinSlips(a, b, slips - 1, i + 1, j) ||
-    isWithinSlips(a, b, slips - 1, i, j + 1) ||
-    (isSwap && isWithinSlips(a, b, slips - 1, i + 2, j + 2))
-  );
-}
-
-/** Whether one word is the other with a slip or two: a letter added, dropped, changed or swapped with the next. */
-export function isNearSpelling(typed: string, word: string): boolean {
-  const [a, b] = [[...typed], [...word]];
-  const length = Math.max(a.length, b.length);
-  const isNear = length >= ONE_SLIP_FROM && isWithinSlips(a, b, length >= TWO_SLIPS_FROM ? 2 : 1);
-  return isNear && typed !== word && isSpellable(typed) && isSpellable(word);
-}

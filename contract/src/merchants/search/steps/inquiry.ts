@@ -1,0 +1,113 @@
+import { OWN_NAMES } from '../joined-names';
+import type { MerchantIndex } from '../merchant-index';
+import type { TypedSearch } from '../query';
+import { type Handle, type Name, NAMES } from '../searchable';
+import { RowMap, type RowSet, type Visit } from '../structures/row-map';
+import { type Likeness, likenessesUpTo } from '../vocabulary';
+import { isUnspaced } from '../words/folding';
+
+/** `names` is for admins who may see only a merchant's names, place and ID. */
+export type SearchScope = 'everything' | 'names';
+
+/** The merchants that have, in one field, a word with one likeness to a typed word. */
+export interface Evidence {
+  field: Name | 'place';
+  likeness: Likeness;
+  /** About how many they are. */
+  estimate: number;
+  forEachRow(among: RowSet | undefined, visit: Visit): void;
+}
+
+const MOST_LOOSE_WORDS = 8;
+const LOOSE_PLACE_FROM = 4;
+
+// A search runs without a pause, so all can share their working memory.
+const sharedRanks = new RowMap();
+
+/** What the steps of one search share: the question, and the best rank that each merchant has earned so far. */
+export class Inquiry {
+  readonly ranks = sharedRanks.clear();
+  bestRank = Infinity;
+  readonly index: MerchantIndex;
+  readonly typed: TypedSearch;
+  private readonly scope: SearchScope;
+  private readonly lookedUp = new Map<string, number[]>();
+
+  constructor(index: MerchantIndex, typed: TypedSearch, scope: SearchScope) {
+    this.index = index;
+    this.typed = typed;
+    this.scope = scope;
+  }
+
+  mayRead(field: Name | Handle): boolean {
+    return this.scope === 'everything' || field === 'id' || field === 'tradingName' || field === 'legalName';
+  }
+
+  wouldImprove(row: number, rank: number): boolean {
+    return !this.ranks.has(row) || rank < this.ranks.get(row);
+  }
+
+  award(row: number, rank: number): void {
+    if (this.wouldImprove(row, rank)) this.ranks.set(row, rank);
+    if (rank < this.bestRank) this.bestRank = rank;
+  }
+
+  /** The ids of the known words that have this likeness to a typed one. */
+  alike(word: string, likeness: Likeness): number[] {
+    const key = `${likeness} ${word}`;
+    const isCostly = likeness === 'slip' || likeness === 'guess';
+    if (isCostly && this.typed.words.length > MOST_LOOSE_WORDS) return [];
+    const ids = this.lookedUp.get(key) ?? this.index.vocabulary.alike(word, likeness);
+    this.lookedUp.set(key, ids);
+    return ids;
+  }
+
+  /** Everywhere that a typed word is found, closest likeness first. `counts` may rule out some of the known words. */
+  evidenceFor(word: string, loosest: Likeness, counts?: (id: number) => boolean): Evidence[] {
+    return likenessesUpTo(loosest).flatMap((likeness) => {
+      const ids = counts ? this.alike(word, likeness).filter(counts) : this.alike(word, likeness);
+      return [
+        ...this.inNames(word, likeness, ids),
+        ...(likeness === 'start' ? this.runningOn(word) : []),
+        ...this.inPlaces(word, likeness, ids),
+      ];
+    });
+  }
+
+  private inNames(word: string, likeness: Likeness, ids: number[]): Evidence[] {
+    // Nobody is asked for by the middle of their name, unless it is written without spaces.
+    const fields = likeness === 'inside' && !isUnspaced(word) ? OWN_NAMES : NAMES;
+    return fields
+      .filter((field) => ids.length > 0 && this.mayRead(field))
+      .map((field) => ({
+        field,
+        likeness,
+        estimate: this.index.names[field].estimate(ids),
+        forEachRow: (among, visit) => this.index.names[field].forEachRow(ids, among, visit),
+      }));
+  }
+
+  private runningOn(word: string): Evidence[] {
+    return OWN_NAMES.map((field) => ({
+      field,
+      likeness: 'start',
+      estimate: 0,
+      forEachRow: (among, visit) => this.index.joinedNames.forEachRunOn(field, word, among, visit),
+    }));
+  }
+
+  private inPlaces(word: string, likeness: Likeness, ids: number[]): Evidence[] {
+    const isClose =
+      likeness === 'whole' ||
+      (word.length >= LOOSE_PLACE_FROM && ['start', 'slip', 'respelt'].includes(likeness));
+    if (!isClose || this.typed.words.length < 2) return [];
+    const { places, placeWords } = this.index;
+    const found: number[] = [];
+    placeWords.forEachRow(ids, undefined, (place) => found.push(place));
+    const forEachRow: Evidence['forEachRow'] = (among, visit) => places.forEachRow(found, among, visit);
+    return [{ field: 'place', likeness, estimate: places.estimate(found), forEachRow }];
+  }
+}
+
+export const estimateOf = (evidence: Evidence[]): number =>
+  evidence.reduce((sum, { estimate }) => sum + estimate, 0);

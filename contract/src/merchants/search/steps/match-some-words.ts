@@ -1,0 +1,107 @@
+import { RANKS } from '../ranks';
+import { RowMap } from '../structures/row-map';
+import type { Likeness } from '../vocabulary';
+import { isUnspaced, lengthOf } from '../words/folding';
+import { isFiller } from '../words/forms';
+import type { Evidence, Inquiry } from './inquiry';
+
+/** A word has a bit of an integer. */
+const MOST_WORDS = 24;
+
+/** What a word is worth, as a share of its rarity, and from how many letters it is enough to offer a merchant. */
+const LIKENESS_WORTH: Record<Likeness, { share: number; enoughFrom: number }> = {
+  whole: { share: 1, enoughFrom: 1 },
+  start: { share: 0.7, enoughFrom: 3 },
+  inside: { share: 0.3, enoughFrom: Infinity },
+  slip: { share: 0.6, enoughFrom: 5 },
+  respelt: { share: 0.7, enoughFrom: 3 },
+  guess: { share: 0.3, enoughFrom: Infinity },
+  sound: { share: 0.3, enoughFrom: Infinity },
+};
+const FIELD_WORTH: Record<Evidence['field'], number> = {
+  tradingName: 1,
+  legalName: 0.8,
+  place: 0.8,
+  team: 0.5,
+};
+const FILLER_RARITY = 0.5;
+
+/** Points are integers. */
+const POINTS = 16;
+const MOST_POINTS = 1_000_000;
+/** Merchants with less than this share of the best one's points are left out. */
+const LEAST_SHARE = 0.4;
+const WHOLE_NAME_BONUS = 0.6;
+const SAME_BEGINNING_BONUS = 0.3;
+
+interface Clue {
+  wordBit: number;
+  evidence: Evidence;
+  points: number;
+  isEnough: boolean;
+}
+
+function cluesFor(inquiry: Inquiry, word: string, wordBit: number): Clue[] {
+  const { vocabulary, size } = inquiry.index;
+  const isTelling = !isFiller(word) && /[\p{L}\p{N}]/u.test(word);
+  const found = isTelling
+    ? inquiry.evidenceFor(word, 'sound', (id) => !isFiller(vocabulary.wordOf(id)))
+    : inquiry.evidenceFor(word, 'whole');
+
+  // A looser likeness is never taken for rarer than a closer one.
+  let holders = 1;
+  return found.map((evidence) => {
+    holders = Math.max(holders, evidence.estimate);
+    const rarity = isTelling ? Math.log2(1 + size / holders) : FILLER_RARITY;
+    const { share, enoughFrom } = LIKENESS_WORTH[evidence.likeness];
+    const isLongEnough = lengthOf(word) >= (isUnspaced(word) ? Math.min(2, enoughFrom) : enoughFrom);
+    return {
+      wordBit,
+      evidence,
+      points: Math.ceil(POINTS * rarity * share * FIELD_WORTH[evidence.field]),
+      isEnough: isTelling && isLongEnough && evidence.field !== 'place',
+    };
+  });
+}
+
+const [points, wordsFound, wordsInTradingName] = [new RowMap(), new RowMap(), new RowMap()];
+
+/** Each word counts once for a merchant, by its best clue. */
+function addUp(clues: Clue[]): void {
+  for (const map of [points, wordsFound, wordsInTradingName]) map.clear();
+  for (const { evidence, isEnough } of clues)
+    if (isEnough) evidence.forEachRow(undefined, (row) => points.set(row, 0));
+  for (const clue of clues.sort((a, b) => b.points - a.points)) {
+    clue.evidence.forEachRow(points, (row) => {
+      if (wordsFound.get(row) & clue.wordBit) return;
+      wordsFound.set(row, wordsFound.get(row) | clue.wordBit);
+      points.set(row, points.get(row) + clue.points);
+      if (clue.evidence.field === 'tradingName') wordsInTradingName.set(row, wordsInTradingName.get(row) + 1);
+    });
+  }
+}
+
+/** Ranks merchants by the typed words that they have, rarer ones counting for more. Gives the words that each lacks. */
+export function matchSomeWords(inquiry: Inquiry): (row: number) => string[] {
+  const { index, typed } = inquiry;
+  const words = [...new Set(typed.words)];
+  if (words.length < 2 || words.length > MOST_WORDS) return () => [];
+  addUp(words.flatMap((word, at) => cluesFor(inquiry, word, 1 << at)));
+
+  let best = 0;
+  points.forEach((row) => (best = Math.max(best, points.get(row))));
+  const beginnings = words
+    .slice(0, words.findIndex((word) => !isFiller(word)) + 1)
+    .map((_, at, lead) => lead.slice(at).join(''));
+  points.forEach((row) => {
+    if (points.get(row) < best * LEAST_SHARE) return;
+    const typedShare = Math.min(
+      1,
+      wordsInTradingName.get(row) / (index.names.tradingName.keys.lengthOf(row) || 1),
+    );
+    const beginsAlike = beginnings.some((text) => index.joinedNames.readsOn('tradingName', row, 0, text));
+    const bonus = WHOLE_NAME_BONUS * typedShare + (beginsAlike ? SAME_BEGINNING_BONUS : 0);
+    inquiry.award(row, RANKS.length + MOST_POINTS - Math.round(points.get(row) * (1 + bonus)));
+  });
+  return (row) => words.filter((_, at) => !(wordsFound.get(row) & (1 << at)));
+}

@@ -1,0 +1,99 @@
+import { withRoom } from './growing';
+
+// A node is four numbers in a row. Node 0 is the root, and so also stands for "none".
+const LETTER = 0;
+const FIRST_CHILD = 1;
+const NEXT_SIBLING = 2;
+const LAST_ID = 3;
+const NODE_SIZE = 4;
+
+const lettersOf = (key: string): number[] => [...key].map((letter) => letter.codePointAt(0) ?? 0);
+
+/** Finds positive ids by their keys. An id has one key; a key may have many ids. */
+export class Trie {
+  private nodes: Int32Array = new Int32Array(NODE_SIZE);
+  private used = NODE_SIZE;
+  /** For each id, the one that was added before it under the same key. */
+  private earlierIds: Int32Array = new Int32Array(0);
+
+  add(key: string, id: number): void {
+    let node = 0;
+    for (const letter of lettersOf(key)) node = this.child(node, letter) || this.addChild(node, letter);
+    this.earlierIds = withRoom(this.earlierIds, id + 1);
+    this.earlierIds[id] = this.read(node, LAST_ID);
+    this.nodes[node + LAST_ID] = id;
+  }
+
+  exactly(key: string): number[] {
+    return this.idsAt(this.nodesNear(key, 0));
+  }
+
+  /** The keys that have `minLength` letters or more and are within so many slips of this one. */
+  near(key: string, slips: number, minLength = 0): number[] {
+    return this.idsAt(this.nodesNear(key, slips, minLength));
+  }
+
+  startingWith(start: string, slips = 0): number[] {
+    const nodes = this.nodesNear(start, slips);
+    // The list grows as it is walked, until it has all their descendants.
+    for (const node of nodes) {
+      for (let child = this.read(node, FIRST_CHILD); child; child = this.read(child, NEXT_SIBLING))
+        nodes.push(child);
+    }
+    return this.idsAt(slips > 0 ? [...new Set(nodes)] : nodes);
+  }
+
+  private nodesNear(key: string, mostSlips: number, minLength = 0): number[] {
+    const letters = lettersOf(key);
+    const found = new Set<number>();
+
+    const walk = (node: number, depth: number, at: number, slips: number): void => {
+      if (depth + letters.length - at + slips < minLength) return;
+      const isOver = at === letters.length;
+      if (isOver && depth >= minLength) found.add(node);
+      const right = isOver ? 0 : this.child(node, letters[at]);
+      if (right) walk(right, depth + 1, at + 1, slips);
+      if (slips === 0) return;
+
+      // The typed letter is one too many, or else another is missing before it, meant by it, or swapped with it.
+      if (!isOver) walk(node, depth, at + 1, slips - 1);
+      for (let other = this.read(node, FIRST_CHILD); other; other = this.read(other, NEXT_SIBLING)) {
+        if (other === right) continue;
+        walk(other, depth + 1, at, slips - 1);
+        if (!isOver) walk(other, depth + 1, at + 1, slips - 1);
+        const isNext = at + 1 < letters.length && this.read(other, LETTER) === letters[at + 1];
+        const swapped = isNext && this.child(other, letters[at]);
+        if (swapped) walk(swapped, depth + 2, at + 2, slips - 1);
+      }
+    };
+    walk(0, 0, 0, mostSlips);
+    return [...found];
+  }
+
+  private idsAt(nodes: number[]): number[] {
+    const ids = [];
+    for (const node of nodes) {
+      for (let id = this.read(node, LAST_ID); id; id = this.earlierIds[id] ?? 0) ids.push(id);
+    }
+    return ids;
+  }
+
+  private read(node: number, field: number): number {
+    return this.nodes[node + field] ?? 0;
+  }
+
+  private child(node: number, letter: number | undefined): number {
+    let child = this.read(node, FIRST_CHILD);
+    while (child && this.read(child, LETTER) !== letter) child = this.read(child, NEXT_SIBLING);
+    return child;
+  }
+
+  private addChild(node: number, letter: number): number {
+    const child = this.used;
+    this.nodes = withRoom(this.nodes, (this.used += NODE_SIZE));
+    this.nodes[child + LETTER] = letter;
+    this.nodes[child + NEXT_SIBLING] = this.read(node, FIRST_CHILD);
+    this.nodes[node + FIRST_CHILD] = child;
+    return child;
+  }
+}

@@ -1,0 +1,98 @@
+import { type IndexingProgress, MerchantIndex } from '@payments-admin/contract';
+import type { Context } from '../../../core/context';
+import type { Db } from '../../../core/db/tables';
+import { changesSince, isEarlier, readDocument, readEntries } from './entries';
+
+/** Other requests wait while a batch is indexed. */
+const BATCH_SIZE = 1000;
+
+/** An instance's index of the merchants, which follows `search_entries`. */
+export class Follower {
+  /** It may be behind, or have only some of the merchants. */
+  index = new MerchantIndex();
+  /** A request waits for this many entries to be read, which takes a few seconds. */
+  mostAwaited = 100_000;
+  private snapshot: string | undefined;
+  /** The rows that are known to have changed, of which `done` have been read again. */
+  private backlog: number[] = [];
+  private done = 0;
+
+  private lastTurn: Promise<unknown> = Promise.resolve();
+  private nextCatchUp: Promise<MerchantIndex | undefined> | undefined;
+
+  constructor(private readonly db: Db) {}
+
+  get progress(): IndexingProgress {
+    return { done: this.done, total: this.backlog.length };
+  }
+
+  get isFarBehind(): boolean {
+    return this.backlog.length - this.done > this.mostAwaited;
+  }
+
+  /** The index with every change that was committed before this call, unless it is too far behind to wait for. */
+  current(): Promise<MerchantIndex | undefined> {
+    // Callers share a catch-up only if it has not begun, as one that has may have missed their change.
+    return (this.nextCatchUp ??= this.inTurn(async () => {
+      this.nextCatchUp = undefined;
+      await this.askWhatChanged();
+      if (this.isFarBehind) return undefined;
+      while (this.backlog.length > 0) await this.readBatch();
+      return this.index;
+    }));
+  }
+
+  /** Catches up by one batch, and says whether there is more. */
+  step(): Promise<boolean> {
+    return this.inTurn(async () => {
+      if (this.backlog.length === 0) await this.askWhatChanged();
+      if (this.backlog.length > 0) await this.readBatch();
+      return this.backlog.length > 0;
+    });
+  }
+
+  startAgain(): Promise<void> {
+    return this.inTurn(async () => this.forget());
+  }
+
+  private forget(): void {
+    [this.index, this.snapshot, this.backlog, this.done] = [new MerchantIndex(), undefined, [], 0];
+  }
+
+  private inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
+    const turn = this.lastTurn.then(work);
+    this.lastTurn = turn.catch(() => undefined);
+    return turn;
+  }
+
+  private async askWhatChanged(): Promise<void> {
+    const { rows, snapshot } = await changesSince(this.db, this.snapshot);
+    if (this.snapshot && isEarlier(snapshot, this.snapshot)) {
+      this.forget();
+      return this.askWhatChanged();
+    }
+    this.snapshot = snapshot;
+    if (rows.length > 0) this.backlog = this.backlog.concat(rows.sort((a, b) => a - b));
+  }
+
+  private async readBatch(): Promise<void> {
+    const rows = this.backlog.slice(this.done, this.done + BATCH_SIZE);
+    for (const { seq, document } of await readEntries(this.db, rows)) {
+      this.index.set(seq, document === null ? null : readDocument(document));
+    }
+    this.done += rows.length;
+    if (this.done < this.backlog.length) return;
+    [this.backlog, this.done] = [[], 0];
+    this.index.settle();
+  }
+}
+
+// A server has many contexts, but one pool for each purpose.
+const followers = new WeakMap<Db, Follower>();
+
+export function followerOf({ poolFor }: Context): Follower {
+  const { db } = poolFor('staff');
+  const follower = followers.get(db) ?? new Follower(db);
+  followers.set(db, follower);
+  return follower;
+}
