@@ -1,8 +1,9 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
-import { sendRefund } from '@/api/payments/payments.api';
+import { cancelRefund, sendRefund } from '@/api/payments/payments.api';
 import { isRefusal } from '@/api/refusal';
 import { newId } from '@/lib/ids';
+import { rereadTopics } from '@/services/rereads';
 import {
   outcomeKey,
   type RefundAttempt,
@@ -11,7 +12,7 @@ import {
   useRefundOutcome,
 } from './useUnsettledRefunds';
 
-export type RefundDraft = Omit<RefundAttempt, 'key' | 'sentAt'>;
+export type RefundDraft = Omit<RefundAttempt, 'key' | 'sentAt' | 'refundableMinor'>;
 
 type Progress =
   | { stage: 'drafting'; attempt?: undefined }
@@ -20,21 +21,24 @@ type Progress =
 export type RefundFlow = Progress & {
   /** Known only at the `sent` stage. */
   outcome: RefundOutcome;
-  start(draft: RefundDraft): void;
-  /** Sends the same attempt with the same key. */
-  sendAgain(): void;
-  /** Gives up an attempt that the server is known not to have made. */
-  abandon(): void;
+  /** Sends under a new key, in place of any attempt that was not made. */
+  start(draft: RefundDraft, balanceSeen: number): void;
+  /** At `needs_code`, these go on under the same key, or give the attempt up. */
+  resume(): void;
+  goBack(): void;
+  /** Forgets an attempt that was not made. */
+  discard(): void;
   /** Ends the automatic retries for good. An attempt of unknown fate stays on the device. */
   stop(): void;
 };
 
-// The server looks for the key before it gives any of these, so they prove that no try made a refund. Anything
-// else, even an expired session, may follow a try that did.
-const provesNoRefund = (error: unknown): boolean =>
-  isRefusal(error, 'invalid', 'not_found', 'not_refundable', 'exceeds_refundable', 'conflict');
+const isTurnedDown = (error: unknown): boolean =>
+  isRefusal(error) && !isRefusal(error, 'unreachable', 'unavailable', 'internal');
 
-/** One refund from its first sending to its outcome, or from where an `unsettled` attempt was left. */
+/**
+ * One refund from its first sending to its outcome, or from where an `unsettled` attempt was left. An attempt ends
+ * only when the server gives its refund or cancels its key. A refusal is not enough: an earlier try may arrive yet.
+ */
 export function useRefundFlow(
   unsettled: RefundAttempt | undefined,
   onRefused: (error: unknown) => void,
@@ -44,64 +48,71 @@ export function useRefundFlow(
   const [progress, setProgress] = useState<Progress>(
     unsettled ? { stage: 'sent', attempt: unsettled } : { stage: 'drafting' },
   );
+  const [hasDraft] = useState(!unsettled);
   const { stage, attempt } = progress;
   const outcome = useRefundOutcome(stage === 'sent' ? attempt : undefined);
-  const sending = useRef<AbortController>(undefined);
+  const working = useRef<AbortController>(undefined);
   const isStopped = useRef(false);
 
-  useEffect(() => () => sending.current?.abort(), []);
+  useEffect(() => () => working.current?.abort(), []);
 
   const settledKey = outcome ? attempt?.key : undefined;
   useEffect(() => {
-    if (settledKey) void forget(settledKey);
+    if (settledKey && !isStopped.current) void forget(settledKey);
   }, [settledKey, forget]);
 
-  const refuse = (error: unknown): Progress => {
-    onRefused(error);
-    return { stage: 'drafting' };
-  };
+  async function advance(work: (signal: AbortSignal) => Promise<Progress>): Promise<void> {
+    if (working.current || isStopped.current) return;
+    working.current = new AbortController();
+    const { signal } = working.current;
+    const next = await work(signal).catch((error: unknown) => {
+      onRefused(error);
+      return progress;
+    });
+    working.current = undefined;
+    if (!signal.aborted) setProgress(next);
+  }
 
-  async function deliver(sent: RefundAttempt, signal: AbortSignal): Promise<Progress> {
+  async function withdraw(sent: RefundAttempt, refusal?: unknown): Promise<Progress> {
+    const made = await cancelRefund(sent).catch(() => undefined);
+    queryClient.setQueryData(outcomeKey(sent), made);
+    if (refusal && !made) onRefused(refusal);
+    if (made !== null || !hasDraft) return { stage: 'sent', attempt: sent };
+    await forget(sent.key);
+    return { stage: 'drafting' };
+  }
+
+  async function send(sent: RefundAttempt, signal: AbortSignal): Promise<Progress> {
+    setProgress({ stage: 'sending', attempt: sent });
+    // Nothing leaves the device until its key would survive a restart.
+    await keep(sent);
+    if (attempt && attempt !== sent) await forget(attempt.key);
     try {
-      queryClient.setQueryData(outcomeKey(sent), await sendRefund(sent, sent.key, signal));
+      queryClient.setQueryData(outcomeKey(sent), await sendRefund(sent, signal));
     } catch (error) {
       if (isRefusal(error, 'step_up_required')) return { stage: 'needs_code', attempt: sent };
-      if (provesNoRefund(error)) {
-        await forget(sent.key);
-        void queryClient.invalidateQueries();
-        return refuse(error);
+      if (isTurnedDown(error)) {
+        rereadTopics();
+        return withdraw(sent, error);
       }
     }
     return { stage: 'sent', attempt: sent };
   }
 
-  async function send(keyed: RefundDraft & { key: string }): Promise<void> {
-    if (sending.current || isStopped.current) return;
-    sending.current = new AbortController();
-    const { signal } = sending.current;
-    const sent = { ...keyed, sentAt: Date.now() };
-    setProgress({ stage: 'sending', attempt: sent });
-    // Nothing leaves the device until its key would survive a restart.
-    const next = await keep(sent)
-      .then(() => deliver(sent, signal))
-      .catch(refuse);
-    sending.current = undefined;
-    if (!signal.aborted) setProgress(next);
-  }
+  const goBack = (): void => void (stage === 'needs_code' && advance(() => withdraw(attempt)));
 
   return {
     ...progress,
     outcome,
-    start: (draft) => void send({ ...draft, key: newId('key') }),
-    sendAgain: () => void (attempt && send(attempt)),
-    abandon() {
-      if (attempt) void forget(attempt.key);
-      setProgress({ stage: 'drafting' });
-    },
+    start: (draft, refundableMinor) =>
+      void advance((signal) => send({ ...draft, refundableMinor, key: newId('key'), sentAt: Date.now() }, signal)),
+    resume: () => void (stage === 'needs_code' && advance((signal) => send(attempt, signal))),
+    goBack,
+    discard: () => void (attempt && outcome === null && forget(attempt.key)),
     stop() {
+      goBack();
       isStopped.current = true;
-      sending.current?.abort();
-      if (stage === 'needs_code') void forget(attempt.key);
+      working.current?.abort();
     },
   };
 }

@@ -1,20 +1,20 @@
 import type { Refund } from '@payments-admin/contract';
-import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
-import { findRefund, type RefundOrder } from '@/api/payments/payments.api';
+import { cancelRefund, findRefund, type RefundOrder, transactionsApi } from '@/api/payments/payments.api';
 import { adminStorage } from '@/services/admin-storage';
+import { rereadTopics } from '@/services/rereads';
 import { useSignedIn } from '@/stores/session';
 
 /** A refund that was sent. It stays on the device until the admin has seen what became of it. */
 export interface RefundAttempt extends RefundOrder {
-  key: string;
   merchantName: string;
   sentAt: number;
 }
 
 const STORED_AS = 'refund|';
 const ATTEMPTS_KEY = ['refund-attempts'];
-const LOOK_UP_EVERY_MS = 3000;
+const ASK_AGAIN_MS = 3000;
 
 /** Undefined until the device has been read. */
 export function useUnsettledRefunds(): RefundAttempt[] | undefined {
@@ -38,30 +38,25 @@ export function useAttemptStorage() {
   }, [session, queryClient]);
 }
 
-// By sending, so that what was true before Send again is not taken for its result.
-export const outcomeKey = (attempt: RefundAttempt | undefined) => [
-  'refund-outcome',
-  attempt?.key,
-  attempt?.sentAt,
-];
+export const outcomeKey = (attempt: RefundAttempt | undefined) => ['refund-outcome', attempt?.key];
 
-/** The refund, null if the server never made it, or undefined until the server has said. It only ever reads. */
+/** The refund; null if it was not made and never will be; undefined until the server has said. */
 export type RefundOutcome = Refund | null | undefined;
 
+/** Cancels an attempt that the server has not seen, since its request may still be on the way. */
 export function useRefundOutcome(attempt: RefundAttempt | undefined): RefundOutcome {
-  const queryClient = useQueryClient();
   const { data: outcome } = useQuery<Refund | null>({
     queryKey: outcomeKey(attempt),
-    queryFn: async ({ signal }) => (attempt ? findRefund(attempt.transactionId, attempt.key, signal) : null),
-    enabled: attempt !== undefined,
-    // "None" is not final: a request that the app gave up on may still be on its way to the server.
-    refetchInterval: ({ state: { data } }) => (!data || data.status === 'pending') && LOOK_UP_EVERY_MS,
+    queryFn: attempt ? async ({ signal }) => (await findRefund(attempt, signal)) ?? cancelRefund(attempt) : skipToken,
+    meta: { topics: transactionsApi.listRefunds.endpoint.topics },
+    enabled: ({ state }) => state.data !== null,
+    refetchInterval: ({ state }) => state.data === undefined && ASK_AGAIN_MS,
   });
 
   const status = outcome?.status;
   useEffect(() => {
-    if (status) void queryClient.invalidateQueries();
-  }, [status, queryClient]);
+    if (status) rereadTopics();
+  }, [status]);
 
   return outcome;
 }

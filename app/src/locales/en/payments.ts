@@ -37,6 +37,18 @@ export const payments = {
   pendingRefunds: 'Pending',
   refundable: 'Refundable',
   overRefunded: 'Refunded by {{amount}} more than was paid.',
+  overReturned: 'Refunds and disputes come to {{amount}} more than was paid.',
+  disputed: 'Disputed',
+  dispute: {
+    title: 'Disputes',
+    untitled: 'Disputed by the cardholder',
+    status: { open: 'Dispute open', won: 'Dispute won', lost: 'Dispute lost' },
+    effect: {
+      open: 'This amount cannot be refunded while the dispute is open.',
+      won: 'The merchant kept this amount, so it can be refunded.',
+      lost: 'The bank has returned this amount to the cardholder.',
+    },
+  },
   details: 'Details',
   place: 'Place of sale',
   isvFee: 'ISV fee',
@@ -46,5 +58,8 @@ export const payments = {
     refund_requested: 'Refund requested',
     refund_succeeded: 'Refund succeeded',
     refund_failed: 'Refund failed',
+    dispute_opened: 'Dispute opened',
+    dispute_won: 'Dispute won',
+    dispute_lost: 'Dispute lost',
   },
 };

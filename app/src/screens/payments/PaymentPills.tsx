@@ -1,4 +1,4 @@
-import type { RefundStatus, TransactionStatus } from '@payments-admin/contract';
+import type { DisputeStatus, Refund, TransactionStatus } from '@payments-admin/contract';
 import { useTranslation } from 'react-i18next';
 import { StatusPill } from '@/components';
 import type { Tone } from '@/theme';
@@ -16,7 +16,14 @@ export function TransactionPill({ status }: { status: TransactionStatus }) {
   return <StatusPill tone={TONES[status]} label={t(`payments.status.${status}`)} />;
 }
 
-export function RefundPill({ status }: { status: RefundStatus }) {
+export function RefundPill({ refund: { status, refused } }: { refund: Refund }) {
   const { t } = useTranslation();
-  return <StatusPill tone={TONES[status]} label={t(`refunds.status.${status}`)} />;
+  return <StatusPill tone={TONES[status]} label={t(`refunds.status.${refused ? 'refused' : status}`)} />;
+}
+
+const DISPUTE_TONES: Record<DisputeStatus, Tone> = { open: 'warning', won: 'success', lost: 'danger' };
+
+export function DisputePill({ status }: { status: DisputeStatus }) {
+  const { t } = useTranslation();
+  return <StatusPill tone={DISPUTE_TONES[status]} label={t(`payments.dispute.status.${status}`)} />;
 }

@@ -7,7 +7,7 @@ import { TransactionsScreen } from './TransactionsScreen';
 declare module '@/navigation/types' {
   interface ScreenParams {
     Transactions: (FilterParams & { id?: string }) | undefined;
-    FailedRefunds: undefined;
+    FailedRefunds: { id?: string } | undefined;
   }
 }
 
@@ -19,7 +19,7 @@ export const paymentsSection = {
     menu: { label: 'payments.tab', icon: 'card', group: 'main', tabRank: 3 },
   },
   FailedRefunds: {
-    path: 'failed-refunds',
+    path: 'failed-refunds/:id?',
     getComponent: () => FailedRefundsScreen,
     audience: ACCESS.refund,
     menu: { label: 'refunds.queue.title', icon: 'arrow-undo', group: 'queues' },

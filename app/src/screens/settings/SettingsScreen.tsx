@@ -17,6 +17,7 @@ import { endSession } from '@/services/session';
 import { useSignedIn } from '@/stores/session';
 import { THEME_CHOICES, useSettings } from '@/stores/settings';
 import { version } from '../../../package.json';
+import { UnsettledRefundsWarning } from '../payments/refund/UnsettledRefunds';
 import { AccountCard } from './AccountCard';
 import { BiometricSetting } from './BiometricSetting';
 
@@ -74,7 +75,9 @@ export function SettingsScreen() {
           confirmLabel={t('settings.signOut')}
           onConfirm={() => endSession('signed_out')}
           onClose={() => setLeaving(false)}
-        />
+        >
+<UnsettledRefundsWarning />
+</ConfirmSheet>
       )}
     </Screen>
   );

@@ -15,6 +15,9 @@ const OWN_EVENTS = {
   refund_requested: { icon: 'arrow-undo-outline', tone: 'info' },
   refund_succeeded: GOOD,
   refund_failed: BAD,
+  dispute_opened: { icon: 'flag-outline', tone: 'warning' },
+  dispute_won: GOOD,
+  dispute_lost: BAD,
 } satisfies Record<string, Look>;
 
 // The platform names its own events. Only words that cannot be misread get a colour.

@@ -19,7 +19,7 @@ export function TransactionPane({ id }: { id: string }) {
 
   return (
     <Screen title={t('payments.transaction')} subtitle={payment?.merchantName}>
-      <UnsettledRefunds pinned about={(transactionId) => transactionId === id} />
+      <UnsettledRefunds pinned only={id} />
       <ScrollBody onRefresh={query.refetch}>
         <QueryView query={query}>{(loaded) => <TransactionRecord payment={loaded} />}</QueryView>
       </ScrollBody>

@@ -1,13 +1,14 @@
-import { countryName, formatMoney, type Refund, type TransactionDetail } from '@payments-admin/contract';
+import { countryName, disputedMinor, formatMoney, type TransactionDetail } from '@payments-admin/contract';
 import sumBy from 'lodash/sumBy';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Banner, Fact, Hero, History, Labelled, RowCard, RowGroup, Text } from '@/components';
+import { Banner, Fact, Hero, History, Labelled, RowGroup, Text } from '@/components';
 import { useHistory } from '@/hooks/useHistory';
 import { formatDateTime } from '@/lib/dates';
 import { dotted } from '@/lib/text';
 import { useLinks } from '@/navigation/useLinks';
-import { RefundPill, TransactionPill } from '../PaymentPills';
+import { TransactionPill } from '../PaymentPills';
+import { DisputeRow, RefundRow } from '../RefundRows';
 import { PaymentTimeline } from './PaymentTimeline';
 
 function Balance({ payment }: { payment: TransactionDetail }) {
@@ -15,6 +16,7 @@ function Balance({ payment }: { payment: TransactionDetail }) {
   const pendingMinor = sumBy(payment.refunds, ({ status, amountMinor }) =>
     status === 'pending' ? amountMinor : 0,
   );
+  const disputed = disputedMinor(payment.disputes);
   const figure = (label: string, minor: number) => (
     <View accessible className="gap-0.5">
       <Text variant="caption" color="on-hero-muted">
@@ -30,27 +32,9 @@ function Balance({ payment }: { payment: TransactionDetail }) {
     <View className="flex-row flex-wrap gap-x-8 gap-y-2 border-t border-on-hero/20 pt-3">
       {figure(t('payments.refunded'), payment.refundedMinor)}
       {pendingMinor > 0 && figure(t('payments.pendingRefunds'), pendingMinor)}
+      {disputed > 0 && figure(t('payments.disputed'), disputed)}
       {figure(t('payments.refundable'), payment.refundableMinor)}
     </View>
-  );
-}
-
-function RefundRow({ refund }: { refund: Refund }) {
-  const { t } = useTranslation();
-  return (
-    <RowCard
-      title={refund.adminName ?? t('refunds.elsewhere')}
-      value={formatMoney(refund.amountMinor, refund.currency)}
-      meta={formatDateTime(refund.createdAt)}
-      badge={<RefundPill status={refund.status} />}
-    >
-      {refund.reason ? (
-        <Text variant="meta" color="neutral">
-          “{refund.reason}”
-        </Text>
-      ) : null}
-      {refund.detail ? <Text variant="meta">{refund.detail}</Text> : null}
-    </RowCard>
   );
 }
 
@@ -68,8 +52,9 @@ function StaffHistory({ id }: { id: string }) {
 export function TransactionRecord({ payment }: { payment: TransactionDetail }) {
   const { t } = useTranslation();
   const { linkTo } = useLinks();
-  const { id, currency, country, region, refunds, isvFeeMinor } = payment;
-  const excessMinor = payment.refundedMinor - payment.amountMinor;
+  const { id, currency, country, region, refunds, disputes, isvFeeMinor } = payment;
+  const disputed = disputedMinor(disputes);
+  const excessMinor = payment.refundedMinor + disputed - payment.amountMinor;
 
   return (
     <>
@@ -79,13 +64,20 @@ export function TransactionRecord({ payment }: { payment: TransactionDetail }) {
         figure={formatMoney(payment.amountMinor, currency)}
         caption={formatDateTime(payment.createdAt)}
       >
-        {refunds.length > 0 && <Balance payment={payment} />}
+        {refunds.length + disputes.length > 0 && <Balance payment={payment} />}
       </Hero>
       {excessMinor > 0 && (
         <Banner
           tone="warning"
-          message={t('payments.overRefunded', { amount: formatMoney(excessMinor, currency) })}
+          message={t(disputed > 0 ? 'payments.overReturned' : 'payments.overRefunded', { amount: formatMoney(excessMinor, currency) })}
         />
+      )}
+      {disputes.length > 0 && (
+        <Labelled label={t('payments.dispute.title')}>
+          {disputes.map((dispute) => (
+            <DisputeRow key={dispute.id} dispute={dispute} currency={currency} />
+          ))}
+        </Labelled>
       )}
       <Labelled label={t('payments.details')}>
         <RowGroup>
@@ -108,7 +100,7 @@ export function TransactionRecord({ payment }: { payment: TransactionDetail }) {
       {refunds.length > 0 && (
         <Labelled label={t('refunds.title')}>
           {refunds.map((refund) => (
-            <RefundRow key={refund.id} refund={refund} />
+            <RefundRow withIds key={refund.id} refund={refund} />
           ))}
         </Labelled>
       )}

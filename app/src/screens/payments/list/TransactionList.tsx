@@ -78,7 +78,7 @@ export function TransactionList({ filters, onChange }: FilterProps) {
 
   return (
     <Screen title={t('payments.title')} toolbar={toolbar}>
-      <UnsettledRefunds pinned about={(transactionId) => transactionId !== selectedId} />
+      <UnsettledRefunds pinned except={selectedId} />
       <PagedList
         list={transactions}
         groupOf={({ createdAt }) => formatDay(createdAt)}

@@ -57,6 +57,7 @@ export function NewRefundSheet({ payment, onClose }: { payment: TransactionDetai
       merchantName={merchantName}
       onClose={onClose}
       drafting={{
+        refundableMinor,
         body,
         isDirty,
         label: typedMinor

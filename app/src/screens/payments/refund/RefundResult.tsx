@@ -1,19 +1,22 @@
+import { formatMoney } from '@payments-admin/contract';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, ActivityIndicator, Platform, View } from 'react-native';
-import { Banner, Figure, IconTile, Text } from '@/components';
+import { Banner, Card, Fact, Figure, IconTile, Text } from '@/components';
+import type { RefundAttempt, RefundOutcome } from '@/hooks/useUnsettledRefunds';
+import { formatDateTime } from '@/lib/dates';
 import { haptics } from '@/lib/haptics';
 import { useColors } from '@/theme';
+import { RefundIds } from '../RefundRows';
 import { OUTCOME_LOOKS, type OutcomeName } from './outcomes';
 
 interface RefundResultProps {
   name: OutcomeName;
-  amount: string;
-  /** The platform's explanation. */
-  detail: string | null | undefined;
+  attempt: RefundAttempt;
+  refund: RefundOutcome;
 }
 
-export function RefundResult({ name, amount, detail }: RefundResultProps) {
+export function RefundResult({ name, attempt, refund }: RefundResultProps) {
   const { t } = useTranslation();
   const colors = useColors();
   const { icon, tone } = OUTCOME_LOOKS[name];
@@ -21,7 +24,7 @@ export function RefundResult({ name, amount, detail }: RefundResultProps) {
 
   useEffect(() => {
     if (name === 'succeeded') haptics.success();
-    if (name === 'failed') haptics.failure();
+    if (name === 'failed' || name === 'refused') haptics.failure();
     // iOS has no live regions.
     if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(title);
   }, [name, title]);
@@ -36,7 +39,7 @@ export function RefundResult({ name, amount, detail }: RefundResultProps) {
             <ActivityIndicator aria-hidden size="large" color={colors.primary} />
           )}
         </View>
-        <Figure className="text-center">{amount}</Figure>
+        <Figure className="text-center">{formatMoney(attempt.amountMinor, attempt.currency)}</Figure>
         <Text role="heading" variant="heading" className="text-center">
           {title}
         </Text>
@@ -44,7 +47,12 @@ export function RefundResult({ name, amount, detail }: RefundResultProps) {
           {t(`refunds.outcome.${name}.hint`)}
         </Text>
       </View>
-      {detail ? <Banner tone={tone} message={detail} /> : null}
+      {refund?.detail ? <Banner tone={tone} message={refund.detail} /> : null}
+      {name !== 'sending' && (
+        <Card flush>
+          {refund ? <RefundIds refund={refund} /> : <Fact label={t('refunds.triedAt')} value={formatDateTime(attempt.sentAt)} />}
+        </Card>
+      )}
     </>
   );
 }

@@ -4,18 +4,23 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import { create } from 'zustand';
 import { messageOf } from '@/api/refusal';
-import { Banner, Button, ButtonRow, CancelButton, OfflineNote, Sheet, StepUp, useSheet } from '@/components';
-import { type RefundDraft, type RefundFlow, useRefundFlow } from '@/hooks/useRefundFlow';
+import { Banner, Button, type ButtonProps, ButtonRow, CancelButton, OfflineNote, Sheet, StepUp, useSheet } from '@/components';
+import { useBalanceSeen } from '@/hooks/useBalanceSeen';
+import { useIsSteady } from '@/hooks/useIsSteady';
+import { type RefundDraft, useRefundFlow } from '@/hooks/useRefundFlow';
 import { useUnsettledRefunds } from '@/hooks/useUnsettledRefunds';
 import { dotted } from '@/lib/text';
+import { BalanceChange } from './BalanceChange';
 import { nameOutcome } from './outcomes';
 import { RefundResult } from './RefundResult';
 
-/** The payment whose refund sheet is open. The sheet speaks for its attempt, so no banner does. */
+/** The payment whose refund sheet is open. The sheet speaks for its attempt, so no banner does, or cancels it. */
 export const usePaymentInHand = create<{ transactionId?: string }>()(() => ({}));
 
 /** The first step, where the admin says what to refund. */
 interface Drafting {
+  /** The payment's balance on the screen that opened the sheet. */
+  refundableMinor: number;
   body: ReactNode;
   label: string;
   isDirty?: boolean;
@@ -30,86 +35,121 @@ interface RefundSheetProps {
   merchantName: string;
   /** Without it the sheet only sees an unsettled attempt through. */
   drafting?: Drafting;
+  /** Called once the sheet has gone. Left out where the payment is on screen already. */
+  onViewPayment?(): void;
   onClose(): void;
 }
 
-/** Every refund goes through here. A payment's unsettled attempt comes first, so that none is made twice. */
-export function RefundSheet({ transactionId, title, merchantName, drafting, onClose }: RefundSheetProps) {
+/**
+ * Every refund goes through here. So that none is made twice, a payment's unsettled attempt comes first, and nothing
+ * is sent against a balance that the admin has not seen.
+ */
+export function RefundSheet({ transactionId, title, merchantName, onViewPayment, onClose, ...props }: RefundSheetProps) {
   const { t } = useTranslation();
   const [problem, setProblem] = useState<string>();
-  const unsettled = useUnsettledRefunds()?.find((attempt) => attempt.transactionId === transactionId);
-  const flow: RefundFlow = useRefundFlow(unsettled, (error) =>
+  const [isLeavingForPayment, setLeavingForPayment] = useState(false);
+  const [unsettled] = useState(useUnsettledRefunds()?.find((attempt) => attempt.transactionId === transactionId));
+  const drafting = unsettled ? undefined : props.drafting;
+  const flow = useRefundFlow(unsettled, (error) =>
     setProblem(drafting?.placeRefusal?.(error) ? undefined : messageOf(error)),
   );
   const { stage, attempt, outcome } = flow;
-  const sheet = useSheet(onClose);
+  const balance = useBalanceSeen(transactionId, (unsettled ?? drafting)?.refundableMinor);
+  const changed = stage === 'drafting' || outcome === null ? balance.changed : undefined;
+  const step = changed ? 'changed' : stage === 'sent' ? nameOutcome(outcome) : stage;
+  const isSteady = useIsSteady(step);
   const amount = attempt && formatMoney(attempt.amountMinor, attempt.currency);
+  const sheet = useSheet(() => {
+    onClose();
+    if (isLeavingForPayment) onViewPayment?.();
+  });
 
   useEffect(() => {
     usePaymentInHand.setState({ transactionId });
     return () => usePaymentInHand.setState({ transactionId: undefined });
   }, [transactionId]);
 
+  useEffect(() => {
+    if (step === 'changed' || step === 'sending') Keyboard.dismiss();
+  }, [step]);
+
   const close = (): void => {
     flow.stop();
     sheet.close();
   };
-  const start = (draft: RefundDraft): void => {
-    Keyboard.dismiss();
+  const start = (draft: RefundDraft | undefined): void => {
     setProblem(undefined);
-    flow.start(draft);
+    if (draft && balance.seenMinor !== undefined) flow.start(draft, balance.seenMinor);
   };
   const discard = (): void => {
-    flow.abandon();
+    flow.discard();
+    close();
+  };
+  const acceptChange = (): void => {
+    setProblem(undefined);
+    balance.acceptChange();
+  };
+  const viewPayment = (): void => {
+    setLeavingForPayment(true);
     close();
   };
 
-  const choice = (decline: ReactNode, send: string, onSend: () => void): ReactNode => (
+  const button = (label: string, onPress: () => void, look?: Partial<ButtonProps>): ReactNode => (
+    <Button {...look} label={label} disabled={!isSteady || look?.disabled} onPress={onPress} />
+  );
+  const dontSend = button(t('refunds.discard'), discard, { variant: 'outlined', className: 'flex-1' });
+  const sendOr = (decline: ReactNode, label: string, onSend: () => void): ReactNode => (
     <>
       <OfflineNote />
       <ButtonRow>
         {decline}
-        <Button writes label={send} onPress={onSend} className="flex-[1.5]" />
+        {button(label, onSend, { writes: true, disabled: balance.seenMinor === undefined, className: 'flex-[1.5]' })}
       </ButtonRow>
     </>
   );
 
   function footer(): ReactNode {
-    if (stage === 'drafting' && drafting) {
-      return choice(<CancelButton />, drafting.label, () => drafting.submit(start));
+    switch (step) {
+      case 'drafting':
+        return drafting && sendOr(<CancelButton />, drafting.label, () => drafting.submit(start));
+      case 'changed':
+        return (
+          <ButtonRow>
+            {dontSend}
+            {changed?.refundableMinor !== 0 &&
+              button(t('refunds.changed.accept'), acceptChange, { variant: 'tonal', className: 'flex-1' })}
+          </ButtonRow>
+        );
+      case 'needs_code':
+        return button(t('kit.back'), flow.goBack, { variant: 'outlined' });
+      case 'sending':
+        return button(t('refunds.sending'), close, { busy: true });
+      case 'checking':
+        return button(t('refunds.leave'), close, { variant: 'outlined' });
+      case 'missing':
+        return sendOr(dontSend, t('refunds.sendAgain'), () => start(attempt));
+      default:
+        return button(t('kit.done'), close);
     }
-    if (stage === 'needs_code') {
-      return <Button variant="outlined" label={t('kit.back')} onPress={drafting ? flow.abandon : discard} />;
-    }
-    if (stage === 'sending') return <Button busy label={t('refunds.sending')} onPress={close} />;
-    if (outcome === null) {
-      const decline = (
-        <Button variant="outlined" label={t('refunds.discard')} onPress={discard} className="flex-1" />
-      );
-      return choice(decline, t('refunds.sendAgain'), flow.sendAgain);
-    }
-    if (outcome) return <Button label={t('kit.done')} onPress={close} />;
-    return <Button variant="outlined" label={t('refunds.leave')} onPress={close} />;
   }
 
   return (
     <Sheet
       control={{ ...sheet, close }}
       title={title}
-      subtitle={dotted(stage === 'needs_code' && amount, merchantName)}
+      subtitle={dotted(step === 'needs_code' && amount, merchantName)}
       dirty={stage === 'drafting' && drafting?.isDirty}
+      busy={!isSteady && step !== 'drafting'}
       footer={footer()}
     >
-      {drafting && <View className={stage === 'drafting' ? 'gap-4' : 'hidden'}>{drafting.body}</View>}
-      {problem && <Banner tone="danger" message={problem} />}
-      {stage === 'needs_code' && <StepUp onConfirmed={flow.sendAgain} />}
-      {amount && stage !== 'needs_code' && (
-        <RefundResult
-          name={stage === 'sending' ? stage : nameOutcome(outcome)}
-          amount={amount}
-          detail={outcome?.detail}
-        />
+      {drafting && <View className={step === 'drafting' ? 'gap-4' : 'hidden'}>{drafting.body}</View>}
+      {problem && !changed && <Banner tone="danger" message={problem} />}
+      {step === 'needs_code' && <StepUp onConfirmed={flow.resume} />}
+      {changed && <BalanceChange payment={changed} attempt={attempt} />}
+      {(stage === 'sending' || stage === 'sent') && !changed && (
+        <RefundResult name={stage === 'sending' ? stage : nameOutcome(outcome)} attempt={attempt} refund={outcome} />
       )}
+      {onViewPayment && (changed || outcome !== undefined) && button(t('refunds.viewPayment'), viewPayment, { variant: 'text' })}
     </Sheet>
   );
 }

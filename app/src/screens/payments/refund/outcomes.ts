@@ -8,11 +8,16 @@ export const OUTCOME_LOOKS = {
   checking: { tone: 'info', icon: undefined },
   missing: { tone: 'warning', icon: 'alert-circle-outline' },
   pending: { tone: 'warning', icon: 'time-outline' },
+  refused: { tone: 'warning', icon: 'hand-left-outline' },
   succeeded: { tone: 'success', icon: 'checkmark-circle-outline' },
   failed: { tone: 'danger', icon: 'close-circle-outline' },
+  redone: { tone: 'neutral', icon: 'close-circle-outline' },
 } satisfies Record<string, { tone: Tone; icon: IconName | undefined }>;
 
 export type OutcomeName = keyof typeof OUTCOME_LOOKS;
 
-export const nameOutcome = (outcome: RefundOutcome): OutcomeName =>
-  outcome === null ? 'missing' : (outcome?.status ?? 'checking');
+export function nameOutcome(outcome: RefundOutcome): OutcomeName {
+  if (!outcome) return outcome === null ? 'missing' : 'checking';
+  if (outcome.redone) return 'redone';
+  return outcome.refused ? 'refused' : outcome.status;
+}
