@@ -35,7 +35,7 @@ async function refundWithLostReply() {
   const opened = await openPayment();
   await press('Refund');
   await type('Amount', '20');
-  const send = await screen.findByRole('button', { name: 'Refund £20.00' });
+  const send = await screen.findByRole('button', { name: 'Refund £20.00', disabled: false });
   network.losesReply = ({ url }) => url.endsWith('/refunds');
   fireEvent.press(send);
   await screen.findByText('Checking whether this refund went through');
@@ -54,13 +54,14 @@ test('checks the amount, asks for a code, and refunds once on a double tap', asy
   const { link, admin } = await openPayment();
   await admin.ageMfa();
   await press('Refund');
+  await screen.findByRole('button', { name: 'Refund £50.00', disabled: false });
   await type('Amount', '50.01');
   await waitFor(() => expect(screen.queryByRole('button', { name: 'Refund £50.00' })).toBeNull());
   fireEvent.press(screen.getAllByRole('button', { name: 'Refund' }).at(-1));
   await screen.findByText(/exceeds refundable 50.00/);
 
   await type('Amount', '12,50');
-  const send = await screen.findByRole('button', { name: 'Refund £12.50' });
+  const send = await screen.findByRole('button', { name: 'Refund £12.50', disabled: false });
   fireEvent.press(send);
   fireEvent.press(send);
   await type('6-digit code', DEMO_CODE);
@@ -79,7 +80,7 @@ test('an unsettled refund waits out an expiry for the same admin, and shows its 
 
   openLink('/settings');
   await press('Sign out');
-  await screen.findByText(/Everything this device holds/);
+  await screen.findByText(/this device stops following this refund/);
   expect(await storedAttempts()).toHaveLength(1);
   fireEvent.press(screen.getAllByRole('button', { name: 'Sign out' }).at(-1));
   await waitFor(async () => expect(await storedAttempts()).toEqual([]));
@@ -93,11 +94,11 @@ test('an unsettled refund is wiped when another admin signs in', async () => {
   expect(await storedAttempts()).toEqual([]);
 });
 
-test('a refund that reaches the server after the app has given up on it is still found', async () => {
+test('a refund that reaches the server after the app has said "not made" is refused', async () => {
   const { link, admin } = await openPayment();
   await press('Refund');
   await type('Amount', '20');
-  const send = await screen.findByRole('button', { name: 'Refund £20.00' });
+  const send = await screen.findByRole('button', { name: 'Refund £20.00', disabled: false });
   network.isOffline = true;
   fireEvent.press(send);
   await screen.findByText('Checking whether this refund went through');
@@ -105,6 +106,6 @@ test('a refund that reaches the server after the app has given up on it is still
   await screen.findByText('This refund was not made');
 
   const { key, amountMinor, reason } = JSON.parse(await AsyncStorage.getItem((await storedAttempts())[0]));
-  await admin.post(`${link}/refunds`, { amountMinor, reason }, { 'idempotency-key': key });
-  expect(await screen.findByText('Refund went through')).toBeVisible();
+  const late = admin.post(`${link}/refunds`, { amountMinor, reason }, { 'idempotency-key': key });
+  await expect(late).rejects.toThrow(/409.*cancelled/);
 });

@@ -14,7 +14,7 @@ type FiltersOf<Called> = Called extends { query: infer Query extends z.ZodType }
   : unknown;
 
 type BodyOf<Called extends Endpoint> = Called extends { body: infer Body extends z.ZodType }
-  ? Omit<z.input<Body>, keyof ParamsOf<Called>>
+  ? Omit<NonNullable<z.input<Body>>, keyof ParamsOf<Called>>
   : unknown;
 
 /** The path's parameters, with the fields of the query or the body. */

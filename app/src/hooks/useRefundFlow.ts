@@ -105,7 +105,9 @@ export function useRefundFlow(
     ...progress,
     outcome,
     start: (draft, refundableMinor) =>
-      void advance((signal) => send({ ...draft, refundableMinor, key: newId('key'), sentAt: Date.now() }, signal)),
+      void advance((signal) =>
+        send({ ...draft, refundableMinor, key: newId('key'), sentAt: Date.now() }, signal),
+      ),
     resume: () => void (stage === 'needs_code' && advance((signal) => send(attempt, signal))),
     goBack,
     discard: () => void (attempt && outcome === null && forget(attempt.key)),

@@ -47,7 +47,9 @@ export type RefundOutcome = Refund | null | undefined;
 export function useRefundOutcome(attempt: RefundAttempt | undefined): RefundOutcome {
   const { data: outcome } = useQuery<Refund | null>({
     queryKey: outcomeKey(attempt),
-    queryFn: attempt ? async ({ signal }) => (await findRefund(attempt, signal)) ?? cancelRefund(attempt) : skipToken,
+    queryFn: attempt
+      ? async ({ signal }) => (await findRefund(attempt, signal)) ?? cancelRefund(attempt)
+      : skipToken,
     meta: { topics: transactionsApi.listRefunds.endpoint.topics },
     enabled: ({ state }) => state.data !== null,
     refetchInterval: ({ state }) => state.data === undefined && ASK_AGAIN_MS,

@@ -1,7 +1,15 @@
 import { read, write } from '../core/endpoint';
 import { pageOf, PageQuery } from '../core/lists';
 import { ACCESS } from '../core/permissions';
-import { DismissRequest, Refund, RefundQuery, RefundRequest, FailedRefund } from './refunds';
+import {
+  CancelledAttempt,
+  DismissRequest,
+  Refund,
+  RefundQuery,
+  RefundRequest,
+  FailedRefund,
+  RetryRequest,
+} from './refunds';
 import { Transaction, TransactionDetail, TransactionQuery } from './transactions';
 
 const PAYMENTS = { access: ACCESS.readTransactions, topics: ['payments', 'refunds', 'merchants'] } as const;
@@ -17,6 +25,11 @@ export const transactionEndpoints = {
     topics: ['refunds'],
   }),
   refund: write('POST', '/transactions/:id/refunds', { ...MAKES_REFUND, body: RefundRequest }),
+  cancelRefund: write('POST', '/transactions/:id/refunds/cancel', {
+    access: ACCESS.refund,
+    key: 'of another write',
+    reply: CancelledAttempt,
+  }),
 };
 
 export const refundEndpoints = {
@@ -26,7 +39,7 @@ export const refundEndpoints = {
     reply: pageOf(FailedRefund),
     topics: ['refunds', 'merchants', 'clock'],
   }),
-  retry: write('POST', '/refunds/:id/retry', MAKES_REFUND),
+  retry: write('POST', '/refunds/:id/retry', { ...MAKES_REFUND, body: RetryRequest }),
   dismiss: write('POST', '/refunds/:id/dismiss', {
     access: ACCESS.refund,
     body: DismissRequest,

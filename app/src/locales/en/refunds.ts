@@ -13,7 +13,8 @@ export const refunds = {
   redone: 'Another refund has taken its place.',
   triedAt: 'Tried',
   viewPayment: 'View payment',
-  beforeSignOut: 'Once you sign out, this device stops following this refund. Look at payment {{id}} before anyone refunds it again.',
+  beforeSignOut:
+    'Once you sign out, this device stops following this refund. Look at payment {{id}} before anyone refunds it again.',
   changed: {
     title: 'This payment has changed',
     someLeft: '{{amount}} can now be refunded. Check that your refund is still owed.',
@@ -63,9 +64,11 @@ export const refunds = {
     },
     explanation: {
       failed: 'The platform declined this refund.',
-      failed_for_good: 'The platform declined this refund, and too little of the payment is left to retry it.',
+      failed_for_good:
+        'The platform declined this refund, and too little of the payment is left to retry it.',
       stuck: 'Pending for over a day. The server keeps asking; check with the platform.',
-      stuck_elsewhere: 'Pending for over a day. It was made outside the console, so only the platform can report its outcome.',
+      stuck_elsewhere:
+        'Pending for over a day. It was made outside the console, so only the platform can report its outcome.',
       refused: 'The platform refused the request. The amount stays held; check with the platform.',
       paid_twice: 'It was declined and redone, and then the platform said that it had gone through too.',
     },
@@ -81,8 +84,10 @@ export const refunds = {
     dismissQuestion: 'Dismiss this refund?',
     dismissEffect: {
       failed: 'It leaves the queue, and no money moves.',
-      pending: 'This does not cancel it: the amount stays held, and it may still go through. It returns here in a day if it is still pending, or at once if it fails.',
-      succeeded: 'It leaves the queue, and no money is recovered. The payment returns here if it is over-refunded any further.',
+      pending:
+        'This does not cancel it: the amount stays held, and it may still go through. It returns here in a day if it is still pending, or at once if it fails.',
+      succeeded:
+        'It leaves the queue, and no money is recovered. The payment returns here if it is over-refunded any further.',
     },
     dismissed: 'Dismissed',
     actionOn: '{{action}}: {{amount}}, {{merchant}}',

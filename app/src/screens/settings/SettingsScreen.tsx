@@ -76,8 +76,8 @@ export function SettingsScreen() {
           onConfirm={() => endSession('signed_out')}
           onClose={() => setLeaving(false)}
         >
-<UnsettledRefundsWarning />
-</ConfirmSheet>
+          <UnsettledRefundsWarning />
+        </ConfirmSheet>
       )}
     </Screen>
   );

@@ -3,9 +3,8 @@ import { disputeResource } from './dispute-ingest';
 import { refundResource } from './refund-ingest';
 import { chaseRefund } from './refund-outcomes';
 import { countFailedRefunds } from './failed-refunds';
-import { refundRoutes } from './refund-routes';
+import { refundRoutes, transactionRoutes } from './routes';
 import { transactionResource } from './transaction-ingest';
-import { transactionRoutes } from './transaction-routes';
 
 export const payments: Domain = {
   routes: [refundRoutes, transactionRoutes],

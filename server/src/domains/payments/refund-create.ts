@@ -16,7 +16,7 @@ import { newId } from '../../core/ids';
 import { notFound, Refusal } from '../../core/refusal';
 import { readBalance } from './balance';
 import { followRefunds, lockPayments } from './ledger';
-import { lockKey, type RefundKey, refuseCancelledKey } from './refund-keys';
+import { findMadeUnder, refuseCancelledKey } from './refund-keys';
 import { askPlatform, chaseRefund } from './refund-outcomes';
 import { readRefund } from './refund-read';
 
@@ -63,10 +63,9 @@ async function recordPending(
   context: Context,
   tx: Tx,
   actor: Actor,
-  key: RefundKey,
+  key: string,
   order: RefundOrder,
 ): Promise<Refund> {
-  await refuseCancelledKey(tx, key);
   const [payment] = await lockPayments(tx, [order.transactionId]);
   if (!payment) throw notFound('transaction');
   if (order.retryOf) await takeOffQueue(context, tx, order.retryOf);
@@ -76,7 +75,14 @@ async function recordPending(
   const id = newId('re');
   await tx
     .insertInto('refunds')
-    .values({ id, ...termsOf(order), ...key, status: 'pending', createdAt: context.clock.now() })
+    .values({
+      id,
+      ...termsOf(order),
+      adminId: actor.id,
+      idempotencyKey: key,
+      status: 'pending',
+      createdAt: context.clock.now(),
+    })
     .execute();
   const refund = await readRefund(tx, id);
   await followRefunds(context, tx, [{ refund, at: refund.createdAt }]);
@@ -92,26 +98,21 @@ async function recordPending(
   return refund;
 }
 
-/** Records the refund as pending, and only then asks the platform: a crash in between loses nothing. */
-export async function createRefund(
+export const recordRefund = (
   context: Context,
   actor: Actor,
-  idempotencyKey: string,
+  key: string,
   order: RefundOrder,
-): Promise<Refund> {
-  const key = { adminId: actor.id, idempotencyKey };
-  const { refund, isNew } = await transact(context.db, async (tx) => {
-    const made = await lockKey(tx, key, termsOf(order));
-    return made
-      ? { refund: made, isNew: false }
-      : { refund: await recordPending(context, tx, actor, key, order), isNew: true };
+): Promise<Refund> =>
+  transact(context.db, async (tx) => {
+    const write = { adminId: actor.id, key };
+    const made = await findMadeUnder(tx, write, termsOf(order));
+    if (made) return made;
+    await refuseCancelledKey(tx, write);
+    return recordPending(context, tx, actor, key, order);
   });
-  if (!isNew) return refund;
-  await askPlatform(context, refund);
-  return readRefund(context.db, refund.id);
-}
 
-export async function retryRefund(
+export async function recordRetry(
   context: Context,
   actor: Actor,
   key: string,
@@ -119,11 +120,21 @@ export async function retryRefund(
   seen: RetryRequest,
 ): Promise<Refund> {
   const { transactionId, amountMinor, reason } = await readRefund(context.db, failedId);
-  return createRefund(context, actor, key, {
+  return recordRefund(context, actor, key, {
     ...seen,
     transactionId,
     amountMinor,
     reason,
     retryOf: failedId,
   });
+}
+
+/** Asks the platform only once the pending refund has committed, so that a crash in between loses nothing. */
+export async function sendRecordedRefund(
+  context: Context,
+  refund: Refund,
+  isRepeat: boolean,
+): Promise<Refund> {
+  if (!isRepeat && refund.status === 'pending') await askPlatform(context, refund);
+  return readRefund(context.db, refund.id);
 }

@@ -69,7 +69,9 @@ export function TransactionRecord({ payment }: { payment: TransactionDetail }) {
       {excessMinor > 0 && (
         <Banner
           tone="warning"
-          message={t(disputed > 0 ? 'payments.overReturned' : 'payments.overRefunded', { amount: formatMoney(excessMinor, currency) })}
+          message={t(disputed > 0 ? 'payments.overReturned' : 'payments.overRefunded', {
+            amount: formatMoney(excessMinor, currency),
+          })}
         />
       )}
       {disputes.length > 0 && (

@@ -51,7 +51,11 @@ function Explanation({ refund }: { refund: FailedRefund }) {
       )}
       {excessMinor > 0 && (
         <Text variant="meta" color="neutral">
-          {t('refunds.queue.excess', { refunded: money(paidMinor + excessMinor), paid: money(paidMinor), excess: money(excessMinor) })}
+          {t('refunds.queue.excess', {
+            refunded: money(paidMinor + excessMinor),
+            paid: money(paidMinor),
+            excess: money(excessMinor),
+          })}
         </Text>
       )}
       {others.map(({ id, status, amountMinor, createdAt }) => (
@@ -66,7 +70,13 @@ function Explanation({ refund }: { refund: FailedRefund }) {
   );
 }
 
-export function FailedRefundCard({ refund, onAct }: { refund: FailedRefund; onAct(action: FailedRefundAction): void }) {
+export function FailedRefundCard({
+  refund,
+  onAct,
+}: {
+  refund: FailedRefund;
+  onAct(action: FailedRefundAction): void;
+}) {
   const { t } = useTranslation();
   const { selectedId, select } = useSelection();
   const attempts = useUnsettledRefunds();
@@ -86,7 +96,9 @@ export function FailedRefundCard({ refund, onAct }: { refund: FailedRefund; onAc
       badge={<StatusPill tone={TONES[trouble]} label={t(`refunds.queue.trouble.${trouble}`)} />}
     >
       <Explanation refund={refund} />
-      {refund.status === 'pending' && <RefundIds refund={refund} className="-mx-4 mt-1 border-y border-line" />}
+      {refund.status === 'pending' && (
+        <RefundIds refund={refund} className="-mx-4 mt-1 border-y border-line" />
+      )}
       <View className="-mb-1.5 flex-row flex-wrap justify-end gap-x-2">
         <Button
           compact
@@ -96,9 +108,23 @@ export function FailedRefundCard({ refund, onAct }: { refund: FailedRefund; onAc
           className="-ml-3.5 mr-auto"
         />
         <View className="flex-row gap-2">
-          <Button compact writes variant="outlined" {...labelled(t('refunds.queue.dismiss'))} onPress={() => onAct('dismiss')} />
+          <Button
+            compact
+            writes
+            variant="outlined"
+            {...labelled(t('refunds.queue.dismiss'))}
+            onPress={() => onAct('dismiss')}
+          />
           {causeOf(refund) === 'failed' && (
-            <Button compact writes variant="tonal" icon="refresh" {...labelled(t('kit.retry'))} disabled={!attempts} onPress={() => onAct('retry')} />
+            <Button
+              compact
+              writes
+              variant="tonal"
+              icon="refresh"
+              {...labelled(t('kit.retry'))}
+              disabled={!attempts}
+              onPress={() => onAct('retry')}
+            />
           )}
         </View>
       </View>

@@ -16,7 +16,16 @@ interface QueueSheetProps {
 export function RetrySheet({ refund, onClose }: QueueSheetProps) {
   const { t } = useTranslation();
   const { select } = useSelection();
-  const { id: retryOf, transactionId, amountMinor, currency, reason, merchantName, otherRefunds, disputes } = refund;
+  const {
+    id: retryOf,
+    transactionId,
+    amountMinor,
+    currency,
+    reason,
+    merchantName,
+    otherRefunds,
+    disputes,
+  } = refund;
   const amount = formatMoney(amountMinor, currency);
   const body = (
     <>

@@ -48,7 +48,11 @@ export function FailedRefundsScreen() {
     <ListDetail
       list={<FailedRefundList />}
       detail={(id) => <TransactionPane id={id} />}
-      placeholder={{ icon: 'arrow-undo-outline', title: t('refunds.queue.choose'), hint: t('refunds.queue.chooseHint') }}
+      placeholder={{
+        icon: 'arrow-undo-outline',
+        title: t('refunds.queue.choose'),
+        hint: t('refunds.queue.chooseHint'),
+      }}
     />
   );
 }

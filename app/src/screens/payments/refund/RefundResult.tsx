@@ -50,7 +50,11 @@ export function RefundResult({ name, attempt, refund }: RefundResultProps) {
       {refund?.detail ? <Banner tone={tone} message={refund.detail} /> : null}
       {name !== 'sending' && (
         <Card flush>
-          {refund ? <RefundIds refund={refund} /> : <Fact label={t('refunds.triedAt')} value={formatDateTime(attempt.sentAt)} />}
+          {refund ? (
+            <RefundIds refund={refund} />
+          ) : (
+            <Fact label={t('refunds.triedAt')} value={formatDateTime(attempt.sentAt)} />
+          )}
         </Card>
       )}
     </>

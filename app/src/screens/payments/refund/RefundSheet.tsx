@@ -4,7 +4,17 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import { create } from 'zustand';
 import { messageOf } from '@/api/refusal';
-import { Banner, Button, type ButtonProps, ButtonRow, CancelButton, OfflineNote, Sheet, StepUp, useSheet } from '@/components';
+import {
+  Banner,
+  Button,
+  type ButtonProps,
+  ButtonRow,
+  CancelButton,
+  OfflineNote,
+  Sheet,
+  StepUp,
+  useSheet,
+} from '@/components';
 import { useBalanceSeen } from '@/hooks/useBalanceSeen';
 import { useIsSteady } from '@/hooks/useIsSteady';
 import { type RefundDraft, useRefundFlow } from '@/hooks/useRefundFlow';
@@ -44,11 +54,20 @@ interface RefundSheetProps {
  * Every refund goes through here. So that none is made twice, a payment's unsettled attempt comes first, and nothing
  * is sent against a balance that the admin has not seen.
  */
-export function RefundSheet({ transactionId, title, merchantName, onViewPayment, onClose, ...props }: RefundSheetProps) {
+export function RefundSheet({
+  transactionId,
+  title,
+  merchantName,
+  onViewPayment,
+  onClose,
+  ...props
+}: RefundSheetProps) {
   const { t } = useTranslation();
   const [problem, setProblem] = useState<string>();
   const [isLeavingForPayment, setLeavingForPayment] = useState(false);
-  const [unsettled] = useState(useUnsettledRefunds()?.find((attempt) => attempt.transactionId === transactionId));
+  const [unsettled] = useState(
+    useUnsettledRefunds()?.find((attempt) => attempt.transactionId === transactionId),
+  );
   const drafting = unsettled ? undefined : props.drafting;
   const flow = useRefundFlow(unsettled, (error) =>
     setProblem(drafting?.placeRefusal?.(error) ? undefined : messageOf(error)),
@@ -103,7 +122,11 @@ export function RefundSheet({ transactionId, title, merchantName, onViewPayment,
       <OfflineNote />
       <ButtonRow>
         {decline}
-        {button(label, onSend, { writes: true, disabled: balance.seenMinor === undefined, className: 'flex-[1.5]' })}
+        {button(label, onSend, {
+          writes: true,
+          disabled: balance.seenMinor === undefined,
+          className: 'flex-[1.5]',
+        })}
       </ButtonRow>
     </>
   );
@@ -147,9 +170,15 @@ export function RefundSheet({ transactionId, title, merchantName, onViewPayment,
       {step === 'needs_code' && <StepUp onConfirmed={flow.resume} />}
       {changed && <BalanceChange payment={changed} attempt={attempt} />}
       {(stage === 'sending' || stage === 'sent') && !changed && (
-        <RefundResult name={stage === 'sending' ? stage : nameOutcome(outcome)} attempt={attempt} refund={outcome} />
+        <RefundResult
+          name={stage === 'sending' ? stage : nameOutcome(outcome)}
+          attempt={attempt}
+          refund={outcome}
+        />
       )}
-      {onViewPayment && (changed || outcome !== undefined) && button(t('refunds.viewPayment'), viewPayment, { variant: 'text' })}
+      {onViewPayment &&
+        (changed || outcome !== undefined) &&
+        button(t('refunds.viewPayment'), viewPayment, { variant: 'text' })}
     </Sheet>
   );
 }

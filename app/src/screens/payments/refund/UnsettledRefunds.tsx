@@ -19,8 +19,14 @@ function AttemptBanner({ attempt, onReview }: { attempt: RefundAttempt; onReview
     <Banner
       {...OUTCOME_LOOKS[name]}
       title={t(`refunds.outcome.${name}.title`)}
-      message={dotted(formatMoney(attempt.amountMinor, attempt.currency), attempt.merchantName, formatDateTime(attempt.sentAt))}
-      action={onReview && <Button compact variant="outlined" label={t('refunds.review')} onPress={onReview} />}
+      message={dotted(
+        formatMoney(attempt.amountMinor, attempt.currency),
+        attempt.merchantName,
+        formatDateTime(attempt.sentAt),
+      )}
+      action={
+        onReview && <Button compact variant="outlined" label={t('refunds.review')} onPress={onReview} />
+      }
     />
   );
 }
@@ -43,7 +49,9 @@ export function UnsettledRefunds({ only, except, pinned }: UnsettledRefundsProps
   const [reviewed, setReviewed] = useState<RefundAttempt>();
   if (!useIsAllowed(ACCESS.refund)) return null;
 
-  const shown = attempts.filter(({ transactionId: id }) => id !== inHand && id !== except && id === (only ?? id));
+  const shown = attempts.filter(
+    ({ transactionId: id }) => id !== inHand && id !== except && id === (only ?? id),
+  );
   return (
     <>
       {shown.length > 0 && (
