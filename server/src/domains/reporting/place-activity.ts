@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import type { Context } from '../../core/context';
 import { runPrepared } from '../../core/db/prepared';
 import type { Db } from '../../core/db/tables';
-import { coverWindow } from './buckets';
+import { coverWindow } from './rollups/buckets';
 import { type CellFilter, inCells } from './cell-filter';
 import { columnList, eachFigure, type Figure, hasActivity, paymentFigures, summed } from './figures';
 import type { PeriodWindow, Window } from './periods';

@@ -1,6 +1,6 @@
 import type { Period, TransactionSource } from '@payments-admin/contract';
 import type { OptionalTime, Time } from '../../core/db/columns';
-import type { Grain } from './buckets';
+import type { Grain } from './rollups/buckets';
 import type { Figures } from './figures';
 
 /** What figures can be split by. A null country or region is not known. */

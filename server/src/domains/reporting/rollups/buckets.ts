@@ -1,5 +1,5 @@
-import { DAY, HOUR } from '../../core/time';
-import type { Window } from './periods';
+import { DAY, HOUR } from '../../../core/time';
+import type { Window } from '../periods';
 
 export type Grain = 'month' | 'day' | 'hour';
 
