@@ -2,10 +2,10 @@ import { z } from 'zod';
 import { pageOf, PageQuery } from '../core/lists';
 import { ReportQuery } from './metrics';
 import { ReportDates } from '../core/periods';
-import { anyText } from '../core/values';
+import { soughtText } from '../core/values';
 
 /** `q` is merchant search. */
-export const EarningsFilters = ReportQuery.extend({ q: anyText(200).optional() });
+export const EarningsFilters = ReportQuery.extend({ q: soughtText(200).optional() });
 export type EarningsFilters = z.infer<typeof EarningsFilters>;
 
 export const EarningsQuery = EarningsFilters.extend(PageQuery.shape);

@@ -2,10 +2,20 @@ import { read } from '../core/endpoint';
 import { pageOf } from '../core/lists';
 import { ACCESS } from '../core/permissions';
 import { MerchantVolume } from '../merchants/profile';
-import { EarningsPage, EarningsQuery } from './earnings';
-import { GeoQuery, GeoReport, PlaceMerchantPage, PlaceMerchantQuery, PlaceQuery, PlaceTrend } from './geo';
-import { MerchantOverview, SegmentMerchant, SegmentQuery } from './insights';
-import { MetricSnapshot, ReportQuery } from './metrics';
+import { EarningsFilters, EarningsPage, EarningsQuery } from './earnings';
+import {
+  GeoQuery,
+  GeoReport,
+  OtherRegionPage,
+  OtherRegionQuery,
+  PlaceMerchantFilters,
+  PlaceMerchantPage,
+  PlaceMerchantQuery,
+  PlaceQuery,
+  PlaceTrend,
+} from './geo';
+import { MerchantOverview, SegmentPage, SegmentQuery } from './insights';
+import { ComparedQuery, MetricSnapshot } from './metrics';
 
 const access = ACCESS.dashboard;
 const OF_PAYMENTS = { access, topics: ['payments', 'refunds', 'clock'] } as const;
@@ -14,17 +24,29 @@ const OF_MERCHANTS = { access, topics: ['merchants', 'billing', 'payments', 'clo
 export const reportEndpoints = {
   readMetrics: read('/metrics', {
     access,
-    query: ReportQuery,
+    query: ComparedQuery,
     reply: MetricSnapshot,
     topics: ['payments', 'refunds', 'billing', 'devices', 'clock'],
   }),
   listEarnings: read('/earnings', { ...OF_PAYMENTS, query: EarningsQuery, reply: EarningsPage }),
+  exportEarnings: read('/earnings.csv', { access, topics: [], query: EarningsFilters, reply: 'file' }),
   readGeography: read('/analytics/geo', { ...OF_PAYMENTS, query: GeoQuery, reply: GeoReport }),
+  listOtherRegions: read('/analytics/geo/regions', {
+    ...OF_PAYMENTS,
+    query: OtherRegionQuery,
+    reply: OtherRegionPage,
+  }),
   readPlaceTrend: read('/analytics/geo/trend', { ...OF_PAYMENTS, query: PlaceQuery, reply: PlaceTrend }),
   listPlaceMerchants: read('/analytics/geo/merchants', {
     ...OF_PAYMENTS,
     query: PlaceMerchantQuery,
     reply: PlaceMerchantPage,
+  }),
+  exportPlaceMerchants: read('/analytics/geo/merchants.csv', {
+    access,
+    topics: [],
+    query: PlaceMerchantFilters,
+    reply: 'file',
   }),
   listMerchantVolume: read('/merchants/:id/volume', {
     ...OF_PAYMENTS,
@@ -38,6 +60,6 @@ export const insightEndpoints = {
   listSegment: read('/analytics/merchants', {
     ...OF_MERCHANTS,
     query: SegmentQuery,
-    reply: pageOf(SegmentMerchant),
+    reply: SegmentPage,
   }),
 };

@@ -4,7 +4,7 @@ import { anyOf, pageOf, PageQuery } from '../core/lists';
 import { ComparedQuery } from './metrics';
 import { ComparedDates, ReportDates } from '../core/periods';
 import { TransactionSource } from '../payments/transactions';
-import { anyText, Timestamp } from '../core/values';
+import { anyText, soughtText, Timestamp } from '../core/values';
 
 /**
  * `volumeMinor` and `txCount` are of captured payments; pending ones count nowhere. `refundedMinor` is the succeeded
@@ -60,7 +60,7 @@ export type PlaceQuery = z.infer<typeof PlaceQuery>;
 export const OtherRegionQuery = GeoQuery.extend({
   ...PageQuery.shape,
   country: anyText(100),
-  q: anyText(100).optional(),
+  q: soughtText(100).optional(),
 });
 export type OtherRegionQuery = z.infer<typeof OtherRegionQuery>;
 

@@ -13,7 +13,7 @@ const WHO_GETS_IN = [
   [/ \/(auth\/|audit$|actions$)/, ANY_ADMIN],
   [/ \/notifications/, ANY_ADMIN],
   [/conversations/, ['support']],
-  [/^GET \/(metrics|earnings|analytics\/.*)$/, ['dashboard']],
+  [/^GET \/(metrics|earnings(.csv)?|analytics\/.*)$/, ['dashboard']],
   [/ \/merchants(\/|$)/, ['merchants']],
   [/^GET \/failed-memberships$/, ['merchants']],
   [/^GET \/health$/, ['dashboard']],

@@ -2,6 +2,7 @@ import { Migrator, sql } from 'kysely';
 import type { Db, Tx } from '../core/db/tables';
 import { installTopicTriggers } from '../core/events/topic-triggers';
 import { SetupError } from '../core/refusal';
+import { buildUnbuiltRollups } from '../domains/reporting/rollups/repair';
 import { MIGRATIONS } from './migrations';
 import { TABLE_TOPICS } from './table-topics';
 
@@ -71,5 +72,6 @@ async function migrate(db: Db): Promise<void> {
 export async function prepareDatabase(db: Db, stamp: Stamp): Promise<void> {
   await checkStamp(db, stamp);
   await migrate(db);
+  await buildUnbuiltRollups(db);
   await installTopicTriggers(db, TABLE_TOPICS);
 }

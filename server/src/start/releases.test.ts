@@ -9,6 +9,7 @@ describe.skipIf(!POSTGRES_URL)('a database of release 0.1.0', async () => {
     const { read } = await server.signIn();
     const itemsAt = async (path) => (await read(path)).items;
 
+    server.clock.advance(1);
     expect(await read('/metrics?period=30d')).toMatchObject({
       volumeMinor: 5000,
       refundedMinor: 2000,

@@ -58,10 +58,9 @@ export const TABLE_TOPICS: Record<TableName, TableTopic> = {
   searchEntries: null,
 
   // Rollups follow the payments.
-  placeRollups: null,
-  trailingStarts: null,
-  merchantRollups: null,
-  merchantCaptures: null,
+  rollupBlocks: null,
+  rollupKeys: null,
+  rollupsUnbuilt: null,
   subscriptionKinds: null,
 
   // Health follows the clock.

@@ -111,6 +111,8 @@ export const serve =
         config: { access },
         schema: schemasOf(endpoint),
         attachValidation: true,
+        // A HEAD would make the whole file, and put that on record, only to throw it away.
+        exposeHeadRoute: endpoint.reply !== 'file',
         handler: answering(context, endpoint, steps, needsSubject ? about : undefined),
       });
     }

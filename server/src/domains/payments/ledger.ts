@@ -1,7 +1,6 @@
 import type { RefundStatus } from '@payments-admin/contract';
 import { sql } from 'kysely';
 import type { Context } from '../../core/context';
-import { followPayments } from '../reporting/rollup-upkeep';
 import { insertAll } from '../../core/db/bulk';
 import { isAnyOf } from '../../core/db/expressions';
 import type { Row, Tx } from '../../core/db/tables';
@@ -58,8 +57,7 @@ const succeededMinor = sql<number>`(
 )`;
 
 async function recomputeRefunded(tx: Tx, paymentIds: string[]): Promise<void> {
-  const before = await lockPayments(tx, paymentIds);
-  const changed = await tx
+  await tx
     .updateTable('transactions')
     .set({
       refundedMinor: succeededMinor,
@@ -68,13 +66,7 @@ async function recomputeRefunded(tx: Tx, paymentIds: string[]): Promise<void> {
     })
     .where(isAnyOf('id', paymentIds))
     .where('refundedMinor', '<>', succeededMinor)
-    .returning('id')
     .execute();
-  await followPayments(
-    tx,
-    changed.map(({ id }) => id),
-    before,
-  );
 }
 
 /** Brings timelines, payments' totals and the rollups up to refunds that were just written. */

@@ -11,7 +11,6 @@ import {
 } from '@payments-admin/contract';
 import { sql } from 'kysely';
 import { z } from 'zod';
-import { followPayments } from '../reporting/rollup-upkeep';
 import { insertAll } from '../../core/db/bulk';
 import { isAnyOf } from '../../core/db/expressions';
 import type { Row, Tx } from '../../core/db/tables';
@@ -135,7 +134,6 @@ export const transactionResource = defineResource({
     for (const { id } of await upsert(tx, { table: 'transactions', key: ['id'] }, news)) written.add(id);
 
     await addEvents(tx, records);
-    await followPayments(tx, [...written], before);
     return written.size;
   },
 });

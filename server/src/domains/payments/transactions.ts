@@ -12,7 +12,7 @@ import type { Context } from '../../core/context';
 import { matching } from '../../core/db/expressions';
 import { fetchPage } from '../../core/db/paging';
 import type { Db } from '../../core/db/tables';
-import { inPlace } from '../places/filter';
+import { inReportedPlace } from '../reporting/other-regions';
 import { notFound } from '../../core/refusal';
 import { readBalance } from './balance';
 
@@ -23,7 +23,7 @@ const selectTransactions = (db: Db) =>
     .selectAll('transactions')
     .select('merchants.tradingName as merchantName');
 
-export function listTransactions(
+export async function listTransactions(
   { db, clock, settings }: Context,
   query: TransactionQuery,
 ): Promise<Page<Transaction>> {
@@ -38,7 +38,7 @@ export function listTransactions(
     }),
   );
 
-  found = found.where(inPlace(query, 'transactions'));
+  found = found.where(await inReportedPlace({ db, clock }, query, 'transactions'));
 
   const period = query.period && periodWindow(query.period, clock.now(), settings.timeZone);
   const firstDay = query.firstDay ? localDay(query.firstDay, settings.timeZone) : undefined;

@@ -1,7 +1,8 @@
-import type { TransactionSource } from '@payments-admin/contract';
-import { type RawBuilder, sql } from 'kysely';
-import { matching } from '../../core/db/expressions';
-import { inPlace } from '../places/filter';
+import { OTHER_REGIONS, type TransactionSource } from '@payments-admin/contract';
+import { placeTest } from '../places/filter';
+import { foldedTest } from './other-regions';
+import type { Cell } from './rollups/keys';
+import type { Slice } from './rollups/read';
 
 /** Which payments a report is about. A country or region is as a user would give it. */
 export interface CellFilter {
@@ -11,6 +12,16 @@ export interface CellFilter {
   region?: string;
 }
 
-/** Holds for `transactions` and for the rollups alike. */
-export const inCells = ({ currency, source, country, region }: CellFilter): RawBuilder<boolean> =>
-  sql`${matching({ currency, source })} and ${inPlace({ country: country?.split(','), region })}`;
+/** `ever` answers `PLACES_EVER`. */
+export function cellTest(
+  { currency, source, country, region }: CellFilter,
+  ever: Slice,
+): (cell: Cell) => boolean {
+  const isFolded = region === OTHER_REGIONS ? foldedTest(ever) : undefined;
+  const isInPlace = placeTest({ country: country?.split(','), region: isFolded ? undefined : region });
+  return (cell) =>
+    (!currency || cell.currency === currency) &&
+    (!source || source.includes(cell.source)) &&
+    isInPlace(cell) &&
+    (!isFolded || isFolded(cell));
+}

@@ -1,37 +1,66 @@
-import { EarningsFigures, type EarningsPage, type EarningsQuery } from '@payments-admin/contract';
+import type {
+  AdminUser,
+  EarningsFigures,
+  EarningsFilters,
+  EarningsPage,
+  EarningsQuery,
+} from '@payments-admin/contract';
 import type { Context } from '../../core/context';
-import type { Db } from '../../core/db/tables';
-import { rankMerchants } from './merchant-ranking';
-import { type PeriodWindow, reportWindow, reportDates } from './periods';
-import { currenciesInUse, sumWindows } from './place-activity';
+import { matchesMerchant } from '../merchants/search/matching-merchants';
+import { exportMerchants } from './merchant-export';
+import {
+  type MerchantScope,
+  merchantScope,
+  pageOfRanking,
+  type Ranking,
+  readRanking,
+} from './merchant-ranking';
+import { currenciesInUse } from './place-activity';
 
-async function earningsTotals(db: Db, window: PeriodWindow, currency: string): Promise<EarningsFigures> {
-  const [totals] = await sumWindows(db, {
-    windows: [window],
-    now: window.now,
-    filter: { currency },
-    by: [],
-    figures: EarningsFigures.keyof().options,
-  });
-  return totals ?? { volumeMinor: 0, txCount: 0, refundedMinor: 0, isvEarningsMinor: 0, noFeeCount: 0 };
+async function earningsScope(
+  context: Context,
+  admin: AdminUser,
+  query: EarningsFilters,
+): Promise<MerchantScope> {
+  const scope = { ...merchantScope(context, query), withMoneyOnly: true };
+  if (!query.q) return scope;
+  const isFound = await matchesMerchant(context, admin, 'id', query.q);
+  const found = await context.db.selectFrom('merchants').select('id').where(isFound).execute();
+  return { ...scope, merchantIds: found.map(({ id }) => id) };
 }
 
-export async function listEarnings(context: Context, query: EarningsQuery): Promise<EarningsPage> {
-  const { db, clock, settings } = context;
-  const { cursor, limit, currency = settings.currency } = query;
-  const window = reportWindow(query, clock.now(), settings.timeZone);
-  const filter = { currency };
-  const [page, currencies, totals] = await Promise.all([
-    rankMerchants(db, window, {
-      list: 'earnings',
-      filter,
-      sort: 'volume',
-      capturedOnly: true,
-      cursor,
-      limit,
-    }),
-    currenciesInUse(context),
-    cursor === undefined ? earningsTotals(db, window, currency) : undefined,
-  ]);
-  return { ...page, ...reportDates(window), currency, currencies, totals };
+function totalsOf({ merchants: { sums }, rows }: Ranking): EarningsFigures {
+  const total = (column: Float64Array): number => rows.reduce((sum, row) => sum + (column[row] ?? 0), 0);
+  return {
+    volumeMinor: total(sums.volumeMinor),
+    txCount: total(sums.txCount),
+    refundedMinor: total(sums.refundedMinor),
+    isvEarningsMinor: total(sums.isvEarningsMinor),
+    noFeeCount: total(sums.noFeeCount),
+  };
 }
+
+export async function listEarnings(
+  context: Context,
+  admin: AdminUser,
+  query: EarningsQuery,
+): Promise<EarningsPage> {
+  const ranking = await readRanking(context.db, await earningsScope(context, admin, query));
+  return {
+    ...(await pageOfRanking(context.db, 'earnings', ranking, query)),
+    currencies: currenciesInUse(ranking.ever, context.settings),
+    totals: query.cursor === undefined ? totalsOf(ranking) : undefined,
+  };
+}
+
+export const exportEarnings = async (
+  context: Context,
+  admin: AdminUser,
+  filters: EarningsFilters,
+): Promise<Response> =>
+  exportMerchants(
+    context,
+    admin,
+    { list: 'earnings', filters },
+    await earningsScope(context, admin, filters),
+  );

@@ -1,12 +1,10 @@
 import { describe, expect, test } from 'vitest';
 import { refusal, startConsole } from '../../../test/console';
 import { aPayment, aRefund, daysAgo, minutesAgo, NOW } from '../../../test/records';
-import { alignTrailingStarts } from './rollup-upkeep';
 
-const { context, clock, signIn, ingest, addMerchant } = await startConsole();
+const { clock, signIn, ingest, addMerchant } = await startConsole();
 const admin = await signIn();
 const merchantId = await addMerchant();
-await alignTrailingStarts(context);
 
 // Each test keeps to a currency of its own, so that they can share a database.
 const pay = (currency, ...payments) =>
@@ -145,7 +143,8 @@ describe('places', () => {
   });
 });
 
-test('every figure follows a payment through its life', async () => {
+test('every figure follows a payment through its life', async ({ onTestFinished }) => {
+  onTestFinished(() => clock.set(NOW));
   const payment = aPayment({ merchantId, currency: 'CAD', region: 'Wales', status: 'pending' });
   const refund = aRefund({ transactionId: payment.id });
   let age = 60;
@@ -177,6 +176,7 @@ test('every figure follows a payment through its life', async () => {
 
   await admin.stepUp();
   await admin.post(`/transactions/${payment.id}/refunds`, { amountMinor: 250 }, { 'idempotency-key': 'k' });
+  clock.advance(1);
   await expectOnly('Scotland', activity(7000, 1, 0, 250));
 
   await pay('CAD', { region: 'Scotland', createdAt: daysAgo(150) });

@@ -1,62 +1,123 @@
-import type {
-  GeoQuery,
-  GeoReport,
-  PlaceMerchantPage,
-  PlaceMerchantQuery,
-  PlaceQuery,
-  PlaceTrend,
+import {
+  type ComparedActivity,
+  type GeoQuery,
+  type GeoReport,
+  type GeoRow,
+  OTHER_REGIONS,
+  type OtherRegionPage,
+  type OtherRegionQuery,
+  type PlaceQuery,
+  type PlaceTrend,
 } from '@payments-admin/contract';
 import type { Context } from '../../core/context';
-import { rankMerchants } from './merchant-ranking';
-import { comparedDates, reportWindow, reportDates, stepsOf, trendStep } from './periods';
-import { ACTIVITY, compareActivity, currenciesInUse, NO_ACTIVITY, sumWindows } from './place-activity';
+import { spellingKey } from '../places/spelling';
+import { cellTest } from './cell-filter';
+import { foldedTest } from './other-regions';
+import { comparedDates, reportWindow, stepsOf, trendStep } from './periods';
+import {
+  ACTIVITY,
+  compareActivity,
+  currenciesInUse,
+  NO_ACTIVITY,
+  PLACES_EVER,
+  placesInBoth,
+} from './place-activity';
+import { type Order, rankedPage } from './ranking';
+import { readRollups, type Slice } from './rollups/read';
+import { sumByCell } from './rollups/sums';
 
-export async function readGeoReport(context: Context, filter: GeoQuery): Promise<GeoReport> {
-  const window = reportWindow(filter, context.clock.now(), context.settings.timeZone);
-  const [rows, currencies] = await Promise.all([
-    compareActivity(context.db, window, filter, ['country', 'region', 'currency']),
-    currenciesInUse(context),
+/** A row for each place and currency, none of them folded. */
+async function readPlaces({ db, clock, settings }: Context, query: PlaceQuery) {
+  const window = reportWindow(query, clock.now(), settings.timeZone);
+  const [ever, ...periods] = await readRollups(db, window.now, [
+    PLACES_EVER,
+    ...placesInBoth(window, query.currency),
   ]);
-  rows.sort((a, b) => currencies.indexOf(a.currency) - currencies.indexOf(b.currency));
-  return { ...comparedDates(window), rows, currencies };
+  const isWanted = cellTest(query, ever);
+  const rows = compareActivity(periods, (cell) => (isWanted(cell) ? cell.placeKey : undefined)).map(
+    ({ cell: { country, region, currency }, activity }): GeoRow => ({
+      country,
+      region,
+      currency,
+      ...activity,
+    }),
+  );
+  return { dates: comparedDates(window), rows, ever };
+}
+
+function addActivity(sum: ComparedActivity, more: ComparedActivity): void {
+  for (const figure of ACTIVITY) {
+    sum[figure] += more[figure];
+    sum.previous[figure] += more.previous[figure];
+  }
+}
+
+function foldTails(rows: GeoRow[], ever: Slice): GeoRow[] {
+  const isFolded = foldedTest(ever);
+  const tails = new Map<string, Required<GeoRow>>();
+  for (const row of rows.filter(isFolded)) {
+    const key = `${row.country} ${row.currency}`;
+    const tail = tails.get(key);
+    if (tail) {
+      addActivity(tail, row);
+      tail.foldedRegions++;
+    } else tails.set(key, { ...row, region: OTHER_REGIONS, foldedRegions: 1 });
+  }
+  return [...rows.filter((row) => !isFolded(row)), ...tails.values()];
+}
+
+export async function readGeoReport(context: Context, query: GeoQuery): Promise<GeoReport> {
+  const { dates, rows, ever } = await readPlaces(context, query);
+  const currencies = currenciesInUse(ever, context.settings);
+  const inOrder = (a: GeoRow, b: GeoRow): number =>
+    currencies.indexOf(a.currency) - currencies.indexOf(b.currency) || b.volumeMinor - a.volumeMinor;
+  return { ...dates, rows: foldTails(rows, ever).sort(inOrder), currencies };
+}
+
+const BY_VOLUME: Order<GeoRow> = [
+  (row) => row.volumeMinor,
+  (row) => row.previous.volumeMinor,
+  (row) => `${row.region} ${row.country}`,
+];
+
+export async function listOtherRegions(context: Context, query: OtherRegionQuery): Promise<OtherRegionPage> {
+  const { currency = context.settings.currency, q = '' } = query;
+  const { dates, rows } = await readPlaces(context, { ...query, currency, region: OTHER_REGIONS });
+  const sought = spellingKey(q);
+  const found = sought ? rows.filter(({ region }) => spellingKey(region ?? '').includes(sought)) : rows;
+  return { ...dates, ...rankedPage('other regions', found, BY_VOLUME, query), total: found.length };
 }
 
 export async function readPlaceTrend(
   { db, clock, settings }: Context,
   query: PlaceQuery,
 ): Promise<PlaceTrend> {
-  const filter = { ...query, currency: query.currency ?? settings.currency };
+  const { currency = settings.currency } = query;
   const window = reportWindow(query, clock.now(), settings.timeZone);
   const step = trendStep(window);
-  const current = stepsOf(window, step, window.zone);
-  const steps = [...current, ...stepsOf(window.previous, step, window.zone)];
+  const currentSteps = stepsOf(window, step, window.zone);
+  const steps = [...currentSteps, ...stepsOf(window.previous, step, window.zone)];
 
-  const [sums, sources] = await Promise.all([
-    sumWindows(db, { windows: steps, now: window.now, filter, by: [], figures: ACTIVITY }),
-    compareActivity(db, window, filter, ['source']),
+  const [ever, current, previous, ...byStep] = await readRollups(db, window.now, [
+    PLACES_EVER,
+    ...placesInBoth(window, currency),
+    ...steps.map((window) => ({ series: 'places' as const, window, currency })),
   ]);
+  const isWanted = cellTest({ ...query, currency }, ever);
+  const [place] = sumByCell(byStep, ACTIVITY, (cell) => (isWanted(cell) ? currency : undefined));
   const points = steps.map(({ from, to, localStart }, index) => ({
     from: from.toISOString(),
     to: to.toISOString(),
     localStart,
-    ...(sums.find(({ slot }) => slot === index) ?? NO_ACTIVITY),
+    ...(place?.sums[index] ?? NO_ACTIVITY),
   }));
+  const sources = compareActivity([current, previous], (cell) => (isWanted(cell) ? cell.source : undefined));
   return {
     ...comparedDates(window),
-    currency: filter.currency,
+    currency,
     step,
-    points: points.slice(0, current.length),
-    previousPoints: points.slice(current.length),
-    sources,
+    points: points.slice(0, currentSteps.length),
+    previousPoints: points.slice(currentSteps.length),
+    sources: sources.map(({ cell, activity }) => ({ source: cell.source, ...activity })),
   };
-}
-
-export async function listPlaceMerchants(
-  { db, clock, settings }: Context,
-  { sort, cursor, limit, currency = settings.currency, ...place }: PlaceMerchantQuery,
-): Promise<PlaceMerchantPage> {
-  const window = reportWindow(place, clock.now(), settings.timeZone);
-  const filter = { ...place, currency };
-  const page = await rankMerchants(db, window, { list: 'place merchants', filter, sort, cursor, limit });
-  return { ...page, ...reportDates(window), currency };
 }

@@ -1,72 +1,111 @@
-import {
-  type Page,
-  type PageQuery,
-  type PlaceMerchant,
-  type PlaceMerchantOrder,
-  RecordId,
+import type {
+  DatesQuery,
+  Page,
+  PageQuery,
+  PlaceMerchant,
+  PlaceMerchantOrder,
+  ReportDates,
 } from '@payments-admin/contract';
-import { sql } from 'kysely';
-import { z } from 'zod';
-import { readCursor, writeCursor } from '../../core/db/paging';
+import type { Context } from '../../core/context';
+import { isAnyOf } from '../../core/db/expressions';
 import { runPrepared } from '../../core/db/prepared';
+import { ROWS_PER_BATCH } from '../../core/exports/csv';
+import { type CellFilter, cellTest } from './cell-filter';
+import { type PeriodWindow, reportDates, reportWindow } from './periods';
+import { PLACES_EVER } from './place-activity';
+import { type Order, ranked, rankedPage } from './ranking';
 import type { Db } from '../../core/db/tables';
-import type { CellFilter } from './cell-filter';
-import { columnList, summed } from './figures';
-import { merchantParts } from './merchant-activity';
-import type { PeriodWindow } from './periods';
+import { type Figure, FIGURES } from './rollups/block';
+import { readRollups, type Slice } from './rollups/read';
+import { figuresAt, type MerchantSums, sumByMerchant } from './rollups/sums';
 
-const RANKED_BY = {
-  volume: ['volumeMinor', 'failedCount', 'merchantId'],
-  failed: ['failedCount', 'volumeMinor', 'merchantId'],
-} as const;
-
-const Position = z.tuple([z.int(), z.int(), RecordId]);
-
-interface Ranking extends PageQuery {
-  /** Goes into the cursor, so that another list refuses it. */
-  list: string;
+/** Which merchants a list holds, and in what order. */
+export interface MerchantScope {
+  window: PeriodWindow;
   filter: CellFilter & { currency: string };
   sort: PlaceMerchantOrder;
-  capturedOnly?: boolean;
+  /** Leaves out those that have only failed payments. */
+  withMoneyOnly?: boolean;
+  merchantIds?: string[];
 }
 
-/** Pages by itself rather than with `fetchPage`, so that only the page's rows get a name and a cursor. */
-export async function rankMerchants(
-  db: Db,
-  window: PeriodWindow,
-  { list, filter, sort, capturedOnly, cursor, limit }: Ranking,
-): Promise<Page<PlaceMerchant>> {
-  const keys = RANKED_BY[sort];
-  const order = sql.join(keys.map((key) => sql`${sql.ref(key)} desc`));
-  const after = cursor === undefined ? undefined : readCursor(cursor, `${list} by ${sort}`, Position);
-
-  // Every merchant's sums are held in memory to be ranked, so the other figures wait until the page is known.
-  const rows = await runPrepared(
-    db,
-    sql<PlaceMerchant>`
-    select page.*, rest.*, (select trading_name from merchants where id = page.merchant_id) as merchant_name from (
-      select * from (
-        select merchant_id, ${summed(['volumeMinor', 'failedCount'])}
-        from (${merchantParts(window, filter)}) as parts group by merchant_id
-      ) as sums
-      where (volume_minor > 0 or ${capturedOnly ? sql`false` : sql`failed_count > 0`})
-        and ${after ? sql`(${columnList(keys)}) < (${sql.join(after)})` : sql`true`}
-      order by ${order} limit ${limit + 1}
-    ) as page, lateral (
-      select ${summed(['txCount', 'refundedMinor', 'isvEarningsMinor', 'noFeeCount'])}
-      from (${merchantParts(window, { ...filter, merchantId: sql.ref('page.merchantId') })}) as parts
-    ) as rest
-    order by ${order}`,
-  );
-
-  const last = rows.length > limit ? rows[limit - 1] : undefined;
+export function merchantScope(
+  { clock, settings }: Context,
+  {
+    currency = settings.currency,
+    sort = 'volume',
+    ...query
+  }: DatesQuery & CellFilter & { sort?: PlaceMerchantOrder },
+): MerchantScope {
   return {
-    items: rows.slice(0, limit),
-    nextCursor: last
-      ? writeCursor(
-          `${list} by ${sort}`,
-          keys.map((key) => last[key]),
-        )
-      : null,
+    window: reportWindow(query, clock.now(), settings.timeZone),
+    filter: { ...query, currency },
+    sort,
   };
+}
+
+export interface Ranking {
+  scope: MerchantScope;
+  merchants: MerchantSums<Figure>;
+  /** The rows of `merchants` that are listed, in no order. */
+  rows: number[];
+  order: Order<number>;
+  ever: Slice;
+}
+
+export async function readRanking(db: Db, scope: MerchantScope): Promise<Ranking> {
+  const { window, filter, sort, withMoneyOnly, merchantIds } = scope;
+  const [ever, slice] = await readRollups(db, window.now, [
+    PLACES_EVER,
+    { series: 'merchants', window, currency: filter.currency },
+  ]);
+  const merchants = sumByMerchant(slice, FIGURES, cellTest(filter, ever));
+  const { volumeMinor, refundedMinor, failedCount } = merchants.sums;
+  const isListed = (row: number) =>
+    volumeMinor[row] || refundedMinor[row] || (!withMoneyOnly && failedCount[row]);
+  const [first, second] = sort === 'volume' ? [volumeMinor, failedCount] : [failedCount, volumeMinor];
+  return {
+    scope,
+    merchants,
+    rows: merchantIds?.map(merchants.rowOf).filter(isListed) ?? merchants.rowsWhere(isListed),
+    order: [(row) => first[row] ?? 0, (row) => second[row] ?? 0, merchants.idAt],
+    ever,
+  };
+}
+
+async function named(db: Db, { idAt, sums }: Ranking['merchants'], rows: number[]): Promise<PlaceMerchant[]> {
+  const wanted = db
+    .selectFrom('merchants')
+    .select(['id', 'tradingName'])
+    .where(isAnyOf('id', rows.map(idAt)));
+  const names = new Map((await runPrepared(db, wanted)).map(({ id, tradingName }) => [id, tradingName]));
+  return rows.map((row) => ({
+    merchantId: idAt(row),
+    merchantName: names.get(idAt(row)) ?? '',
+    ...figuresAt(sums, row),
+  }));
+}
+
+export async function pageOfRanking(
+  db: Db,
+  list: string,
+  { scope, merchants, rows, order }: Ranking,
+  page: PageQuery,
+): Promise<Page<PlaceMerchant> & ReportDates & { currency: string; total?: number }> {
+  const { items, nextCursor } = rankedPage(`${list} by ${scope.sort}`, rows, order, page);
+  return {
+    items: await named(db, merchants, items),
+    nextCursor,
+    total: page.cursor === undefined ? rows.length : undefined,
+    currency: scope.filter.currency,
+    ...reportDates(scope.window),
+  };
+}
+
+export async function* wholeRanking(db: Db, scope: MerchantScope): AsyncGenerator<PlaceMerchant[]> {
+  const { merchants, rows, order } = await readRanking(db, scope);
+  const inOrder = ranked(rows, order);
+  for (let start = 0; start < inOrder.length; start += ROWS_PER_BATCH) {
+    yield await named(db, merchants, inOrder.slice(start, start + ROWS_PER_BATCH));
+  }
 }

@@ -1,11 +1,12 @@
 import { reportEndpoints } from '@payments-admin/contract';
 import { wholeList } from '../../core/db/paging';
 import { serve } from '../../core/http/serve';
-import { recentVolume } from '../merchants/profile/volume';
 import { MERCHANT } from '../merchants/routes';
-import { listEarnings } from './earnings';
-import { listPlaceMerchants, readGeoReport, readPlaceTrend } from './geo';
+import { exportEarnings, listEarnings } from './earnings';
+import { listOtherRegions, readGeoReport, readPlaceTrend } from './geo';
+import { recentVolume } from './merchant-volume';
 import { readMetrics } from './metrics';
+import { exportPlaceMerchants, listPlaceMerchants } from './place-merchants';
 
 const { readGeography, ...others } = reportEndpoints;
 
@@ -13,9 +14,12 @@ export const metricRoutes = serve(
   others,
   {
     readMetrics: ({ context, query }) => readMetrics(context, query),
-    listEarnings: ({ context, query }) => listEarnings(context, query),
+    listEarnings: ({ context, actor, query }) => listEarnings(context, actor, query),
+    exportEarnings: ({ context, actor, query }) => exportEarnings(context, actor, query),
+    listOtherRegions: ({ context, query }) => listOtherRegions(context, query),
     readPlaceTrend: ({ context, query }) => readPlaceTrend(context, query),
     listPlaceMerchants: ({ context, query }) => listPlaceMerchants(context, query),
+    exportPlaceMerchants: ({ context, actor, query }) => exportPlaceMerchants(context, actor, query),
     listMerchantVolume: async ({ context, params }) => wholeList(await recentVolume(context, params.id)),
   },
   { about: MERCHANT },

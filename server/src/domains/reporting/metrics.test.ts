@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 import { startConsole } from '../../../test/console';
 import { aPayment, aPlan, aRefund, daysAgo, minutesAgo } from '../../../test/records';
 
-const { db, signIn, ingest, addMerchant } = await startConsole();
+const { signIn, ingest, addMerchant } = await startConsole();
 const admin = await signIn(['dashboard']);
 const metrics = (query = '') => admin.read(`/metrics?${query}`);
 
@@ -60,20 +60,16 @@ test('a merchant is active by its captured payments, whatever is corrected or da
   let age = 60;
   async function afterChange(change) {
     await ingest('transactions', Object.assign(payment, change, { updatedAt: minutesAgo(--age) }));
-    const captures = await db
-      .selectFrom('merchantCaptures')
-      .selectAll()
-      .where('merchantId', '=', merchantId)
-      .executeTakeFirst();
-    return [(await metrics()).activeMerchants - others, captures?.lastCapturedAt ?? null];
+    const listed = (await admin.read('/analytics/merchants')).items.find(({ id }) => id === merchantId);
+    return [(await metrics()).activeMerchants - others, listed.lastPaymentAt];
   }
 
   expect(await afterChange({})).toEqual([0, null]);
   expect(await afterChange({ status: 'succeeded' })).toEqual([1, minutesAgo(60)]);
   expect(await afterChange({ createdAt: daysAgo(3) })).toEqual([0, daysAgo(3)]);
-  expect(await afterChange({ createdAt: daysAgo(-3) })).toEqual([0, daysAgo(-3)]);
+  expect(await afterChange({ createdAt: minutesAgo(-3) })).toEqual([0, minutesAgo(-3)]);
   await ingest('transactions', aPayment({ merchantId }));
-  expect(await afterChange({})).toEqual([1, daysAgo(-3)]);
+  expect(await afterChange({})).toEqual([1, minutesAgo(-3)]);
   expect(await afterChange({ status: 'failed' })).toEqual([1, minutesAgo(60)]);
 });
 

@@ -9,9 +9,10 @@ import { monthlyRecurringMinor } from '../billing/charges';
 import type { Context } from '../../core/context';
 import { countRows } from '../../core/db/expressions';
 import { isOnline } from '../operations/devices/online';
-import { countActiveMerchants } from './merchant-activity';
 import { reportWindow } from './periods';
-import { compareActivity, currenciesInUse, NO_ACTIVITY } from './place-activity';
+import { compareActivity, currenciesInUse, NO_ACTIVITY, PLACES_EVER, placesInBoth } from './place-activity';
+import { readRollups } from './rollups/read';
+import { sumByMerchant } from './rollups/sums';
 
 const tilesOf = ({
   volumeMinor,
@@ -32,20 +33,21 @@ export async function readMetrics(context: Context, query: ComparedQuery): Promi
   const now = clock.now();
   const window = reportWindow(query, now, settings.timeZone);
 
-  const [[activity], currencies, activeMerchants, mrrMinor, devicesOnline] = await Promise.all([
-    compareActivity(db, window, { currency }, []),
-    currenciesInUse(context),
-    countActiveMerchants(db, window),
+  const [[ever, byMerchant, ...periods], mrrMinor, devicesOnline] = await Promise.all([
+    readRollups(db, now, [PLACES_EVER, { series: 'merchants', window }, ...placesInBoth(window, currency)]),
     monthlyRecurringMinor(db),
     countRows(db.selectFrom('devices').where(isOnline(now))),
   ]);
+  const activity = compareActivity(periods, (cell) => (cell.currency === currency ? currency : undefined))[0]
+    ?.activity;
+  const merchants = sumByMerchant(byMerchant, ['txCount']);
   return {
     ...tilesOf(activity),
     period,
     currency,
-    currencies,
+    currencies: currenciesInUse(ever, settings),
     previous: tilesOf(activity?.previous),
-    activeMerchants,
+    activeMerchants: merchants.rowsWhere((row) => merchants.sums.txCount[row]).length,
     mrrMinor,
     mrrCurrency: settings.currency,
     devicesOnline,

@@ -150,3 +150,9 @@ export const comparedDates = (window: PeriodWindow): ComparedDates => ({
   ...reportDates(window),
   previous: dateSpan(window.previous, window.zone),
 });
+
+export function daysOf({ from, to, zone }: PeriodWindow): { firstDay: string; lastDay: string } {
+  const dayAt = (time: number): string =>
+    DateTime.fromMillis(time, { zone: zoneNamed(zone) }).toISODate() ?? '';
+  return { firstDay: dayAt(from.getTime()), lastDay: dayAt(Math.max(from.getTime(), to.getTime() - 1)) };
+}

@@ -14,6 +14,7 @@ import caseEvidence from './120-case-evidence';
 import places from './160-places';
 import writeOutcomes from './100-write-outcomes';
 import searchEntries from './150-search-entries';
+import rollupBlocks from './170-rollup-blocks';
 
 /** Run in the order of their names, in SQL that PostgreSQL 15 has. A released one is never changed. */
 export const MIGRATIONS: Record<string, string | ((tx: Tx) => Promise<void>)> = {
@@ -32,4 +33,5 @@ export const MIGRATIONS: Record<string, string | ((tx: Tx) => Promise<void>)> = 
   '160-places': places,
   '100-write-outcomes': writeOutcomes,
   '150-search-entries': searchEntries,
+  '170-rollup-blocks': rollupBlocks,
 };

@@ -1,18 +1,17 @@
 import type { MerchantVolume } from '@payments-admin/contract';
 import { sql } from 'kysely';
-import { FIGURES, summed } from '../../reporting/figures';
-import { merchantParts } from '../../reporting/merchant-activity';
-import { periodWindow } from '../../reporting/periods';
-import type { Context } from '../../../core/context';
+import type { Context } from '../../core/context';
+import { periodWindow } from './periods';
 
 /** The last 30 days as Home cuts them, busiest currency first. */
 export async function recentVolume(
   { db, clock, settings }: Context,
   merchantId: string,
 ): Promise<MerchantVolume[]> {
-  const window = periodWindow('30d', clock.now(), settings.timeZone);
+  const { from, to } = periodWindow('30d', clock.now(), settings.timeZone);
   const { rows } = await sql<MerchantVolume>`
-    select currency, ${summed(FIGURES)} from (${merchantParts(window, { merchantId })}) as parts
+    select currency, sum(volume_minor) as volume_minor, sum(tx_count) as tx_count from payment_facts
+    where merchant_id = ${merchantId} and at >= ${from} and at < ${to}
     group by currency having sum(tx_count) > 0 order by tx_count desc, currency`.execute(db);
   return rows;
 }
