@@ -33,8 +33,8 @@ export type Versioned = { version: number } | { revision: number };
 export const versionOf = (record: Versioned): number =>
   'revision' in record ? record.revision : record.version;
 
+export const RECORD_CHANGED = 'This record changed after you opened it. Review it, then try again.';
+
 /** Why a write that was based on a version is refused, if it is. */
 export const versionProblem = (current: Versioned, basedOn: number | undefined): string | undefined =>
-  basedOn === undefined || basedOn === versionOf(current)
-    ? undefined
-    : 'This record changed after you opened it. Review it, then try again.';
+  basedOn === undefined || basedOn === versionOf(current) ? undefined : RECORD_CHANGED;

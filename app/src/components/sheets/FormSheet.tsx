@@ -1,3 +1,4 @@
+import { RECORD_CHANGED } from '@payments-admin/contract';
 import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { type FieldValues, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -12,6 +13,9 @@ import { showToast } from '../Toast';
 import { ChangedMeanwhile } from './ChangedMeanwhile';
 import { ButtonRow, CancelButton, Sheet, useSheet } from './Sheet';
 import { StepUp } from './StepUp';
+
+// Keeps the second tap of a double tap from accepting a change that has only just been shown.
+const REVIEW_MS = 1000;
 
 export interface FormSheetProps<Values extends FieldValues, Output> {
   form: Form<Values, Output>;
@@ -66,9 +70,13 @@ export function FormSheet<Values extends FieldValues, Output>({
   });
 
   const overtaken = seen?.earlier;
+  const [reviewed, setReviewed] = useState(overtaken);
   const followRecord = useEffectEvent(() => takeLatestDefaults(form));
   useEffect(() => {
-    if (overtaken !== undefined) followRecord();
+    if (overtaken === undefined) return;
+    followRecord();
+    const timer = setTimeout(() => setReviewed(overtaken), REVIEW_MS);
+    return () => clearTimeout(timer);
   }, [overtaken]);
 
   const save = async (values: Output): Promise<void> => {
@@ -95,6 +103,7 @@ export function FormSheet<Values extends FieldValues, Output>({
       .finally(() => (isSending.current = false));
   };
 
+  const isExplained = problem === RECORD_CHANGED && overtaken !== undefined;
   const footer = needsCode ? (
     <Button variant="outlined" label={t('kit.back')} onPress={() => setNeedsCode(false)} />
   ) : (
@@ -102,7 +111,7 @@ export function FormSheet<Values extends FieldValues, Output>({
       {seen && overtaken !== undefined && (
         <ChangedMeanwhile {...seen.target} before={overtaken} after={seen.record} />
       )}
-      {problem && <Banner tone="danger" message={problem} />}
+      {problem && !isExplained && <Banner tone="danger" message={problem} />}
       {!local && <OfflineNote />}
       <ButtonRow>
         <CancelButton />
@@ -112,7 +121,7 @@ export function FormSheet<Values extends FieldValues, Output>({
           label={submitLabel ?? t('kit.save')}
           busy={isSubmitting || isSaved}
           busyLabel={busyLabel ?? (submitLabel ? undefined : t('kit.saving'))}
-          disabled={requireValid && !isValid}
+          disabled={(requireValid && !isValid) || reviewed !== overtaken}
           onPress={submit}
           className="flex-1"
         />

@@ -55,8 +55,6 @@ export const merchants = {
     added: 'Merchant added',
     planPrice: { month: '{{price}} a month', year: '{{price}} a year' },
     plansFailed: 'Plans couldn’t be loaded. You can set one later.',
-    conflict:
-      'Someone else changed this merchant. Their changes now show in the fields you left alone. Save again to add yours.',
   },
   actions: 'More actions',
   publish: {
@@ -65,6 +63,8 @@ export const merchants = {
     effect: 'The merchant goes live on the platform.',
     done: 'Merchant published',
     blocked: 'Can’t publish yet',
+    ready: 'Ready to publish',
+    continue: 'Continue',
     blockedHint: 'All of these must hold first.',
     conditions: {
       kyc: { met: 'KYC is approved', unmet: 'KYC must be approved', hint: 'Its status is now “{{kyc}}”.' },

@@ -52,7 +52,6 @@ export const profile = {
     empty: 'No fees set',
     emptyHint: 'Set what this merchant pays on each payment.',
   },
-  conflict: 'Someone else changed this while you were editing. Save again to replace their change.',
   features: {
     empty: 'No features yet',
     emptyHint: 'They appear once the platform offers this merchant any.',

@@ -14,15 +14,15 @@ import { STANDING_LOOKS, StandingSheet } from './StandingSheet';
 
 type OpenSheet = 'menu' | 'link' | 'email' | 'publish' | 'blocked' | 'unpublish' | StandingChange;
 
-const OUTREACH_ICONS = { link: 'link-outline', email: 'mail-outline' } as const;
+const SENDING_ICONS = { link: 'link-outline', email: 'mail-outline' } as const;
 
 export function MerchantActions({ merchant }: { merchant: MerchantDetail }) {
   const { t } = useTranslation();
   const [open, setOpen] = useState<OpenSheet>();
   const sheet = { merchant, onClose: () => setOpen(undefined) };
 
-  const outreach = (['link', 'email'] as const).map((kind) => ({
-    icon: OUTREACH_ICONS[kind],
+  const sending = (['link', 'email'] as const).map((kind) => ({
+    icon: SENDING_ICONS[kind],
     title: t(`profile.${kind}.action`),
     hint: t(`profile.${kind}.effect`),
     onPress: () => setOpen(kind),
@@ -62,12 +62,12 @@ export function MerchantActions({ merchant }: { merchant: MerchantDetail }) {
         )}
       </ActionBar>
       {open === 'menu' && (
-        <MenuSheet title={merchant.tradingName} items={[...outreach, ...standing]} onClose={sheet.onClose} />
+        <MenuSheet title={merchant.tradingName} items={[...sending, ...standing]} onClose={sheet.onClose} />
       )}
       {open === 'link' && <SendPaymentLink {...sheet} />}
       {open === 'email' && <SubscriptionEmailSheet {...sheet} />}
       {open === 'publish' && <PublishSheet {...sheet} />}
-      {open === 'blocked' && <PublishBlockedSheet {...sheet} />}
+      {open === 'blocked' && <PublishBlockedSheet {...sheet} onContinue={() => setOpen('publish')} />}
       {open === 'unpublish' && <UnpublishSheet {...sheet} />}
       {(open === 'suspend' || open === 'reinstate' || open === 'close') && (
         <StandingSheet change={open} {...sheet} />

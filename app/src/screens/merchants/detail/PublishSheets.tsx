@@ -1,4 +1,5 @@
 import { type MerchantDetail, type PublishBlocker, publishBlockers } from '@payments-admin/contract';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, ConfirmSheet, MenuRow, ReasonSheet, RowGroup, Sheet, useSheet } from '@/components';
 import { usePublishMerchant, useSeenOfMerchant } from '@/hooks/useMerchant';
@@ -47,18 +48,34 @@ export function UnpublishSheet({ merchant, onClose }: MerchantSheetProps) {
   );
 }
 
-export function PublishBlockedSheet({ merchant, onClose }: MerchantSheetProps) {
+export function PublishBlockedSheet({
+  merchant,
+  onClose,
+  onContinue,
+}: MerchantSheetProps & { onContinue(): void }) {
   const { t } = useTranslation();
-  const sheet = useSheet(onClose);
+  const [isContinuing, setContinuing] = useState(false);
+  const sheet = useSheet(isContinuing ? onContinue : onClose);
   const blockers = publishBlockers(merchant);
+  // The last one may go while the sheet is open.
+  const isClear = blockers.length === 0;
   const kyc = t(`merchants.kyc.${merchant.kycStatus}`);
 
   return (
     <Sheet
       control={sheet}
-      title={t('merchants.publish.blocked')}
-      subtitle={t('merchants.publish.blockedHint')}
-      footer={<Button variant="tonal" label={t('kit.done')} onPress={sheet.close} />}
+      title={t(isClear ? 'merchants.publish.ready' : 'merchants.publish.blocked')}
+      subtitle={isClear ? undefined : t('merchants.publish.blockedHint')}
+      footer={
+        <Button
+          variant="tonal"
+          label={t(isClear ? 'merchants.publish.continue' : 'kit.done')}
+          onPress={() => {
+            setContinuing(isClear);
+            sheet.close();
+          }}
+        />
+      }
     >
       <RowGroup>
         {CONDITIONS.map((condition) =>
