@@ -95,7 +95,7 @@ test('a stale edit is refused, keeps what was typed, and then loses neither chan
   const { version } = await admin.get(`/merchants/${id}`);
   await admin.patch(`/merchants/${id}`, { version, legalName: 'Harbour Foods Ltd' });
   await button(page, 'Save').click();
-  await expect(page.getByRole('alert')).toContainText('Someone else changed this merchant');
+  await expect(page.getByRole('dialog')).toContainText('→ Harbour Foods Ltd');
   await expect(field(page, 'Trading name')).toHaveValue('Harbour Bakery');
   await expect(field(page, 'Legal name')).toHaveValue('Harbour Foods Ltd');
 

@@ -74,7 +74,7 @@ test('an edit keeps what a colleague changed meanwhile, and a listed record open
   await fill({ Name: `${name} Jr` });
   await admin.patch(`/technicians/${id}`, { region: 'Argyll' });
   await button('Save', sheet).click();
-  await sees('This record changed after you opened it');
+  await sees('since you opened this');
   await sees('Region: Avon → Argyll');
   await submit();
   expect(await admin.get(`/technicians/${id}`)).toMatchObject({ name: `${name} Jr`, region: 'Argyll' });

@@ -103,7 +103,7 @@ test('fees are typed as people type them, and a clash with another edit is told'
   await field(page, 'Fixed amount').fill('£0.20');
   await admin.put(`/merchants/${id}/fees`, { percentBps: 100, fixedMinor: 20, version: null });
   await button(page, 'Save').click();
-  await expect(page.getByRole('alert')).toContainText('Someone else changed this');
+  await expect(page.getByRole('dialog')).toContainText('Percent: None → 1.00%');
   await button(page, 'Save').click();
   await expect(page.getByText('1.75%')).toBeVisible();
 

@@ -1,0 +1,56 @@
+import { staffAt } from './support/records';
+import { expect, TABLET, test, uniqueId } from './support/test';
+
+test('an open queue shows a case as it arrives', async ({ page, backend, openApp }) => {
+  const { id: merchantId, tradingName } = await backend.addMerchant();
+  const read = page.waitForResponse(/api\/compliance\?/);
+  await openApp('/compliance?kind=aml');
+  await read;
+  await backend.addCase({ merchantId, kind: 'aml', riskTier: 'high', score: 100 });
+  await expect(staffAt(page).row(tradingName)).toBeVisible();
+});
+
+test('a payment’s row and detail follow the platform together', async ({ page, backend, openApp }) => {
+  const { id: merchantId, tradingName } = await backend.addMerchant();
+  const payment = await backend.addTransaction({ merchantId, status: 'pending' });
+  await page.setViewportSize(TABLET);
+  await openApp(`/transactions/${payment.id}?merchantId=${merchantId}`);
+  const listed = staffAt(page).row(tradingName).filter({ hasText: '£50.00' }).first();
+  await expect(listed).toContainText('Pending');
+
+  await backend.ingest('transactions', { ...payment, status: 'succeeded' });
+  await expect(listed).toContainText('Succeeded');
+  await expect(page.getByText('Pending', { exact: true })).toHaveCount(0);
+});
+
+test('Publish stops naming a blocker that has gone', async ({ page, backend, openApp }) => {
+  const { button, sheet, submit } = staffAt(page);
+  const { id: merchantId } = await backend.addMerchant({ status: 'registered' });
+  const admin = await openApp(`/merchants/${merchantId}`);
+  await button('Publish').click();
+  await expect(sheet).toContainText('Charges must be enabled');
+
+  await backend.ingest('payment-setups', {
+    merchantId,
+    processorAccountId: uniqueId('acct'),
+    payoutsEnabled: true,
+    chargesEnabled: true,
+  });
+  await expect(sheet).not.toContainText('Charges must be enabled');
+  await button('Continue', sheet).click();
+  await submit('Publish');
+  expect(await admin.get(`/merchants/${merchantId}`)).toMatchObject({ published: true });
+});
+
+test('with the socket silent, Back reads the list again', async ({ page, openApp }) => {
+  const { button, row } = staffAt(page);
+  await page.routeWebSocket('**/api/ws', () => undefined);
+  const region = uniqueId('region');
+  const admin = await openApp('/');
+  await admin.post('/technicians', { name: 'Sam', region });
+  await page.goto(`/technicians?q=${region}`);
+  await row('Sam').click();
+  await admin.post('/technicians', { name: 'Kim', region });
+  await button('Back').click();
+  await expect(row('Kim')).toBeVisible();
+});
