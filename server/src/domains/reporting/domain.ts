@@ -3,9 +3,13 @@ import { insightRoutes } from './insights/routes';
 import { geographyRoutes, metricRoutes } from './metric-routes';
 import { foldChanges } from './rollups/fold';
 import { checkRollups, rebuildRollups } from './rollups/repair';
+import { warmUp } from './warm-up';
 
 export const reporting: Domain = {
   routes: [geographyRoutes, metricRoutes, insightRoutes],
-  chores: [{ name: 'rollups', pauseMs: 500, run: ({ db }) => foldChanges(db) }],
+  chores: [
+    { name: 'rollups', pauseMs: 500, run: ({ db }) => foldChanges(db) },
+    { name: 'reports', pauseMs: 3_600_000, run: warmUp },
+  ],
   derived: { rollups: { check: checkRollups, rebuild: rebuildRollups } },
 };

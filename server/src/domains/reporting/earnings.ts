@@ -6,7 +6,7 @@ import type {
   EarningsQuery,
 } from '@payments-admin/contract';
 import type { Context } from '../../core/context';
-import { matchesMerchant } from '../merchants/search/matching-merchants';
+import { matchingMerchantIds } from '../merchants/search/matching-merchants';
 import { exportMerchants } from './merchant-export';
 import {
   type MerchantScope,
@@ -22,11 +22,8 @@ async function earningsScope(
   admin: AdminUser,
   query: EarningsFilters,
 ): Promise<MerchantScope> {
-  const scope = { ...merchantScope(context, query), withMoneyOnly: true };
-  if (!query.q) return scope;
-  const isFound = await matchesMerchant(context, admin, 'id', query.q);
-  const found = await context.db.selectFrom('merchants').select('id').where(isFound).execute();
-  return { ...scope, merchantIds: found.map(({ id }) => id) };
+  const merchantIds = query.q ? await matchingMerchantIds(context, admin, query.q) : undefined;
+  return { ...merchantScope(context, query), withMoneyOnly: true, merchantIds };
 }
 
 function totalsOf({ merchants: { sums }, rows }: Ranking): EarningsFigures {

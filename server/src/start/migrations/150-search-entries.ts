@@ -1,6 +1,7 @@
 /** All that merchant `m` is found and filtered by. */
 const DOCUMENT = /* sql */ `json_build_array(
   m.id, m.trading_name, m.legal_name, m.email, m.phone, m.country, m.region, m.status, m.plan_id, m.kyc_status,
+  (extract(epoch from m.created_at) * 1000)::bigint,
   (select processor_account_id from payment_setups where merchant_id = m.id),
   (select json_agg(json_build_array(name, email) order by id) from team_members where merchant_id = m.id)
 )::text`;

@@ -9,7 +9,10 @@ export interface Entry {
   document: string | null;
 }
 
-export function readDocument(document: string): Searchable {
+/** `createdAt` is in milliseconds. */
+export type MerchantDocument = Searchable & { createdAt: number };
+
+export function readDocument(document: string): MerchantDocument {
   const [
     id,
     tradingName,
@@ -21,6 +24,7 @@ export function readDocument(document: string): Searchable {
     status,
     planId,
     kycStatus,
+    createdAt,
     processorAccountId,
     members,
   ] = JSON.parse(document);
@@ -36,6 +40,7 @@ export function readDocument(document: string): Searchable {
     status,
     planId,
     kycStatus,
+    createdAt,
     processorAccountId,
     team,
   };

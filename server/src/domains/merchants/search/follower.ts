@@ -1,15 +1,21 @@
 import { type IndexingProgress, MerchantIndex } from '@payments-admin/contract';
 import type { Context } from '../../../core/context';
 import type { Db } from '../../../core/db/tables';
-import { changesSince, isEarlier, readDocument, readEntries } from './entries';
+import { changesSince, isEarlier, type MerchantDocument, readDocument, readEntries } from './entries';
 
 /** Other requests wait while a batch is indexed. */
 const BATCH_SIZE = 1000;
 
+interface Indexing {
+  set(row: number, merchant: MerchantDocument | null): void;
+  /** Called when it has caught up. */
+  settle?(): void;
+}
+
 /** An instance's index of the merchants, which follows `search_entries`. */
-export class Follower {
+export class Follower<Index extends Indexing> {
   /** It may be behind, or have only some of the merchants. */
-  index = new MerchantIndex();
+  index: Index;
   /** A request waits for this many entries to be read, which takes a few seconds. */
   mostAwaited = 100_000;
   private snapshot: string | undefined;
@@ -18,9 +24,14 @@ export class Follower {
   private done = 0;
 
   private lastTurn: Promise<unknown> = Promise.resolve();
-  private nextCatchUp: Promise<MerchantIndex | undefined> | undefined;
+  private nextCatchUp: Promise<Index | undefined> | undefined;
 
-  constructor(private readonly db: Db) {}
+  constructor(
+    private readonly db: Db,
+    private readonly emptyIndex: () => Index,
+  ) {
+    this.index = emptyIndex();
+  }
 
   get progress(): IndexingProgress {
     return { done: this.done, total: this.backlog.length };
@@ -31,7 +42,7 @@ export class Follower {
   }
 
   /** The index with every change that was committed before this call, unless it is too far behind to wait for. */
-  current(): Promise<MerchantIndex | undefined> {
+  current(): Promise<Index | undefined> {
     // Callers share a catch-up only if it has not begun, as one that has may have missed their change.
     return (this.nextCatchUp ??= this.inTurn(async () => {
       this.nextCatchUp = undefined;
@@ -56,7 +67,7 @@ export class Follower {
   }
 
   private forget(): void {
-    [this.index, this.snapshot, this.backlog, this.done] = [new MerchantIndex(), undefined, [], 0];
+    [this.index, this.snapshot, this.backlog, this.done] = [this.emptyIndex(), undefined, [], 0];
   }
 
   private inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
@@ -83,16 +94,22 @@ export class Follower {
     this.done += rows.length;
     if (this.done < this.backlog.length) return;
     [this.backlog, this.done] = [[], 0];
-    this.index.settle();
+    this.index.settle?.();
   }
 }
 
-// A server has many contexts, but one pool for each purpose.
-const followers = new WeakMap<Db, Follower>();
-
-export function followerOf({ poolFor }: Context): Follower {
-  const { db } = poolFor('staff');
-  const follower = followers.get(db) ?? new Follower(db);
-  followers.set(db, follower);
-  return follower;
+/** Gives each server one follower of a kind of index. */
+export function following<Index extends Indexing>(
+  emptyIndex: () => Index,
+): (context: Context) => Follower<Index> {
+  // A server has many contexts, but one pool for each purpose.
+  const followers = new WeakMap<Db, Follower<Index>>();
+  return ({ poolFor }) => {
+    const { db } = poolFor('staff');
+    const follower = followers.get(db) ?? new Follower(db, emptyIndex);
+    followers.set(db, follower);
+    return follower;
+  };
 }
+
+export const followerOf = following(() => new MerchantIndex());

@@ -1,11 +1,11 @@
-import type { HealthReason, Merchant, MerchantHealth } from '@payments-admin/contract';
-import { sql } from 'kysely';
+import type { HealthReason, MerchantHealth } from '@payments-admin/contract';
 import type { Context } from '../../../core/context';
 import { runPrepared } from '../../../core/db/prepared';
 import { isUnpaid } from '../../billing/subscriptions/failed-memberships';
 import { periodWindow } from '../periods';
 import { readRollups } from '../rollups/read';
-import { figuresAt, sumByMerchant } from '../rollups/sums';
+import { sumByMerchant } from '../rollups/sums';
+import { everyStanding, type Standing } from './standings';
 
 const MIN_ATTEMPTS = 20;
 const MIN_SUCCESS_PERCENT = 80;
@@ -19,27 +19,51 @@ const HEALTH_OF_REASON: Record<HealthReason, MerchantHealth> = {
   low_success_rate: 'at_risk',
 };
 
-export const healthOf = (reason: HealthReason | null): MerchantHealth | null =>
-  reason && HEALTH_OF_REASON[reason];
+interface Trading {
+  hasPaid: boolean;
+  /** Over 30 days, in all currencies. */
+  txCount: number;
+  failedCount: number;
+}
 
-export type Standing = Pick<Merchant, 'id' | 'status' | 'kycStatus' | 'planId'> & { createdAt: number };
+interface Classified extends Trading {
+  /** How many of the funnel's stages it has reached. */
+  stages: number;
+  isMember: boolean;
+  reason: HealthReason | null;
+  health: MerchantHealth | null;
+}
 
-export const isMember = ({ status }: Standing): boolean => status !== 'draft' && status !== 'closed';
+function stagesReached({ status, kycStatus }: Standing, hasPaid: boolean): number {
+  if (hasPaid) return 4;
+  if (kycStatus === 'approved') return 3;
+  if (kycStatus !== 'not_started') return 2;
+  return status === 'draft' ? 0 : 1;
+}
 
-/** Every merchant, and what places it in the funnel and the health list. Counts and lists both read this. */
-export async function classifyMerchants({ db, clock, settings }: Context) {
+function reasonOf(
+  { id, status }: Standing,
+  { hasPaid, txCount, failedCount }: Trading,
+  arrears: Map<string, string>,
+): HealthReason | null {
+  if (status !== 'active') return null;
+  if (txCount === 0) return hasPaid ? 'no_recent_payment' : 'never_paid';
+  const subscription = arrears.get(id);
+  if (subscription) return subscription === 'failed' ? 'subscription_failed' : 'subscription_past_due';
+  const attempts = txCount + failedCount;
+  return attempts >= MIN_ATTEMPTS && txCount * 100 < attempts * MIN_SUCCESS_PERCENT
+    ? 'low_success_rate'
+    : 'trading';
+}
+
+/** Every merchant, and what places it in the funnel, the plans and the health list. Counts and lists both read this. */
+export async function readMerchants(
+  context: Context,
+): Promise<{ merchants: Standing[]; classify(merchant: Standing): Classified }> {
+  const { db, clock, settings } = context;
   const window = periodWindow('30d', clock.now(), settings.timeZone);
   const [merchants, unpaid, slices] = await Promise.all([
-    db
-      .selectFrom('merchants')
-      .select([
-        'id',
-        'status',
-        'kycStatus',
-        'planId',
-        sql<number>`extract(epoch from created_at) * 1000`.as('createdAt'),
-      ])
-      .execute(),
+    everyStanding(context),
     runPrepared(db, db.selectFrom('subscriptions').select(['merchantId', 'status']).where(isUnpaid)),
     readRollups(db, window.now, [
       { series: 'merchants', window: 'ever' },
@@ -49,27 +73,22 @@ export async function classifyMerchants({ db, clock, settings }: Context) {
   const arrears = new Map(unpaid.map(({ merchantId, status }) => [merchantId, status]));
   const ever = sumByMerchant(slices[0], ['txCount']);
   const recent = sumByMerchant(slices[1], ['txCount', 'failedCount']);
-  const hasPaid = (id: string): boolean => Boolean(ever.sums.txCount[ever.rowOf(id)]);
-  const recentOf = ({ id }: Standing) => figuresAt(recent.sums, recent.rowOf(id));
 
-  function stagesReached({ id, status, kycStatus }: Standing): number {
-    if (hasPaid(id)) return 4;
-    if (kycStatus === 'approved') return 3;
-    if (kycStatus !== 'not_started') return 2;
-    return status === 'draft' ? 0 : 1;
+  function classify(merchant: Standing): Classified {
+    const number = slices[0].keys.merchants.find(merchant.id);
+    const hasPaid = Boolean(ever.sums.txCount[ever.rowOf(number)]);
+    const txCount = recent.sums.txCount[recent.rowOf(number)] ?? 0;
+    const failedCount = recent.sums.failedCount[recent.rowOf(number)] ?? 0;
+    const reason = reasonOf(merchant, { hasPaid, txCount, failedCount }, arrears);
+    return {
+      hasPaid,
+      txCount,
+      failedCount,
+      stages: stagesReached(merchant, hasPaid),
+      isMember: merchant.status !== 'draft' && merchant.status !== 'closed',
+      reason,
+      health: reason && HEALTH_OF_REASON[reason],
+    };
   }
-
-  function reasonOf(merchant: Standing): HealthReason | null {
-    if (merchant.status !== 'active') return null;
-    const { txCount, failedCount } = recentOf(merchant);
-    if (txCount === 0) return hasPaid(merchant.id) ? 'no_recent_payment' : 'never_paid';
-    const subscription = arrears.get(merchant.id);
-    if (subscription) return subscription === 'failed' ? 'subscription_failed' : 'subscription_past_due';
-    const attempts = txCount + failedCount;
-    return attempts >= MIN_ATTEMPTS && txCount * 100 < attempts * MIN_SUCCESS_PERCENT
-      ? 'low_success_rate'
-      : 'trading';
-  }
-
-  return { merchants, stagesReached, reasonOf, recentOf };
+  return { merchants, classify };
 }

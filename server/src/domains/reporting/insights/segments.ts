@@ -12,18 +12,18 @@ import type { Context } from '../../../core/context';
 import { isAnyOf } from '../../../core/db/expressions';
 import { runPrepared } from '../../../core/db/prepared';
 import { type Order, rankedPage } from '../ranking';
-import { classifyMerchants, healthOf, isMember, type Standing } from './classify';
+import { readMerchants } from './classify';
+import type { Standing } from './standings';
 
 export async function readOverview(context: Context): Promise<MerchantOverview> {
-  const { merchants, stagesReached, reasonOf } = await classifyMerchants(context);
+  const { merchants, classify } = await readMerchants(context);
   const byStages = new Int32Array(FunnelStage.options.length + 1);
   const byPlan = new Map<string | null, number>();
   const byHealth: Record<MerchantHealth, number> = { healthy: 0, at_risk: 0, inactive: 0 };
   for (const merchant of merchants) {
-    const stages = stagesReached(merchant);
+    const { stages, isMember, health } = classify(merchant);
     byStages[stages] = (byStages[stages] ?? 0) + 1;
-    if (isMember(merchant)) byPlan.set(merchant.planId, (byPlan.get(merchant.planId) ?? 0) + 1);
-    const health = healthOf(reasonOf(merchant));
+    if (isMember) byPlan.set(merchant.planId, (byPlan.get(merchant.planId) ?? 0) + 1);
     if (health) byHealth[health]++;
   }
 
@@ -54,13 +54,13 @@ export async function listSegment(
   context: Context,
   { stage, plan, health, ...page }: SegmentQuery,
 ): Promise<SegmentPage> {
-  const { merchants, stagesReached, reasonOf, recentOf } = await classifyMerchants(context);
-  const members = merchants.filter(
-    (merchant) =>
-      (!plan || (isMember(merchant) && (merchant.planId ?? NO_PLAN) === plan)) &&
-      (!stage || stagesReached(merchant) > FunnelStage.options.indexOf(stage)) &&
-      (!health || healthOf(reasonOf(merchant)) === health),
-  );
+  const { merchants, classify } = await readMerchants(context);
+  const leastStages = stage ? FunnelStage.options.indexOf(stage) + 1 : 0;
+  const members = merchants.filter((merchant) => {
+    const own = classify(merchant);
+    const isOnPlan = !plan || (own.isMember && (merchant.planId ?? NO_PLAN) === plan);
+    return isOnPlan && own.stages >= leastStages && (!health || own.health === health);
+  });
   const { items, nextCursor } = rankedPage('segment', members, NEWEST_FIRST, page);
 
   const particulars = await runPrepared(
@@ -72,11 +72,9 @@ export async function listSegment(
       from merchants where id = any(${items.map(({ id }) => id)})`,
   );
   return {
-    items: items.flatMap((merchant) => {
-      const reason = reasonOf(merchant);
-      const own = particulars.filter(({ id }) => id === merchant.id);
-      return own.map((row) => ({ ...row, ...recentOf(merchant), reason, health: healthOf(reason) }));
-    }),
+    items: items.flatMap((merchant) =>
+      particulars.filter(({ id }) => id === merchant.id).map((row) => ({ ...row, ...classify(merchant) })),
+    ),
     nextCursor,
     total: page.cursor === undefined ? members.length : undefined,
   };

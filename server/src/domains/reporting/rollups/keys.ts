@@ -70,10 +70,17 @@ export class Numbering<Value> {
     return this.storedCount + this.added.values.length;
   }
 
-  numberOf(key: string): number {
-    const stored = this.stored.numbers.get(key) ?? Infinity;
+  /** A key without a number gives `count`. */
+  find(key: string): number {
+    const stored = this.stored.numbers.get(key) ?? this.storedCount;
     if (stored < this.storedCount) return stored;
-    return this.storedCount + (this.added.numbers.get(key) ?? this.added.add(key));
+    return this.storedCount + (this.added.numbers.get(key) ?? this.added.values.length);
+  }
+
+  numberOf(key: string): number {
+    const number = this.find(key);
+    if (number === this.count) this.added.add(key);
+    return number;
   }
 
   at(number: number): Value {

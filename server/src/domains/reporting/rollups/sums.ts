@@ -92,7 +92,8 @@ export interface MerchantSums<Wanted extends Figure> {
   sums: Record<Wanted, Float64Array>;
   rowsWhere(holds: (row: number) => unknown): number[];
   idAt(row: number): string;
-  rowOf(merchantId: string): number;
+  /** By the merchant's number. */
+  rowOf(merchant: number): number;
 }
 
 /** Sums a slice of `merchants` over the wanted cells. */
@@ -123,6 +124,6 @@ export function sumByMerchant<Wanted extends Figure>(
       return rows;
     },
     idAt: (row) => merchants.at(merchantAt[row] ?? 0),
-    rowOf: (merchantId) => rowOfMerchant[merchants.numberOf(merchantId)] ?? UNWANTED,
+    rowOf: (merchant) => rowOfMerchant[merchant] ?? UNWANTED,
   };
 }
