@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { PlanInterval, SubscriptionStatus } from './offers';
+import { MailStatus } from '../merchants/mail';
 import { MerchantStatus } from '../merchants/merchants';
 import { OptionalReason, RecordId, Timestamp, Version } from '../core/values';
 
@@ -45,7 +46,9 @@ export const FailedMembership = z.object({
   since: Timestamp,
   planId: z.string().nullable(),
   registrationStep: z.int(),
-  /** When the last subscription email that has not failed was written. */
+  /** When the last subscription email that the mail server took was written. */
   lastEmailedAt: Timestamp.nullable(),
+  /** How the newest subscription email fared. */
+  lastEmailStatus: MailStatus.nullable(),
 });
 export type FailedMembership = z.infer<typeof FailedMembership>;

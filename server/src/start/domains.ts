@@ -1,7 +1,7 @@
 import { auditRoutes } from '../core/audit/routes';
 import type { Domain } from '../core/domain';
 import { forgetOldOutcomes } from '../core/http/repeats';
-import { deliverMail } from '../core/mail/outbox';
+import { deliverMail } from '../core/mail/deliver';
 import { deliverCommand } from '../core/platform/commands';
 import { forgetExpired } from '../core/sessions/housekeeping';
 import { sessionRoutes, signInRoutes } from '../core/sessions/routes';

@@ -2,7 +2,7 @@ import type { FastifyInstance } from 'fastify';
 import type { Context } from '../core/context';
 import type { Connection } from '../core/db/connection';
 import { endStalledSessions } from '../core/db/stalled';
-import { watchPlatform } from '../domains/health/watched-platform';
+import { watchMailer, watchPlatform } from '../domains/health/watched';
 import { buildApp } from '../core/http/app';
 import { DOMAINS } from './domains';
 import { openJobQueue } from '../core/jobs/queue';
@@ -29,8 +29,10 @@ export async function assembleServer(connection: Connection, surroundings: Surro
   );
   const { poolFor, listen } = connection;
   const { db } = poolFor('staff');
-  const platform = watchPlatform(surroundings.platform, { ...surroundings, db: poolFor('control').db });
-  const context: Context = { ...surroundings, db, poolFor, listen, platform, jobs };
+  const watcher = { ...surroundings, db: poolFor('control').db };
+  const platform = watchPlatform(surroundings.platform, watcher);
+  const mailer = surroundings.mailer && watchMailer(surroundings.mailer, watcher);
+  const context: Context = { ...surroundings, db, poolFor, listen, platform, mailer, jobs };
   const app = buildApp(context, DOMAINS);
   const stops: Stop[] = [];
 

@@ -1,8 +1,8 @@
 import type { Socket } from 'node:net';
 import type pg from 'pg';
 import type { Limits } from './limits';
+import { READ_ONLY } from './trouble';
 
-const READ_ONLY = '25006';
 const GRACE_SECONDS = 5;
 
 class SilentConnection extends Error {

@@ -10,18 +10,27 @@ export interface OutgoingMail {
 
 /** Each call throws a `MailError` unless it worked. */
 export interface Mailer {
-  send(mail: OutgoingMail): Promise<'sent' | 'kept'>;
+  /** Awaits `beforeHandOver` at the last moment at which the mail has certainly not left. */
+  send(mail: OutgoingMail, beforeHandOver: () => Promise<void>): Promise<'sent' | 'kept'>;
   /** Tries the connection, and says in a few words what it found. */
   check(): Promise<string>;
+}
+
+export interface MailRefusal {
+  /** Trying again would not help. */
+  isFinal: boolean;
+  /** It is about the sender, so any other mail would fare the same. */
+  isOfEveryMail: boolean;
 }
 
 export class MailError extends Error {
   constructor(
     message: string,
-    /** Trying again would not help. */
-    readonly isFinal: boolean,
+    /** Null unless the mail server said no. */
+    readonly refusal: MailRefusal | null,
+    options?: ErrorOptions,
   ) {
-    super(message);
+    super(message, options);
   }
 }
 

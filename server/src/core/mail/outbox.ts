@@ -2,35 +2,7 @@ import type { MerchantMail } from '@payments-admin/contract';
 import type { Context } from '../context';
 import type { Row, Tx } from '../db/tables';
 import { newId } from '../ids';
-import type { Job } from '../jobs/queue';
-import { DAY, secondsAfter } from '../time';
-import { MailError, NO_MAIL_SERVER } from './mailer';
-
-type Outcome = Pick<MerchantMail, 'status' | 'problem'>;
-
-async function tryToSend({ mailer, clock }: Context, mail: Row<'mails'>): Promise<Outcome> {
-  if (!mailer) return { status: 'failed', problem: NO_MAIL_SERVER };
-  try {
-    return { status: await mailer.send(mail), problem: null };
-  } catch (error) {
-    if (!(error instanceof MailError)) throw error;
-    const isTooLate = clock.now() > secondsAfter(new Date(mail.createdAt), DAY);
-    return { status: error.isFinal || isTooLate ? 'failed' : 'queued', problem: error.message };
-  }
-}
-
-export const deliverMail: Job<{ mailId: string }> = {
-  name: 'deliver-mail',
-  async run(context, { mailId }) {
-    const { db } = context;
-    const mail = await db.selectFrom('mails').selectAll().where('id', '=', mailId).executeTakeFirstOrThrow();
-    if (mail.status !== 'queued') return 'done';
-
-    const outcome = await tryToSend(context, mail);
-    await db.updateTable('mails').set(outcome).where('id', '=', mailId).execute();
-    return outcome.status === 'queued' ? 'again' : 'done';
-  },
-};
+import { deliverMail } from './deliver';
 
 export interface Letter extends Pick<MerchantMail, 'kind' | 'subject'> {
   paragraphs: string[];
@@ -39,12 +11,14 @@ export interface Letter extends Pick<MerchantMail, 'kind' | 'subject'> {
 // A line break in a name could otherwise start a header, or pass for a paragraph of ours.
 const oneLine = (text: string): string => text.replace(/[\s\p{Cc}]+/gu, ' ');
 
-/** Mails the merchant once `tx` commits. */
-export async function queueMail(
+type Recipient = Pick<Row<'merchants'>, 'id' | 'tradingName' | 'email'>;
+
+/** Mails the merchant a finished text once `tx` commits. */
+export async function queueText(
   { jobs, clock }: Context,
   tx: Tx,
-  merchant: Pick<Row<'merchants'>, 'id' | 'tradingName' | 'email'>,
-  { kind, subject, paragraphs }: Letter,
+  merchant: Recipient,
+  { kind, subject, body }: Pick<MerchantMail, 'kind' | 'subject' | 'body'>,
 ): Promise<MerchantMail> {
   const mail = await tx
     .insertInto('mails')
@@ -54,8 +28,8 @@ export async function queueMail(
       kind,
       addressee: oneLine(merchant.tradingName),
       address: merchant.email,
-      subject: oneLine(subject),
-      body: [`Hello ${merchant.tradingName},`, ...paragraphs].map(oneLine).join('\n\n'),
+      subject,
+      body,
       createdAt: clock.now(),
     })
     .returningAll()
@@ -63,3 +37,11 @@ export async function queueMail(
   await jobs.enqueue(tx, deliverMail, { mailId: mail.id });
   return mail;
 }
+
+/** Mails the merchant a letter once `tx` commits. */
+export const queueMail = (context: Context, tx: Tx, merchant: Recipient, { kind, subject, paragraphs }: Letter): Promise<MerchantMail> =>
+  queueText(context, tx, merchant, {
+    kind,
+    subject: oneLine(subject),
+    body: [`Hello ${merchant.tradingName},`, ...paragraphs].map(oneLine).join('\n\n'),
+  });

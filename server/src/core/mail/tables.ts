@@ -8,6 +8,8 @@ declare module '../db/tables' {
       sequence: Generated<number>;
       addressee: string;
       status: Generated<MailStatus>;
+      /** Set before the mail leaves, so that a crash cannot lead to a second copy. */
+      handedOver: Generated<boolean>;
       createdAt: Time;
     };
   }

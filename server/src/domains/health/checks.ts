@@ -2,12 +2,16 @@ import { ACCESS, type HealthCheck, HealthComponent, HealthStatus } from '@paymen
 import type { Context } from '../../core/context';
 import type { Row } from '../../core/db/tables';
 import { transact } from '../../core/db/transact';
+import { within } from '../../core/deadline';
 import { newId } from '../../core/ids';
 import { notify } from '../notifications/notify';
 import { secondsBefore } from '../../core/time';
-import { probe } from './probes';
+import { type Finding, probe, PROBE_SECONDS } from './probes';
 
 const FRESH_SECONDS = 10;
+export const LISTENING_CHECK_SECONDS = 5;
+// An instance that hears nothing says so again within this time.
+const DEAF_SECONDS = LISTENING_CHECK_SECONDS + 2 * PROBE_SECONDS;
 
 const DOWN_TITLES: Record<HealthComponent, string> = {
   api: 'The API is down',
@@ -26,22 +30,44 @@ function withReport(check: HealthCheck, report: Row<'healthReports'> | undefined
   return { ...check, status: report.status, note };
 }
 
+// A database that cannot keep a finding must not hide it.
+const unkept = ({ log }: Context) => (err: unknown): void => log.warn({ err }, 'a health check could not be stored');
+
+async function store(context: Context, component: HealthComponent, finding: Finding): Promise<HealthCheck> {
+  const check = { component, ...finding, checkedAt: context.clock.now().toISOString() };
+  await context.db
+    .insertInto('healthChecks')
+    .values(check)
+    .onConflict((conflict) => conflict.column('component').doUpdateSet(check))
+    .execute()
+    .catch(unkept(context));
+  return check;
+}
+
+const isYoungerThan = ({ clock }: Context, seconds: number, { checkedAt }: HealthCheck): boolean =>
+  checkedAt > secondsBefore(clock.now(), seconds).toISOString();
+
+/** Each instance listens for itself, so another's Up says nothing of this one, and this one's nothing of its Down. */
+async function realtimeCheck(context: Context, stored: HealthCheck | undefined): Promise<HealthCheck> {
+  const finding = await probe(context, 'realtime');
+  const isDownElsewhere = stored?.status === 'down' && isYoungerThan(context, DEAF_SECONDS, stored);
+  return isDownElsewhere && finding.status !== 'down' ? stored : store(context, 'realtime', finding);
+}
+
 /** Probes a component unless some instance just has, so that no check is ever old when it is read. */
 async function recentCheck(
   context: Context,
   component: HealthComponent,
   stored: HealthCheck | undefined,
 ): Promise<HealthCheck> {
-  const now = context.clock.now();
-  if (stored && stored.checkedAt > secondsBefore(now, FRESH_SECONDS).toISOString()) return stored;
+  if (component === 'realtime') return realtimeCheck(context, stored);
+  if (stored && isYoungerThan(context, FRESH_SECONDS, stored)) return stored;
 
-  const check = { component, ...(await probe(context, component)), checkedAt: now.toISOString() };
-  await context.db
-    .insertInto('healthChecks')
-    .values(check)
-    .onConflict((conflict) => conflict.column('component').doUpdateSet(check))
-    .execute();
-  return check;
+  // A slow probe stores its finding when it ends, and nobody waits for that.
+  const finished = probe(context, component).then((finding) => store(context, component, finding));
+  return within(PROBE_SECONDS + 0.5, finished).catch(() =>
+    store(context, component, { status: stored?.status === 'down' ? 'down' : 'degraded', note: 'Still waiting for an answer' }),
+  );
 }
 
 /** Only the instance whose update flips the flag notifies, so an outage is told once. */
@@ -64,16 +90,16 @@ const announceChange = (
   });
 
 /** How each component stands now. Admins are notified of one that has gone down. */
-export async function checkHealth(context: Context): Promise<HealthCheck[]> {
+export async function checkHealth(context: Context, components: HealthComponent[] = HealthComponent.options): Promise<HealthCheck[]> {
   const stored = await context.db.selectFrom('healthChecks').selectAll().execute();
   const reports = await context.db.selectFrom('healthReports').selectAll().execute();
 
   return Promise.all(
-    HealthComponent.options.map(async (component) => {
+    components.map(async (component) => {
       const isThis = (row: { component: HealthComponent }): boolean => row.component === component;
       const last = stored.find(isThis);
       const check = withReport(await recentCheck(context, component, last), reports.find(isThis));
-      if ((check.status === 'down') !== Boolean(last?.downAnnounced)) await announceChange(context, check);
+      if ((check.status === 'down') !== Boolean(last?.downAnnounced)) await announceChange(context, check).catch(unkept(context));
       return check;
     }),
   );

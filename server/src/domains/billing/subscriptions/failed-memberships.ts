@@ -1,4 +1,4 @@
-import type { FailedMembership, MembershipProblem, Page, PageQuery } from '@payments-admin/contract';
+import type { FailedMembership, MailStatus, MembershipProblem, Page, PageQuery } from '@payments-admin/contract';
 import { sql } from 'kysely';
 import type { Context } from '../../../core/context';
 import { countRows } from '../../../core/db/expressions';
@@ -40,8 +40,12 @@ const MERCHANT_COLUMNS = [
   'registrationStep',
   sql<string | null>`(
     select max(mails.created_at) from mails
-    where mails.merchant_id = merchants.id and mails.kind = 'subscription' and mails.status <> 'failed'
+    where mails.merchant_id = merchants.id and mails.kind = 'subscription' and mails.status = 'sent'
   )`.as('lastEmailedAt'),
+  sql<MailStatus | null>`(
+    select mails.status from mails
+    where mails.merchant_id = merchants.id and mails.kind = 'subscription' order by mails.sequence desc limit 1
+  )`.as('lastEmailStatus'),
 ] as const;
 
 const newestFirst = (since: string, id: string): ListOrder => ({

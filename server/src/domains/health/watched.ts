@@ -1,0 +1,53 @@
+import { ZodError } from 'zod';
+import { type Mailer, MailError } from '../../core/mail/mailer';
+import { type Platform, PlatformStatusError } from '../../core/platform/platform';
+import { type Failure, watchCall, type Watcher } from './calls';
+
+type Verdict = Pick<Failure, 'blame' | 'problem'>;
+
+const BAD_SIGNATURE = 401;
+
+function judgePlatform(error: unknown): Verdict {
+  if (error instanceof PlatformStatusError) {
+    return { blame: error.isRefusal && error.code !== BAD_SIGNATURE ? 'call' : 'either', problem: error.message };
+  }
+  const isUnreadable = error instanceof SyntaxError || error instanceof ZodError;
+  return { blame: 'either', problem: isUnreadable ? 'The platform’s reply could not be read' : 'The platform did not answer' };
+}
+
+function judgeMailServer(error: unknown): Verdict {
+  if (!(error instanceof MailError)) return { blame: 'call', problem: 'A mail could not be written' };
+  const { refusal, message: problem } = error;
+  if (!refusal) return { blame: 'either', problem };
+  return { blame: refusal.isOfEveryMail ? 'service' : 'call', problem };
+}
+
+/** The same platform, noting how each call went for the payments check and the log. */
+export function watchPlatform(platform: Platform, watcher: Watcher): Platform {
+  const watch = <Answer>(type: string, id: string, subject: string, call: Promise<Answer>): Promise<Answer> =>
+    watchCall(watcher, 'platform', call, (err) => {
+      watcher.log.warn({ err, command: { type, id } }, 'command was not accepted');
+      return { id, subject, ...judgePlatform(err) };
+    });
+
+  return {
+    check: () => platform.check(),
+    refund: (refund) => watch('refund.create', refund.id, refund.id, platform.refund(refund)),
+    createPaymentLink: (link) => watch('payment_link.create', link.id, link.id, platform.createPaymentLink(link)),
+    announce(command) {
+      const record: { id?: string; merchantId?: string } = command.data;
+      return watch(command.type, command.id, record.id ?? record.merchantId ?? command.id, platform.announce(command));
+    },
+  };
+}
+
+/** The same mailer, noting how each mail went for the email check. */
+export const watchMailer = (mailer: Mailer, watcher: Watcher): Mailer => ({
+  check: () => mailer.check(),
+  send: (mail, beforeHandOver) =>
+    watchCall(watcher, 'mail', mailer.send(mail, beforeHandOver), (error) => ({
+      id: mail.id,
+      subject: mail.address,
+      ...judgeMailServer(error),
+    })),
+});
