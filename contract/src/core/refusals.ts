@@ -30,5 +30,7 @@ export const RefusalBody = z.object({
   code: z.enum(Object.keys(REFUSAL_STATUS) as RefusalCode[]),
   message: z.string(),
   fields: z.record(z.string(), z.string()).optional(),
+  /** Names the request in the server's log. */
+  requestId: z.string().optional(),
 });
 export type RefusalBody = z.infer<typeof RefusalBody>;

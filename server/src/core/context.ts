@@ -18,6 +18,7 @@ export interface Settings {
   currency: string;
   sessionTtlSeconds: number;
   ingestKey: string;
+  metricsKey?: string;
   /** Addresses and ranges whose `X-Forwarded-For` is believed. */
   trustedProxies?: string[];
   /** What the sign-in screen shows of a demo. */

@@ -1,11 +1,7 @@
 import { REFUSAL_STATUS, type RefusalBody } from '@payments-admin/contract';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { databaseTrouble } from '../db/trouble';
 import { invalidFields, notFound, Refusal } from '../refusal';
-
-// SQLSTATE classes for a lost or refused connection, socket errors, and the driver's own words for both.
-const DATABASE_AWAY_CODE = /^(08|57P|53300|ECONN|EPIPE|ETIMEDOUT|EHOST|ENOTFOUND|EAI_AGAIN)/;
-const DATABASE_AWAY_MESSAGE =
-  /^(Connection terminated|timeout exceeded when trying to connect)|not queryable$/;
 
 export function asRefusal(error: FastifyError): Refusal {
   if (error instanceof Refusal) return error;
@@ -26,9 +22,8 @@ export function asRefusal(error: FastifyError): Refusal {
     return new Refusal('rate_limited', 'Too many requests. Try again in a minute.');
   if (error.statusCode && error.statusCode < 500) return new Refusal('bad_request', error.message);
 
-  if (DATABASE_AWAY_CODE.test(error.code) || DATABASE_AWAY_MESSAGE.test(error.message)) {
-    return new Refusal('unavailable', 'The server cannot reach its database. Try again shortly.');
-  }
+  const trouble = databaseTrouble(error);
+  if (trouble) return new Refusal('unavailable', `${trouble}. Try again shortly.`);
   return new Refusal('internal', 'Something went wrong on the server');
 }
 
@@ -36,5 +31,5 @@ export function sendRefusal(error: FastifyError, request: FastifyRequest, reply:
   const { code, message, fields } = asRefusal(error);
   const status = REFUSAL_STATUS[code];
   if (status >= 500) request.log.error({ err: error, route: request.routeOptions.url }, 'request failed');
-  void reply.status(status).send({ code, message, fields } satisfies RefusalBody);
+  void reply.status(status).send({ code, message, fields, requestId: request.id } satisfies RefusalBody);
 }

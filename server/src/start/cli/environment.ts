@@ -34,6 +34,7 @@ const Shared = z.object({
     .default('Europe/London'),
   REPORTING_CURRENCY: Currency.default('GBP'),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info']).default('warn'),
+  METRICS_KEY: z.string().optional(),
   TRUST_PROXY: z
     .string()
     .transform((list) => list.split(/[\s,]+/))
@@ -95,5 +96,6 @@ export const settingsFrom = (environment: z.infer<typeof DemoEnvironment>) => ({
   currency: environment.REPORTING_CURRENCY,
   sessionTtlSeconds: environment.SESSION_TTL_SECONDS,
   ingestKey: environment.INGEST_KEY,
+  metricsKey: environment.METRICS_KEY,
   trustedProxies: environment.TRUST_PROXY,
 });
