@@ -17,8 +17,8 @@ export async function deploy(env = {}) {
     postgres.remove();
   });
 
-  const start = async (index) =>
-    (instances[index] = await startCli(['serve', '--port', ports[index]], settings));
+  const start = async (index, ownSettings) =>
+    (instances[index] = await startCli(['serve', '--port', ports[index]], { ...settings, ...ownSettings }));
   await Promise.all([start(0), start(1)]);
   const urls = instances.map(({ url }) => url);
   const token = await (await enrolAdmin(settings))(urls[0]);
@@ -32,6 +32,8 @@ export async function deploy(env = {}) {
     urls,
     token,
     start,
+    /** Starts an instance again, with these settings changed. */
+    restart: (index, ownSettings) => instances[index].stop().then(() => start(index, ownSettings)),
     sql,
     admin: (index) => httpClient(urls[index], token),
     ingest: (index, resource, ...records) =>
