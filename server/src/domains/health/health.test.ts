@@ -19,7 +19,7 @@ const secondInstance = POSTGRES_URL && (await startConsole({ mailer, clock, data
 const admin = await signIn();
 
 async function healthOf(component) {
-  clock.advance(11);
+  clock.advance(16);
   return (await admin.read('/health')).items.find((check) => check.component === component);
 }
 
@@ -65,7 +65,7 @@ test('payments follows the platform’s answers', async () => {
   await runJobs();
   expect(await healthOf('payments')).toMatchObject({
     status: 'down',
-    note: 'The last 3 commands to the platform failed',
+    note: 'No command is getting through. The platform answered 503',
   });
 
   platform.behave();
@@ -81,6 +81,21 @@ test('one command that the platform keeps turning down is no outage', async () =
   await runJobs();
   await runJobs();
   expect(await healthOf('payments')).toMatchObject({ status: 'up' });
+  platform.behave();
+  await runJobs();
+});
+
+test('commands that stay refused after another was accepted are no outage, however many', async () => {
+  const agree = platform.answer;
+  platform.answer = () => ({ status: 422 });
+  for (let count = 0; count < 3; count++) await askForLink();
+  expect(await healthOf('payments')).toMatchObject({ status: 'down' });
+
+  const refused = platform.commands.map(({ webhookId }) => webhookId);
+  platform.answer = (command) => (refused.includes(command.webhookId) ? { status: 422 } : agree(command));
+  await askForLink();
+  await runJobs();
+  expect(await healthOf('payments')).toMatchObject({ status: 'up', note: '3 refused commands' });
   platform.behave();
   await runJobs();
 });
@@ -105,10 +120,16 @@ test('email is not up without a mail server', async () => {
 test('realtime is down when a notification never comes back', { timeout: 20_000 }, async () => {
   await sql`alter function pg_notify rename to real_notify`.execute(db);
   await sql`create function public.pg_notify(text, text) returns void language sql as ''`.execute(db);
-  expect(await healthOf('realtime')).toMatchObject({ status: 'down', note: 'No answer within five seconds' });
+  expect(await healthOf('realtime')).toMatchObject({ status: 'down', note: 'No answer within 5 seconds' });
 
   await sql`alter function real_notify rename to pg_notify`.execute(db);
   await sql`drop function public.pg_notify`.execute(db);
+  expect(await healthOf('realtime')).toMatchObject({ status: 'up' });
+});
+
+test('one instance’s Up does not hide that another hears no events', async () => {
+  await db.updateTable('healthChecks').set({ status: 'down' }).where('component', '=', 'realtime').execute();
+  expect(await checkHealth(context, ['realtime'])).toMatchObject([{ status: 'down' }]);
   expect(await healthOf('realtime')).toMatchObject({ status: 'up' });
 });
 

@@ -61,9 +61,57 @@ describe('a subscription email', () => {
 
     const { body } = await merchant.sendEmail('retired');
     expect(body.body).toContain('did not go through');
-    expect((await admin.read('/failed-memberships')).items).toMatchObject([
-      { lastEmailedAt: body.createdAt },
-    ]);
+  });
+
+  test('counts for a failed membership only once the mail server has taken it', async () => {
+    const merchant = await aRecipient();
+    await ingest('subscriptions', aSubscription({ merchantId: merchant.id, planId: 'standard', status: 'failed' }));
+    const membership = async () => (await admin.read('/failed-memberships')).items.find(({ merchantId }) => merchantId === merchant.id);
+
+    await merchant.sendEmail();
+    expect(await membership()).toMatchObject({ lastEmailedAt: null, lastEmailStatus: 'queued' });
+    mailServer.refuseWith = 550;
+    await runJobs();
+    expect(await membership()).toMatchObject({ lastEmailedAt: null, lastEmailStatus: 'failed' });
+
+    mailServer.refuseWith = undefined;
+    const { body } = await merchant.sendEmail();
+    await runJobs();
+    expect(await membership()).toMatchObject({ lastEmailedAt: body.createdAt, lastEmailStatus: 'sent' });
+  });
+
+  test('that the server read but never confirmed is unknown, and goes again only when an admin asks', async () => {
+    const merchant = await aRecipient();
+    mailServer.beforeAccepting = mailServer.hangUp;
+    const { id } = (await merchant.sendEmail()).body;
+    await runJobs();
+    mailServer.beforeAccepting = () => undefined;
+    await runJobs();
+    expect(await merchant.mails()).toMatchObject([{ status: 'unknown' }]);
+    expect(merchant.inbox()).toHaveLength(1);
+
+    const replies = await Promise.all([admin.post(`/mails/${id}/resend`), admin.post(`/mails/${id}/resend`)]);
+    expect(replies.map(({ status }) => status).sort()).toEqual([200, 409]);
+    await runJobs();
+    const [copy, first] = await merchant.mails();
+    expect(first).toMatchObject({ status: 'unknown', resentAs: copy.id, body: copy.body });
+    expect(merchant.inbox()).toHaveLength(2);
+    expect(await admin.post(`/mails/${copy.id}/resend`)).toMatchObject(refusal(409, 'conflict'));
+  });
+
+  test.each([
+    ['hangs up before it has the mail', 'beforeGreeting', () => mailServer.hangUp()],
+    ['reads it and says "later"', 'beforeAccepting', () => 451],
+  ])('is tried again if the server %s', async (_, moment, misbehave) => {
+    const merchant = await aRecipient();
+    mailServer[moment] = misbehave;
+    await merchant.sendEmail();
+    await runJobs();
+    expect(await merchant.mails()).toMatchObject([{ status: 'queued' }]);
+
+    mailServer[moment] = () => undefined;
+    await runJobs();
+    expect(await merchant.mails()).toMatchObject([{ status: 'sent' }]);
   });
 
   test('keeps a name with markup and line breaks as text', async () => {

@@ -22,11 +22,13 @@ test.skipIf(POSTGRES_URL)('serve stops with a line for each missing or bad setti
   const { status, output } = await runCli(['serve'], {
     ...liveSettings('', 'https://user:password@platform.example'),
     SECRET_KEY: 'short',
+    PLATFORM_SECRET: `whsec_${btoa('x'.repeat(23))}`,
     REPORTING_TIME_ZONE: 'BST',
   });
   expect(status).toBe(1);
   expect(output.match(/^\w+(?=:)/gm).sort()).toEqual([
     'DATABASE_URL',
+    'PLATFORM_SECRET',
     'PLATFORM_URL',
     'REPORTING_TIME_ZONE',
     'SECRET_KEY',
