@@ -3,7 +3,7 @@ import { pageOf, PageQuery } from '../core/lists';
 import { ACCESS } from '../core/permissions';
 import { MerchantMail } from './mail';
 import { MerchantDetail, MerchantEdit, NewMerchant, PublishRequest, StandingRequest } from './merchants';
-import { PaymentLink, PaymentLinkRequest } from './payment-links';
+import { PaymentLink, PaymentLinkDetail, PaymentLinkRequest } from './payment-links';
 import { BankAccount, FeatureFlag, FeatureSwitch, FeeEdit, FeeSchedule, TeamMember } from './profile';
 
 const access = ACCESS.merchants;
@@ -36,10 +36,12 @@ export const profileEndpoints = {
 
 const MAIL = { access, query: PageQuery, topics: ['mail'] } as const;
 
-export const mailEndpoints = { list: read('/merchants/:id/mails', { ...MAIL, reply: pageOf(MerchantMail) }) };
+export const mailEndpoints = { list: read('/merchants/:id/mails', { ...MAIL, reply: pageOf(MerchantMail) }),
+ resend: write('POST', '/mails/:mailId/resend', { access, reply: MerchantMail }) };
 
 export const paymentLinkEndpoints = {
   list: read('/merchants/:id/payment-links', { ...MAIL, reply: pageOf(PaymentLink) }),
+  read: read('/payment-links/:id', { access, reply: PaymentLinkDetail, topics: ['mail'] }),
   send: write('POST', '/merchants/:id/payment-links', {
     access,
     body: PaymentLinkRequest,

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { AmountMinor, Currency } from '../core/money';
 import { RecordId, requiredText, Timestamp } from '../core/values';
+import { MailStatus } from './mail';
 
 export const PaymentLinkRequest = z.object({
   /** With one of the caller's choosing, a repeat makes no second link. */
@@ -25,3 +26,5 @@ export const PaymentLink = z.object({
   createdAt: Timestamp,
 });
 export type PaymentLink = z.infer<typeof PaymentLink>;
+
+export const PaymentLinkDetail = PaymentLink.extend({ mailStatus: MailStatus.nullable() });

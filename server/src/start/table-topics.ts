@@ -66,7 +66,8 @@ export const TABLE_TOPICS: Record<TableName, TableTopic> = {
   // Health follows the clock.
   healthChecks: null,
   healthReports: null,
-  platformOutcomes: null,
+  failedCalls: null,
+  acceptedCalls: null,
 
   // No screen shows these.
   admins: null,

@@ -1,18 +1,23 @@
+import { randomBytes } from 'node:crypto';
 import rateLimit from '@fastify/rate-limit';
 import Fastify, { type FastifyInstance, LogController } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
-import { sql } from 'kysely';
 import { actionRoutes } from '../actions/routes';
 import type { Context } from '../context';
+import { requireWritable } from '../db/readiness';
 import type { Domain } from '../domain';
 import { acceptSockets, socketRoutes } from '../events/routes';
+import { admitInTurns, type Intake, MAX_WAIT_SECONDS, openIntake } from '../ingest/admission';
 import { ingestRoutes } from '../ingest/routes';
+import { serveMeters } from '../prometheus/route';
 import { sendRefusal } from './errors';
 import { guardRoutes } from './guard';
 import { readJsonBodies } from './json-body';
 import { describeRoutes } from './openapi';
 import type { Api } from './routing';
 import { addSecurityHeaders } from './security-headers';
+
+const UPLOAD_SECONDS = 120;
 
 /** An empty parameter is the same as none, and a repeated one is the same as a list. */
 function readQuery(query: string): Record<string, string> {
@@ -23,17 +28,18 @@ function readQuery(query: string): Record<string, string> {
   return Object.fromEntries(values);
 }
 
-async function serveApi(api: Api, context: Context, domains: Domain[]): Promise<void> {
+async function serveApi(api: Api, context: Context, domains: Domain[], intake: Intake): Promise<void> {
   api.setValidatorCompiler(validatorCompiler);
   api.setSerializerCompiler(serializerCompiler);
   readJsonBodies(api);
   guardRoutes(api, context);
+  admitInTurns(api, intake.turns);
   await api.register(rateLimit, { global: false });
   await describeRoutes(api);
   const routes = [
     ...domains.flatMap((domain) => domain.routes ?? []),
     actionRoutes(domains),
-    ingestRoutes(domains.flatMap((domain) => domain.resources ?? [])),
+    ingestRoutes(domains.flatMap((domain) => domain.resources ?? []), intake),
     socketRoutes(domains),
   ];
   for (const addRoutes of routes) addRoutes(api, context);
@@ -53,9 +59,11 @@ export function buildApp(context: Context, domains: Domain[]): FastifyInstance {
   const app = Fastify({
     loggerInstance: context.log,
     // A request's address can hold search text.
-    logController: new LogController({ disableRequestLogging: true }),
+    logController: new LogController({ disableRequestLogging: true, requestIdLogLabel: 'requestId' }),
+    // Short enough to read out to an operator.
+    genReqId: () => randomBytes(6).toString('hex'),
     trustProxy: context.settings.trustedProxies ?? false,
-    requestTimeout: 120_000,
+    requestTimeout: (MAX_WAIT_SECONDS + UPLOAD_SECONDS) * 1000,
     bodyLimit: 256 * 1024,
     routerOptions: { querystringParser: readQuery },
     frameworkErrors: sendRefusal,
@@ -65,11 +73,13 @@ export function buildApp(context: Context, domains: Domain[]): FastifyInstance {
   addSecurityHeaders(app);
   hangUpWhenClosing(app);
 
+  const intake = openIntake();
+  serveMeters(app, context, intake);
   app.get('/healthz', async () => {
-    await sql`select 1`.execute(context.db);
+    await requireWritable(context.poolFor('control').db);
     return { status: 'ready' };
   });
-  void app.register((api) => serveApi(api, context, domains), { prefix: '/api' });
+  void app.register((api) => serveApi(api, context, domains, intake), { prefix: '/api' });
   for (const servePages of domains.flatMap((domain) => domain.pages ?? [])) void app.register(servePages);
   return app;
 }

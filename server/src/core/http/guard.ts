@@ -10,10 +10,11 @@ import type { Api } from './routing';
 const bearerToken = (request: FastifyRequest): string =>
   /^Bearer +(.+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '';
 
+export const bearsKey = (request: FastifyRequest, key: string): boolean =>
+  timingSafeEqual(Buffer.from(hashToken(bearerToken(request))), Buffer.from(hashToken(key)));
+
 /** Checks the token and permission of every route before its body is read. A route must say who may call it. */
 export function guardRoutes(api: Api, context: Context): void {
-  const ingestKeyHash = Buffer.from(hashToken(context.settings.ingestKey));
-
   api.decorateRequest('actor');
 
   api.addHook('onRoute', ({ config, url }) => {
@@ -26,7 +27,7 @@ export function guardRoutes(api: Api, context: Context): void {
     if (access === 'public') return;
 
     if (access === 'platform') {
-      if (timingSafeEqual(Buffer.from(hashToken(bearerToken(request))), ingestKeyHash)) return;
+      if (bearsKey(request, context.settings.ingestKey)) return;
       throw new Refusal('invalid_ingest_key', 'The ingest key is missing or wrong');
     }
 

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import type { Context } from '../context';
 import type { Routes } from '../http/routing';
 import { invalidField } from '../refusal';
+import { type Intake, MAX_BATCH_BYTES } from './admission';
 import { unknownFields } from './outline';
 import {
   ingest,
@@ -13,7 +14,6 @@ import {
   type Resource,
 } from './resource';
 
-const MAX_BYTES = 20 * 1024 * 1024;
 const MAX_PROBLEMS = 10_000;
 
 const Batch = z.object({ records: z.array(z.unknown()) });
@@ -38,22 +38,27 @@ async function readBatch(context: Context, resource: Resource, body: unknown): P
 }
 
 export const ingestRoutes =
-  (resources: Resource[]): Routes =>
-  (api, context) => {
+  (resources: Resource[], intake: Intake): Routes =>
+  (api, shared) => {
+    const context = { ...shared, db: shared.poolFor('ingest').db };
     for (const resource of resources) {
       api.post(
         `/ingest/${resource.name}`,
         {
           config: { access: 'platform' },
-          bodyLimit: MAX_BYTES,
+          bodyLimit: MAX_BATCH_BYTES,
           // The schema describes the body, which `readBatch` checks.
           validatorCompiler: () => () => true,
           schema: { body: z.object({ records: z.array(resource.record) }), response: { 200: IngestReply } },
         },
-        async ({ body }) => ({
-          ...(await ingest(context, resource, await readBatch(context, resource, body))),
-          ignoredFields: unknownFields(resource.record, body.records),
-        }),
+        async ({ body }) => {
+          const records = await readBatch(context, resource, body);
+          const counts = await ingest(context, resource, records);
+          for (const { updatedAt } of records) {
+            if (updatedAt > (intake.feeds.get(resource.name) ?? '')) intake.feeds.set(resource.name, updatedAt);
+          }
+          return { ...counts, ignoredFields: unknownFields(resource.record, body.records) };
+        },
       );
     }
   };

@@ -35,6 +35,8 @@ export const PaymentLinkAnswer = z.object({
 
 /** The operator's payments platform. Each call throws unless the platform gave a readable answer. */
 export interface Platform {
+  /** Tries the connection, without a command. */
+  check(): Promise<void>;
   /** The refund's id is its idempotency key, so asking again is safe. */
   refund(refund: Refund): Promise<RefundAnswer>;
   /** Gives the link's address. Its id is its idempotency key. */

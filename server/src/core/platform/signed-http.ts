@@ -1,5 +1,6 @@
 import { Webhook } from 'standardwebhooks';
 import { type Command, PaymentLinkAnswer, type Platform, RefundAnswer } from './platform';
+import { reach } from './reach';
 import { readStart, statusErrorOf } from './replies';
 
 const TIMEOUT_MS = 5000;
@@ -45,5 +46,6 @@ export function signedHttpPlatform(url: string, secret: string): Platform {
       // The status is the whole answer, so a slow or endless body cannot undo it.
       await (await post(command)).body?.cancel().catch(() => undefined);
     },
+    check: () => reach(url, AbortSignal.timeout(TIMEOUT_MS)),
   };
 }

@@ -1,6 +1,7 @@
 import { mailEndpoints } from '@payments-admin/contract';
 import { fetchPage } from '../../core/db/paging';
 import { serve } from '../../core/http/serve';
+import { resendMail } from './mail-resend';
 import { MERCHANT } from './routes';
 
 export const mailRoutes = serve(
@@ -12,6 +13,7 @@ export const mailRoutes = serve(
         { list: 'mails', direction: 'desc', by: { sequence: 'bigint' } },
         query,
       ),
+    resend: ({ context, actor, params }) => resendMail(context, actor, params.mailId),
   },
   { about: MERCHANT },
 );

@@ -11,6 +11,7 @@ import growth from './090-growth';
 import operations from './095-operations';
 import refundsAndDisputes from './110-refunds-and-disputes';
 import caseEvidence from './120-case-evidence';
+import mailAndHealth from './140-mail-and-health';
 import places from './160-places';
 import writeOutcomes from './100-write-outcomes';
 import searchEntries from './150-search-entries';
@@ -30,6 +31,7 @@ export const MIGRATIONS: Record<string, string | ((tx: Tx) => Promise<void>)> = 
   '095-operations': operations,
   '110-refunds-and-disputes': refundsAndDisputes,
   '120-case-evidence': caseEvidence,
+  '140-mail-and-health': mailAndHealth,
   '160-places': places,
   '100-write-outcomes': writeOutcomes,
   '150-search-entries': searchEntries,
