@@ -1,4 +1,4 @@
-import { RefusalBody, type RefusalCode } from '@payments-admin/contract';
+import { REFUSAL_STATUS, RefusalBody, type RefusalCode } from '@payments-admin/contract';
 import type { AxiosError } from 'axios';
 import { t } from 'i18next';
 
@@ -21,9 +21,13 @@ export const isRefusal = (error: unknown, ...codes: Code[]): error is Refusal =>
 
 export const messageOf = (error: unknown): string => (isRefusal(error) ? error.message : t('kit.unexpected'));
 
+/** A fault of the server's comes with the ID under which its log has the cause. */
+const wordsOf = ({ code, message, requestId }: RefusalBody): string =>
+  REFUSAL_STATUS[code] >= 500 && requestId ? t('kit.withRequestId', { message, requestId }) : message;
+
 export function toRefusal({ response }: AxiosError): Refusal {
   const { data: body } = RefusalBody.safeParse(response?.data);
-  if (body) return new Refusal(body.code, body.message, body.fields);
+  if (body) return new Refusal(body.code, wordsOf(body), body.fields);
   // A request for bytes gets its refusal as bytes too.
   if (response?.status === 401) return new Refusal('session_expired', t('signIn.expired'));
   if (response && response.status < 500) return new Refusal('bad_request', t('kit.unexpected'));

@@ -15,6 +15,7 @@ const WHO_GETS_IN = [
   [/conversations/, ['support']],
   [/^GET \/(metrics|earnings(.csv)?|analytics\/.*)$/, ['dashboard']],
   [/ \/merchants(\/|$)/, ['merchants']],
+  [/ \/(mails|payment-links)\//, ['merchants']],
   [/^GET \/failed-memberships$/, ['merchants']],
   [/^GET \/health$/, ['dashboard']],
   [/^GET \/merchant-options$/, ['merchants', 'payments.refund', 'growth', 'operations']],

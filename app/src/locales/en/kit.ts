@@ -33,6 +33,7 @@ export const kit = {
   merchant: 'Merchant',
   noMatches: 'No matches',
   noMatchesHint: 'Check the spelling, or try fewer words.',
+  withRequestId: '{{message}}\nRequest ID: {{requestId}}',
   unexpected: 'Something went wrong. Try again.',
   unreachable: 'Can’t reach the server. Check your connection.',
   savedEarlier:

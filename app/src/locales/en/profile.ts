@@ -82,8 +82,15 @@ export const profile = {
     list: 'Payment links',
     waitingPill: 'Waiting',
     waiting:
-      'The platform hasn’t made the link yet. We keep asking, and it will appear under Payments setup.',
+      'The platform hasn’t made the link yet. Once it has, the link appears here and under Payments setup.',
     mailed: 'It goes to the merchant by email. History shows whether that was delivered.',
+    mail: {
+      queued: 'Its email is waiting to reach the mail server.',
+      sent: 'Its email was delivered to the mail server.',
+      kept: 'It wasn’t emailed: the demo keeps its mail.',
+      failed: 'Its email was not delivered. Share it yourself, or send it again from History.',
+      unknown: 'Its email may or may not have left. Share it yourself, or send it again from History.',
+    },
     unmailed: 'It wasn’t emailed, because no mail server is set up. Share it yourself.',
     copy: 'Copy link',
     share: 'Share',
@@ -98,12 +105,17 @@ export const profile = {
   mail: {
     title: 'Emails',
     changes: 'Changes',
-    status: { queued: 'Queued', sent: 'Delivered', kept: 'Kept', failed: 'Failed' },
+    status: { queued: 'Queued', sent: 'Delivered', kept: 'Kept', failed: 'Failed', unknown: 'Unconfirmed' },
     explained: {
       queued: 'Waiting to reach the mail server.',
       sent: 'Delivered to the mail server.',
       kept: 'The demo keeps its mail and sends none.',
       failed: 'It was not delivered.',
+      unknown: 'It may or may not have left.',
     },
+    resend: 'Send again',
+    resent: 'It has been sent again. The copy is listed above it.',
+    resendAsked: 'Email requested again',
+    newAddress: 'A copy would go to {{email}}, the merchant’s address now.',
   },
 };

@@ -21,13 +21,26 @@ import { ListDetail, useSelection } from '@/navigation/ListDetail';
 import type { ScreenProps } from '@/navigation/types';
 import type { Tone } from '@/theme';
 import { SubscriptionEmailSheet } from '../merchants/mail/SubscriptionEmailSheet';
+import { MAIL_TONES } from '../merchants/mail/tones';
 
 const TONES: Record<MembershipProblem, Tone> = { failed: 'danger', past_due: 'warning', stalled: 'neutral' };
+
+function LastEmail({ membership }: { membership: FailedMembership }) {
+  const { t } = useTranslation();
+  const { lastEmailStatus: status, lastEmailedAt } = membership;
+  const isUnsent = status && status !== 'sent';
+  const lastSent = lastEmailedAt ? t('memberships.emailed', { when: formatAgo(lastEmailedAt) }) : t('memberships.notEmailed');
+  return (
+    <Text variant="caption" color={isUnsent ? MAIL_TONES[status] : undefined} className="flex-1">
+      {isUnsent ? t(`memberships.lastEmail.${status}`) : lastSent}
+    </Text>
+  );
+}
 
 function MembershipCard({ membership, onEmail }: { membership: FailedMembership; onEmail(): void }) {
   const { t } = useTranslation();
   const { selectedId, select } = useSelection();
-  const { merchantId: id, merchantName: name, problem, lastEmailedAt } = membership;
+  const { merchantId: id, merchantName: name, problem } = membership;
   const isStalled = problem === 'stalled';
   const selected = id === selectedId;
   const step = stepReached(membership.merchantStatus, membership.registrationStep);
@@ -57,11 +70,7 @@ function MembershipCard({ membership, onEmail }: { membership: FailedMembership;
         </View>
       </Touchable>
       <View className="flex-row items-center gap-3 border-t border-line pl-3.5 pr-2.5">
-        <Text variant="caption" className="flex-1">
-          {lastEmailedAt
-            ? t('memberships.emailed', { when: formatAgo(lastEmailedAt) })
-            : t('memberships.notEmailed')}
-        </Text>
+        <LastEmail membership={membership} />
         <Button
           compact
           writes

@@ -12,7 +12,7 @@ import { searchUpkeep } from './search/upkeep';
 import { teamMemberResource } from './team-ingest';
 
 export const merchants: Domain = {
-  routes: [mailRoutes, merchantRoutes, paymentLinkRoutes, profileRoutes, searchRoutes],
+  routes: [...mailRoutes, merchantRoutes, paymentLinkRoutes, profileRoutes, searchRoutes],
   resources: [
     merchantResource,
     paymentSetupResource,

@@ -4,8 +4,10 @@ import { serve } from '../../core/http/serve';
 import { resendMail } from './mail-resend';
 import { MERCHANT } from './routes';
 
-export const mailRoutes = serve(
-  mailEndpoints,
+const { list, resend } = mailEndpoints;
+
+export const mailRoutes = [serve(
+  { list },
   {
     list: ({ db, params, query }) =>
       fetchPage(
@@ -13,7 +15,6 @@ export const mailRoutes = serve(
         { list: 'mails', direction: 'desc', by: { sequence: 'bigint' } },
         query,
       ),
-    resend: ({ context, actor, params }) => resendMail(context, actor, params.mailId),
   },
   { about: MERCHANT },
-);
+), serve({ resend }, { resend: ({ context, actor, params }) => resendMail(context, actor, params.id) })];

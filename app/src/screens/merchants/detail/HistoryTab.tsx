@@ -31,13 +31,14 @@ export function HistoryTab({ merchant }: { merchant: MerchantDetail }) {
 
   const describe = ({ action, details }: AuditEntry): Partial<TimelineStep> | undefined => {
     if (action === 'payment_link.create') return { icon: 'link', detail: String(details?.description) };
+    if (action === 'mail.resend') return { icon: 'mail-outline', title: t('profile.mail.resendAsked') };
     if (action !== 'subscription_email.create') return undefined;
     return { icon: 'mail-outline', title: t('profile.email.written'), detail: planName(details?.planId) };
   };
 
   return (
     <>
-      <Mails merchantId={merchant.id} />
+      <Mails merchant={merchant} />
       <Labelled label={t('profile.mail.changes')}>
         <History
           persist

@@ -1,10 +1,12 @@
-import { formatMoney, type PaymentLink } from '@payments-admin/contract';
+import { formatMoney, type MailStatus, type PaymentLink } from '@payments-admin/contract';
 import { setStringAsync } from 'expo-clipboard';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking, Platform, Share } from 'react-native';
 import { Banner, Button, ButtonRow, Card, Sheet, Text, Touchable, useSheet } from '@/components';
+import { usePaymentLink } from '@/hooks/useMail';
 import { dotted } from '@/lib/text';
+import { MAIL_TONES } from '../mail/tones';
 
 function ShareButtons({ url }: { url: string }) {
   const { t } = useTranslation();
@@ -31,10 +33,18 @@ function ShareButtons({ url }: { url: string }) {
   );
 }
 
+function MailOutcome({ status }: { status?: MailStatus | null }) {
+  const { t } = useTranslation();
+  if (!status) return <Banner message={t('profile.link.mailed')} />;
+  return <Banner tone={MAIL_TONES[status]} message={t(`profile.link.mail.${status}`)} />;
+}
+
+/** Opens on the link as it was last seen, and follows it from there. */
 export function PaymentLinkSheet({ link, onClose }: { link: PaymentLink; onClose(): void }) {
   const { t } = useTranslation();
   const sheet = useSheet(onClose);
-  const { url, mailId } = link;
+  const latest = usePaymentLink(link.id).data;
+  const { url, mailId } = latest?.url ? latest : link;
 
   return (
     <Sheet
@@ -58,10 +68,7 @@ export function PaymentLinkSheet({ link, onClose }: { link: PaymentLink; onClose
               </Text>
             </Touchable>
           </Card>
-          <Banner
-            tone={mailId ? 'info' : 'warning'}
-            message={t(mailId ? 'profile.link.mailed' : 'profile.link.unmailed')}
-          />
+{mailId ? <MailOutcome status={latest?.mailStatus} /> : <Banner tone="warning" message={t('profile.link.unmailed')} />}
         </>
       ) : (
         <Banner tone="warning" icon="time" message={t('profile.link.waiting')} />
