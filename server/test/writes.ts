@@ -21,7 +21,7 @@ const NEW_MERCHANT = {
 };
 
 /** For each write of the API, a function that makes records for it and gives `[id, body]` of a request that succeeds. */
-export function exampleWrites({ ingest, addMerchant }, admin) {
+export function exampleWrites({ db, ingest, addMerchant }, admin) {
   async function sent(resource, fields) {
     const record = { id: uniqueId('rec'), updatedAt: minutesAgo(60), ...fields };
     await ingest(resource, record);
@@ -86,6 +86,12 @@ export function exampleWrites({ ingest, addMerchant }, admin) {
       { enabled: true },
     ),
     'POST /merchants/:id/payment-links': on(addMerchant, { amountMinor: 500, description: 'Paper rolls' }),
+    async 'POST /mails/:id/resend'() {
+      const link = { amountMinor: 500, description: 'Paper rolls' };
+      const { mailId } = (await admin.post(`/merchants/${await addMerchant()}/payment-links`, link)).body;
+      await db.updateTable('mails').set({ status: 'unknown' }).where('id', '=', mailId).execute();
+      return [mailId];
+    },
 
     'PATCH /merchants/:id/subscription': async () => [
       await subscriber(),

@@ -5,7 +5,7 @@ export const memberships = {
   stalledSince: 'No progress since {{date}}',
   emailed: 'Emailed {{when}}',
   notEmailed: 'Not emailed',
-  lastEmail: { queued: 'Email queued', kept: 'Email kept by the demo', failed: 'Email failed', unknown: 'Email unconfirmed' },
+  lastEmail: { queued: 'Email queued', failed: 'Email failed', unknown: 'Email unconfirmed' },
   send: 'Send email',
   sendTo: 'Send subscription email to {{name}}',
   empty: 'No failed memberships',

@@ -29,6 +29,7 @@ export function MailSheet({ mail, presentAddress, onClose }: MailSheetProps) {
       control={sheet}
       title={mail.subject}
       subtitle={t('profile.link.to', { email: mail.address })}
+      busy={resend.isPending}
       footer={
         isResendable && (
           <Button

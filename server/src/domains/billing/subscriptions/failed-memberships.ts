@@ -40,7 +40,7 @@ const MERCHANT_COLUMNS = [
   'registrationStep',
   sql<string | null>`(
     select max(mails.created_at) from mails
-    where mails.merchant_id = merchants.id and mails.kind = 'subscription' and mails.status = 'sent'
+    where mails.merchant_id = merchants.id and mails.kind = 'subscription' and mails.status in ('sent', 'kept')
   )`.as('lastEmailedAt'),
   sql<MailStatus | null>`(
     select mails.status from mails
