@@ -88,6 +88,15 @@ export default defineConfig(
       'no-restricted-syntax': [
         'error',
         { selector: 'Property[key.name=/^(notation|signDisplay)$/]', message: notOnHermes },
+        {
+          selector:
+            'JSXOpeningElement[name.name=/^(ActivityIndicator|Switch|ScrollView|FlatList|WebView|Svg)$/] > JSXAttribute[name.name=/^aria-/]',
+          message: 'On a phone this does not reach the component. Use `accessibilityLabel`, or a view around it.',
+        },
+        {
+          selector: 'JSXAttribute[name.name="adjustsFontSizeToFit"]',
+          message: 'With a line height, iOS can shrink the text to 4 points. Use `Figure`.',
+        },
       ],
       'no-restricted-imports': [
         'error',

@@ -1,6 +1,5 @@
 import './global.css';
 import '@/locales';
-import '@/navigation/incoming-links';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
 import { SafeAreaProvider } from 'react-native-safe-area-context';

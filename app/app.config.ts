@@ -5,11 +5,10 @@ import { dark, light } from './src/theme/palettes.json';
 
 const APP_ID = process.env.APP_ID ?? 'com.example.paymentsadmin';
 
-const firebasePlugins: ExpoConfig['plugins'] = [
-  '@react-native-firebase/app',
-  '@react-native-firebase/crashlytics',
-  ['expo-build-properties', { ios: { useFrameworks: 'dynamic' } }],
-];
+const firebasePlugins = ['@react-native-firebase/app', '@react-native-firebase/crashlytics'];
+
+// Expo's template and its libraries ask for these, and the app uses none.
+const UNUSED_PERMISSIONS = ['READ_EXTERNAL_STORAGE', 'READ_MEDIA_IMAGES', 'SYSTEM_ALERT_WINDOW', 'WRITE_EXTERNAL_STORAGE'];
 
 const config: ExpoConfig = {
   name: 'Payments Admin',
@@ -22,8 +21,7 @@ const config: ExpoConfig = {
   android: {
     package: APP_ID,
     allowBackup: false,
-    // expo-screen-capture asks for these to detect screenshots, which the app does not do.
-    blockedPermissions: ['android.permission.READ_EXTERNAL_STORAGE', 'android.permission.READ_MEDIA_IMAGES'],
+    blockedPermissions: UNUSED_PERMISSIONS.map((name) => `android.permission.${name}`),
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/adaptive-icon.png',
@@ -42,6 +40,11 @@ const config: ExpoConfig = {
         backgroundColor: light.page,
         dark: { backgroundColor: dark.page },
       },
+    ],
+    [
+      'expo-build-properties',
+      // Built with the iOS 27 SDK, an app without the scene life cycle stops at launch.
+      { ios: { enableSceneSupport: true, ...(firebaseFiles && { useFrameworks: 'dynamic' }) } },
     ],
     'expo-font',
     'expo-secure-store',

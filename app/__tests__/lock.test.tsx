@@ -6,9 +6,12 @@ import {
   ACCOUNTS,
   backend,
   biometrics,
+  DEMO_CODE,
   keychain,
   launchApp,
   openApp,
+  openLink,
+  remountApp,
   setAppState,
   signInAs,
   storeSession,
@@ -133,10 +136,42 @@ test('the switch needs an enrolled biometric to show, and a passed one to change
   fireEvent(await screen.findByLabelText('Biometric unlock'), 'valueChange', false);
   await answerPrompt('user_cancel');
   expect(screen.getByLabelText('Biometric unlock')).toHaveProp(Platform.OS === 'ios' ? 'value' : 'on', true);
+  expect(screen.getByRole('switch')).toHaveProp('accessibilityLabel', 'Biometric unlock');
 
   biometrics.isEnrolled = false;
+  act(() => void useSettings.setState({ usesBiometrics: false }));
   leaveFor(MINUTE);
   await waitFor(() => expect(screen.queryByLabelText('Biometric unlock')).not.toBeOnTheScreen());
+});
+
+test('a lockout reported as "not enrolled" signs out and keeps the lock, which then takes a code to turn off', async () => {
+  await openWithLock('/settings');
+  biometrics.isEnrolled = false;
+  leaveFor(6 * MINUTE);
+  await answerPrompt('not_enrolled');
+  expect(await screen.findByRole('heading', { name: 'Sign in' })).toBeVisible();
+
+  openLink('/settings');
+  await signInAs(ACCOUNTS.admin);
+  await screen.findByText(/^No face or fingerprint/);
+  fireEvent(screen.getByLabelText('Biometric unlock'), 'valueChange', false);
+  const code = await screen.findByLabelText('6-digit code');
+  expect(useSettings.getState().usesBiometrics).toBe(true);
+  fireEvent.changeText(code, DEMO_CODE);
+  await waitFor(() => expect(useSettings.getState().usesBiometrics).toBe(false));
+});
+
+test("a window that Android makes anew is secured again, and does not wait on the old one's prompt", async () => {
+  preventScreenCaptureAsync.mockClear();
+  await openWithLock('/home');
+  leaveFor(6 * MINUTE);
+  biometrics.prompts = [];
+
+  await remountApp('/settings');
+  await answerPrompt();
+  expect(await screen.findByRole('heading', { name: 'Settings' })).toBeVisible();
+  const keys = new Set(preventScreenCaptureAsync.mock.calls.map(([key]) => key));
+  expect(keys.size).toBe(Platform.OS === 'android' ? 2 : 0);
 });
 
 test('with biometrics off nothing locks, but the app switcher still sees no data', async () => {

@@ -8,7 +8,7 @@ import { useSession } from '@/stores/session';
 import { useSettings } from '@/stores/settings';
 import { backendAt, DEMO_CODE } from '../../e2e/support/backend';
 import App from '../App';
-import { biometrics, dropSockets, keychain, network, openLink, setAppState, setWindow } from './device';
+import { biometrics, dropSockets, keychain, network, openLink, setAppState, setLaunchLink, setWindow } from './device';
 
 export { ACCOUNTS, daysAgo, DEMO_CODE, uniqueId } from '../../e2e/support/backend';
 export { biometrics, dropSockets, keychain, network, openLink, setAppState, setWindow };
@@ -35,12 +35,18 @@ export async function quitApp() {
   onlineManager.setOnline(true);
 }
 
+/** As when Android makes the Activity anew: the app mounts again, under the same JavaScript. */
+export async function remountApp(path, wrapper) {
+  await cleanupAsync();
+  setLaunchLink(path);
+  render(<App />, { wrapper });
+  await waitFor(() => expect(screen.getAllByRole('heading')).not.toHaveLength(0));
+}
+
 /** A cold start, with whatever the device holds. */
 export async function launchApp(path, wrapper) {
   await quitApp();
-  if (path) openLink(path);
-  render(<App />, { wrapper });
-  await waitFor(() => expect(screen.getAllByRole('heading')).not.toHaveLength(0));
+  await remountApp(path, wrapper);
 }
 
 export const storeSession = (session) => secureStorage.setItem('session', JSON.stringify(session));

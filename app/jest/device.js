@@ -62,6 +62,9 @@ module.exports = {
   keychain: new Map(),
   network,
   openLink: (path) => emitLinking('url', { url: `payments-admin:/${path}` }),
+  setLaunchLink(path) {
+ Linking.getInitialURL = async () => (path ? `payments-admin:/${path}` : null);
+},
   setAppState(state) {
     AppState.currentState = state;
     emitAppState('change', state);

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, View } from 'react-native';
+import { View } from 'react-native';
 import { useOnline } from '@/hooks/useOnline';
 import { classes } from '@/lib/classes';
-import { useColors } from '@/theme';
 import { Icon, type IconName } from './Icon';
+import { Spinner } from './Spinner';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -52,7 +52,6 @@ export function Button({
   'aria-label': spokenLabel,
 }: ButtonProps) {
   const { t } = useTranslation();
-  const colors = useColors();
   const isOffline = !useOnline() && Boolean(writes);
   const isDisabled = Boolean(disabled) || isOffline;
   const { box, color } = isDisabled && !busy ? DISABLED : VARIANTS[variant];
@@ -77,7 +76,7 @@ export function Button({
         )}
       >
         {busy ? (
-          <ActivityIndicator aria-hidden color={colors[color]} />
+          <Spinner silent color={color} />
         ) : (
           shownIcon && <Icon name={shownIcon} size={compact ? 16 : 18} color={color} />
         )}

@@ -1,14 +1,13 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { type ReactNode, type Ref, useEffect, useImperativeHandle, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, View } from 'react-native';
+import { View } from 'react-native';
 import type { PagedRead } from '@/hooks/usePagedList';
 import { classes } from '@/lib/classes';
-import { useColors } from '@/theme';
 import { QueryView, shownData, StaleBanner, useIsStale } from './QueryView';
 import { RecyclingList } from './RecyclingList';
 import { ScrollBody, useBottomInset, usePullToRefresh } from './Screen';
 import { RowsSkeleton } from './Skeleton';
+import { Spinner } from './Spinner';
 import { SectionLabel } from './Text';
 
 // Lets the last row scroll clear of the floating Add button.
@@ -42,8 +41,6 @@ export function PagedList<Item>({
   keepsScroll,
   empty,
 }: PagedListProps<Item>) {
-  const { t } = useTranslation();
-  const colors = useColors();
   const bottomInset = useBottomInset();
   const refreshControl = usePullToRefresh(list.refetch);
   const isStale = useIsStale(list);
@@ -94,7 +91,7 @@ export function PagedList<Item>({
         ListHeaderComponent={header ? <View className={classes(COLUMN, 'gap-5 pb-4')}>{header}</View> : null}
         ListFooterComponent={
           list.isLoadingMore ? (
-            <ActivityIndicator aria-label={t('kit.loading')} color={colors.primary} className="py-4" />
+            <Spinner className="py-4" />
           ) : null
         }
         contentContainerStyle={{ padding: 16, paddingBottom: bottomInset + END_ROOM }}

@@ -27,7 +27,7 @@ export function SwitchRow({ label, hint, value, onChange, disabled, writes, flus
         {hint ? <Text variant="meta">{hint}</Text> : null}
       </View>
       <Switch
-        aria-label={label}
+        accessibilityLabel={label}
         value={value}
         disabled={disabled || (writes && !isOnline)}
         hitSlop={12}

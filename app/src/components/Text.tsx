@@ -59,6 +59,8 @@ export function Text({ variant = 'body', weight, color, tabular, className, styl
   return (
     <NativeText
       maxFontSizeMultiplier={2}
+      // React Native reads `aria-live` only on a view.
+      accessibilityLiveRegion={props['aria-live'] && 'polite'}
       className={classes(
         preset.size,
         WEIGHTS[weight ?? preset.weight],

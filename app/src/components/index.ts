@@ -33,6 +33,7 @@ export * from './SegmentedControl';
 export * from './ShowMore';
 export * from './ShareBar';
 export * from './Skeleton';
+export * from './Spinner';
 export * from './StatusPill';
 export * from './Stepper';
 export * from './SwitchRow';

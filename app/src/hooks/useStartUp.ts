@@ -1,6 +1,7 @@
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useLayoutEffect, useState } from 'react';
+import { watchIncomingLinks } from '@/navigation/incoming-links';
 import { watchLock } from '@/services/lock';
 import { restoreSession } from '@/services/session';
 import { useSettings } from '@/stores/settings';
@@ -11,6 +12,8 @@ export function useStartUp(): boolean {
   const [hasFonts, fontError] = useFonts(FONT_FILES);
   const [isRestored, setRestored] = useState(false);
   const isReady = isRestored && (hasFonts || fontError !== null);
+
+  useEffect(() => watchIncomingLinks(), []);
 
   useEffect(() => {
     // What cannot be read leaves the defaults and the sign-in screen.

@@ -3,7 +3,7 @@ import { useSession } from '@/stores/session';
 import type { Routes } from './types';
 
 // The address bar holds a link through sign-in. After signing out it must not lead the next admin anywhere.
-useSession.subscribe(({ ending }) => {
+export const watchIncomingLinks = (): (() => void) => useSession.subscribe(({ ending }) => {
   if (ending === 'signed_out') window.history.replaceState(null, '', '/');
 });
 

@@ -1,4 +1,5 @@
 import { preventScreenCaptureAsync } from 'expo-screen-capture';
+import uniqueId from 'lodash/uniqueId';
 import { Platform } from 'react-native';
 
 /**
@@ -6,5 +7,6 @@ import { Platform } from 'react-native';
  * there, which rules out screenshots too.
  */
 export async function hideFromAppSwitcher(): Promise<void> {
-  if (Platform.OS === 'android') await preventScreenCaptureAsync();
+  // The library ignores a key that it has seen, even if Android has since made the window anew.
+  if (Platform.OS === 'android') await preventScreenCaptureAsync(uniqueId('window'));
 }

@@ -3,7 +3,7 @@ import { AppState, Keyboard } from 'react-native';
 import { useLock } from '@/stores/lock';
 import { useSession } from '@/stores/session';
 import { useSettings } from '@/stores/settings';
-import { askForBiometrics, hasBiometrics } from './biometrics';
+import { askForBiometrics, type BiometricOutcome } from './biometrics';
 import { endSession, hasExpired } from './session';
 
 const LOCK_AFTER_MS = 5 * 60_000;
@@ -27,11 +27,8 @@ function lock(): boolean {
   return true;
 }
 
-export async function abandonLock(): Promise<void> {
-  await endSession('unlock_failed');
-  // Settings would hide the switch, and every return would end in a sign-in.
-  if (!(await hasBiometrics())) useSettings.setState({ usesBiometrics: false });
-}
+/** The setting stays on even if no biometric seems enrolled: some devices say so during a lockout. */
+export const abandonLock = (): Promise<void> => endSession('unlock_failed');
 
 export async function unlock(): Promise<void> {
   const { lockedToken, isPrompting, failures } = useLock.getState();
@@ -54,6 +51,8 @@ export async function unlock(): Promise<void> {
 export function watchLock(): () => void {
   let leftAt: ReturnType<typeof readClocks> | undefined;
   let owesPrompt = lock();
+  // Android can make the Activity anew under the same JavaScript, and a prompt on the old one never answers.
+  useLock.setState({ isPrompting: false });
 
   function follow(state: string): void {
     // `inactive` is not leaving: the biometric prompt itself causes it.
@@ -74,8 +73,8 @@ export function watchLock(): () => void {
 }
 
 /** Changing the setting either way takes the biometric, so that a borrowed phone cannot lose its lock. */
-export async function setUsesBiometrics(usesBiometrics: boolean): Promise<boolean> {
+export async function setUsesBiometrics(usesBiometrics: boolean): Promise<BiometricOutcome> {
   const outcome = await askForBiometrics(t(usesBiometrics ? 'lock.promptOn' : 'lock.promptOff'));
   if (outcome === 'passed') useSettings.setState({ usesBiometrics });
-  return outcome === 'passed';
+  return outcome;
 }

@@ -1,6 +1,6 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import moment from 'moment';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { Platform } from 'react-native';
 import { DAY_FORMAT, formatDate } from '@/lib/dates';
 import { useColors, useScheme } from '@/theme';
@@ -27,11 +27,24 @@ export function DateInput({ label, value, onChange, min, max, clearable, isInval
   const notBeforeMin = min && min > today ? min : today;
   const shownDay = value ?? (max && max < notBeforeMin ? max : notBeforeMin);
 
+  const calendar = {
+    value: moment(shownDay).toDate(),
+    minimumDate: toDate(min),
+    maximumDate: toDate(max),
+    onValueChange: (_event: unknown, date: Date) => onChange(moment(date).format(DAY_FORMAT)),
+  };
+
   const toggle = (): void => {
+    // As a component, the dialog would go back to `value` whenever the form was drawn again.
+    if (Platform.OS === 'android') return DateTimePickerAndroid.open(calendar);
     // The iOS calendar reports only a change, so the day that it opens on could not be picked otherwise.
-    if (Platform.OS === 'ios' && !isOpen && !value) onChange(shownDay);
+    if (!isOpen && !value) onChange(shownDay);
     setOpen(!isOpen);
   };
+
+  useEffect(() => {
+    if (Platform.OS === 'android') return () => void DateTimePickerAndroid.dismiss('date');
+  }, []);
 
   return (
     <>
@@ -44,20 +57,7 @@ export function DateInput({ label, value, onChange, min, max, clearable, isInval
         onClear={clearable ? () => onChange(null) : undefined}
       />
       {isOpen && (
-        <DateTimePicker
-          mode="date"
-          display={Platform.OS === 'ios' ? 'inline' : 'default'}
-          value={moment(shownDay).toDate()}
-          minimumDate={toDate(min)}
-          maximumDate={toDate(max)}
-          accentColor={colors.primary}
-          themeVariant={scheme}
-          onDismiss={() => setOpen(false)}
-          onValueChange={(_event, date) => {
-            setOpen(Platform.OS === 'ios');
-            onChange(moment(date).format(DAY_FORMAT));
-          }}
-        />
+<DateTimePicker mode="date" display="inline" accentColor={colors.primary} themeVariant={scheme} {...calendar} />
       )}
     </>
   );

@@ -1,7 +1,7 @@
 import noop from 'lodash/noop';
 import { createContext, type ReactNode, useContext, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, Platform, ScrollView, useWindowDimensions, View } from 'react-native';
+import { Keyboard, Platform, useWindowDimensions, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLayout } from '@/hooks/useLayout';
@@ -13,9 +13,13 @@ import { Concealed } from '../Concealed';
 import { IconButton } from '../IconButton';
 import { KeyboardAvoidingView } from '../keyboard';
 import { Text } from '../Text';
+import { SheetBody } from './SheetBody';
 
 // The library passes these on to React Native's modal, though its types lack the second.
 const EDGE_TO_EDGE = { statusBarTranslucent: true, navigationBarTranslucent: true };
+
+// On iOS the library's own event comes while the modal is still up, when another could not be presented.
+const GONE_EVENT = Platform.OS === 'ios' ? 'onDismiss' : 'onModalHide';
 
 export interface SheetControl {
   isOpen: boolean;
@@ -119,7 +123,7 @@ export function Sheet({ control, title, subtitle, children, footer, dirty, busy,
   return (
     <Modal
       isVisible={control.isOpen}
-      onModalHide={control.onClosed}
+      {...{ [GONE_EVENT]: control.onClosed }}
       onBackdropPress={dismiss}
       onBackButtonPress={dismiss}
       animationIn={isTablet ? 'fadeIn' : 'slideInUp'}
@@ -176,13 +180,7 @@ export function Sheet({ control, title, subtitle, children, footer, dirty, busy,
             {tall ? (
               <View className="flex-1">{children}</View>
             ) : (
-              <ScrollView
-                keyboardShouldPersistTaps="handled"
-                className="shrink grow-0"
-                contentContainerClassName="gap-4 px-5 pb-4 pt-2"
-              >
-                {children}
-              </ScrollView>
+              <SheetBody>{children}</SheetBody>
             )}
             {shownFooter && (
               <View className="gap-3 border-t border-line px-5 py-3">

@@ -12,5 +12,6 @@ export const lock = {
   security: 'Security',
   setting: 'Biometric unlock',
   settingHint: 'Locks the app when it starts, and after five minutes away.',
+  unavailableHint: 'No face or fingerprint can be used now, so each lock ends in signing in again.',
   unchanged: 'Not confirmed, so nothing was changed',
 };

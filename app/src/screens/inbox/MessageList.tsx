@@ -1,7 +1,6 @@
 import type { Message } from '@payments-admin/contract';
 import { useEffect, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, FlatList, View } from 'react-native';
+import { FlatList, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import {
   QueryView,
@@ -9,6 +8,7 @@ import {
   ScrollBody,
   SectionLabel,
   shownData,
+  Spinner,
   StaleBanner,
   useIsStale,
 } from '@/components';
@@ -16,7 +16,6 @@ import type { PagedRead } from '@/hooks/usePagedList';
 import { formatDay } from '@/lib/dates';
 import { type Unsent, useOutbox } from '@/stores/outbox';
 import { useSignedIn } from '@/stores/session';
-import { useColors } from '@/theme';
 import { SentBubble, UnsentBubble } from './Bubbles';
 
 type Row = Message | Unsent;
@@ -30,8 +29,6 @@ interface MessageListProps {
 
 /** Newest at the bottom: the outbox under what the server holds. */
 export function MessageList({ conversationId, messages }: MessageListProps) {
-  const { t } = useTranslation();
-  const colors = useColors();
   const { user } = useSignedIn();
   const isStale = useIsStale(messages);
   const list = useRef<FlatList<Row>>(null);
@@ -84,7 +81,7 @@ export function MessageList({ conversationId, messages }: MessageListProps) {
           <View>
             {loadingOrFailure}
             {messages.isLoadingMore && (
-              <ActivityIndicator aria-label={t('kit.loading')} color={colors.primary} className="py-4" />
+              <Spinner className="py-4" />
             )}
           </View>
         }

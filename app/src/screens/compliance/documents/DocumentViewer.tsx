@@ -1,10 +1,9 @@
 import { type CaseDocument, VIEWER_PATH, ViewerOutcome } from '@payments-admin/contract';
 import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, View } from 'react-native';
-import { Button, EmptyState } from '@/components';
+import { View } from 'react-native';
+import { Button, EmptyState, Spinner } from '@/components';
 import { useSignedIn } from '@/stores/session';
-import { useColors } from '@/theme';
 import { nameType } from './describe';
 import { ViewerFrame } from './ViewerFrame';
 
@@ -13,7 +12,6 @@ const GIVE_UP_MS = 60_000;
 
 export function DocumentViewer({ document, base64 }: { document: CaseDocument; base64: string }) {
   const { t } = useTranslation();
-  const colors = useColors();
   const { server } = useSignedIn();
   const { name, contentType } = document;
   const [outcome, setOutcome] = useState<ViewerOutcome>();
@@ -56,7 +54,7 @@ export function DocumentViewer({ document, base64 }: { document: CaseDocument; b
       />
       {!outcome && (
         <View pointerEvents="none" className="absolute inset-0 justify-center">
-          <ActivityIndicator aria-label={t('kit.loading')} size="large" color={colors.primary} />
+          <Spinner size="large" />
         </View>
       )}
     </View>

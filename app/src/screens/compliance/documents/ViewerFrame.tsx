@@ -10,7 +10,7 @@ export function ViewerFrame({ url, title, payload, onMessage }: ViewerFrameProps
     <WebView
       ref={view}
       incognito
-      aria-label={title}
+      accessibilityLabel={title}
       source={{ uri: url }}
       // The library opens in the browser whatever is not listed here, so all is listed and then refused.
       originWhitelist={['*']}
