@@ -91,7 +91,8 @@ export default defineConfig(
         {
           selector:
             'JSXOpeningElement[name.name=/^(ActivityIndicator|Switch|ScrollView|FlatList|WebView|Svg)$/] > JSXAttribute[name.name=/^aria-/]',
-          message: 'On a phone this does not reach the component. Use `accessibilityLabel`, or a view around it.',
+          message:
+            'On a phone this does not reach the component. Use `accessibilityLabel`, or a view around it.',
         },
         {
           selector: 'JSXAttribute[name.name="adjustsFontSizeToFit"]',

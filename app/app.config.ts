@@ -8,7 +8,12 @@ const APP_ID = process.env.APP_ID ?? 'com.example.paymentsadmin';
 const firebasePlugins = ['@react-native-firebase/app', '@react-native-firebase/crashlytics'];
 
 // Expo's template and its libraries ask for these, and the app uses none.
-const UNUSED_PERMISSIONS = ['READ_EXTERNAL_STORAGE', 'READ_MEDIA_IMAGES', 'SYSTEM_ALERT_WINDOW', 'WRITE_EXTERNAL_STORAGE'];
+const UNUSED_PERMISSIONS = [
+  'READ_EXTERNAL_STORAGE',
+  'READ_MEDIA_IMAGES',
+  'SYSTEM_ALERT_WINDOW',
+  'WRITE_EXTERNAL_STORAGE',
+];
 
 const config: ExpoConfig = {
   name: 'Payments Admin',

@@ -11,11 +11,17 @@ test('twelve full batches at once are all stored in a 512 MB heap, while refunds
   const merchantId = await addMerchant();
   const paymentId = await addPayment(merchantId);
   const times = justNow();
-  const events = Array.from({ length: 10 }, (_, index) => ({ type: `step_${index}`, at: times.createdAt, detail: 'x'.repeat(320) }));
+  const events = Array.from({ length: 10 }, (_, index) => ({
+    type: `step_${index}`,
+    at: times.createdAt,
+    detail: 'x'.repeat(320),
+  }));
   const fullBatch = () => Array.from({ length: 5000 }, () => aPayment({ merchantId, events, ...times }));
 
   let isStoring = true;
-  const replies = Promise.all(Array.from({ length: 12 }, () => deployment.ingest(0, 'transactions', fullBatch()))).finally(() => (isStoring = false));
+  const replies = Promise.all(
+    Array.from({ length: 12 }, () => deployment.ingest(0, 'transactions', fullBatch())),
+  ).finally(() => (isStoring = false));
   while (isStoring) {
     expect(await refund(paymentId)).toMatchObject({ status: 201, body: { status: 'succeeded' } });
     expect(await readiness()).toBe(200);

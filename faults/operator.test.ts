@@ -9,7 +9,8 @@ const deployment = await deploy({ METRICS_KEY });
 const { postgres, platform, settings, urls, token, restart, admin } = deployment;
 const { addMerchant, refund, readiness } = await errandsOn(deployment);
 
-const scrape = (key = METRICS_KEY) => fetch(`${urls[0]}/metrics`, { headers: { authorization: `Bearer ${key}` } });
+const scrape = (key = METRICS_KEY) =>
+  fetch(`${urls[0]}/metrics`, { headers: { authorization: `Bearer ${key}` } });
 const metrics = async () => (await scrape()).text();
 
 test('metrics cover the server and its queues, with nothing personal in a label', async () => {
@@ -30,7 +31,8 @@ test('metrics cover the server and its queues, with nothing personal in a label'
     'ingest_lag_seconds{resource="transactions"}',
     'payments_admin_sockets 1\n',
     'process_resident_memory_bytes',
-  ]) expect(text).toContain(line);
+  ])
+    expect(text).toContain(line);
   expect(text).not.toMatch(new RegExp(`Harbour|${id}`));
   expect((await scrape(settings.INGEST_KEY)).status).toBe(401);
 });
@@ -45,14 +47,24 @@ test('metrics outlast the database, less those that it holds', async () => {
 
 test('a wrong SECRET_KEY changes nothing, and a lost one is replaced only on purpose', async () => {
   const other = { SECRET_KEY: 'another key of at least thirty-two characters' };
-  const underOther = (...args) => runCli(['admin', ...args], { ...settings, ...other }, 'a long enough password');
+  const underOther = (...args) =>
+    runCli(['admin', ...args], { ...settings, ...other }, 'a long enough password');
 
-  expect(await underOther('reset', 'ops@example.com')).toMatchObject({ status: 1, output: expect.stringMatching(/^SECRET_KEY: .*replace-lost-key/) });
-  expect(await underOther('replace-lost-key')).toMatchObject({ status: 1, output: expect.stringContaining('--yes') });
+  expect(await underOther('reset', 'ops@example.com')).toMatchObject({
+    status: 1,
+    output: expect.stringMatching(/^SECRET_KEY: .*replace-lost-key/),
+  });
+  expect(await underOther('replace-lost-key')).toMatchObject({
+    status: 1,
+    output: expect.stringContaining('--yes'),
+  });
   await restart(0);
   expect((await admin(0).get('/auth/me')).status).toBe(200);
 
-  expect(await underOther('replace-lost-key', '--yes')).toMatchObject({ status: 0, output: expect.stringContaining('ops@example.com') });
+  expect(await underOther('replace-lost-key', '--yes')).toMatchObject({
+    status: 0,
+    output: expect.stringContaining('ops@example.com'),
+  });
   expect((await admin(0).get('/auth/me')).status).toBe(401);
   expect((await underOther('reset', 'ops@example.com')).output).toContain('otpauth:');
   await restart(0, other);

@@ -8,7 +8,16 @@ import { useSession } from '@/stores/session';
 import { useSettings } from '@/stores/settings';
 import { backendAt, DEMO_CODE } from '../../e2e/support/backend';
 import App from '../App';
-import { biometrics, dropSockets, keychain, network, openLink, setAppState, setLaunchLink, setWindow } from './device';
+import {
+  biometrics,
+  dropSockets,
+  keychain,
+  network,
+  openLink,
+  setAppState,
+  setLaunchLink,
+  setWindow,
+} from './device';
 
 export { ACCOUNTS, daysAgo, DEMO_CODE, uniqueId } from '../../e2e/support/backend';
 export { biometrics, dropSockets, keychain, network, openLink, setAppState, setWindow };

@@ -63,8 +63,8 @@ module.exports = {
   network,
   openLink: (path) => emitLinking('url', { url: `payments-admin:/${path}` }),
   setLaunchLink(path) {
- Linking.getInitialURL = async () => (path ? `payments-admin:/${path}` : null);
-},
+    Linking.getInitialURL = async () => (path ? `payments-admin:/${path}` : null);
+  },
   setAppState(state) {
     AppState.currentState = state;
     emitAppState('change', state);

@@ -45,5 +45,9 @@ export async function startMailServer(options = {}) {
   await mailServer.start();
   afterAll(mailServer.stop);
   const settings = { SMTP_URL: `smtp://127.0.0.1:${port}`, MAIL_FROM: 'Billing <billing@platform.example>' };
-  return Object.assign(mailServer, { port, settings, mailer: smtpMailer(settings.SMTP_URL, settings.MAIL_FROM) });
+  return Object.assign(mailServer, {
+    port,
+    settings,
+    mailer: smtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
+  });
 }

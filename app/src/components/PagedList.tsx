@@ -89,11 +89,7 @@ export function PagedList<Item>({
           );
         }}
         ListHeaderComponent={header ? <View className={classes(COLUMN, 'gap-5 pb-4')}>{header}</View> : null}
-        ListFooterComponent={
-          list.isLoadingMore ? (
-            <Spinner className="py-4" />
-          ) : null
-        }
+        ListFooterComponent={list.isLoadingMore ? <Spinner className="py-4" /> : null}
         contentContainerStyle={{ padding: 16, paddingBottom: bottomInset + END_ROOM }}
         // New rows arrive at the top, and must be seen there.
         maintainVisibleContentPosition={{ disabled: true }}

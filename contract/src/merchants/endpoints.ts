@@ -36,8 +36,10 @@ export const profileEndpoints = {
 
 const MAIL = { access, query: PageQuery, topics: ['mail'] } as const;
 
-export const mailEndpoints = { list: read('/merchants/:id/mails', { ...MAIL, reply: pageOf(MerchantMail) }),
- resend: write('POST', '/mails/:id/resend', { access, reply: MerchantMail }) };
+export const mailEndpoints = {
+  list: read('/merchants/:id/mails', { ...MAIL, reply: pageOf(MerchantMail) }),
+  resend: write('POST', '/mails/:id/resend', { access, reply: MerchantMail }),
+};
 
 export const paymentLinkEndpoints = {
   list: read('/merchants/:id/payment-links', { ...MAIL, reply: pageOf(PaymentLink) }),

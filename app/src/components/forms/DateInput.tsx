@@ -57,7 +57,13 @@ export function DateInput({ label, value, onChange, min, max, clearable, isInval
         onClear={clearable ? () => onChange(null) : undefined}
       />
       {isOpen && (
-<DateTimePicker mode="date" display="inline" accentColor={colors.primary} themeVariant={scheme} {...calendar} />
+        <DateTimePicker
+          mode="date"
+          display="inline"
+          accentColor={colors.primary}
+          themeVariant={scheme}
+          {...calendar}
+        />
       )}
     </>
   );

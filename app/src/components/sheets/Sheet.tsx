@@ -177,11 +177,7 @@ export function Sheet({ control, title, subtitle, children, footer, dirty, busy,
                 onPress={dismiss}
               />
             </View>
-            {tall ? (
-              <View className="flex-1">{children}</View>
-            ) : (
-              <SheetBody>{children}</SheetBody>
-            )}
+            {tall ? <View className="flex-1">{children}</View> : <SheetBody>{children}</SheetBody>}
             {shownFooter && (
               <View className="gap-3 border-t border-line px-5 py-3">
                 <DismissContext value={dismiss}>{shownFooter}</DismissContext>

@@ -80,9 +80,7 @@ export function MessageList({ conversationId, messages }: MessageListProps) {
         ListFooterComponent={
           <View>
             {loadingOrFailure}
-            {messages.isLoadingMore && (
-              <Spinner className="py-4" />
-            )}
+            {messages.isLoadingMore && <Spinner className="py-4" />}
           </View>
         }
         contentContainerStyle={{ paddingHorizontal: 16, paddingVertical: 8 }}

@@ -29,7 +29,9 @@ function LastEmail({ membership }: { membership: FailedMembership }) {
   const { t } = useTranslation();
   const { lastEmailStatus: status, lastEmailedAt } = membership;
   const isUnsent = status && status !== 'sent' && status !== 'kept';
-  const lastSent = lastEmailedAt ? t('memberships.emailed', { when: formatAgo(lastEmailedAt) }) : t('memberships.notEmailed');
+  const lastSent = lastEmailedAt
+    ? t('memberships.emailed', { when: formatAgo(lastEmailedAt) })
+    : t('memberships.notEmailed');
   return (
     <Text variant="caption" color={isUnsent ? MAIL_TONES[status] : undefined} className="flex-1">
       {isUnsent ? t(`memberships.lastEmail.${status}`) : lastSent}

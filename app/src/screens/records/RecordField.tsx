@@ -93,7 +93,7 @@ export function RecordField<Item extends Named, Values extends FieldValues, Outp
         onClear={frame.optional ? () => choose() : undefined}
       />
       {isOpen && (
-        <PickerSheet
+        <PickerSheet<Item>
           thing={thing}
           source={source}
           describe={describe}

@@ -31,16 +31,21 @@ export function BiometricSetting() {
 
   async function change(value: boolean): Promise<void> {
     const outcome = isAvailable === false ? 'impossible' : await setUsesBiometrics(value);
- if (outcome === 'impossible' && isOn) setAsksForCode(true);
- else if (outcome !== 'passed') showToast(t('lock.unchanged'), 'error');
+    if (outcome === 'impossible' && isOn) setAsksForCode(true);
+    else if (outcome !== 'passed') showToast(t('lock.unchanged'), 'error');
   }
 
   return (
     <Labelled label={t('lock.security')}>
       <RowGroup>
-        <SwitchRow label={t('lock.setting')} hint={t(isAvailable === false ? 'lock.unavailableHint' : 'lock.settingHint')} value={isOn} onChange={change} />
+        <SwitchRow
+          label={t('lock.setting')}
+          hint={t(isAvailable === false ? 'lock.unavailableHint' : 'lock.settingHint')}
+          value={isOn}
+          onChange={change}
+        />
       </RowGroup>
-{asksForCode && <TurnOffSheet onClose={() => setAsksForCode(false)} />}
+      {asksForCode && <TurnOffSheet onClose={() => setAsksForCode(false)} />}
     </Labelled>
   );
 }

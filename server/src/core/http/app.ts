@@ -39,7 +39,10 @@ async function serveApi(api: Api, context: Context, domains: Domain[], intake: I
   const routes = [
     ...domains.flatMap((domain) => domain.routes ?? []),
     actionRoutes(domains),
-    ingestRoutes(domains.flatMap((domain) => domain.resources ?? []), intake),
+    ingestRoutes(
+      domains.flatMap((domain) => domain.resources ?? []),
+      intake,
+    ),
     socketRoutes(domains),
   ];
   for (const addRoutes of routes) addRoutes(api, context);

@@ -55,7 +55,8 @@ export const ingestRoutes =
           const records = await readBatch(context, resource, body);
           const counts = await ingest(context, resource, records);
           for (const { updatedAt } of records) {
-            if (updatedAt > (intake.feeds.get(resource.name) ?? '')) intake.feeds.set(resource.name, updatedAt);
+            if (updatedAt > (intake.feeds.get(resource.name) ?? ''))
+              intake.feeds.set(resource.name, updatedAt);
           }
           return { ...counts, ignoredFields: unknownFields(resource.record, body.records) };
         },

@@ -41,7 +41,8 @@ async function attempt({ db, mailer, clock, log }: Context, mail: Row<'mails'>):
     }
   }
 
-  if (mail.handedOver) return void (await whileQueued.where('handedOver', '=', true).set(UNCONFIRMED).execute());
+  if (mail.handedOver)
+    return void (await whileQueued.where('handedOver', '=', true).set(UNCONFIRMED).execute());
 
   const outcome = await send();
   if (!wasHandedOver) await whileUnmarked.set(outcome).execute();
@@ -54,7 +55,11 @@ export const deliverMail: Job<{ mailId: string }> = {
   // Mail servers limit the connections of one client.
   atOnce: 10,
   async run(context, { mailId }) {
-    const queued = context.db.selectFrom('mails').selectAll().where('id', '=', mailId).where('status', '=', 'queued');
+    const queued = context.db
+      .selectFrom('mails')
+      .selectAll()
+      .where('id', '=', mailId)
+      .where('status', '=', 'queued');
     const mail = await queued.executeTakeFirst();
     if (mail) await attempt(context, mail);
     return (await queued.executeTakeFirst()) ? 'again' : 'done';

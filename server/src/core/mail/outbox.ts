@@ -39,7 +39,12 @@ export async function queueText(
 }
 
 /** Mails the merchant a letter once `tx` commits. */
-export const queueMail = (context: Context, tx: Tx, merchant: Recipient, { kind, subject, paragraphs }: Letter): Promise<MerchantMail> =>
+export const queueMail = (
+  context: Context,
+  tx: Tx,
+  merchant: Recipient,
+  { kind, subject, paragraphs }: Letter,
+): Promise<MerchantMail> =>
   queueText(context, tx, merchant, {
     kind,
     subject: oneLine(subject),

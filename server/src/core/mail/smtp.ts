@@ -14,7 +14,8 @@ const LOGIN_REQUIRED = 530;
 function rethrow(cause: { code?: string; responseCode?: number; command?: string }): never {
   const { code, responseCode, command } = cause;
   if (code === 'EAUTH') throw new MailError('The mail server refused the login', null, { cause });
-  if (code === 'ETLS') throw new MailError('The mail server offers no TLS that can be trusted', null, { cause });
+  if (code === 'ETLS')
+    throw new MailError('The mail server offers no TLS that can be trusted', null, { cause });
   if (!responseCode) throw new MailError(`The mail server cannot be reached (${code})`, null, { cause });
   const isFinal = (code === 'EENVELOPE' || code === 'EMESSAGE') && responseCode >= 500;
   const isOfEveryMail = responseCode === LOGIN_REQUIRED || (isFinal && command === 'MAIL FROM');

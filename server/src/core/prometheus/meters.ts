@@ -12,7 +12,13 @@ const READ_SECONDS = 3;
 type Sample = [labels: Record<string, string>, value: number];
 
 /** A gauge that is read at each scrape. One that cannot be read has no samples, and the others are still served. */
-function gauge(registry: Registry, name: string, help: string, labelNames: string[], read: () => Promise<Sample[]>): void {
+function gauge(
+  registry: Registry,
+  name: string,
+  help: string,
+  labelNames: string[],
+  read: () => Promise<Sample[]>,
+): void {
   new Gauge({
     name: PREFIX + name,
     help,
@@ -74,7 +80,9 @@ function meterCommands(registry: Registry, { poolFor, clock }: Context): void {
       group by state`.execute(poolFor('control').db);
     return rows.map(({ state, value }) => [{ state }, value]);
   }
-  gauge(registry, 'commands', 'Commands that the platform has not accepted', ['state'], () => byState(sql`count(id)`));
+  gauge(registry, 'commands', 'Commands that the platform has not accepted', ['state'], () =>
+    byState(sql`count(id)`),
+  );
   gauge(registry, 'commands_oldest_seconds', 'The age of the oldest of those', ['state'], () =>
     byState(sql`extract(epoch from ${clock.now()}::timestamptz - min(created_at))`),
   );
@@ -85,8 +93,16 @@ function meterIngest(registry: Registry, { turns, feeds }: Intake, { clock }: Co
     [{ state: 'waiting' }, turns.waiting.size],
     [{ state: 'running' }, turns.running.size],
   ]);
-  gauge(registry, 'ingest_lag_seconds', 'The age of the newest updatedAt that this instance has taken', ['resource'], async () =>
-    [...feeds].map(([resource, newest]) => [{ resource }, Math.max(0, clock.now().getTime() - Date.parse(newest)) / 1000]),
+  gauge(
+    registry,
+    'ingest_lag_seconds',
+    'The age of the newest updatedAt that this instance has taken',
+    ['resource'],
+    async () =>
+      [...feeds].map(([resource, newest]) => [
+        { resource },
+        Math.max(0, clock.now().getTime() - Date.parse(newest)) / 1000,
+      ]),
   );
 }
 

@@ -12,7 +12,11 @@ export function serveMeters(app: FastifyInstance, context: Context, intake: Inta
 
   app.get('/metrics', async (request, reply) => {
     if (!registry) throw notFound('route');
-    if (!bearsKey(request, key)) throw new Refusal('invalid_credentials', 'The metrics key is missing or wrong');
-    return reply.type(registry.contentType).header('cache-control', 'no-store').send(await registry.metrics());
+    if (!bearsKey(request, key))
+      throw new Refusal('invalid_credentials', 'The metrics key is missing or wrong');
+    return reply
+      .type(registry.contentType)
+      .header('cache-control', 'no-store')
+      .send(await registry.metrics());
   });
 }

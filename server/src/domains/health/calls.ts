@@ -28,7 +28,9 @@ function noteFailed({ db, clock }: Watcher, service: Service, failure: Failure):
     .insertInto('failedCalls')
     .values({ service, ...failure, ...latest })
     .onConflict((conflict) =>
-      conflict.columns(['service', 'id']).doUpdateSet({ ...latest, attempts: sql`failed_calls.attempts + 1` }),
+      conflict
+        .columns(['service', 'id'])
+        .doUpdateSet({ ...latest, attempts: sql`failed_calls.attempts + 1` }),
     )
     .execute();
 }
@@ -93,5 +95,8 @@ export async function reviewCalls(
 }
 
 export async function forgetOldFailures({ db, clock }: Context): Promise<void> {
-  await db.deleteFrom('failedCalls').where('failedAt', '<', secondsBefore(clock.now(), DAY).toISOString()).execute();
+  await db
+    .deleteFrom('failedCalls')
+    .where('failedAt', '<', secondsBefore(clock.now(), DAY).toISOString())
+    .execute();
 }

@@ -31,7 +31,10 @@ function withReport(check: HealthCheck, report: Row<'healthReports'> | undefined
 }
 
 // A database that cannot keep a finding must not hide it.
-const unkept = ({ log }: Context) => (err: unknown): void => log.warn({ err }, 'a health check could not be stored');
+const unkept =
+  ({ log }: Context) =>
+  (err: unknown): void =>
+    log.warn({ err }, 'a health check could not be stored');
 
 async function store(context: Context, component: HealthComponent, finding: Finding): Promise<HealthCheck> {
   const check = { component, ...finding, checkedAt: context.clock.now().toISOString() };
@@ -66,7 +69,10 @@ async function recentCheck(
   // A slow probe stores its finding when it ends, and nobody waits for that.
   const finished = probe(context, component).then((finding) => store(context, component, finding));
   return within(PROBE_SECONDS + 0.5, finished).catch(() =>
-    store(context, component, { status: stored?.status === 'down' ? 'down' : 'degraded', note: 'Still waiting for an answer' }),
+    store(context, component, {
+      status: stored?.status === 'down' ? 'down' : 'degraded',
+      note: 'Still waiting for an answer',
+    }),
   );
 }
 
@@ -90,7 +96,10 @@ const announceChange = (
   });
 
 /** How each component stands now. Admins are notified of one that has gone down. */
-export async function checkHealth(context: Context, components: HealthComponent[] = HealthComponent.options): Promise<HealthCheck[]> {
+export async function checkHealth(
+  context: Context,
+  components: HealthComponent[] = HealthComponent.options,
+): Promise<HealthCheck[]> {
   const stored = await context.db.selectFrom('healthChecks').selectAll().execute();
   const reports = await context.db.selectFrom('healthReports').selectAll().execute();
 
@@ -99,7 +108,8 @@ export async function checkHealth(context: Context, components: HealthComponent[
       const isThis = (row: { component: HealthComponent }): boolean => row.component === component;
       const last = stored.find(isThis);
       const check = withReport(await recentCheck(context, component, last), reports.find(isThis));
-      if ((check.status === 'down') !== Boolean(last?.downAnnounced)) await announceChange(context, check).catch(unkept(context));
+      if ((check.status === 'down') !== Boolean(last?.downAnnounced))
+        await announceChange(context, check).catch(unkept(context));
       return check;
     }),
   );

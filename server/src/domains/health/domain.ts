@@ -7,7 +7,13 @@ import { healthRoutes } from './routes';
 export const health: Domain = {
   routes: [healthRoutes],
   resources: [healthReportResource],
-  chores: [{ name: 'health checks', pauseMs: 60_000, run: checkHealth },
-{ name: 'realtime check', pauseMs: LISTENING_CHECK_SECONDS * 1000, run: (context) => checkHealth(context, ['realtime']) },
-{ name: 'forgetting failed calls', pauseMs: 3_600_000, run: forgetOldFailures }],
+  chores: [
+    { name: 'health checks', pauseMs: 60_000, run: checkHealth },
+    {
+      name: 'realtime check',
+      pauseMs: LISTENING_CHECK_SECONDS * 1000,
+      run: (context) => checkHealth(context, ['realtime']),
+    },
+    { name: 'forgetting failed calls', pauseMs: 3_600_000, run: forgetOldFailures },
+  ],
 };

@@ -35,7 +35,8 @@ const IS_AWAITED = sql<boolean>`(
   exists (select from commands where commands.id = failed_calls.id and state in ('waiting', 'refused'))
 )`;
 
-const commands = (count: number, kind: string): string => (count === 1 ? `One ${kind} command` : `${count} ${kind} commands`);
+const commands = (count: number, kind: string): string =>
+  count === 1 ? `One ${kind} command` : `${count} ${kind} commands`;
 
 const payments: Probe = async (context) => {
   try {
@@ -47,12 +48,16 @@ const payments: Probe = async (context) => {
 
   const calls = await reviewCalls(context, 'platform', IS_AWAITED);
   if (calls.isDown) return { status: 'down', note: `No command is getting through. ${calls.problem}` };
-  if (calls.unanswered > 0) return { status: 'degraded', note: `${commands(calls.unanswered, 'failing')}. ${calls.problem}` };
+  if (calls.unanswered > 0)
+    return { status: 'degraded', note: `${commands(calls.unanswered, 'failing')}. ${calls.problem}` };
   if (calls.hasFailedLately) return { status: 'degraded', note: 'Commands failed in the last five minutes' };
-  if (calls.refused > 0) return { status: calls.hasEverAccepted ? 'up' : 'degraded', note: commands(calls.refused, 'refused') };
+  if (calls.refused > 0)
+    return { status: calls.hasEverAccepted ? 'up' : 'degraded', note: commands(calls.refused, 'refused') };
   return {
     status: 'up',
-    note: calls.hasAcceptedLately ? 'The platform is accepting commands' : 'The platform accepts connections; no command was sent lately',
+    note: calls.hasAcceptedLately
+      ? 'The platform is accepting commands'
+      : 'The platform accepts connections; no command was sent lately',
   };
 };
 
@@ -64,7 +69,8 @@ const email: Probe = async (context) => {
   const ms = await millisecondsFor(() => check);
   const { isDown, problem } = await reviewCalls(context, 'mail', IS_UNSENT);
   if (isDown) return { status: 'down', note: `No mail is getting through. ${problem}` };
-  if (ms > SLOW_GREETING_MS) return { status: 'degraded', note: `The mail server took ${Math.round(ms / 1000)} s to answer` };
+  if (ms > SLOW_GREETING_MS)
+    return { status: 'degraded', note: `The mail server took ${Math.round(ms / 1000)} s to answer` };
   return { status: 'up', note: await check };
 };
 
@@ -95,6 +101,7 @@ const PROBES: Record<HealthComponent, Probe> = { api, payments, email, realtime,
 export const probe = (context: Context, component: HealthComponent): Promise<Finding> =>
   within(component === 'email' ? MINUTE : PROBE_SECONDS, PROBES[component](context)).catch((err: Error) => {
     context.log.warn({ err, component }, 'health check failed');
-    const explanation = err instanceof MailError || err instanceof Overdue ? err.message : databaseTrouble(err);
+    const explanation =
+      err instanceof MailError || err instanceof Overdue ? err.message : databaseTrouble(err);
     return { status: 'down', note: explanation ?? 'The check failed; the server’s log says how' };
   });

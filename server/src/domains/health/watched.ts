@@ -9,10 +9,16 @@ const BAD_SIGNATURE = 401;
 
 function judgePlatform(error: unknown): Verdict {
   if (error instanceof PlatformStatusError) {
-    return { blame: error.isRefusal && error.code !== BAD_SIGNATURE ? 'call' : 'either', problem: error.message };
+    return {
+      blame: error.isRefusal && error.code !== BAD_SIGNATURE ? 'call' : 'either',
+      problem: error.message,
+    };
   }
   const isUnreadable = error instanceof SyntaxError || error instanceof ZodError;
-  return { blame: 'either', problem: isUnreadable ? 'The platform’s reply could not be read' : 'The platform did not answer' };
+  return {
+    blame: 'either',
+    problem: isUnreadable ? 'The platform’s reply could not be read' : 'The platform did not answer',
+  };
 }
 
 function judgeMailServer(error: unknown): Verdict {
@@ -33,10 +39,16 @@ export function watchPlatform(platform: Platform, watcher: Watcher): Platform {
   return {
     check: () => platform.check(),
     refund: (refund) => watch('refund.create', refund.id, refund.id, platform.refund(refund)),
-    createPaymentLink: (link) => watch('payment_link.create', link.id, link.id, platform.createPaymentLink(link)),
+    createPaymentLink: (link) =>
+      watch('payment_link.create', link.id, link.id, platform.createPaymentLink(link)),
     announce(command) {
       const record: { id?: string; merchantId?: string } = command.data;
-      return watch(command.type, command.id, record.id ?? record.merchantId ?? command.id, platform.announce(command));
+      return watch(
+        command.type,
+        command.id,
+        record.id ?? record.merchantId ?? command.id,
+        platform.announce(command),
+      );
     },
   };
 }

@@ -6,15 +6,18 @@ import { MERCHANT } from './routes';
 
 const { list, resend } = mailEndpoints;
 
-export const mailRoutes = [serve(
-  { list },
-  {
-    list: ({ db, params, query }) =>
-      fetchPage(
-        db.selectFrom('mails').selectAll().where('merchantId', '=', params.id),
-        { list: 'mails', direction: 'desc', by: { sequence: 'bigint' } },
-        query,
-      ),
-  },
-  { about: MERCHANT },
-), serve({ resend }, { resend: ({ context, actor, params }) => resendMail(context, actor, params.id) })];
+export const mailRoutes = [
+  serve(
+    { list },
+    {
+      list: ({ db, params, query }) =>
+        fetchPage(
+          db.selectFrom('mails').selectAll().where('merchantId', '=', params.id),
+          { list: 'mails', direction: 'desc', by: { sequence: 'bigint' } },
+          query,
+        ),
+    },
+    { about: MERCHANT },
+  ),
+  serve({ resend }, { resend: ({ context, actor, params }) => resendMail(context, actor, params.id) }),
+];

@@ -65,8 +65,12 @@ describe('a subscription email', () => {
 
   test('counts for a failed membership only once the mail server has taken it', async () => {
     const merchant = await aRecipient();
-    await ingest('subscriptions', aSubscription({ merchantId: merchant.id, planId: 'standard', status: 'failed' }));
-    const membership = async () => (await admin.read('/failed-memberships')).items.find(({ merchantId }) => merchantId === merchant.id);
+    await ingest(
+      'subscriptions',
+      aSubscription({ merchantId: merchant.id, planId: 'standard', status: 'failed' }),
+    );
+    const membership = async () =>
+      (await admin.read('/failed-memberships')).items.find(({ merchantId }) => merchantId === merchant.id);
 
     await merchant.sendEmail();
     expect(await membership()).toMatchObject({ lastEmailedAt: null, lastEmailStatus: 'queued' });

@@ -44,9 +44,15 @@ export function MailSheet({ mail, presentAddress, onClose }: MailSheetProps) {
       }
     >
       {isResendable && resend.isError && <Banner tone="danger" message={messageOf(resend.error)} />}
-      <Banner tone={MAIL_TONES[mail.status]} title={mail.problem ? outcome : undefined} message={mail.problem ?? outcome} />
+      <Banner
+        tone={MAIL_TONES[mail.status]}
+        title={mail.problem ? outcome : undefined}
+        message={mail.problem ?? outcome}
+      />
       {mail.resentAs ? <Banner message={t('profile.mail.resent')} /> : null}
-      {isResendable && presentAddress !== mail.address && <Banner message={t('profile.mail.newAddress', { email: presentAddress })} />}
+      {isResendable && presentAddress !== mail.address && (
+        <Banner message={t('profile.mail.newAddress', { email: presentAddress })} />
+      )}
       <Text selectable>{mail.body}</Text>
     </Sheet>
   );

@@ -1,15 +1,7 @@
 import type { Merchant } from '@payments-admin/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  IconTile,
-  Labelled,
-  QueryView,
-  RowCard,
-  RowsSkeleton,
-  ShowMore,
-  StatusPill,
-} from '@/components';
+import { IconTile, Labelled, QueryView, RowCard, RowsSkeleton, ShowMore, StatusPill } from '@/components';
 import { useMails } from '@/hooks/useMail';
 import { formatDateTime } from '@/lib/dates';
 import { MailSheet } from './MailSheet';
@@ -32,12 +24,16 @@ export function Mails({ merchant }: { merchant: Merchant }) {
               leading={<IconTile name="mail-outline" tone={MAIL_TONES[mail.status]} />}
               title={mail.subject}
               meta={formatDateTime(mail.createdAt)}
-              badge={<StatusPill tone={MAIL_TONES[mail.status]} label={t(`profile.mail.status.${mail.status}`)} />}
+              badge={
+                <StatusPill tone={MAIL_TONES[mail.status]} label={t(`profile.mail.status.${mail.status}`)} />
+              }
               onPress={() => setOpenId(mail.id)}
             />
           ))}
           <ShowMore list={list} />
-          {opened && <MailSheet mail={opened} presentAddress={merchant.email} onClose={() => setOpenId(undefined)} />}
+          {opened && (
+            <MailSheet mail={opened} presentAddress={merchant.email} onClose={() => setOpenId(undefined)} />
+          )}
         </Labelled>
       )}
     </QueryView>

@@ -68,7 +68,11 @@ export function PaymentLinkSheet({ link, onClose }: { link: PaymentLink; onClose
               </Text>
             </Touchable>
           </Card>
-{mailId ? <MailOutcome status={latest?.mailStatus} /> : <Banner tone="warning" message={t('profile.link.unmailed')} />}
+          {mailId ? (
+            <MailOutcome status={latest?.mailStatus} />
+          ) : (
+            <Banner tone="warning" message={t('profile.link.unmailed')} />
+          )}
         </>
       ) : (
         <Banner tone="warning" icon="time" message={t('profile.link.waiting')} />

@@ -1,4 +1,10 @@
-import type { FailedMembership, MailStatus, MembershipProblem, Page, PageQuery } from '@payments-admin/contract';
+import type {
+  FailedMembership,
+  MailStatus,
+  MembershipProblem,
+  Page,
+  PageQuery,
+} from '@payments-admin/contract';
 import { sql } from 'kysely';
 import type { Context } from '../../../core/context';
 import { countRows } from '../../../core/db/expressions';
