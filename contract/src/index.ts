@@ -1,4 +1,5 @@
 export * from './billing';
+export * from './commands';
 export * from './compliance';
 export * from './core';
 export * from './growth';

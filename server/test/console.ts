@@ -1,5 +1,5 @@
 import { readFile } from 'node:fs/promises';
-import { Permission } from '@payments-admin/contract';
+import { COMMANDS, Permission } from '@payments-admin/contract';
 import { sql } from 'kysely';
 import { afterAll, expect, inject } from 'vitest';
 import { connectPglite, createPglite } from '../src/core/db/embedded';
@@ -60,6 +60,8 @@ export async function startConsole({ settings, databaseUrl, ...surroundings } = 
   afterAll(async () => {
     platform.close();
     await server.close();
+    // Whatever any test made the server send must be as the contract describes it.
+    for (const { type, data } of platform.commands) expect(COMMANDS[type].data.parse(data), type).toEqual(data);
   });
 
   /** Calls under `/api`. Each gives `{ status, body, headers, bytes }`. */

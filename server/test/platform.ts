@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
+import { pipeline, Readable } from 'node:stream';
 import { text } from 'node:stream/consumers';
 import { Webhook } from 'standardwebhooks';
 
@@ -35,7 +36,9 @@ export async function startTestPlatform() {
     };
     platform.commands.push(command);
     const { status = 200, headers, body } = await platform.answer(command);
-    response.writeHead(status, headers).end(typeof body === 'string' ? body : JSON.stringify(body));
+    response.writeHead(status, headers);
+    if (body instanceof Readable) pipeline(body, response, () => undefined);
+    else response.end(typeof body === 'string' ? body : JSON.stringify(body));
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
 

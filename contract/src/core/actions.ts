@@ -5,6 +5,7 @@ import { ACCESS, type Audience } from './permissions';
 export const ActionQueue = z.enum([
   'aml_high_risk',
   'failed_refunds',
+  'platform_commands',
   'case_news',
   'compliance',
   'fraud_flags',
@@ -21,6 +22,7 @@ export const ACTION_QUEUES: Record<
 > = {
   aml_high_risk: { priority: 1, audience: ACCESS.compliance, targetRoute: '/compliance?kind=aml' },
   failed_refunds: { priority: 2, audience: ACCESS.refund, targetRoute: '/failed-refunds' },
+  platform_commands: { priority: 2, audience: ACCESS.commands, targetRoute: '/commands' },
   case_news: { priority: 3, audience: ACCESS.compliance, targetRoute: '/compliance?show=news' },
   compliance: { priority: 3, audience: ACCESS.compliance, targetRoute: '/compliance' },
   fraud_flags: { priority: 3, audience: ACCESS.growth, targetRoute: '/fraud-flags' },

@@ -25,6 +25,7 @@ export const ACCESS = {
   support: ['support'],
   growth: ['growth'],
   operations: ['operations'],
+  commands: ['merchants', 'compliance', 'support', 'growth', 'operations'],
 } as const satisfies Record<string, Audience>;
 
 export const isAllowed = (held: readonly Permission[], audience: Audience): boolean =>

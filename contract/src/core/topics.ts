@@ -17,6 +17,7 @@ export const TOPICS = {
   devices: ['operations', 'dashboard'],
   notifications: EVERY_ADMIN,
   history: EVERY_ADMIN,
+  commands: EVERY_ADMIN,
 } as const satisfies Record<string, Audience>;
 
 /** The server never announces `clock`: the app does, at intervals, for figures that change as time passes. */

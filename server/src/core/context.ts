@@ -3,6 +3,7 @@ import type { FastifyBaseLogger } from 'fastify';
 import type { Credentials } from './sessions/credentials';
 import type { Connection } from './db/connection';
 import type { Db } from './db/tables';
+import type { Hooks } from './hooks';
 import type { JobQueue } from './jobs/queue';
 import type { Mailer } from './mail/mailer';
 import type { Platform } from './platform/platform';
@@ -38,5 +39,7 @@ export interface Context {
   /** Null where no mail server is set up. */
   mailer: Mailer | null;
   jobs: JobQueue;
+  /** Those of every domain. */
+  hooks: Hooks[];
   log: FastifyBaseLogger;
 }

@@ -1,8 +1,9 @@
-import type { ActionQueue, ServerFrame } from '@payments-admin/contract';
+import type { ActionQueue, AdminUser, ServerFrame } from '@payments-admin/contract';
 import type { FastifyPluginAsync } from 'fastify';
 import type { Context } from './context';
 import type { Db } from './db/tables';
 import type { Announcement, EventLoader } from './events/announce';
+import type { Hooks } from './hooks';
 import type { Routes } from './http/routing';
 import type { Resource } from './ingest/resource';
 import type { Job } from './jobs/queue';
@@ -31,8 +32,9 @@ export interface Domain {
   resources?: Resource[];
   jobs?: Job[];
   chores?: Chore[];
+  hooks?: Hooks;
   /** Counts what waits in its queues of the action centre. */
-  queues?: Partial<Record<ActionQueue, (context: Context) => Promise<number>>>;
+  queues?: Partial<Record<ActionQueue, (context: Context, admin: AdminUser) => Promise<number>>>;
   /** Loads what it announces, for the sockets. */
   events?: Partial<Record<Announcement['type'], EventLoader>>;
   /** Answers the frames that the app sends it. */

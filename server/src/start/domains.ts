@@ -2,10 +2,11 @@ import { auditRoutes } from '../core/audit/routes';
 import type { Domain } from '../core/domain';
 import { forgetOldOutcomes } from '../core/http/repeats';
 import { deliverMail } from '../core/mail/deliver';
-import { deliverCommand } from '../core/platform/commands';
+import { deliverCommand } from '../core/platform/delivery';
 import { forgetExpired } from '../core/sessions/housekeeping';
 import { sessionRoutes, signInRoutes } from '../core/sessions/routes';
 import { billing } from '../domains/billing/domain';
+import { commands } from '../domains/commands/domain';
 import { compliance } from '../domains/compliance/domain';
 import { growth } from '../domains/growth/domain';
 import { health } from '../domains/health/domain';
@@ -30,6 +31,7 @@ const core: Domain = {
 export const DOMAINS: Domain[] = [
   core,
   billing,
+  commands,
   compliance,
   growth,
   health,

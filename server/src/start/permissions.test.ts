@@ -11,6 +11,7 @@ const WHO_GETS_IN = [
   [/^GET \/(info|openapi.json)$|^POST \/auth\/(login|mfa)$/, 'anyone'],
   [/^POST \/ingest\//, ['the platform']],
   [/ \/(auth\/|audit$|actions$)/, ANY_ADMIN],
+  [/ \/commands/, ANY_ADMIN],
   [/ \/notifications/, ANY_ADMIN],
   [/conversations/, ['support']],
   [/^GET \/(metrics|earnings(.csv)?|analytics\/.*)$/, ['dashboard']],

@@ -9,7 +9,7 @@ import { openJobQueue } from '../core/jobs/queue';
 import { repeat, type Stop } from '../core/repeat';
 
 /** The parts that differ between demo, live and tests. */
-export type Surroundings = Omit<Context, 'db' | 'poolFor' | 'listen' | 'jobs'>;
+export type Surroundings = Omit<Context, 'db' | 'poolFor' | 'listen' | 'jobs' | 'hooks'>;
 
 export interface Server {
   app: FastifyInstance;
@@ -32,7 +32,8 @@ export async function assembleServer(connection: Connection, surroundings: Surro
   const watcher = { ...surroundings, db: poolFor('control').db };
   const platform = watchPlatform(surroundings.platform, watcher);
   const mailer = surroundings.mailer && watchMailer(surroundings.mailer, watcher);
-  const context: Context = { ...surroundings, db, poolFor, listen, platform, mailer, jobs };
+  const hooks = DOMAINS.flatMap((domain) => domain.hooks ?? []);
+  const context: Context = { ...surroundings, db, poolFor, listen, platform, mailer, jobs, hooks };
   const app = buildApp(context, DOMAINS);
   const stops: Stop[] = [];
 

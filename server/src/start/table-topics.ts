@@ -50,6 +50,7 @@ export const TABLE_TOPICS: Record<TableName, TableTopic> = {
   devices: 'devices',
 
   auditEntries: { topic: 'history', only: 'audience' },
+  commands: { topic: 'commands', only: 'audience' },
   notifications: { topic: 'notifications', only: 'audience' },
   notificationReads: { topic: 'notifications', only: 'admin_id' },
 

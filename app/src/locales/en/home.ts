@@ -31,6 +31,7 @@ export const home = {
   queues: {
     aml_high_risk: { title: 'High-risk AML', hint: 'Review first' },
     failed_refunds: { title: 'Failed refunds', hint: 'Retry or dismiss' },
+    platform_commands: { title: 'Platform commands', hint: 'Changes refused or still waiting' },
     case_news: { title: 'News on decided cases', hint: 'To review' },
     compliance: { title: 'Compliance cases', hint: 'To decide' },
     fraud_flags: { title: 'Referral fraud flags', hint: 'Payouts on hold' },

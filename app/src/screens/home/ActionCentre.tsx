@@ -23,6 +23,7 @@ const MOST_URGENT = 3;
 const LOOKS: Record<ActionQueue, { icon: IconName; tone: Tone }> = {
   aml_high_risk: { icon: 'alert-circle-outline', tone: 'danger' },
   failed_refunds: { icon: 'arrow-undo-outline', tone: 'danger' },
+  platform_commands: { icon: 'cloud-upload-outline', tone: 'danger' },
   case_news: { icon: 'warning-outline', tone: 'danger' },
   compliance: { icon: 'shield-checkmark-outline', tone: 'warning' },
   fraud_flags: { icon: 'flag-outline', tone: 'warning' },

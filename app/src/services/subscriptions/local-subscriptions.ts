@@ -1,21 +1,14 @@
 import {
   type AddOn,
-  type Coupon,
+  chargeFor,
   couponProblem,
-  divideRounded,
   type Subscription,
   subscriptionEndpoints,
   versionProblem,
 } from '@payments-admin/contract';
-import sumBy from 'lodash/sumBy';
 import { standingFor } from '@/api/calls';
 import { Refusal } from '@/api/refusal';
 import type { SubscriptionService } from './service';
-
-function discounted(listedMinor: number, coupon: Coupon | undefined): number {
-  const offMinor = coupon?.amountOffMinor ?? divideRounded(listedMinor * (coupon?.percentOff ?? 0), 100);
-  return Math.max(0, listedMinor - offMinor);
-}
 
 export function edited<Item extends { version: number }>(
   current: Item,
@@ -74,7 +67,7 @@ export function localSubscriptions(
         addOnNames: extras.map(({ name }) => name),
         couponId,
         couponCode: coupon?.code ?? null,
-        chargeMinor: discounted(plan.priceMinor + sumBy(extras, 'priceMinor'), coupon),
+        chargeMinor: chargeFor({ ...coupon, pricesMinor: [plan, ...extras].map(({ priceMinor }) => priceMinor) }),
       });
     }),
   };

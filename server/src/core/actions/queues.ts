@@ -17,7 +17,7 @@ export async function listActionItems(
   const items = await Promise.all(
     ActionQueue.options.map(async (queue) => {
       const { audience, ...item } = ACTION_QUEUES[queue];
-      const count = isAllowed(admin.permissions, audience) ? await counters?.[queue]?.(context) : 0;
+      const count = isAllowed(admin.permissions, audience) ? await counters?.[queue]?.(context, admin) : 0;
       return { queue, count: count ?? 0, ...item };
     }),
   );

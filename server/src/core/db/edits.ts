@@ -10,7 +10,7 @@ export type Changes = NonNullable<AuditEntry['changes']>;
 /** The fields of `values` that differ from `current`. An undefined one is left alone. */
 export function changesBetween<Fields extends object>(current: Fields, values: Partial<Fields>): Changes {
   const pairs = Object.entries(values).map(
-    ([field, after]) => [field, { before: current[field as keyof Fields], after }] as const,
+    ([field, after]) => [field, { before: current[field as keyof Fields] ?? null, after }] as const,
   );
   return Object.fromEntries(
     pairs.filter(([, { before, after }]) => after !== undefined && !isDeepStrictEqual(before, after)),

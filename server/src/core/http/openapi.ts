@@ -2,6 +2,7 @@ import swagger from '@fastify/swagger';
 import { type Access, RefusalBody } from '@payments-admin/contract';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import manifest from '../../../../package.json';
+import { describeCommands } from '../platform/webhooks';
 import type { Api } from './routing';
 
 function describeAccess(access: Access | 'platform' | undefined): {
@@ -22,6 +23,7 @@ export async function describeRoutes(api: Api): Promise<void> {
       openapi: '3.1.0',
       info: { title: 'Payments Platform Admin', version: manifest.version },
       servers: [{ url: '/api' }],
+      webhooks: describeCommands(),
       components: { securitySchemes: { accessToken: bearer, ingestKey: bearer } },
     },
     transform(document) {

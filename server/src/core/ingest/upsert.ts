@@ -6,8 +6,8 @@ import { isAnyOf } from '../db/expressions';
 import type { Row, TableName, TableWith, Tx } from '../db/tables';
 import type { IngestRecord } from './resource';
 
-type Key<Table extends TableName> = (keyof Row<Table> & string)[];
-type Incoming<Table extends TableName> = Partial<Row<Table>> & IngestRecord;
+export type Key<Table extends TableName> = (keyof Row<Table> & string)[];
+export type Incoming<Table extends TableName> = Partial<Row<Table>> & IngestRecord;
 
 const keyOf = (key: string[], record: object): string =>
   key.map((field) => (record as Record<string, unknown>)[field]).join('\0');
@@ -87,8 +87,8 @@ export function upsertNewer<Table extends TableWith<Ingested>, Item extends Inco
 }
 
 /**
- * `upsertNewer` for records that admins edit too. A field that an admin set after the record's `updatedAt` keeps
- * its value, `toRow` then applies the domain's own rules, and the version rises if anything differs.
+ * `upsertNewer` for rows with a version, which rises if anything differs. `toRow` makes the row from a record and
+ * what is stored. `onLocked` runs before that, if anything is.
  */
 export async function mergeNewer<
   Table extends TableWith<Editable>,
@@ -99,6 +99,7 @@ export async function mergeNewer<
   target: { table: Table; key: Key<Table> },
   records: Item[],
   toRow: (record: Item, current: Row<Table> | undefined) => Merged,
+  onLocked?: () => Promise<void>,
 ): Promise<Merged[]> {
   type Stored = Row<Table> & { updatedAt: string | null; version: number; editedAt: Record<string, string> };
 
@@ -111,16 +112,14 @@ export async function mergeNewer<
   const { rows: locked } = await sql<Stored>`
     select * from ${sql.table(target.table)} where ${sql.join(inBatch, sql` and `)}
     order by ${sql.join(target.key.map((field) => sql.ref(field)))} for no key update`.execute(tx);
+  if (locked.length > 0) await onLocked?.();
   const storedByKey = new Map(locked.map((row) => [keyOf(target.key, row), row]));
 
   const merged = replay(records, target.key, locked, (record, held) => {
     if (!isNewer(record, held)) return undefined;
     // A row that this batch made has had no edits.
     const current = held && { ...held, editedAt: held.editedAt ?? {} };
-    const laterEdits = Object.entries<string>(current?.editedAt ?? {})
-      .filter(([field, editedAt]) => editedAt > record.updatedAt && field in record)
-      .map(([field]) => [field, current?.[field as keyof Stored]]);
-    return toRow({ ...record, ...Object.fromEntries(laterEdits) }, current) as Merged & Partial<Stored>;
+    return toRow(record, current) as Merged & Partial<Stored>;
   });
 
   const updates = merged.flatMap((row) => {
@@ -142,5 +141,5 @@ export async function mergeNewer<
   // A row that did not exist could not be locked. If another batch made it meanwhile, merge into that one.
   const settled = new Set([...locked, ...inserted].map((row) => keyOf(target.key, row)));
   const raced = records.filter((record) => !settled.has(keyOf(target.key, record)));
-  return [...updated, ...inserted, ...(raced.length > 0 ? await mergeNewer(tx, target, raced, toRow) : [])];
+  return [...updated, ...inserted, ...(raced.length > 0 ? await mergeNewer(tx, target, raced, toRow, onLocked) : [])];
 }

@@ -1,4 +1,5 @@
 import {
+  type CommandType,
   maskCardNumbers,
   type PaymentLink,
   RecordId,
@@ -10,7 +11,7 @@ import { z } from 'zod';
 export interface Command {
   /** The same on every retry. */
   id: string;
-  type: string;
+  type: CommandType;
   data: object;
 }
 
@@ -27,11 +28,6 @@ export const RefundAnswer = z.object({
   refundId: RecordId.optional().catch(undefined),
 });
 export type RefundAnswer = z.infer<typeof RefundAnswer>;
-
-// It is mailed and opened as it stands, so it must be one web address and nothing more.
-export const PaymentLinkAnswer = z.object({
-  url: z.url({ protocol: /^https?$/, normalize: true }).max(2000),
-});
 
 /** The operator's payments platform. Each call throws unless the platform gave a readable answer. */
 export interface Platform {

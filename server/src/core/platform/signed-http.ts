@@ -1,5 +1,6 @@
+import { COMMANDS } from '@payments-admin/contract';
 import { Webhook } from 'standardwebhooks';
-import { type Command, PaymentLinkAnswer, type Platform, RefundAnswer } from './platform';
+import { type Command, type Platform, RefundAnswer } from './platform';
 import { reach } from './reach';
 import { readStart, statusErrorOf } from './replies';
 
@@ -29,18 +30,15 @@ export function signedHttpPlatform(url: string, secret: string): Platform {
   }
 
   return {
-    async refund({ id, transactionId, amountMinor, currency }) {
-      const reply = await post({
-        id,
-        type: 'refund.create',
-        data: { id, transactionId, amountMinor, currency },
-      });
+    async refund(refund) {
+      const data = COMMANDS['refund.create'].data.parse(refund);
+      const reply = await post({ id: refund.id, type: 'refund.create', data });
       return RefundAnswer.parse(JSON.parse(await readStart(reply)));
     },
-    async createPaymentLink({ id, merchantId, amountMinor, currency, description }) {
-      const data = { id, merchantId, amountMinor, currency, description };
-      const reply = await post({ id, type: 'payment_link.create', data });
-      return PaymentLinkAnswer.parse(JSON.parse(await readStart(reply))).url;
+    async createPaymentLink(link) {
+      const data = COMMANDS['payment_link.create'].data.parse(link);
+      const reply = await post({ id: link.id, type: 'payment_link.create', data });
+      return COMMANDS['payment_link.create'].reply.parse(JSON.parse(await readStart(reply))).url;
     },
     async announce(command) {
       // The status is the whole answer, so a slow or endless body cannot undo it.

@@ -1,9 +1,13 @@
+import type { CommandType } from '@payments-admin/contract';
 import { sql } from 'kysely';
+import type { Context } from '../context';
 import { isAnyOf } from '../db/expressions';
 import type { Row, Tx } from '../db/tables';
+import { crosses, editsBehind } from '../ingest/held-edits';
 import { type IngestRecord, type RecordProblem, refuseProblems } from '../ingest/resource';
-import { mergeNewer } from '../ingest/upsert';
-import type { KeptTable } from './kind';
+import { mergeShared, type SharedKind } from '../ingest/shared-records';
+import { subjectOf } from '../platform/commands';
+import type { KeptTable, RecordKind } from './kind';
 
 type Sent<Table extends KeptTable> = Partial<Row<Table>> & IngestRecord & { id: string };
 
@@ -14,14 +18,15 @@ export const firstKnownAt = <Field extends string>(
   current: Record<NoInfer<Field>, string> | undefined,
 ): string => record[field] ?? current?.[field] ?? record.updatedAt;
 
-/** `mergeNewer` by id. A record from before an admin deleted it stays deleted. */
+/** `mergeShared` by id. What an admin deleted stays deleted against a record written without knowing of that. */
 export async function mergeKept<
   Table extends KeptTable,
   Item extends IngestRecord & { id: string },
   Merged extends Sent<Table> = Item & Sent<Table>,
 >(
+  context: Context,
   tx: Tx,
-  { table, thing }: { table: Table; thing: string },
+  kind: RecordKind<Table, object> & Pick<SharedKind<Table>, 'isBadNews'>,
   records: Item[],
   toRow: (record: Item, current: Row<Table> | undefined) => Merged = (record) => record as Item & Merged,
 ): Promise<Merged[]> {
@@ -34,12 +39,23 @@ export async function mergeKept<
         records.map(({ id }) => id),
       ),
     )
-    .where('action', '=', `${thing}.delete`)
+    .where('action', '=', `${kind.thing}.delete`)
     .orderBy('id')
     .execute();
   const deletedAt = new Map(deletions.map(({ targetId, at }) => [targetId, at]));
-  const living = records.filter(({ id, updatedAt }) => updatedAt > (deletedAt.get(id) ?? ''));
-  return mergeNewer(tx, { table, key: ['id' as keyof Row<Table> & string] }, living, toRow);
+  const type = `${kind.thing}.deleted` as CommandType;
+  const told = await editsBehind(tx, type, records.filter(({ id }) => deletedAt.has(id)));
+  const living = records.filter((record) => {
+    const at = deletedAt.get(record.id);
+    return !at || (record.updatedAt > at && !told.get(subjectOf(type, record))?.some((edit) => crosses(record, edit)));
+  });
+
+  const read = (_tx: Tx, row: Row<Table>): Promise<object> =>
+    kind
+      .select(tx, context.clock.now())
+      .where(sql.ref(`${kind.table}.id`), '=', (row as { id: string }).id)
+      .executeTakeFirstOrThrow();
+  return mergeShared(context, tx, { ...kind, read }, living, toRow);
 }
 
 /**

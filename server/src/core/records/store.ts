@@ -1,4 +1,4 @@
-import { groupThousands } from '@payments-admin/contract';
+import { type CommandType, groupThousands } from '@payments-admin/contract';
 import { sql } from 'kysely';
 import { type AuditNote, writeAudit } from '../audit/log';
 import type { Context } from '../context';
@@ -76,10 +76,15 @@ export function recordStore<Table extends KeptTable, Item extends object>(
     id: string,
     item: Item,
     { verb, ...note }: Note,
+    before: object = {},
   ): Promise<Item> {
     await writeAudit(context, tx, actor, { ...note, action: `${thing}.${verb}`, targetId: id, audience });
-    if (kind.tellsPlatform)
-      await tellPlatform(context, tx, `${thing}.${verb === 'delete' ? 'deleted' : 'updated'}`, item);
+    if (!kind.tellsPlatform) return item;
+    if (verb === 'delete') await tellPlatform(context, tx, `${thing}.deleted` as CommandType, item);
+    else {
+      const changes = changesBetween<object>(before, { ...item, id: undefined, createdAt: undefined, [versionField]: undefined });
+      await tellPlatform(context, tx, `${thing}.updated` as CommandType, item, { changes });
+    }
     return item;
   }
 
@@ -98,10 +103,8 @@ export function recordStore<Table extends KeptTable, Item extends object>(
       const key = ['id' as keyof Row<Table> & string];
       if (!(await saveEdit(tx, { table, key, current, values, at: context.clock.now() }))) return before;
       const after = await read(id, tx);
-      return record(tx, actor, id, after, {
-        changes: changesBetween(asTold(before, versionField), asTold(after, versionField)),
-        ...note,
-      });
+      const changes = changesBetween(asTold(before, versionField), asTold(after, versionField));
+      return record(tx, actor, id, after, { changes, ...note }, before);
     });
 
   return {

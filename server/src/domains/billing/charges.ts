@@ -1,29 +1,28 @@
-import { divideRounded } from '@payments-admin/contract';
+import { chargeFor, divideRounded, type Pricing } from '@payments-admin/contract';
 import { sql } from 'kysely';
 import { runPrepared } from '../../core/db/prepared';
 import type { Db } from '../../core/db/tables';
 
-/**
- * What a subscription costs at each renewal: its plan and add-ons, less its coupon. The query must have
- * `subscriptions`, `plans` and, left-joined, `coupons`.
- */
-export const chargeMinor = sql<number>`(
-  select greatest(0, listed - coalesce(coupons.amount_off_minor, round(listed * coupons.percent_off / 100.0), 0))::bigint
-  from (
-    select plans.price_minor + coalesce(sum(add_ons.price_minor), 0) as listed
-    from add_ons where add_ons.id = any(subscriptions.add_on_ids)
-  ) as prices
-)`;
+/** What `chargeFor` needs. The query must have `subscriptions`, `plans` and, left-joined, `coupons`. */
+export const pricing = sql<Pricing>`jsonb_build_object(
+  'pricesMinor', plans.price_minor || array(select price_minor from add_ons where id = any(subscriptions.add_on_ids)),
+  'percentOff', coupons.percent_off,
+  'amountOffMinor', coupons.amount_off_minor
+)`.as('pricing');
+
+const RENEWALS_PER_YEAR = { month: 12, year: 1 };
 
 export async function monthlyRecurringMinor(db: Db): Promise<number> {
-  const renewalsPerYear = sql`case plans."interval" when 'month' then 12 else 1 end`;
-  const yearly = db
+  const byPrice = db
     .selectFrom('subscriptionKinds as subscriptions')
     .innerJoin('plans', 'plans.id', 'subscriptions.planId')
     .leftJoin('coupons', 'coupons.id', 'subscriptions.couponId')
-    .select(
-      sql<number>`coalesce(sum(${chargeMinor}::numeric * holders * ${renewalsPerYear}), 0)`.as('yearlyMinor'),
-    );
-  const [total] = await runPrepared(db, yearly);
-  return divideRounded(total?.yearlyMinor ?? 0, 12);
+    .select([pricing, 'interval', sql<number>`sum(holders)`.as('holders')])
+    .where('holders', '>', 0)
+    .groupBy(['pricing', 'interval']);
+  const yearlyMinor = (await runPrepared(db, byPrice)).reduce(
+    (sum, kind) => sum + chargeFor(kind.pricing) * kind.holders * RENEWALS_PER_YEAR[kind.interval],
+    0,
+  );
+  return divideRounded(yearlyMinor, 12);
 }

@@ -7,7 +7,7 @@ import { isAnyOf } from '../../core/db/expressions';
 import type { Row, Tx } from '../../core/db/tables';
 import { transact } from '../../core/db/transact';
 import { MINUTE, secondsAfter } from '../../core/time';
-import { announceMerchant } from '../merchants/changes';
+import { tellOfMerchant } from '../merchants/changes';
 import { KYC_REJECTED } from '../merchants/reported-kyc';
 import { unpublish } from '../merchants/standing';
 
@@ -106,7 +106,7 @@ export async function followKycCases(
     if (isRejected)
       await unpublish(context, tx, decision?.officer ?? null, merchant, { reason: KYC_REJECTED });
     // The platform knows of the cases that it sent, but not that one unpublished the merchant.
-    if (decision || (isRejected && merchant.published)) await announceMerchant(context, tx, merchant.id);
+    if (decision || (isRejected && merchant.published)) await tellOfMerchant(context, tx, merchant);
   }
 }
 

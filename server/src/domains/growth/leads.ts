@@ -85,7 +85,7 @@ export const leadResource = defineResource({
     createdAt: TimestampInput.nullish(),
   }),
   async write(tx, records, context) {
-    const written = await mergeKept(tx, LEADS, records, (record, current) => ({
+    const written = await mergeKept(context, tx, LEADS, records, (record, current) => ({
       ...record,
       createdAt: firstKnownAt('createdAt', record, current),
       // A lead that staff have worked does not become new again.

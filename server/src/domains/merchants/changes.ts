@@ -1,7 +1,7 @@
-import { ACCESS, type AdminUser, type MerchantDetail } from '@payments-admin/contract';
+import { ACCESS, type AdminUser, Merchant, type MerchantDetail } from '@payments-admin/contract';
 import { type AuditNote, writeAudit } from '../../core/audit/log';
 import type { Context } from '../../core/context';
-import { type Changes, saveEdit } from '../../core/db/edits';
+import { type Changes, changesBetween, saveEdit } from '../../core/db/edits';
 import type { Row, Tx } from '../../core/db/tables';
 import { tellPlatform } from '../../core/platform/commands';
 import { readMerchant } from './read';
@@ -26,9 +26,16 @@ export const auditMerchant = (
 ): Promise<void> =>
   writeAudit(context, tx, admin, { ...note, targetType: 'merchant', audience: ACCESS.merchants });
 
-/** Tells the platform how the merchant now stands, and returns that. */
-export async function announceMerchant(context: Context, tx: Tx, id: string): Promise<MerchantDetail> {
-  const merchant = await readMerchant(tx, id);
-  await tellPlatform(context, tx, 'merchant.updated', merchant);
+const CHANGEABLE = Merchant.omit({ id: true, planName: true, createdAt: true, version: true });
+
+/** Tells the platform how the merchant now stands and what differs from `before`, and returns the merchant. */
+export async function tellOfMerchant(
+  context: Context,
+  tx: Tx,
+  before: Partial<MerchantRow> & { id: string },
+): Promise<MerchantDetail> {
+  const merchant = await readMerchant(tx, before.id);
+  const changes = changesBetween<Partial<MerchantRow>>(before, CHANGEABLE.parse(merchant));
+  await tellPlatform(context, tx, 'merchant.updated', merchant, { changes });
   return merchant;
 }

@@ -1,7 +1,7 @@
 import type { Domain } from '../../core/domain';
 import { merchantResource, paymentSetupResource } from './ingest';
 import { mailRoutes } from './mail-routes';
-import { chasePaymentLink } from './payment-links/links';
+import { completeLink } from './payment-links/links';
 import { paymentLinkRoutes } from './payment-links/routes';
 import { bankAccountResource, featureResource, feeResource } from './profile/ingest';
 import { profileRoutes } from './profile/routes';
@@ -21,7 +21,7 @@ export const merchants: Domain = {
     featureResource,
     feeResource,
   ],
-  jobs: [chasePaymentLink],
+  hooks: { senders: { 'payment_link.create': completeLink } },
   chores: searchChores,
   derived: { search: searchUpkeep },
 };

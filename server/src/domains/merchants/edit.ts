@@ -11,9 +11,8 @@ import { requireVersion } from '../../core/db/edits';
 import { transact } from '../../core/db/transact';
 import { invalidField } from '../../core/refusal';
 import type { Actor } from '../../core/sessions/sessions';
-import { followMerchantPlan } from '../billing/subscriptions/change';
-import { requireActivePlan } from '../billing/subscriptions/offers';
-import { announceMerchant, auditMerchant, saveMerchant } from './changes';
+import { auditMerchant, saveMerchant, tellOfMerchant } from './changes';
+import { requireActivePlan } from './plan';
 import { lockMerchant, readMerchant } from './read';
 
 function toE164(phone: string, country: string): string {
@@ -39,7 +38,7 @@ export function createMerchant(
     if (!(await createOnce(tx, { table: 'merchants', noun: 'merchant' }, { id, ...values }, stamps)))
       return readMerchant(tx, id);
     await auditMerchant(context, tx, actor, { action: 'merchant.create', targetId: id });
-    return announceMerchant(context, tx, id);
+    return tellOfMerchant(context, tx, { id });
   });
 }
 
@@ -64,7 +63,10 @@ export function editMerchant(
     const changes = await saveMerchant(context, tx, current, { ...values, phone, region });
     if (!changes) return readMerchant(tx, id);
     await auditMerchant(context, tx, actor, { action: 'merchant.update', targetId: id, changes });
-    if (changes.planId && values.planId) await followMerchantPlan(context, tx, actor, id, values.planId);
-    return announceMerchant(context, tx, id);
+    if (changes.planId && current.subscribed) {
+      const merchant = { ...current, planId: values.planId ?? null };
+      for (const hooks of context.hooks) await hooks.subscriberChanged?.(context, tx, actor, merchant);
+    }
+    return tellOfMerchant(context, tx, current);
   });
 }

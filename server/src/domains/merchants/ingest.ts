@@ -14,8 +14,10 @@ import {
 import { z } from 'zod';
 import type { Row } from '../../core/db/tables';
 import { defineResource, IngestRecord } from '../../core/ingest/resource';
-import { mergeNewer, upsertNewer } from '../../core/ingest/upsert';
+import { mergeShared, type SharedKind } from '../../core/ingest/shared-records';
+import { upsertNewer } from '../../core/ingest/upsert';
 import { addressOf, TerritoryInput } from '../places/place';
+import { readMerchant } from './read';
 import { kycAfterReport, type Rejection, rejectionIn, reportRejections } from './reported-kyc';
 
 const MerchantRecord = IngestRecord.extend({
@@ -39,27 +41,45 @@ type MerchantRecord = z.infer<typeof MerchantRecord>;
 const sentOrKept = (sent: string | null | undefined, kept: string | null | undefined): string | null =>
   (sent === undefined ? kept : sent) || null;
 
+/** Spelt as it would be stored, so that another spelling does not pass for another value. */
+function inStoredForm(record: MerchantRecord) {
+  const address = addressOf(record);
+  return {
+    ...record,
+    ...(record.region !== undefined && address),
+    phone: record.phone === '' ? null : record.phone && (readPhone(record.phone, address.country) ?? record.phone),
+    published: record.published ?? undefined,
+    reportedKycStatus: record.kycStatus,
+  };
+}
+
 /** The platform's record, less whatever would undo a decision made here. */
-function toMerchantRow(record: MerchantRecord, current: Row<'merchants'> | undefined) {
+function toMerchantRow(record: ReturnType<typeof inStoredForm>, current: Row<'merchants'> | undefined) {
   // Closing a suspended merchant lifts nothing.
   const status = current?.statusBeforeHold && record.status !== 'closed' ? current.status : record.status;
-  const kyc = kycAfterReport(record, current);
+  const kyc = kycAfterReport({ kycStatus: record.reportedKycStatus, updatedAt: record.updatedAt }, current);
   const mayBePublished = !isOutOfService(status) && !current?.keptUnpublished && kyc.kycStatus !== 'rejected';
-  const address = addressOf(record, current);
-  const phone = sentOrKept(record.phone, current?.phone);
   const registrationStep = record.registrationStep ?? current?.registrationStep ?? 0;
   return {
     ...record,
     status,
     published: mayBePublished && (record.published ?? current?.published ?? false),
-    phone: phone && (readPhone(phone, address.country) ?? phone),
-    ...address,
-    planId: sentOrKept(record.planId, current?.planId),
+    phone: sentOrKept(record.phone, current?.phone),
+    ...addressOf(record, current),
+    planId: current?.subscribed ? current.planId : sentOrKept(record.planId, current?.planId),
     ...kyc,
     registrationStep,
     stepChangedAt: registrationStep === current?.registrationStep ? current.stepChangedAt : record.updatedAt,
   };
 }
+
+const MERCHANTS: SharedKind<'merchants'> = {
+  table: 'merchants',
+  thing: 'merchant',
+  watched: ['status', 'published', 'planId'],
+  isBadNews: (field, value) => field === 'status' && isOutOfService(value as MerchantStatus),
+  read: (tx, { id }) => readMerchant(tx, id),
+};
 
 export const merchantResource = defineResource({
   name: 'merchants',
@@ -67,11 +87,14 @@ export const merchantResource = defineResource({
   references: { planId: 'plans' },
   async write(tx, records, context) {
     const rejections: Rejection[] = [];
-    const written = await mergeNewer(tx, { table: 'merchants', key: ['id'] }, records, (record, current) => {
+    const closed = new Set<string>();
+    const written = await mergeShared(context, tx, MERCHANTS, records.map(inStoredForm), (record, current) => {
       const row = toMerchantRow(record, current);
       rejections.push(...rejectionIn(record, current, row));
+      if (current?.subscribed && row.status === 'closed') closed.add(row.id);
       return row;
     });
+    if (closed.size > 0) for (const hooks of context.hooks) await hooks.subscribersClosed?.(context, tx, [...closed]);
     await reportRejections(context, tx, rejections);
     return written.length;
   },

@@ -2,7 +2,8 @@ import { ACCESS, type KycStatus } from '@payments-admin/contract';
 import type { Context } from '../../core/context';
 import type { Row, Tx } from '../../core/db/tables';
 import { notifyOfMerchants } from '../notifications/merchant-events';
-import { announceMerchant, auditMerchant } from './changes';
+import { tellOfMerchant, auditMerchant } from './changes';
+import { readMerchant } from './read';
 
 type MerchantRow = Row<'merchants'>;
 type KycColumns = Pick<MerchantRow, 'kycStatus' | 'reportedKycStatus' | 'kycSetByCase' | 'kycRejectedAt'>;
@@ -64,6 +65,6 @@ export async function reportRejections(context: Context, tx: Tx, rejections: Rej
 
   for (const { merchantId: targetId } of rejections.filter(({ unpublishes }) => unpublishes)) {
     await auditMerchant(context, tx, null, { action: 'merchant.unpublish', targetId, reason: KYC_REJECTED });
-    await announceMerchant(context, tx, targetId);
+    await tellOfMerchant(context, tx, { ...(await readMerchant(tx, targetId)), published: true });
   }
 }

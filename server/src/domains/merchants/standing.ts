@@ -15,7 +15,7 @@ import type { Row, Tx } from '../../core/db/tables';
 import { transact } from '../../core/db/transact';
 import { Refusal } from '../../core/refusal';
 import type { Actor } from '../../core/sessions/sessions';
-import { announceMerchant, auditMerchant, saveMerchant } from './changes';
+import { auditMerchant, saveMerchant, tellOfMerchant } from './changes';
 import { lockMerchant, readMerchant } from './read';
 
 type MerchantRow = Row<'merchants'>;
@@ -30,6 +30,12 @@ function requirePublishable(merchant: MerchantDetail): void {
   if (unmet.length > 0) {
     throw new Refusal('publish_blocked', `Cannot publish: ${new Intl.ListFormat('en-GB').format(unmet)}`);
   }
+}
+
+/** Locks a merchant who is about to be asked for money. */
+export async function requireNotClosed(tx: Tx, id: string): Promise<void> {
+  if ((await lockMerchant(tx, id)).status === 'closed')
+    throw new Refusal('conflict', 'This merchant is closed. Reinstate it first.');
 }
 
 /**
@@ -79,7 +85,7 @@ export function setPublished(
     } else {
       await unpublish(context, tx, actor, current, { reason });
     }
-    return announceMerchant(context, tx, id);
+    return tellOfMerchant(context, tx, current);
   });
 }
 
@@ -115,6 +121,9 @@ export function changeStanding(
     }
     const changes = { status: { before: current.status, after: status } };
     await auditMerchant(context, tx, actor, { action: `merchant.${change}`, targetId: id, reason, changes });
-    return announceMerchant(context, tx, id);
+    if (status === 'closed' && current.subscribed) {
+      for (const hooks of context.hooks) await hooks.subscriberChanged?.(context, tx, actor, { ...current, status });
+    }
+    return tellOfMerchant(context, tx, current);
   });
 }

@@ -11,6 +11,8 @@ interface MerchantColumns
   statusBeforeHold: MerchantStatus | null;
   /** Unpublished here, so the platform may not publish it again. */
   keptUnpublished: Generated<boolean>;
+  /** Set while a subscription runs, whose plan is then the merchant's. */
+  subscribed: Generated<boolean>;
   kycSetByCase: Generated<boolean>;
   /** The date of the case that set the KYC status. The platform overrules it by rejecting the merchant later. */
   kycCaseAt: OptionalTime;

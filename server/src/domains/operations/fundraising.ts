@@ -83,8 +83,8 @@ export const fundraisingResource = defineResource({
     submittedAt: TimestampInput.nullish(),
   }),
   references: { merchantId: 'merchants' },
-  async write(tx, records) {
-    const written = await mergeKept(tx, FUNDRAISING, records, (record, current) => ({
+  async write(tx, records, context) {
+    const written = await mergeKept(context, tx, FUNDRAISING, records, (record, current) => ({
       ...record,
       submittedAt: firstKnownAt('submittedAt', record, current),
       status: current?.editedAt.status ? current.status : record.status,

@@ -67,9 +67,9 @@ export const productRoutes = serve(
 export const productResource = defineResource({
   name: 'products',
   record: IngestRecord.extend({ id: RecordId, ...ProductFields.shape, stock: StockCount }),
-  write: (tx, records) =>
+  write: (tx, records, context) =>
     keepingUnique(tx, { table: 'products', field: 'sku', problem: SKU_TAKEN }, records, () =>
-      mergeKept(tx, PRODUCTS, records, (record, current) => ({
+      mergeKept(context, tx, PRODUCTS, records, (record, current) => ({
         ...record,
         reorderLevel: record.reorderLevel ?? current?.reorderLevel ?? 0,
       })),

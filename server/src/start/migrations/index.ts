@@ -16,6 +16,10 @@ import places from './160-places';
 import writeOutcomes from './100-write-outcomes';
 import searchEntries from './150-search-entries';
 import rollupBlocks from './170-rollup-blocks';
+import commands from './130-commands';
+import pastedText from './131-pasted-text';
+import onePlan from './132-one-plan';
+import futureSightings from './133-future-sightings';
 
 /** Run in the order of their names, in SQL that PostgreSQL 15 has. A released one is never changed. */
 export const MIGRATIONS: Record<string, string | ((tx: Tx) => Promise<void>)> = {
@@ -36,4 +40,8 @@ export const MIGRATIONS: Record<string, string | ((tx: Tx) => Promise<void>)> = 
   '100-write-outcomes': writeOutcomes,
   '150-search-entries': searchEntries,
   '170-rollup-blocks': rollupBlocks,
+'130-commands': commands,
+'131-pasted-text': pastedText,
+'132-one-plan': onePlan,
+'133-future-sightings': futureSightings,
 };

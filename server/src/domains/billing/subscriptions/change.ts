@@ -1,4 +1,4 @@
-import type { Subscription, SubscriptionCancellation, SubscriptionEdit } from '@payments-admin/contract';
+import type { AdminUser, Subscription, SubscriptionCancellation, SubscriptionEdit } from '@payments-admin/contract';
 import type { Context } from '../../../core/context';
 import { requireVersion, saveEdit } from '../../../core/db/edits';
 import type { Row, Tx } from '../../../core/db/tables';
@@ -6,24 +6,22 @@ import { transact } from '../../../core/db/transact';
 import { tellPlatform } from '../../../core/platform/commands';
 import { notFound, Refusal } from '../../../core/refusal';
 import type { Actor } from '../../../core/sessions/sessions';
-import { announceMerchant, auditMerchant, saveMerchant } from '../../merchants/changes';
+import { auditMerchant, saveMerchant, tellOfMerchant } from '../../merchants/changes';
+import { requireActivePlan, type Subscriber } from '../../merchants/plan';
 import { lockMerchant } from '../../merchants/read';
-import { requireActiveAddOns, requireActivePlan, requireUsableCoupon } from './offers';
-import { selectSubscription } from './read';
+import { requireActiveAddOns, requireUsableCoupon } from './offers';
+import { readSubscription } from './read';
 
 type SubscriptionRow = Row<'subscriptions'>;
 
-const lockSubscription = (tx: Tx, merchantId: string): Promise<SubscriptionRow | undefined> =>
-  tx
+/** Its merchant must be locked first. */
+async function lockRunning(tx: Tx, merchantId: string): Promise<SubscriptionRow> {
+  const current = await tx
     .selectFrom('subscriptions')
     .selectAll()
     .where('merchantId', '=', merchantId)
     .forUpdate()
-    .executeTakeFirst();
-
-async function lockRunning(tx: Tx, merchantId: string): Promise<SubscriptionRow> {
-  const current = await lockSubscription(tx, merchantId);
-  if (!current) throw notFound('subscription');
+    .executeTakeFirstOrThrow(() => notFound('subscription'));
   if (current.status === 'cancelled') throw new Refusal('conflict', 'This subscription has been cancelled');
   return current;
 }
@@ -31,17 +29,18 @@ async function lockRunning(tx: Tx, merchantId: string): Promise<SubscriptionRow>
 async function saveSubscription(
   context: Context,
   tx: Tx,
-  actor: Actor,
+  actor: AdminUser,
   current: SubscriptionRow,
   { values, reason }: { values: Partial<SubscriptionRow>; reason?: string | null },
 ): Promise<Subscription> {
   const at = context.clock.now();
   const changes = await saveEdit(tx, { table: 'subscriptions', key: ['merchantId'], current, values, at });
-  const subscription = await selectSubscription(tx, current.merchantId).executeTakeFirstOrThrow();
+  const subscription = await readSubscription(tx, current.merchantId);
+  if (changes?.status) await tx.updateTable('merchants').set({ subscribed: false }).where('id', '=', current.merchantId).execute();
   if (changes) {
     const action = changes.status ? 'subscription.cancel' : 'subscription.update';
     await auditMerchant(context, tx, actor, { action, targetId: current.merchantId, changes, reason });
-    await tellPlatform(context, tx, 'subscription.updated', subscription);
+    await tellPlatform(context, tx, 'subscription.updated', subscription, { changes });
   }
   return subscription;
 }
@@ -68,7 +67,7 @@ export const changeSubscription = (
     requireVersion(current, version);
 
     if (isNewPlan && (await saveMerchant(context, tx, merchant, { planId }))) {
-      await announceMerchant(context, tx, merchantId);
+      await tellOfMerchant(context, tx, merchant);
     }
     return saveSubscription(context, tx, actor, current, { values: { planId, addOnIds, couponId } });
   });
@@ -80,20 +79,14 @@ export const cancelSubscription = (
   { reason, version }: SubscriptionCancellation,
 ): Promise<Subscription> =>
   transact(context.db, async (tx) => {
+    await lockMerchant(tx, merchantId);
     const current = await lockRunning(tx, merchantId);
     requireVersion(current, version);
     return saveSubscription(context, tx, actor, current, { values: { status: 'cancelled' }, reason });
   });
 
-/** Moves a running subscription to the plan just set on its merchant, so that the two agree. */
-export async function followMerchantPlan(
-  context: Context,
-  tx: Tx,
-  actor: Actor,
-  merchantId: string,
-  planId: string,
-): Promise<void> {
-  const current = await lockSubscription(tx, merchantId);
-  if (!current || current.status === 'cancelled') return;
-  await saveSubscription(context, tx, actor, current, { values: { planId } });
+/** Moves a running subscription to its merchant's new plan, or ends it if the merchant is closed or has none. */
+export async function followMerchant(context: Context, tx: Tx, admin: AdminUser, { id, status, planId }: Subscriber): Promise<void> {
+  const values = planId && status !== 'closed' ? { planId } : { status: 'cancelled' as const };
+  await saveSubscription(context, tx, admin, await lockRunning(tx, id), { values });
 }

@@ -6,10 +6,11 @@ import { transact } from '../../../core/db/transact';
 import { NO_MAIL_SERVER } from '../../../core/mail/mailer';
 import { type Letter, queueMail } from '../../../core/mail/outbox';
 import { auditMerchant } from '../../merchants/changes';
+import { requireActivePlan } from '../../merchants/plan';
 import { readMerchant } from '../../merchants/read';
+import { requireNotClosed } from '../../merchants/standing';
 import { Refusal } from '../../../core/refusal';
-import { requireActivePlan } from './offers';
-import { selectSubscription } from './read';
+import { findSubscription } from './read';
 
 type Terms = Pick<Subscription, 'planName' | 'chargeMinor' | 'interval'>;
 
@@ -51,7 +52,8 @@ export const sendSubscriptionEmail = (
 ): Promise<MerchantMail> =>
   transact(context.db, async (tx) => {
     const { currency } = context.settings;
-    const held = await selectSubscription(tx, merchantId).executeTakeFirst();
+    await requireNotClosed(tx, merchantId);
+    const held = await findSubscription(tx, merchantId);
     const letter =
       held?.planId === planId && held.status !== 'cancelled'
         ? reminder(held, currency)

@@ -1,14 +1,8 @@
 // What may be newly put on a subscription. The locks keep it from being deleted meanwhile.
 import { couponProblem } from '@payments-admin/contract';
 import { isAnyOf } from '../../../core/db/expressions';
-import type { Row, Tx } from '../../../core/db/tables';
+import type { Tx } from '../../../core/db/tables';
 import { invalidField } from '../../../core/refusal';
-
-export async function requireActivePlan(tx: Tx, id: string): Promise<Row<'plans'>> {
-  const plan = await tx.selectFrom('plans').selectAll().where('id', '=', id).forKeyShare().executeTakeFirst();
-  if (!plan?.active) throw invalidField('planId', plan ? 'This plan is no longer offered' : 'No such plan');
-  return plan;
-}
 
 export async function requireActiveAddOns(tx: Tx, ids: string[]): Promise<void> {
   const addOns = await tx.selectFrom('addOns').selectAll().where(isAnyOf('id', ids)).forKeyShare().execute();

@@ -1,10 +1,11 @@
-import type { Subscription } from '@payments-admin/contract';
+import { chargeFor, type Subscription } from '@payments-admin/contract';
 import { sql } from 'kysely';
-import { chargeMinor } from '../charges';
 import type { Db } from '../../../core/db/tables';
+import { notFound } from '../../../core/refusal';
+import { pricing } from '../charges';
 
-export const selectSubscription = (db: Db, merchantId: string) =>
-  db
+export async function findSubscription(db: Db, merchantId: string): Promise<Subscription | null> {
+  const found = await db
     .selectFrom('subscriptions')
     .innerJoin('plans', 'plans.id', 'subscriptions.planId')
     .leftJoin('coupons', 'coupons.id', 'subscriptions.couponId')
@@ -21,8 +22,18 @@ export const selectSubscription = (db: Db, merchantId: string) =>
       ),
       'couponId',
       'coupons.code as couponCode',
-      chargeMinor.as('chargeMinor'),
+      pricing,
       'subscriptions.version',
     ])
     .where('merchantId', '=', merchantId)
-    .$castTo<Subscription>();
+    .executeTakeFirst();
+  if (!found) return null;
+  const { pricing: prices, ...subscription } = found;
+  return { ...subscription, chargeMinor: chargeFor(prices) };
+}
+
+export async function readSubscription(db: Db, merchantId: string): Promise<Subscription> {
+  const subscription = await findSubscription(db, merchantId);
+  if (!subscription) throw notFound('subscription');
+  return subscription;
+}

@@ -4,12 +4,12 @@ import { MERCHANT } from '../../merchants/routes';
 import { cancelSubscription, changeSubscription } from './change';
 import { sendSubscriptionEmail } from './email';
 import { listFailedMemberships } from './failed-memberships';
-import { selectSubscription } from './read';
+import { findSubscription } from './read';
 
 export const subscriptionRoutes = serve(
   { ...subscriptionEndpoints, ...membershipEndpoints },
   {
-    read: async ({ db, params }) => (await selectSubscription(db, params.id).executeTakeFirst()) ?? null,
+    read: ({ db, params }) => findSubscription(db, params.id),
     change: ({ context, actor, params, body }) => changeSubscription(context, actor, params.id, body),
     cancel: ({ context, actor, params, body }) => cancelSubscription(context, actor, params.id, body),
     sendEmail: ({ context, actor, params, body }) =>

@@ -76,8 +76,8 @@ export const fraudFlagResource = defineResource({
     createdAt: TimestampInput.nullish(),
   }),
   references: { partnerId: 'partners' },
-  async write(tx, records) {
-    const written = await mergeKept(tx, FRAUD_FLAGS, records, (record, current) => ({
+  async write(tx, records, context) {
+    const written = await mergeKept(context, tx, FRAUD_FLAGS, records, (record, current) => ({
       ...record,
       createdAt: firstKnownAt('createdAt', record, current),
       resolved: record.resolved || Boolean(current?.resolved),

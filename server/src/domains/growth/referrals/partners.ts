@@ -63,8 +63,8 @@ export const partnerResource = defineResource({
   name: 'partners',
   record: IngestRecord.extend({ id: RecordId, ...PartnerFields.shape, earnedMinor: PriceMinor }),
   references: { tierId: 'tiers' },
-  async write(tx, records) {
-    const written = await mergeKept(tx, PARTNERS, records, (record, current) => {
+  async write(tx, records, context) {
+    const written = await mergeKept(context, tx, PARTNERS, records, (record, current) => {
       const { email = current?.email ?? null, tierId = current?.tierId ?? null } = record;
       return { ...record, email, tierId };
     });

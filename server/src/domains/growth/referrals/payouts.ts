@@ -102,8 +102,10 @@ export const payoutResource = defineResource({
     createdAt: TimestampInput.nullish(),
   }),
   references: { partnerId: 'partners' },
-  async write(tx, records) {
-    const written = await mergeKept(tx, PAYOUTS, records, (record, current) => ({
+  async write(tx, records, context) {
+    // The platform knows best whether money has moved.
+    const kind = { ...PAYOUTS, isBadNews: (field: string, value: unknown) => field === 'status' && value !== 'pending' };
+    const written = await mergeKept(context, tx, kind, records, (record, current) => ({
       ...record,
       createdAt: firstKnownAt('createdAt', record, current),
       status: record.status === 'pending' && current ? current.status : record.status,

@@ -71,7 +71,7 @@ const resourceOf = (
   defineResource({
     name,
     record: IngestRecord.extend({ id: RecordId, ...fields.shape }),
-    write: async (tx, records) => (await mergeKept(tx, part, records)).length,
+    write: async (tx, records, context) => (await mergeKept(context, tx, part, records)).length,
   });
 
 export const tierResource = resourceOf('tiers', TIERS, TierFields);

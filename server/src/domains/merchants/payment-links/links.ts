@@ -4,11 +4,13 @@ import { createOnce } from '../../../core/db/create-once';
 import type { Db } from '../../../core/db/tables';
 import { transact } from '../../../core/db/transact';
 import { newId } from '../../../core/ids';
-import type { Job } from '../../../core/jobs/queue';
 import { type Letter, queueMail } from '../../../core/mail/outbox';
+import { tellPlatform } from '../../../core/platform/commands';
+import { attemptCommand } from '../../../core/platform/delivery';
 import type { Actor } from '../../../core/sessions/sessions';
 import { auditMerchant } from '../changes';
 import { readMerchant } from '../read';
+import { requireNotClosed } from '../standing';
 
 // Leaves the first attempt to the request, which waits five seconds for the platform.
 const CHASE_AFTER_SECONDS = 6;
@@ -25,7 +27,7 @@ function letterFor({ amountMinor, currency, description }: PaymentLink, url: str
 }
 
 /** Asks the platform for the link's address, then mails it: once, however many are asking. */
-async function completeLink(context: Context, id: string): Promise<void> {
+export async function completeLink(context: Context, id: string): Promise<void> {
   const link = await selectLink(context.db, id).executeTakeFirstOrThrow();
   if (link.url) return;
   const url = await context.platform.createPaymentLink(link);
@@ -37,14 +39,6 @@ async function completeLink(context: Context, id: string): Promise<void> {
     await tx.updateTable('paymentLinks').set({ url, mailId: mail?.id }).where('id', '=', id).execute();
   });
 }
-
-export const chasePaymentLink: Job<{ linkId: string }> = {
-  name: 'chase-payment-link',
-  async run(context, { linkId }) {
-    await completeLink(context, linkId);
-    return 'done';
-  },
-};
 
 export function recordPaymentLink(
   context: Context,
@@ -59,12 +53,13 @@ export function recordPaymentLink(
     if (
       await createOnce(tx, { table: 'paymentLinks', noun: 'link' }, { id, merchantId, ...details }, stamps)
     ) {
+      await requireNotClosed(tx, merchantId);
       await auditMerchant(context, tx, actor, {
         action: 'payment_link.create',
         targetId: merchantId,
         details,
       });
-      await context.jobs.enqueue(tx, chasePaymentLink, { linkId: id }, CHASE_AFTER_SECONDS);
+      await tellPlatform(context, tx, 'payment_link.create', { id, merchantId, ...details }, { id, delaySeconds: CHASE_AFTER_SECONDS });
     }
     return selectLink(tx, id).executeTakeFirstOrThrow();
   });
@@ -72,8 +67,6 @@ export function recordPaymentLink(
 
 /** If the platform does not answer at once, the link has no `url` yet and a job keeps asking. */
 export async function tryToCompleteLink(context: Context, { id }: PaymentLink): Promise<PaymentLink> {
-  await completeLink(context, id).catch((err: unknown) =>
-    context.log.warn({ err, linkId: id }, 'payment link is still unanswered'),
-  );
+  await attemptCommand(context, { id, isExtra: true });
   return selectLink(context.db, id).executeTakeFirstOrThrow();
 }

@@ -39,7 +39,7 @@ export const switchFeature = (
     if (changes?.enabled) {
       const note = { action: 'feature.update', targetId: id, changes: { [key]: changes.enabled } };
       await auditMerchant(context, tx, actor, note);
-      await tellPlatform(context, tx, 'feature.updated', flag);
+      await tellPlatform(context, tx, 'feature.updated', flag, { changes });
     }
     return flag;
   });

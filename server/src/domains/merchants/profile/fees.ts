@@ -53,7 +53,7 @@ export const setFees = (context: Context, actor: Actor, id: string, edit: FeeEdi
     const fees = await selectFees(tx, id).executeTakeFirstOrThrow();
     if (changes) {
       await auditMerchant(context, tx, actor, { action: 'fees.update', targetId: id, changes });
-      await tellPlatform(context, tx, 'fees.updated', fees);
+      await tellPlatform(context, tx, 'fees.updated', fees, { changes });
     }
     return fees;
   });

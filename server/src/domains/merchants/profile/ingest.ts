@@ -1,26 +1,40 @@
 import { PercentBps, PriceMinor, RecordId, requiredCode, requiredText } from '@payments-admin/contract';
 import { z } from 'zod';
 import { defineResource, IngestRecord } from '../../../core/ingest/resource';
-import { mergeNewer, upsertNewer } from '../../../core/ingest/upsert';
+import { mergeShared, type SharedKind } from '../../../core/ingest/shared-records';
+import { upsertNewer } from '../../../core/ingest/upsert';
+import { selectFeatures } from './features';
+import { selectFees } from './fees';
 
 const MerchantsRecord = IngestRecord.extend({ merchantId: RecordId });
 const references = { merchantId: 'merchants' } as const;
+
+const FEES: SharedKind<'feeSchedules'> = {
+  table: 'feeSchedules',
+  thing: 'fees',
+  watched: ['percentBps', 'fixedMinor'],
+  read: (tx, { merchantId }) => selectFees(tx, merchantId).executeTakeFirstOrThrow(),
+};
 
 export const feeResource = defineResource({
   name: 'fee-schedules',
   record: MerchantsRecord.extend({ percentBps: PercentBps, fixedMinor: PriceMinor }),
   references,
-  write: async (tx, records) =>
-    (await mergeNewer(tx, { table: 'feeSchedules', key: ['merchantId'] }, records, (fees) => fees)).length,
+  write: async (tx, records, context) => (await mergeShared(context, tx, FEES, records)).length,
 });
+
+const FEATURES: SharedKind<'featureFlags'> = {
+  table: 'featureFlags',
+  thing: 'feature',
+  labelOf: ({ key }) => key,
+  read: (tx, { merchantId, key }) => selectFeatures(tx, merchantId).where('key', '=', key).executeTakeFirstOrThrow(),
+};
 
 export const featureResource = defineResource({
   name: 'feature-flags',
   record: MerchantsRecord.extend({ key: RecordId, enabled: z.boolean() }),
   references,
-  write: async (tx, records) =>
-    (await mergeNewer(tx, { table: 'featureFlags', key: ['merchantId', 'key'] }, records, (flag) => flag))
-      .length,
+  write: async (tx, records, context) => (await mergeShared(context, tx, FEATURES, records)).length,
 });
 
 const withoutSeparators = (number: string): string => number.toUpperCase().replace(/[\s./-]/g, '');

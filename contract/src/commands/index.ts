@@ -1,0 +1,3 @@
+export * from './catalogue';
+export * from './deliveries';
+export * from './endpoints';
