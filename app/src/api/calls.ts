@@ -1,12 +1,26 @@
 import type { Endpoint, ParamsOf, ReplyOf } from '@payments-admin/contract';
-import type { AxiosRequestConfig } from 'axios';
+import type { AxiosRequestConfig, AxiosResponseHeaders } from 'axios';
 import mapValues from 'lodash/mapValues';
 import type { z } from 'zod';
 import { request } from './client';
 
 const RETRIES = 2;
-// A scan or an export of many megabytes may come over a phone's connection.
-const FILE_TIMEOUT_MS = 120_000;
+
+export interface ServerFile {
+  name: string;
+  content: ArrayBuffer;
+}
+
+const AS_FILE: AxiosRequestConfig = {
+  responseType: 'arraybuffer',
+  // A scan or an export of many megabytes may come over a phone's connection.
+  timeout: 120_000,
+  transformResponse(content: ArrayBuffer, headers: AxiosResponseHeaders, status = 200): unknown {
+    // A request for bytes gets its refusal as bytes too.
+    if (status >= 400 && String(headers.get('content-type')).includes('json')) return JSON.parse(new TextDecoder().decode(content));
+    return { name: /filename="(.+?)"/.exec(String(headers.get('content-disposition')))?.[1] ?? '', content };
+  },
+};
 
 /** A filter may be given parsed, or as the text that a link holds. */
 type FiltersOf<Called> = Called extends { query: infer Query extends z.ZodType }
@@ -32,7 +46,7 @@ export interface Call<Input, Reply> {
 }
 
 export type Calls<Group extends Record<string, Endpoint>> = {
-  [Name in keyof Group]: Call<InputOf<Group[Name]>, ReplyOf<Group[Name], ArrayBuffer>>;
+  [Name in keyof Group]: Call<InputOf<Group[Name]>, ReplyOf<Group[Name], ServerFile>>;
 };
 
 function send(
@@ -53,7 +67,7 @@ function send(
     [endpoint.query || endpoint.method === 'GET' ? 'params' : 'data']: fields,
     headers: { 'Idempotency-Key': key },
     'axios-retry': { retries: retries ?? (mayRetry ? RETRIES : 0) },
-    ...(endpoint.reply === 'file' && { responseType: 'arraybuffer', timeout: FILE_TIMEOUT_MS }),
+    ...(endpoint.reply === 'file' && AS_FILE),
     ...options,
   });
 }

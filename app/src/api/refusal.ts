@@ -28,7 +28,6 @@ const wordsOf = ({ code, message, requestId }: RefusalBody): string =>
 export function toRefusal({ response }: AxiosError): Refusal {
   const { data: body } = RefusalBody.safeParse(response?.data);
   if (body) return new Refusal(body.code, wordsOf(body), body.fields);
-  // A request for bytes gets its refusal as bytes too.
   if (response?.status === 401) return new Refusal('session_expired', t('signIn.expired'));
   if (response && response.status < 500) return new Refusal('bad_request', t('kit.unexpected'));
   // Silence, or a proxy's page about the server behind it.

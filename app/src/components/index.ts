@@ -13,6 +13,7 @@ export * from './Concealed';
 export * from './CountBadge';
 export * from './CrashBoundary';
 export * from './EmptyState';
+export * from './ExportButton';
 export * from './Fact';
 export * from './Figure';
 export * from './Hero';

@@ -26,7 +26,7 @@ export const useDocument = ({ id, version }: CaseDetail, documentId: string) =>
   useQuery({
     queryKey: [...keyOf(casesApi.readDocument, { id, documentId }), version],
     queryFn: async ({ signal }) =>
-      fromByteArray(new Uint8Array(await casesApi.readDocument({ id, documentId }, { signal }))),
+      fromByteArray(new Uint8Array((await casesApi.readDocument({ id, documentId }, { signal })).content)),
     staleTime: Infinity,
     gcTime: 0,
   });

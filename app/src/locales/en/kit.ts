@@ -59,7 +59,9 @@ export const kit = {
   discard: { question: 'Discard what you typed?', keep: 'Keep editing', confirm: 'Discard' },
   code: { label: '6-digit code', checking: 'Checking…', demoHint: 'In the demo the code is {{code}}.' },
   stepUp: { title: 'Confirm it’s you', hint: 'Enter the 6-digit code from your authenticator app.' },
-  period: { label: 'Period', today: 'Today', '7d': '7 days', '30d': '30 days', '12m': '12 months' },
+  period: { label: 'Period', today: 'Today', '7d': '7 days', '30d': '30 days', '12m': '12 months',
+    yesterday: 'Yesterday', last_month: 'Last month', last_quarter: 'Last quarter', this_year: 'This year' },
+  csv: { share: 'Share as CSV', failed: 'Couldn’t share the file. Try again.' },
   currency: 'Currency',
   change: { up: 'Up {{amount}}', down: 'Down {{amount}}', flat: 'No change', points: '{{amount}} pts' },
   history: {
