@@ -5,6 +5,7 @@ import { ReportPeriod } from '../core/periods';
 import { Dispute } from './disputes';
 import { Refund } from './refunds';
 import { anyText, RecordId, Timestamp, TimestampInput } from '../core/values';
+import { SentPlace } from '../places/places';
 
 export const TransactionSource = z.enum(['booking', 'pos', 'collect', 'online', 'hardware']);
 export type TransactionSource = z.infer<typeof TransactionSource>;
@@ -54,6 +55,7 @@ export const TimelineEvent = z.object({
 export type TimelineEvent = z.infer<typeof TimelineEvent>;
 
 export const TransactionDetail = Transaction.extend({
+  ...SentPlace.shape,
   refundableMinor: z.int(),
   refunds: z.array(Refund),
   disputes: z.array(Dispute),

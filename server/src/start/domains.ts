@@ -15,6 +15,7 @@ import { merchants } from '../domains/merchants/domain';
 import { notifications } from '../domains/notifications/domain';
 import { operations } from '../domains/operations/domain';
 import { payments } from '../domains/payments/domain';
+import { places } from '../domains/places/domain';
 import { reporting } from '../domains/reporting/domain';
 import { serveWebApp } from './web-app';
 
@@ -40,5 +41,6 @@ export const DOMAINS: Domain[] = [
   notifications,
   operations,
   payments,
+  places,
   reporting,
 ];

@@ -13,6 +13,7 @@ const WHO_GETS_IN = [
   [/ \/(auth\/|audit$|actions$)/, ANY_ADMIN],
   [/ \/commands/, ANY_ADMIN],
   [/ \/notifications/, ANY_ADMIN],
+  [/^GET \/places$/, ANY_ADMIN],
   [/conversations/, ['support']],
   [/^GET \/(metrics|earnings(.csv)?|analytics\/.*)$/, ['dashboard']],
   [/ \/merchants(\/|$)/, ['merchants']],

@@ -22,8 +22,7 @@ import {
   refuseProblems,
 } from '../../core/ingest/resource';
 import { latestByKey, upsert } from '../../core/ingest/upsert';
-import { readCountry } from '../places/countries';
-import { readRegion } from '../places/regions';
+import { placeOfSale } from '../places/place';
 import { lockPayments } from './ledger';
 import { isNewerOrSettles } from './settling';
 
@@ -58,12 +57,7 @@ async function toRows(tx: Tx, records: TransactionRecord[]) {
     .execute();
   const homes = new Map(merchants.map((merchant) => [merchant.id, merchant]));
 
-  return records.map(({ status, events: _, ...record }) => {
-    const country = readCountry(record.country ?? '') ?? null;
-    const home = homes.get(record.merchantId);
-    const region = readRegion(country, record.region) ?? (home?.country === country ? home.region : null);
-    return { ...record, outcome: status, country, region };
-  });
+  return records.map(({ status, events: _, ...record }) => ({ ...record, outcome: status, ...placeOfSale(record, homes.get(record.merchantId)) }));
 }
 
 /** Events only accumulate, from late records too, so the platform may send all each time or only the new ones. */
