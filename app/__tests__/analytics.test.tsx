@@ -7,8 +7,11 @@ const mockFiles = new Map();
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
 jest.mock('expo-file-system', () => ({
   Paths: { cache: 'file:///cache' },
+  Directory: function Directory(parent, name) {
+    return { uri: `${parent}/${name}`, exists: mockFiles.size > 0, delete: () => mockFiles.clear() };
+  },
   File: function File(folder, name) {
-    const uri = `${folder}/${name}`;
+    const uri = `${folder.uri}/${name}`;
     return { uri, create() {}, write: (text) => mockFiles.set(uri, text) };
   },
 }));

@@ -5,9 +5,9 @@ import type { Call, CallOptions, ServerFile } from '@/api/calls';
 import { isRefusal } from '@/api/refusal';
 import { useOnline } from '@/hooks/useOnline';
 import { shareCsv } from '@/services/share-file';
+import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { MenuSheet } from './sheets/MenuSheet';
-import { Spinner } from './Spinner';
 import { showToast } from './Toast';
 
 export interface CsvOffer {
@@ -43,7 +43,7 @@ export function ShareCsvButton({ offers }: { offers: CsvOffer[] }) {
   if (state === 'busy') {
     return (
       <View className="h-12 w-12 items-center justify-center">
-        <Spinner />
+        <Icon name="hourglass-outline" />
       </View>
     );
   }

@@ -10,6 +10,7 @@ import { serverAddress } from '@/stores/settings';
 import { wipeShelf } from './admin-storage';
 import { queryClient } from './query-cache';
 import { secureStorage } from './secure-storage';
+import { forgetSharedFiles } from './share-file';
 
 const STORAGE_KEY = 'session';
 const EXPIRY_CHECK_MS = 1000;
@@ -47,6 +48,7 @@ export async function endSession(ending: SessionEnding): Promise<void> {
     secureStorage.removeItem(STORAGE_KEY),
     wipeShelf('cache'),
     ending === 'signed_out' && wipeShelf('unsent'),
+    forgetSharedFiles(),
   ]);
 }
 
