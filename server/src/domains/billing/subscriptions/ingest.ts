@@ -10,7 +10,6 @@ import type { Row, Tx } from '../../../core/db/tables';
 import { defineResource, IngestRecord, orDefault } from '../../../core/ingest/resource';
 import { mergeShared, type SharedKind } from '../../../core/ingest/shared-records';
 import { targetOf } from '../../../core/platform/commands';
-import { reindexMerchants } from '../../merchants/search/reindex';
 import { type FailedMembership, notifyOfFailedMemberships } from '../../notifications/merchant-events';
 import { readSubscription } from './read';
 
@@ -58,7 +57,6 @@ async function updateHolders(
     from ${recordSet('merchants', updates.map(({ after }) => after))} as held where merchants.id = held.id`.execute(tx);
 
   const moved = updates.filter(({ before, after }) => before.planId !== after.planId);
-  await reindexMerchants(tx, moved.map(({ after }) => after.id));
   // History has told of the others already, as a change to their subscription.
   const notes = moved
     .filter(({ before }) => before.planId && !before.subscribed)
