@@ -39,10 +39,10 @@ export async function startSession(answer: MfaRequest): Promise<void> {
   await keep(session);
 }
 
-export async function endSession(ending: SessionEnding): Promise<void> {
+export async function endSession(ending: SessionEnding, ended = useSession.getState().session): Promise<void> {
   // Not awaited: leaving must work offline too.
   if (ending !== 'expired') sessionApi.logOut({}).catch(noop);
-  useSession.setState({ session: null, ending });
+  useSession.setState({ session: null, ending, ...(ended && { lastAdminId: ended.user.id }) });
   queryClient.clear();
   await Promise.all([
     secureStorage.removeItem(STORAGE_KEY),
@@ -57,7 +57,7 @@ export async function restoreSession(): Promise<void> {
   // A closed browser tab takes its session along and leaves its cache behind.
   if (!stored) return wipeShelf('cache');
   const session: DeviceSession = JSON.parse(stored);
-  if (hasExpired(session)) await endSession('expired');
+  if (hasExpired(session)) await endSession('expired', session);
   else useSession.setState({ session });
 }
 

@@ -19,6 +19,8 @@ interface SessionState {
   session: DeviceSession | null;
   /** How the last session ended, for the sign-in screen to explain. */
   ending: SessionEnding | null;
+  /** Whose session that was. */
+  lastAdminId?: string;
 }
 
 /** Changed only by `services/session`. */

@@ -68,6 +68,20 @@ export const CaseDetail = ComplianceCase.extend({
 });
 export type CaseDetail = z.infer<typeof CaseDetail>;
 
+/** A case's evidence, then the documents that came after its decision. */
+export const filesOf = ({ documents, later }: Pick<CaseDetail, 'documents' | 'later'>): CaseDocument[] => [
+  ...documents,
+  ...later.flatMap((arrival) => (arrival.type === 'document' ? arrival.document : [])),
+];
+
+/** Without a `sha256`, the evidence comes before a later replacement. */
+export const findDocument = (
+  record: Pick<CaseDetail, 'documents' | 'later'>,
+  id: string,
+  sha256?: string,
+): CaseDocument | undefined =>
+  filesOf(record).find((file) => file.id === id && file.sha256 === (sha256 ?? file.sha256));
+
 export const CaseQuery = PageQuery.extend({
   kind: anyOf(CaseKind),
   /** Open, unless `news` is given. */

@@ -10,6 +10,9 @@ import { isRefusal } from '@/api/refusal';
 import { ActionBar, Button, FormSheet, Text, TextField, useSchemaForm } from '@/components';
 import { useDecideCase } from '@/hooks/useCompliance';
 import { dotted } from '@/lib/text';
+import { ChangesBanner } from './review/ChangesBanner';
+import { ChangesSheet } from './review/ChangesSheet';
+import { useReview } from './review/useReview';
 
 type Decision = DecisionRequest['decision'];
 
@@ -30,12 +33,12 @@ interface DecisionSheetProps {
 function DecisionSheet({ record, decision, draft, onOvertaken, onClose }: DecisionSheetProps) {
   const { t } = useTranslation();
   const decide = useDecideCase(record.id);
-  // The form holds the version that was on screen when it opened, whatever is reread behind it.
-  const form = useSchemaForm(DecisionRequest, { decision, reason: draft, version: record.version });
+  const { changes, version } = useReview(record);
+  const form = useSchemaForm(DecisionRequest, { decision, reason: draft });
   const isRejection = decision === 'reject';
 
   const submit = (request: DecisionRequest) =>
-    decide.mutateAsync(request).catch((error: unknown) => {
+    decide.mutateAsync({ ...request, version }).catch((error: unknown) => {
       if (isRefusal(error, 'conflict')) {
         onOvertaken(request.reason ?? '');
         // The reason is kept for the next opening, so leaving need not ask about it.
@@ -56,6 +59,7 @@ function DecisionSheet({ record, decision, draft, onOvertaken, onClose }: Decisi
       onSubmit={submit}
       onClose={onClose}
     >
+      <ChangesBanner changes={changes} />
       <Text color="neutral">{t(effectOf(decision, record.kind))}</Text>
       <TextField
         multiline
@@ -73,8 +77,11 @@ function DecisionSheet({ record, decision, draft, onOvertaken, onClose }: Decisi
 
 export function CaseDecision({ record }: { record: CaseDetail }) {
   const { t } = useTranslation();
-  const [decision, setDecision] = useState<Decision>();
+  const { hasChanged } = useReview(record);
+  const [sheet, setSheet] = useState<Decision | 'changes'>();
   const [drafts, setDrafts] = useState({ approve: '', reject: '' });
+  const begin = (decision: Decision): void => setSheet(hasChanged ? 'changes' : decision);
+  const close = (): void => setSheet(undefined);
   // Approving an alert could be read as agreeing with it.
   const noteOf = (choice: Decision) => (record.kind === 'aml' ? t(`compliance.${choice}.aml`) : undefined);
 
@@ -87,25 +94,26 @@ export function CaseDecision({ record }: { record: CaseDetail }) {
             variant="dangerTonal"
             label={t('compliance.reject.action')}
             note={noteOf('reject')}
-            onPress={() => setDecision('reject')}
+            onPress={() => begin('reject')}
             className="flex-1"
           />
           <Button
             writes
             label={t('compliance.approve.action')}
             note={noteOf('approve')}
-            onPress={() => setDecision('approve')}
+            onPress={() => begin('approve')}
             className="flex-1"
           />
         </ActionBar>
       )}
-      {decision && (
+      {sheet === 'changes' && <ChangesSheet record={record} onClose={close} />}
+      {(sheet === 'approve' || sheet === 'reject') && (
         <DecisionSheet
           record={record}
-          decision={decision}
-          draft={drafts[decision]}
-          onOvertaken={(reason) => setDrafts({ ...drafts, [decision]: reason })}
-          onClose={() => setDecision(undefined)}
+          decision={sheet}
+          draft={drafts[sheet]}
+          onOvertaken={(reason) => setDrafts({ ...drafts, [sheet]: reason })}
+          onClose={close}
         />
       )}
     </>

@@ -3,6 +3,7 @@ import { QueryView, Screen, ScrollBody, shownData } from '@/components';
 import { useCase } from '@/hooks/useCompliance';
 import { CaseDecision } from './CaseDecision';
 import { CaseRecord } from './CaseRecord';
+import { NewsActions } from './LaterArrivals';
 
 export function CasePane({ id }: { id: string }) {
   const { t } = useTranslation();
@@ -15,6 +16,7 @@ export function CasePane({ id }: { id: string }) {
         <QueryView query={query}>{(loaded) => <CaseRecord record={loaded} />}</QueryView>
       </ScrollBody>
       {record && <CaseDecision record={record} />}
+      {record && <NewsActions record={record} />}
     </Screen>
   );
 }

@@ -9,20 +9,27 @@ import {
   Icon,
   KycPill,
   Labelled,
-  MenuRow,
   MerchantStatusPill,
   RowGroup,
+  StatusPill,
   Text,
 } from '@/components';
 import { formatDate, formatDateTime } from '@/lib/dates';
 import { dotted } from '@/lib/text';
 import { useLinks } from '@/navigation/useLinks';
+import { CaseHistory } from './CaseHistory';
 import { CaseRow, CaseStatusPill, TierPill } from './CaseRow';
-import { describeDocument } from './documents/describe';
+import { DocumentRow } from './documents/DocumentRow';
+import { LaterArrivals } from './LaterArrivals';
+import type { CaseChanges, CaseFact } from './review/changes';
+import { ChangesBanner } from './review/ChangesBanner';
+import { useReview } from './review/useReview';
 
 interface CaseProps {
   record: CaseDetail;
 }
+
+type MarkedProps = CaseProps & { changes: CaseChanges };
 
 const Nothing = ({ children }: { children: string }) => (
   <Card>
@@ -64,69 +71,84 @@ function Verdict({ record: { status, decidedByName, decidedAt, decisionReason } 
   );
 }
 
-function MerchantSummary({ record: { merchant } }: CaseProps) {
+function MerchantSummary({ record: { merchant }, changes }: MarkedProps) {
   const { t } = useTranslation();
   const { linkTo } = useLinks();
+  const marked = (fact: CaseFact, label: string): string =>
+    changes.facts.includes(fact) ? t('compliance.review.marked', { label }) : label;
   return (
     <RowGroup>
       <Fact
-        label={t('merchants.fields.legalName')}
+        label={marked('legalName', t('merchants.fields.legalName'))}
         value={merchant.legalName}
         onPress={linkTo(`/merchants/${merchant.id}`)}
       />
-      <Fact label={t('kit.country')} value={countryName(merchant.country)} />
-      <Fact label={t('compliance.standing')} value={<MerchantStatusPill status={merchant.status} />} />
-      <Fact label={t('merchants.fields.kyc')} value={<KycPill status={merchant.kycStatus} />} />
+      <Fact label={marked('country', t('kit.country'))} value={countryName(merchant.country)} />
+      <Fact label={marked('status', t('compliance.standing'))} value={<MerchantStatusPill status={merchant.status} />} />
+      <Fact label={marked('kycStatus', t('merchants.fields.kyc'))} value={<KycPill status={merchant.kycStatus} />} />
       <Fact label={t('compliance.joined')} value={formatDate(merchant.createdAt)} />
-      <Fact copyable label={t('merchants.fields.id')} value={merchant.id} />
+      <Fact copyable label={marked('merchantId', t('merchants.fields.id'))} value={merchant.id} />
     </RowGroup>
   );
 }
 
-export function CaseRecord({ record }: CaseProps) {
+function Reasons({ record: { reasons }, changes }: MarkedProps) {
   const { t } = useTranslation();
-  const { open } = useLinks();
-  const { id, reasons, documents, otherCases } = record;
-
+  if (reasons.length === 0) return null;
   return (
-    <>
-      <CaseHero record={record} />
-      {record.status !== 'open' && <Verdict record={record} />}
-      {reasons.length > 0 && (
         <Labelled label={t('compliance.reasons')}>
           <Card role="list" className="gap-3">
             {reasons.map((reason, index) => (
-              <View key={index} role="listitem" className="flex-row gap-2.5">
+              <View key={index} role="listitem" className="flex-row items-start gap-2.5">
                 <View className="pt-0.5">
                   <Icon name="flag-outline" size={16} color="warning" />
                 </View>
                 <Text variant="label" weight="medium" className="flex-1">
                   {reason}
                 </Text>
+{changes.reasons.includes(reason) && <StatusPill tone="warning" label={t('compliance.review.mark.added')} />}
               </View>
             ))}
           </Card>
         </Labelled>
+);
+}
+
+function Documents({ record: { id, status, documents }, changes }: MarkedProps) {
+  const { t } = useTranslation();
+  return (
+    <Labelled label={t(status === 'open' ? 'compliance.documents.title' : 'compliance.documents.decidedOn')}>
+      {documents.length === 0 ? (
+        <Nothing>{t('compliance.documents.none')}</Nothing>
+      ) : (
+        <RowGroup>
+          {documents.map((document) => {
+            const change = changes.documents.find((changed) => changed.id === document.id)?.change;
+            const mark = change && t(`compliance.review.mark.${change}`);
+            return <DocumentRow key={document.id} caseId={id} document={document} mark={mark} />;
+          })}
+        </RowGroup>
       )}
-      <Labelled label={t('compliance.documents.title')}>
-        {documents.length === 0 ? (
-          <Nothing>{t('compliance.documents.none')}</Nothing>
-        ) : (
-          <RowGroup>
-            {documents.map((document) => (
-              <MenuRow
-                key={document.id}
-                icon={document.contentType === 'application/pdf' ? 'document-text-outline' : 'image-outline'}
-                title={document.name}
-                hint={describeDocument(document)}
-                onPress={() => open('CaseDocument', { id, documentId: document.id })}
-              />
-            ))}
-          </RowGroup>
-        )}
-      </Labelled>
+    </Labelled>
+  );
+}
+
+export function CaseRecord({ record }: CaseProps) {
+  const { t } = useTranslation();
+  const { open } = useLinks();
+  const { changes } = useReview(record);
+  const { id, otherCases } = record;
+
+  return (
+    <>
+      <ChangesBanner changes={changes} />
+      <CaseHero record={record} />
+      {record.status !== 'open' && <Verdict record={record} />}
+      <LaterArrivals record={record} />
+      <Reasons record={record} changes={changes} />
+      <Documents record={record} changes={changes} />
       <Labelled label={t('kit.merchant')}>
-        <MerchantSummary record={record} />
+        <MerchantSummary record={record} changes={changes} />
       </Labelled>
       <Labelled label={t('compliance.otherCases')}>
         {otherCases.length === 0 && <Nothing>{t('compliance.noOtherCases')}</Nothing>}
@@ -140,7 +162,9 @@ export function CaseRecord({ record }: CaseProps) {
           />
         ))}
       </Labelled>
-
+      <Labelled label={t('compliance.history.title')}>
+        <CaseHistory id={id} />
+      </Labelled>
       <RowGroup>
         <Fact copyable label={t('compliance.caseId')} value={id} />
       </RowGroup>

@@ -6,7 +6,7 @@ import { DocumentScreen } from './documents/DocumentScreen';
 declare module '@/navigation/types' {
   interface ScreenParams {
     Compliance: { id?: string; kind?: string; show?: string } | undefined;
-    CaseDocument: { id: string; documentId: string };
+    CaseDocument: { id: string; documentId: string; sha256?: string };
   }
 }
 

@@ -4,6 +4,7 @@ import {
   CaseKind,
   type CaseQuery,
   type ComplianceCase,
+  findDocument,
   type OpenCaseCounts,
   type Page,
 } from '@payments-admin/contract';
@@ -13,7 +14,6 @@ import { fetchPage } from '../../core/db/paging';
 import type { Db } from '../../core/db/tables';
 import { selectMerchants } from '../merchants/read';
 import { notFound } from '../../core/refusal';
-import { filesOf } from './reports';
 
 const OTHER_CASES_SHOWN = 50;
 
@@ -64,7 +64,7 @@ export async function readDocument(
     .where('id', '=', caseId)
     .executeTakeFirst();
   const document =
-    found && filesOf(found).find((file) => file.id === documentId && file.sha256 === (sha256 ?? file.sha256));
+    found && findDocument(found, documentId, sha256);
   if (!document) throw notFound('document');
   const { bytes } = await db
     .selectFrom('documentContents')

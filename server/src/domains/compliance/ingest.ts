@@ -3,6 +3,7 @@ import {
   CaseKind,
   CaseStatus,
   DocumentType,
+  filesOf,
   OptionalReason,
   optionalText,
   Reason,
@@ -19,7 +20,7 @@ import { mergeNewer } from '../../core/ingest/upsert';
 import { type MerchantEvent, notifyOfMerchants } from '../notifications/merchant-events';
 import { followKycCases, lockMerchants } from './kyc';
 import { newsOf } from './news';
-import { caseAfterReport, filesOf } from './reports';
+import { caseAfterReport } from './reports';
 
 const DocumentRecord = z
   .object({

@@ -1,5 +1,5 @@
 // What the platform's record makes of a case. No I/O.
-import { type CaseDocument, type LaterArrival, RiskTier } from '@payments-admin/contract';
+import { type CaseDocument, filesOf, type LaterArrival, RiskTier } from '@payments-admin/contract';
 import type { Row } from '../../core/db/tables';
 
 type CaseRow = Row<'complianceCases'>;
@@ -15,12 +15,6 @@ export type ReportedCase = Subject &
 
 const arrived = <Type extends LaterArrival['type']>({ later }: Pick<CaseRow, 'later'>, type: Type) =>
   later.filter((arrival): arrival is Extract<LaterArrival, { type: Type }> => arrival.type === type);
-
-/** A case's evidence, then the documents that came after its decision. */
-export const filesOf = (held: Pick<CaseRow, 'documents' | 'later'>): CaseDocument[] => [
-  ...held.documents,
-  ...arrived(held, 'document').map(({ document }) => document),
-];
 
 type FindArrivals = (report: CaseReport, decided: CaseRow) => LaterArrival[];
 

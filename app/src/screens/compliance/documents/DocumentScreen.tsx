@@ -1,10 +1,12 @@
-import type { CaseDetail, CaseDocument } from '@payments-admin/contract';
+import { type CaseDetail, type CaseDocument, findDocument } from '@payments-admin/contract';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { BlocksSkeleton, EmptyState, QueryView, Screen, shownData, useBottomInset } from '@/components';
 import { useCase, useDocument } from '@/hooks/useCompliance';
 import { dotted } from '@/lib/text';
 import type { ScreenProps } from '@/navigation/types';
+import { markOpened } from '../review/useReview';
 import { describeDocument } from './describe';
 import { DocumentViewer } from './DocumentViewer';
 
@@ -15,10 +17,11 @@ const PAGE_SKELETON = (
 );
 
 function DocumentBytes({ record, document }: { record: CaseDetail; document: CaseDocument }) {
-  const bytes = useDocument(record, document.id);
+  const bytes = useDocument(record.id, document);
+  useEffect(() => markOpened(record, document), [record, document]);
   return (
     <QueryView quiet query={bytes} skeleton={PAGE_SKELETON}>
-      {(base64) => <DocumentViewer key={record.version} document={document} base64={base64} />}
+      {(base64) => <DocumentViewer document={document} base64={base64} />}
     </QueryView>
   );
 }
@@ -28,7 +31,10 @@ export function DocumentScreen({ route: { params } }: ScreenProps<'CaseDocument'
   const query = useCase(params.id);
   const bottomInset = useBottomInset();
   const record = shownData(query);
-  const document = record?.documents.find(({ id }) => id === params.documentId);
+  // The file is never swapped for its replacement while it is being read.
+  const [sha256, setSha256] = useState(params.sha256);
+  const document = record && findDocument(record, params.documentId, sha256);
+  if (document && !sha256) setSha256(document.sha256);
 
   return (
     <Screen

@@ -1,5 +1,6 @@
 import type { CaseDocument, DocumentType } from '@payments-admin/contract';
 import { t } from 'i18next';
+import type { IconName } from '@/components';
 import { dotted } from '@/lib/text';
 
 const TYPES = { 'application/pdf': 'pdf', 'image/png': 'png', 'image/jpeg': 'jpeg' } as const;
@@ -13,3 +14,6 @@ const formatSize = (bytes: number): string =>
 
 export const describeDocument = ({ contentType, sizeBytes }: CaseDocument): string =>
   dotted(nameType(contentType), formatSize(sizeBytes));
+
+export const iconOf = ({ contentType }: CaseDocument): IconName =>
+  contentType === 'application/pdf' ? 'document-text-outline' : 'image-outline';

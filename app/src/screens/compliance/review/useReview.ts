@@ -1,0 +1,34 @@
+import type { CaseDetail, CaseDocument } from '@payments-admin/contract';
+import unionBy from 'lodash/unionBy';
+import { useEffect } from 'react';
+import { holdAsReviewed, useCaseReviews } from '@/stores/case-reviews';
+import { type CaseChanges, changesSince } from './changes';
+
+export interface Review {
+  changes: CaseChanges;
+  hasChanged: boolean;
+  /** The latest version whose evidence the officer has been shown. */
+  version: number;
+}
+
+const reviewOf = (record: CaseDetail): CaseDetail => useCaseReviews.getState().get(record.id) ?? record;
+
+/** Holds an open case as it was first on screen, and says how it differs now. */
+export function useReview(record: CaseDetail): Review {
+  const held = useCaseReviews((reviews) => reviews.get(record.id));
+  const isOpen = record.status === 'open';
+  useEffect(() => {
+    if (isOpen && !held) holdAsReviewed(record);
+  }, [isOpen, held, record]);
+
+  const reviewed = (isOpen && held) || record;
+  const changes = changesSince(reviewed, record);
+  const hasChanged = changes.lines.length > 0;
+  return { changes, hasChanged, version: (hasChanged ? reviewed : record).version };
+}
+
+/** Counts one document as reviewed, and nothing else that has changed. */
+export function markOpened(record: CaseDetail, document: CaseDocument): void {
+  const reviewed = reviewOf(record);
+  holdAsReviewed({ ...reviewed, documents: unionBy([document], reviewed.documents, 'id') });
+}
