@@ -68,11 +68,14 @@ test('a decision waits for evidence that changed, and yields to a colleague’s'
   await backend.ingest('compliance-cases', { ...record, reasons: ['Register entry found'] });
   await button(sheet(page), 'Reject').click();
   await expect(sheet(page)).toContainText('The evidence changed');
-  await expect(page.getByText('Register entry found')).toBeAttached();
+  await expect(sheet(page)).toContainText('New reason: Register entry found');
   expect((await reread()).status).toBe('open');
 
   await button(page, 'Cancel').click();
 
+  await expect(sheet(page)).toBeHidden();
+  await button(page, 'Reject').click();
+  await button(sheet(page), 'Mark reviewed').click();
   await expect(sheet(page)).toBeHidden();
   await button(page, 'Reject').click();
   await expect(reasonField(page)).toHaveValue('Not on the register');
@@ -156,4 +159,53 @@ test('documents are drawn, and one that is not what it claims gives a message an
   );
 
   expect(logged.filter((line) => /ran script|Content Security Policy/.test(line))).toEqual([]);
+});
+
+const pdf = (content) => file('statement.pdf', 'application/pdf', content);
+
+test('a case cannot be approved on a replacement that the officer has not opened', async ({ page, backend, openCase }) => {
+  const letter = file('letter.pdf', 'application/pdf', 'A letter');
+  const { merchant, record, reread } = await openCase({ documents: [pdf('The first'), letter] });
+  await page.getByRole('button', { name: 'statement.pdf' }).click();
+  await button(page, 'Back').click();
+  await backend.ingest('compliance-cases', { ...record, documents: [pdf('The second'), letter] });
+  await backend.ingest('merchants', { ...merchant, status: 'suspended' });
+  await page.getByRole('button', { name: 'letter.pdf' }).click();
+  await button(page, 'Back').click();
+  await expect(page.getByRole('button', { name: 'statement.pdf' })).toContainText('Replaced');
+
+  await button(page, 'Approve').click();
+  await expect(sheet(page)).toContainText('statement.pdf was replaced');
+  await button(sheet(page), 'Open it').click();
+  await expect(page.getByRole('heading', { name: 'statement.pdf' })).toBeVisible();
+  await button(page, 'Back').click();
+
+  await button(page, 'Approve').click();
+  await expect(sheet(page)).toContainText(/Merchant’s status.*Registered.*Suspended/);
+  await button(sheet(page), 'Mark reviewed').click();
+  await expect(sheet(page)).toBeHidden();
+  expect((await reread()).status).toBe('open');
+
+  await button(page, 'Approve').click();
+  await button(sheet(page), 'Approve').click();
+  await expect.poll(async () => (await reread()).status).toBe('approved');
+});
+
+test('news on a decided case is shown apart from its evidence, and waits for an officer', async ({ page, backend, openCase }) => {
+  const { merchant, record, officer, reread } = await openCase({ kind: 'aml', documents: [pdf('The first')] });
+  await officer.post(`/compliance/${record.id}/decision`, { decision: 'approve' });
+  const documents = [pdf(await statement())];
+  await backend.ingest('compliance-cases', { ...record, reasons: ['New sanctions match'], documents });
+
+  await page.goto('/compliance?show=news');
+  await page.getByRole('button', { name: merchant.tradingName }).click();
+  await expect(page.getByText('New sanctions match')).toBeVisible();
+  await page.getByRole('button', { name: /statement.pdf.*Replacement/ }).click();
+  await expect(page.frameLocator('iframe').locator('canvas').first()).toHaveText('Statement page 1');
+  await button(page, 'Back').click();
+
+  await button(page, 'Mark news as reviewed').click();
+  await button(sheet(page), 'Mark reviewed').click();
+  await expect(sheet(page)).toBeHidden();
+  expect(await reread()).toMatchObject({ status: 'approved', newsAt: null });
 });

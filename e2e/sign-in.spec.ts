@@ -80,6 +80,28 @@ test('a session ends by itself when its time is up', async ({ page, openApp }) =
   await expect(page.getByText('Session expired')).toBeVisible();
 });
 
+test('after an expiry, the address leads its own admin back, and nobody else', async ({ page, backend, openApp }) => {
+  const { id, tradingName } = await backend.addMerchant();
+  async function expire() {
+    const { accessToken } = JSON.parse(await page.evaluate(() => sessionStorage.getItem('session')));
+    await page.request.post('/api/auth/logout', { headers: { authorization: `Bearer ${accessToken}` } });
+    await expect(page.getByText('Session expired')).toBeVisible();
+    await expect(page).toHaveURL('/');
+  }
+  await openApp(`/merchants?q=${id}`);
+  await page.getByRole('button', { name: tradingName }).click();
+  await expire();
+  await signIn(page);
+  await expect(page.getByRole('heading', { name: tradingName })).toBeVisible();
+
+  await expire();
+  await signIn(page, ACCOUNTS.compliance);
+  await expect(page).toHaveURL('/compliance');
+  await page.goBack();
+  await expect(page.getByRole('heading', { name: 'Compliance' })).toBeVisible();
+  expect(page.url()).not.toContain(id);
+});
+
 test('signing out revokes the token and leaves nothing behind', async ({ page, openApp }) => {
   const admin = await openApp('/settings');
   await page.getByRole('button', { name: 'Sign out' }).click();

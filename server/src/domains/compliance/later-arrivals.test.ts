@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { aDocument, later, startCasework } from '../../../test/casework';
+import { refusal } from '../../../test/console';
 import { minutesAgo } from '../../../test/records';
 
 const { ingest, addMerchant, officer, colleague, opened, decide, reread } = await startCasework();
@@ -38,6 +39,8 @@ test('a decision keeps its evidence, and what comes later is listed apart, once,
     ],
   });
   expect(await textOf(record, 'statement')).toBe('first');
+  const { sha256 } = (await reread(record)).later[3].document;
+  expect(await textOf(record, `statement?sha256=${sha256}`)).toBe('second');
   expect(await textOf(record, 'letter')).toBe('added');
 });
 
@@ -69,6 +72,22 @@ test.each([
   await ingest('compliance-cases', later(record, change));
   expect(await noticesOf(record)).toEqual([]);
   expect(await withNews()).not.toContain(record.id);
+});
+
+test('news waits until an officer has read all of it, and a resend does not bring it back', async () => {
+  const record = await approved();
+  const send = (reasons, minutes) => ingest('compliance-cases', { ...record, reasons, updatedAt: minutesAgo(minutes) });
+  const acknowledge = ({ version }) => officer.post(`/compliance/${record.id}/acknowledge`, { version, reason: 'A namesake' });
+  await send(['Sanctions'], 9);
+  const seen = await reread(record);
+  await send(['Sanctions', 'Press report'], 8);
+  expect(await acknowledge(seen)).toMatchObject(refusal(409, 'conflict'));
+  expect((await acknowledge(await reread(record))).body).toMatchObject({ status: 'approved', newsAt: null });
+
+  await send(['Sanctions', 'Press report'], 7);
+  expect(await withNews()).not.toContain(record.id);
+  const [entry] = (await officer.read(`/audit?targetId=${record.id}`)).items;
+  expect(entry).toMatchObject({ action: 'case.acknowledge', reason: 'A namesake' });
 });
 
 test('of many scores, the peaks and the latest are kept', async () => {
