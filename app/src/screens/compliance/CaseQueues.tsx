@@ -1,13 +1,19 @@
-import { CaseKind } from '@payments-admin/contract';
+import { CaseKind, type CaseQuery, type Filters } from '@payments-admin/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Chip, EmptyState, PagedList, Screen, Tabs } from '@/components';
+import { EmptyState, PagedList, Screen, Tabs } from '@/components';
 import { useCases, useOpenCaseCounts } from '@/hooks/useCompliance';
 import { readParam } from '@/lib/link-params';
 import { useSelection } from '@/navigation/ListDetail';
 import type { ScreenProps } from '@/navigation/types';
 import { CaseRow } from './CaseRow';
+import { QueueChips, QueueView } from './QueueChips';
+
+function filtersOf(kind: CaseKind, view: QueueView | undefined): Filters<CaseQuery> {
+  if (view === 'news') return { news: 'waiting' };
+  if (view === 'decided') return { kind: [kind], status: ['approved', 'rejected'] };
+  return { kind: [kind] };
+}
 
 export function CaseQueues({ navigation, route }: ScreenProps<'Compliance'>) {
   const { t } = useTranslation();
@@ -21,66 +27,50 @@ export function CaseQueues({ navigation, route }: ScreenProps<'Compliance'>) {
 
   const chosen = readParam(CaseKind, route.params?.kind) ?? firstWithWork;
   const kind = chosen ?? 'aml';
-  const showsDecided = route.params?.show === 'decided';
-  const cases = useCases(
-    { kind: [kind], status: showsDecided ? ['approved', 'rejected'] : ['open'] },
-    chosen !== undefined,
-  );
+  const view = readParam(QueueView, route.params?.show);
+  const filters = filtersOf(kind, view);
+  const cases = useCases(filters, chosen !== undefined);
 
   return (
     <Screen
       title={t('compliance.title')}
-      actions={
-        <View className="mr-2">
-          <Chip
-            icon="archive-outline"
-            label={t('compliance.decided')}
-            selected={showsDecided}
-            onPress={() => navigation.setParams({ show: showsDecided ? undefined : 'decided' })}
-          />
-        </View>
-      }
       toolbar={
-        <Tabs
-          label={t('compliance.queues')}
-          options={CaseKind.options.map((value) => ({
-            value,
-            label: t(`compliance.tabs.${value}`),
-            count: showsDecided ? undefined : counts?.[value],
-          }))}
-          value={kind}
-          onChange={(value) => navigation.setParams({ kind: value })}
-        />
+        <>
+          <QueueChips view={view} onChange={(show) => navigation.setParams({ show })} />
+          {filters.kind && (
+            <Tabs
+              label={t('compliance.queues')}
+              options={CaseKind.options.map((value) => ({
+                value,
+                label: t(`compliance.tabs.${value}`),
+                count: view ? undefined : counts?.[value],
+              }))}
+              value={kind}
+              onChange={(value) => navigation.setParams({ kind: value })}
+            />
+          )}
+        </>
       }
     >
       <PagedList
-        key={`${kind} ${showsDecided}`}
+        key={JSON.stringify(filters)}
         list={{ ...cases, refetch: () => Promise.all([cases.refetch(), recount()]) }}
         renderItem={(item) => (
           <CaseRow
             item={item}
             title={item.merchantName}
-            byStatus={showsDecided}
+            byStatus={item.status !== 'open'}
             selected={item.id === selectedId}
             onPress={() => select(item.id)}
           />
         )}
         empty={
-          showsDecided ? (
-            <EmptyState
-              icon="archive-outline"
-              tone="neutral"
-              title={t('compliance.noneDecided')}
-              hint={t('compliance.noneDecidedHint')}
-            />
-          ) : (
-            <EmptyState
-              icon="checkmark-done-outline"
-              tone="success"
-              title={t('compliance.empty')}
-              hint={t('compliance.emptyHint')}
-            />
-          )
+          <EmptyState
+            icon={view ? 'file-tray-outline' : 'checkmark-done-outline'}
+            tone={view ? 'neutral' : 'success'}
+            title={t(`compliance.views.${view ?? 'open'}.empty`)}
+            hint={t(`compliance.views.${view ?? 'open'}.emptyHint`)}
+          />
         }
       />
     </Screen>
