@@ -26,6 +26,7 @@ const DOMAINS = [
   'reporting',
   'payments',
   'compliance',
+  'commands',
   'health',
   'team',
 ];

@@ -163,7 +163,11 @@ test('documents are drawn, and one that is not what it claims gives a message an
 
 const pdf = (content) => file('statement.pdf', 'application/pdf', content);
 
-test('a case cannot be approved on a replacement that the officer has not opened', async ({ page, backend, openCase }) => {
+test('a case cannot be approved on a replacement that the officer has not opened', async ({
+  page,
+  backend,
+  openCase,
+}) => {
   const letter = file('letter.pdf', 'application/pdf', 'A letter');
   const { merchant, record, reread } = await openCase({ documents: [pdf('The first'), letter] });
   await page.getByRole('button', { name: 'statement.pdf' }).click();
@@ -191,8 +195,15 @@ test('a case cannot be approved on a replacement that the officer has not opened
   await expect.poll(async () => (await reread()).status).toBe('approved');
 });
 
-test('news on a decided case is shown apart from its evidence, and waits for an officer', async ({ page, backend, openCase }) => {
-  const { merchant, record, officer, reread } = await openCase({ kind: 'aml', documents: [pdf('The first')] });
+test('news on a decided case is shown apart from its evidence, and waits for an officer', async ({
+  page,
+  backend,
+  openCase,
+}) => {
+  const { merchant, record, officer, reread } = await openCase({
+    kind: 'aml',
+    documents: [pdf('The first')],
+  });
   await officer.post(`/compliance/${record.id}/decision`, { decision: 'approve' });
   const documents = [pdf(await statement())];
   await backend.ingest('compliance-cases', { ...record, reasons: ['New sanctions match'], documents });

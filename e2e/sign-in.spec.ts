@@ -80,7 +80,11 @@ test('a session ends by itself when its time is up', async ({ page, openApp }) =
   await expect(page.getByText('Session expired')).toBeVisible();
 });
 
-test('after an expiry, the address leads its own admin back, and nobody else', async ({ page, backend, openApp }) => {
+test('after an expiry, the address leads its own admin back, and nobody else', async ({
+  page,
+  backend,
+  openApp,
+}) => {
   const { id, tradingName } = await backend.addMerchant();
   async function expire() {
     const { accessToken } = JSON.parse(await page.evaluate(() => sessionStorage.getItem('session')));

@@ -17,7 +17,8 @@ async function suspendNewMerchant() {
 
 const commandOf = async (id) => (await admin(1).get(`/commands?targetId=${id}`)).body.items[0];
 const reaches = (id, outcome) => expect.poll(() => commandOf(id), SOON).toMatchObject(outcome);
-const queued = async () => (await admin(1).get('/actions')).body.items.find(({ queue }) => queue === 'platform_commands')?.count;
+const queued = async () =>
+  (await admin(1).get('/actions')).body.items.find(({ queue }) => queue === 'platform_commands')?.count;
 
 async function* thenSilence(start) {
   yield start;
@@ -27,7 +28,8 @@ async function* thenSilence(start) {
 test('refused suspensions are queued and retried, until one is given up and the other accepted', async () => {
   platform.answer = () => ({ status: 422, body: { message: 'under legal hold' } });
   const [givenUp, accepted] = [await suspendNewMerchant(), await suspendNewMerchant()];
-  for (const id of [givenUp, accepted]) await reaches(id, { state: 'refused', detail: 'under legal hold', attempts: 2 });
+  for (const id of [givenUp, accepted])
+    await reaches(id, { state: 'refused', detail: 'under legal hold', attempts: 2 });
   expect(await queued()).toBe(2);
 
   await admin(1).post(`/commands/${(await commandOf(givenUp)).id}/give-up`, { reason: 'Legal has it' });
@@ -51,12 +53,16 @@ test.each([408, 429])('%i means later, and no instance asks before Retry-After',
 
 test.runIf(process.platform === 'linux')('five replies of 100 MB take no memory to speak of', async () => {
   const peakMegabytes = () =>
-    instances.reduce((sum, { pid }) => sum + /VmHWM:\s*(\d+)/.exec(readFileSync(`/proc/${pid}/status`, 'utf8'))[1] / 1024, 0);
+    instances.reduce(
+      (sum, { pid }) => sum + /VmHWM:\s*(\d+)/.exec(readFileSync(`/proc/${pid}/status`, 'utf8'))[1] / 1024,
+      0,
+    );
   const megabyte = Buffer.alloc(2 ** 20, 'no ');
   platform.answer = () => ({ status: 400, body: Readable.from(Array(100).fill(megabyte)) });
   const before = peakMegabytes();
   const ids = await Promise.all(Array.from({ length: 5 }, suspendNewMerchant));
-  for (const id of ids) await reaches(id, { state: 'refused', detail: expect.stringMatching(/^[no ]{1000}$/) });
+  for (const id of ids)
+    await reaches(id, { state: 'refused', detail: expect.stringMatching(/^[no ]{1000}$/) });
   expect(peakMegabytes() - before).toBeLessThan(100);
   platform.behave();
   for (const id of ids) await reaches(id, { state: 'delivered' });
@@ -68,7 +74,11 @@ test('a 200 whose body never ends is sent once, for a refund too', async () => {
   const payment = aPayment({ merchantId: id, ...justNow() });
   await ingest(0, 'transactions', payment);
   await staySteppedUp();
-  const refund = await admin(0).post(`/transactions/${payment.id}/refunds`, { amountMinor: 100 }, { 'idempotency-key': id });
+  const refund = await admin(0).post(
+    `/transactions/${payment.id}/refunds`,
+    { amountMinor: 100 },
+    { 'idempotency-key': id },
+  );
   expect(refund.body.status).toBe('succeeded');
   await sleep(4000);
   expect(await commandOf(id)).toMatchObject({ state: 'delivered', attempts: 1 });

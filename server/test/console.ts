@@ -61,7 +61,8 @@ export async function startConsole({ settings, databaseUrl, ...surroundings } = 
     platform.close();
     await server.close();
     // Whatever any test made the server send must be as the contract describes it.
-    for (const { type, data } of platform.commands) expect(COMMANDS[type].data.parse(data), type).toEqual(data);
+    for (const { type, data } of platform.commands)
+      expect(COMMANDS[type].data.parse(data), type).toEqual(data);
   });
 
   /** Calls under `/api`. Each gives `{ status, body, headers, bytes }`. */

@@ -17,7 +17,8 @@ const AS_FILE: AxiosRequestConfig = {
   timeout: 120_000,
   transformResponse(content: ArrayBuffer, headers: AxiosResponseHeaders, status = 200): unknown {
     // A request for bytes gets its refusal as bytes too.
-    if (status >= 400 && String(headers.get('content-type')).includes('json')) return JSON.parse(new TextDecoder().decode(content));
+    if (status >= 400 && String(headers.get('content-type')).includes('json'))
+      return JSON.parse(new TextDecoder().decode(content));
     return { name: /filename="(.+?)"/.exec(String(headers.get('content-disposition')))?.[1] ?? '', content };
   },
 };

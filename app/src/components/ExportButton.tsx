@@ -59,7 +59,11 @@ export function ShareCsvButton({ offers }: { offers: CsvOffer[] }) {
       {state === 'choosing' && (
         <MenuSheet
           title={t('kit.csv.share')}
-          items={offers.map((offer) => ({ ...offer, icon: 'document-text-outline', onPress: () => void share(offer) }))}
+          items={offers.map((offer) => ({
+            ...offer,
+            icon: 'document-text-outline',
+            onPress: () => void share(offer),
+          }))}
           onClose={() => setState('idle')}
         />
       )}

@@ -12,13 +12,13 @@ import { Navigator } from './Navigator';
 import { registry } from './registry';
 
 function SignedInConsole({ session }: { session: DeviceSession }) {
-  const { accessToken, user } = session;
+  const { user } = session;
   // A change of name or permissions makes a new `session`, which is no reason to reconnect.
   const [firstSession] = useState(session);
   const [persistence] = useState(() => persistenceFor(session));
   const directory = useMemo(() => buildDirectory(registry, user.permissions), [user.permissions]);
 
-  useEffect(() => watchSession(accessToken), [accessToken]);
+  useEffect(() => watchSession(), []);
   useEffect(() => watchConnection(), []);
   useEffect(() => watchEvents(firstSession), [firstSession]);
   useEffect(() => void hideFromAppSwitcher().catch(reportCrash), []);

@@ -10,15 +10,17 @@ const ownerOfEntry = new Map<string | undefined, string | undefined>();
 // Older browsers do not list them.
 const tabHistory = window.navigation as Navigation | undefined;
 
-const followSession = (): (() => void) => useSession.subscribe(({ session, ending, lastAdminId }, before) => {
-  if (ending && !before.ending) {
-    interruptedAt = ending === 'expired' ? window.location.href : undefined;
-    for (const { id } of tabHistory?.entries() ?? []) if (!ownerOfEntry.has(id)) ownerOfEntry.set(id, lastAdminId);
-    setAddress('/');
-  } else if (before.ending && interruptedAt && session && session.user.id === lastAdminId) {
-    setAddress(interruptedAt);
-  }
-});
+const followSession = (): (() => void) =>
+  useSession.subscribe(({ session, ending, lastAdminId }, before) => {
+    if (ending && !before.ending) {
+      interruptedAt = ending === 'expired' ? window.location.href : undefined;
+      for (const { id } of tabHistory?.entries() ?? [])
+        if (!ownerOfEntry.has(id)) ownerOfEntry.set(id, lastAdminId);
+      setAddress('/');
+    } else if (before.ending && interruptedAt && session && session.user.id === lastAdminId) {
+      setAddress(interruptedAt);
+    }
+  });
 
 function leaveOthersEntry(): void {
   const owner = ownerOfEntry.get(tabHistory?.currentEntry?.id);

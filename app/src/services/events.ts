@@ -10,7 +10,7 @@ import { storeOutbox } from './outbox-storage';
 import { pushService } from './push';
 import { pagesKeyOf, queryClient } from './query-cache';
 import { rereadTopics } from './rereads';
-import { endSession } from './session';
+import { endSession, followPermissions } from './session';
 import { keepSocket } from './socket';
 
 const CLOCK_MS = 30_000;
@@ -41,9 +41,11 @@ function addToThread({ user }: DeviceSession, { conversationId, body, clientId }
 }
 
 function followFrame(frame: ServerFrame): void {
+  const hasMissedEvents = frame.type === 'ready' || frame.type === 'resync';
+  if (hasMissedEvents) followPermissions();
   // A hidden app reads everything again when it returns.
   if (!focusManager.isFocused()) return;
-  if (frame.type === 'ready' || frame.type === 'resync') rereadTopics();
+  if (hasMissedEvents) rereadTopics();
   if (frame.type === 'changed') rereadTopics(frame.topics);
   // A chat cannot wait out the pause between a busy topic's frames.
   if (['ack', 'message.new', 'message.read'].includes(frame.type)) rereadTopics(['inbox']);

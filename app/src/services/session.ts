@@ -14,6 +14,8 @@ import { forgetSharedFiles } from './share-file';
 
 const STORAGE_KEY = 'session';
 const EXPIRY_CHECK_MS = 1000;
+// The socket tells of a change at once, but a network may block it.
+const PERMISSION_CHECK_MS = 30_000;
 
 export const hasExpired = (session: DeviceSession): boolean => Date.parse(session.expiresAt) <= Date.now();
 
@@ -39,7 +41,10 @@ export async function startSession(answer: MfaRequest): Promise<void> {
   await keep(session);
 }
 
-export async function endSession(ending: SessionEnding, ended = useSession.getState().session): Promise<void> {
+export async function endSession(
+  ending: SessionEnding,
+  ended = useSession.getState().session,
+): Promise<void> {
   // Not awaited: leaving must work offline too.
   if (ending !== 'expired') sessionApi.logOut({}).catch(noop);
   useSession.setState({ session: null, ending, ...(ended && { lastAdminId: ended.user.id }) });
@@ -61,7 +66,9 @@ export async function restoreSession(): Promise<void> {
   else useSession.setState({ session });
 }
 
-async function rereadAdmin(token: string): Promise<void> {
+async function rereadAdmin(): Promise<void> {
+  const token = useSession.getState().session?.accessToken;
+  if (!token) return;
   const user = await sessionApi.readAdmin({});
   const { session } = useSession.getState();
   if (session?.accessToken !== token || isEqual(user, session.user)) return;
@@ -71,10 +78,11 @@ async function rereadAdmin(token: string): Promise<void> {
   await Promise.all([wipeShelf('cache'), queryClient.resetQueries()]);
 }
 
+/** A failure is already handled: the client reports a 401 to `watchSession`, and an outage to the connection's watcher. */
+export const followPermissions = (): void => void rereadAdmin().catch(noop);
+
 /** Ends the session when it expires and follows its permissions. Returns a function that stops it. */
-export function watchSession(token: string): () => void {
-  // A failure is already handled: the client reports a 401 below, and an outage to the connection's watcher.
-  const reread = (): void => void rereadAdmin(token).catch(noop);
+export function watchSession(): () => void {
   const checkExpiry = (): void => {
     const { session } = useSession.getState();
     if (session && hasExpired(session)) void endSession('expired');
@@ -82,19 +90,21 @@ export function watchSession(token: string): () => void {
 
   // One long timer would run late, since timers stop while the device sleeps.
   const ticker = setInterval(checkExpiry, EXPIRY_CHECK_MS);
+  const permissionChecks = setInterval(followPermissions, PERMISSION_CHECK_MS);
   const resumes = AppState.addEventListener('change', (state) => {
     if (state !== 'active') return;
     checkExpiry();
-    if (useSession.getState().session) reread();
+    followPermissions();
   });
   const stopListening = onSessionRefusal(({ code }) => {
     if (code === 'session_expired') void endSession('expired');
-    if (code === 'no_access') reread();
+    if (code === 'no_access') followPermissions();
   });
-  reread();
+  followPermissions();
 
   return () => {
     clearInterval(ticker);
+    clearInterval(permissionChecks);
     resumes.remove();
     stopListening();
   };

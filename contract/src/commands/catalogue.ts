@@ -22,13 +22,19 @@ export interface CommandTerms extends Target {
   reply?: z.ZodObject;
 }
 
-const on = (targetType: string, audience: Audience, key: Target['key'] = ['id']): Target => ({ targetType, audience, key });
+const on = (targetType: string, audience: Audience, key: Target['key'] = ['id']): Target => ({
+  targetType,
+  audience,
+  key,
+});
 
 const onMerchant = (...key: Target['key']): Target => on('merchant', ACCESS.merchants, key);
 
 const Changed = z
   .array(z.string())
-  .describe('The fields that staff changed, in this command or in earlier ones that are still to be accepted');
+  .describe(
+    'The fields that staff changed, in this command or in earlier ones that are still to be accepted',
+  );
 
 const updated = <Shape extends z.ZodRawShape>(record: z.ZodObject<Shape>, target: Target) => ({
   ...target,
@@ -44,7 +50,13 @@ export const COMMANDS = {
   },
   'payment_link.create': {
     ...onMerchant('merchantId', 'id'),
-    data: PaymentLink.pick({ id: true, merchantId: true, amountMinor: true, currency: true, description: true }),
+    data: PaymentLink.pick({
+      id: true,
+      merchantId: true,
+      amountMinor: true,
+      currency: true,
+      description: true,
+    }),
     // It is mailed and opened as it stands, so it must be one web address and nothing more.
     reply: z.object({ url: z.url({ protocol: /^https?$/, normalize: true }).max(2000) }),
   },

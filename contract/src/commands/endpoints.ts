@@ -9,7 +9,12 @@ const access = 'admin';
 const reply = PlatformCommand;
 
 export const commandEndpoints = {
-  list: read('/commands', { access, query: CommandQuery, reply: pageOf(reply), topics: ['commands', 'clock'] }),
+  list: read('/commands', {
+    access,
+    query: CommandQuery,
+    reply: pageOf(reply),
+    topics: ['commands', 'clock'],
+  }),
   read: read('/commands/:id', { access, reply, topics: ['commands'] }),
   retry: write('POST', '/commands/:id/retry', { access, reply }),
   giveUp: write('POST', '/commands/:id/give-up', { access, body: z.object({ reason: Reason }), reply }),

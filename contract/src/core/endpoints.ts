@@ -38,6 +38,16 @@ export const actionEndpoints = {
   list: read('/actions', {
     access: 'admin',
     reply: pageOf(ActionItem),
-    topics: ['cases', 'refunds', 'inbox', 'merchants', 'billing', 'growth', 'operations', 'commands', 'clock'],
+    topics: [
+      'cases',
+      'refunds',
+      'inbox',
+      'merchants',
+      'billing',
+      'growth',
+      'operations',
+      'commands',
+      'clock',
+    ],
   }),
 };

@@ -13,7 +13,11 @@ export const compliance = {
   tier: { low: 'Low risk', medium: 'Medium risk', high: 'High risk' },
   views: {
     open: { empty: 'This queue is clear', emptyHint: 'New cases appear here, the riskiest first.' },
-    decided: { name: 'Decided', empty: 'Nothing decided yet', emptyHint: 'Approved and rejected cases are kept here.' },
+    decided: {
+      name: 'Decided',
+      empty: 'Nothing decided yet',
+      emptyHint: 'Approved and rejected cases are kept here.',
+    },
     news: {
       name: 'News',
       empty: 'No news is waiting',

@@ -34,11 +34,12 @@ function DecisionSheet({ record, decision, draft, onOvertaken, onClose }: Decisi
   const { t } = useTranslation();
   const decide = useDecideCase(record.id);
   const { changes, version } = useReview(record);
-  const form = useSchemaForm(DecisionRequest, { decision, reason: draft });
+  // The form holds this version, whatever is reread behind it.
+  const form = useSchemaForm(DecisionRequest, { decision, reason: draft, version });
   const isRejection = decision === 'reject';
 
   const submit = (request: DecisionRequest) =>
-    decide.mutateAsync({ ...request, version }).catch((error: unknown) => {
+    decide.mutateAsync(request).catch((error: unknown) => {
       if (isRefusal(error, 'conflict')) {
         onOvertaken(request.reason ?? '');
         // The reason is kept for the next opening, so leaving need not ask about it.

@@ -7,4 +7,6 @@ function describe({ action }: AuditEntry): Partial<TimelineStep> | undefined {
   return undefined;
 }
 
-export const CaseHistory = ({ id }: { id: string }) => <History targetType="case" targetId={id} describe={describe} />;
+export const CaseHistory = ({ id }: { id: string }) => (
+  <History targetType="case" targetId={id} describe={describe} />
+);

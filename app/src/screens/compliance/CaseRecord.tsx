@@ -84,8 +84,14 @@ function MerchantSummary({ record: { merchant }, changes }: MarkedProps) {
         onPress={linkTo(`/merchants/${merchant.id}`)}
       />
       <Fact label={marked('country', t('kit.country'))} value={countryName(merchant.country)} />
-      <Fact label={marked('status', t('compliance.standing'))} value={<MerchantStatusPill status={merchant.status} />} />
-      <Fact label={marked('kycStatus', t('merchants.fields.kyc'))} value={<KycPill status={merchant.kycStatus} />} />
+      <Fact
+        label={marked('status', t('compliance.standing'))}
+        value={<MerchantStatusPill status={merchant.status} />}
+      />
+      <Fact
+        label={marked('kycStatus', t('merchants.fields.kyc'))}
+        value={<KycPill status={merchant.kycStatus} />}
+      />
       <Fact label={t('compliance.joined')} value={formatDate(merchant.createdAt)} />
       <Fact copyable label={marked('merchantId', t('merchants.fields.id'))} value={merchant.id} />
     </RowGroup>
@@ -96,22 +102,24 @@ function Reasons({ record: { reasons }, changes }: MarkedProps) {
   const { t } = useTranslation();
   if (reasons.length === 0) return null;
   return (
-        <Labelled label={t('compliance.reasons')}>
-          <Card role="list" className="gap-3">
-            {reasons.map((reason, index) => (
-              <View key={index} role="listitem" className="flex-row items-start gap-2.5">
-                <View className="pt-0.5">
-                  <Icon name="flag-outline" size={16} color="warning" />
-                </View>
-                <Text variant="label" weight="medium" className="flex-1">
-                  {reason}
-                </Text>
-{changes.reasons.includes(reason) && <StatusPill tone="warning" label={t('compliance.review.mark.added')} />}
-              </View>
-            ))}
-          </Card>
-        </Labelled>
-);
+    <Labelled label={t('compliance.reasons')}>
+      <Card role="list" className="gap-3">
+        {reasons.map((reason, index) => (
+          <View key={index} role="listitem" className="flex-row items-start gap-2.5">
+            <View className="pt-0.5">
+              <Icon name="flag-outline" size={16} color="warning" />
+            </View>
+            <Text variant="label" weight="medium" className="flex-1">
+              {reason}
+            </Text>
+            {changes.reasons.includes(reason) && (
+              <StatusPill tone="warning" label={t('compliance.review.mark.added')} />
+            )}
+          </View>
+        ))}
+      </Card>
+    </Labelled>
+  );
 }
 
 function Documents({ record: { id, status, documents }, changes }: MarkedProps) {

@@ -14,13 +14,22 @@ function wordsFor(arrival: Exclude<LaterArrival, { type: 'document' }>): { title
       return { title: arrival.reason };
     case 'risk':
       return {
-        title: dotted(t(`compliance.tier.${arrival.riskTier}`), t('compliance.scoreOutOf', { score: arrival.score })),
+        title: dotted(
+          t(`compliance.tier.${arrival.riskTier}`),
+          t('compliance.scoreOutOf', { score: arrival.score }),
+        ),
       };
     case 'subject':
-      return { title: t('compliance.later.moved'), hint: dotted(t(`compliance.kind.${arrival.kind}`), arrival.merchantId) };
+      return {
+        title: t('compliance.later.moved'),
+        hint: dotted(t(`compliance.kind.${arrival.kind}`), arrival.merchantId),
+      };
     case 'verdict':
       return {
-        title: t('compliance.decidedBy', { status: t(`compliance.status.${arrival.status}`), name: t('compliance.thePlatform') }),
+        title: t('compliance.decidedBy', {
+          status: t(`compliance.status.${arrival.status}`),
+          name: t('compliance.thePlatform'),
+        }),
         hint: dotted(arrival.by, arrival.reason && `“${arrival.reason}”`),
       };
     case 'undated':
@@ -66,7 +75,12 @@ export function NewsActions({ record }: { record: CaseDetail }) {
     <>
       {record.newsAt !== null && (
         <ActionBar>
-          <Button writes label={t('compliance.later.acknowledge')} onPress={() => setVersionSeen(record.version)} className="flex-1" />
+          <Button
+            writes
+            label={t('compliance.later.acknowledge')}
+            onPress={() => setVersionSeen(record.version)}
+            className="flex-1"
+          />
         </ActionBar>
       )}
       {versionSeen !== undefined && (

@@ -67,7 +67,10 @@ export function localSubscriptions(
         addOnNames: extras.map(({ name }) => name),
         couponId,
         couponCode: coupon?.code ?? null,
-        chargeMinor: chargeFor({ ...coupon, pricesMinor: [plan, ...extras].map(({ priceMinor }) => priceMinor) }),
+        chargeMinor: chargeFor({
+          ...coupon,
+          pricesMinor: [plan, ...extras].map(({ priceMinor }) => priceMinor),
+        }),
       });
     }),
   };

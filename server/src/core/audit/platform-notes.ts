@@ -43,7 +43,15 @@ export async function auditPlatform({ clock }: Context, tx: Tx, notes: PlatformN
   const told = await alreadyOverruled(tx, notes);
   const at = clock.now().toISOString();
   const entries = notes
-    .map(({ thing, verb, ...note }) => ({ ...note, action: `${thing}.${verb}`, adminName: 'The platform', at }))
-    .filter(({ targetId, action, changes }) => !told.get(targetId)?.some((entry) => isDeepStrictEqual(entry, [action, changes])));
+    .map(({ thing, verb, ...note }) => ({
+      ...note,
+      action: `${thing}.${verb}`,
+      adminName: 'The platform',
+      at,
+    }))
+    .filter(
+      ({ targetId, action, changes }) =>
+        !told.get(targetId)?.some((entry) => isDeepStrictEqual(entry, [action, changes])),
+    );
   if (entries.length > 0) await insertAll('auditEntries', entries).execute(tx);
 }

@@ -9,22 +9,35 @@ import type { IngestRecord } from './resource';
 
 export type Fields = Record<string, unknown>;
 
-export type SentEdit = Pick<Row<'commands'>, 'id' | 'changes' | 'state' | 'differs' | 'createdAt' | 'receivedAt'>;
+export type SentEdit = Pick<
+  Row<'commands'>,
+  'id' | 'changes' | 'state' | 'differs' | 'createdAt' | 'receivedAt'
+>;
 
 /** By subject and in order, the commands of this type that the records may have been written without. */
-export async function editsBehind(tx: Tx, type: CommandType, records: IngestRecord[]): Promise<Map<string, SentEdit[]>> {
+export async function editsBehind(
+  tx: Tx,
+  type: CommandType,
+  records: IngestRecord[],
+): Promise<Map<string, SentEdit[]>> {
   const bySubject = new Map<string, SentEdit[]>();
   const [oldest] = records.map(({ updatedAt }) => updatedAt).sort();
   if (!oldest) return bySubject;
   const commands = await tx
     .selectFrom('commands')
     .select(['id', 'subject', 'changes', 'state', 'differs', 'createdAt', 'receivedAt'])
-    .where(isAnyOf('subject', records.map((record) => subjectOf(type, record))))
+    .where(
+      isAnyOf(
+        'subject',
+        records.map((record) => subjectOf(type, record)),
+      ),
+    )
     .where('type', '=', type)
     .where((eb) => eb('differs', '=', true).or('receivedAt', '>', oldest))
     .orderBy('sequence')
     .execute();
-  for (const { subject, ...edit } of commands) bySubject.set(subject, [...(bySubject.get(subject) ?? []), edit]);
+  for (const { subject, ...edit } of commands)
+    bySubject.set(subject, [...(bySubject.get(subject) ?? []), edit]);
   return bySubject;
 }
 

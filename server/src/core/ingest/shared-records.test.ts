@@ -20,7 +20,9 @@ async function deliver() {
 }
 
 const history = async (targetId) =>
-  (await admin.read(`/audit?targetId=${targetId}`)).items.map(({ action, changes }) => [action, changes]).reverse();
+  (await admin.read(`/audit?targetId=${targetId}`)).items
+    .map(({ action, changes }) => [action, changes])
+    .reverse();
 
 const change = (field, before, after) => ({ [field]: { before, after } });
 
@@ -137,8 +139,14 @@ test("the platform's suspension wins over a publication that it crosses, but not
   await send('merchants', { ...merchant, status: 'suspended' });
   await deliver();
   expect(await admin.read(path)).toMatchObject({ status: 'suspended', published: false });
-  expect(lastTold('merchant.updated', 'id', merchant.id)).toMatchObject({ status: 'suspended', published: false });
-  expect((await history(merchant.id)).at(-1)).toMatchObject(['merchant.platform_update', change('status', 'active', 'suspended')]);
+  expect(lastTold('merchant.updated', 'id', merchant.id)).toMatchObject({
+    status: 'suspended',
+    published: false,
+  });
+  expect((await history(merchant.id)).at(-1)).toMatchObject([
+    'merchant.platform_update',
+    change('status', 'active', 'suspended'),
+  ]);
 
   await admin.post(`${path}/reinstate`, { reason: 'Cleared' });
   await send('merchants', { ...merchant, status: 'suspended' });
@@ -155,8 +163,12 @@ test('add-ons that cross keep what each side added and removed, on both sides', 
   await send('subscriptions', subscription);
 
   await admin.patch(path, { addOnIds: [theyDrop, ours], version: 1 });
-  for (let repeat = 0; repeat < 2; repeat++) await send('subscriptions', { ...subscription, addOnIds: [weDrop, theirs] });
+  for (let repeat = 0; repeat < 2; repeat++)
+    await send('subscriptions', { ...subscription, addOnIds: [weDrop, theirs] });
   await deliver();
   expect(await admin.read(path)).toMatchObject({ addOnIds: [ours, theirs], version: 3 });
-  expect(lastTold('subscription.updated', 'merchantId', merchantId)).toMatchObject({ addOnIds: [ours, theirs], version: 3 });
+  expect(lastTold('subscription.updated', 'merchantId', merchantId)).toMatchObject({
+    addOnIds: [ours, theirs],
+    version: 3,
+  });
 });

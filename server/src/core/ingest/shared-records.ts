@@ -54,8 +54,18 @@ function notesOn<Table extends TableWith<Editable>>(
   const fields = [...(kind.watched ?? []), ...Object.keys(before.editedAt), ...fieldsOf(edits)];
   const note = (verb: PlatformNote['verb'], changes: Changes): PlatformNote[] => {
     if (isEmpty(changes)) return [];
-    const labelled = Object.entries(changes).map(([field, change]) => [kind.labelOf?.(before, field) ?? field, change]);
-    return [{ ...targetOf(commandOf(kind), before), thing: kind.thing, verb, changes: Object.fromEntries(labelled) }];
+    const labelled = Object.entries(changes).map(([field, change]) => [
+      kind.labelOf?.(before, field) ?? field,
+      change,
+    ]);
+    return [
+      {
+        ...targetOf(commandOf(kind), before),
+        thing: kind.thing,
+        verb,
+        changes: Object.fromEntries(labelled),
+      },
+    ];
   };
   return [
     ...note('platform_update', differences(fields, before, after)),
@@ -104,7 +114,11 @@ export async function mergeShared<
     editsBySubject = await editsBehind(tx, type, records);
   });
 
-  await auditPlatform(context, tx, meetings.flatMap((meeting) => notesOn(kind, meeting)));
+  await auditPlatform(
+    context,
+    tx,
+    meetings.flatMap((meeting) => notesOn(kind, meeting)),
+  );
 
   const reconciled = meetings.flatMap(reconciledBy);
   if (reconciled.length > 0)

@@ -141,5 +141,9 @@ export async function mergeNewer<
   // A row that did not exist could not be locked. If another batch made it meanwhile, merge into that one.
   const settled = new Set([...locked, ...inserted].map((row) => keyOf(target.key, row)));
   const raced = records.filter((record) => !settled.has(keyOf(target.key, record)));
-  return [...updated, ...inserted, ...(raced.length > 0 ? await mergeNewer(tx, target, raced, toRow, onLocked) : [])];
+  return [
+    ...updated,
+    ...inserted,
+    ...(raced.length > 0 ? await mergeNewer(tx, target, raced, toRow, onLocked) : []),
+  ];
 }

@@ -44,10 +44,17 @@ export async function mergeKept<
     .execute();
   const deletedAt = new Map(deletions.map(({ targetId, at }) => [targetId, at]));
   const type = `${kind.thing}.deleted` as CommandType;
-  const told = await editsBehind(tx, type, records.filter(({ id }) => deletedAt.has(id)));
+  const told = await editsBehind(
+    tx,
+    type,
+    records.filter(({ id }) => deletedAt.has(id)),
+  );
   const living = records.filter((record) => {
     const at = deletedAt.get(record.id);
-    return !at || (record.updatedAt > at && !told.get(subjectOf(type, record))?.some((edit) => crosses(record, edit)));
+    return (
+      !at ||
+      (record.updatedAt > at && !told.get(subjectOf(type, record))?.some((edit) => crosses(record, edit)))
+    );
   });
 
   const read = (_tx: Tx, row: Row<Table>): Promise<object> =>

@@ -82,7 +82,12 @@ export function recordStore<Table extends KeptTable, Item extends object>(
     if (!kind.tellsPlatform) return item;
     if (verb === 'delete') await tellPlatform(context, tx, `${thing}.deleted` as CommandType, item);
     else {
-      const changes = changesBetween<object>(before, { ...item, id: undefined, createdAt: undefined, [versionField]: undefined });
+      const changes = changesBetween<object>(before, {
+        ...item,
+        id: undefined,
+        createdAt: undefined,
+        [versionField]: undefined,
+      });
       await tellPlatform(context, tx, `${thing}.updated` as CommandType, item, { changes });
     }
     return item;

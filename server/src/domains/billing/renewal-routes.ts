@@ -17,7 +17,10 @@ const renewalsAt = (db: Db, now: string) =>
     .select([pricing, sql<boolean>`renews_at < ${now}`.as('overdue')])
     .where('subscriptions.status', '<>', 'cancelled');
 
-const priced = <Due extends { pricing: Pricing }>(due: Due) => ({ ...due, amountMinor: chargeFor(due.pricing) });
+const priced = <Due extends { pricing: Pricing }>(due: Due) => ({
+  ...due,
+  amountMinor: chargeFor(due.pricing),
+});
 
 export const renewalRoutes = serve(renewalEndpoints, {
   async list({ db, context, query }) {
@@ -33,5 +36,6 @@ export const renewalRoutes = serve(renewalEndpoints, {
   read: ({ db, context, params }) =>
     renewalsAt(db, context.clock.now().toISOString())
       .where('merchantId', '=', params.id)
-      .executeTakeFirstOrThrow(() => notFound('renewal')).then(priced),
+      .executeTakeFirstOrThrow(() => notFound('renewal'))
+      .then(priced),
 });

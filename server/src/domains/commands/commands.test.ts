@@ -45,15 +45,23 @@ test('a refused command gives its reason, is queued, and leaves once it is accep
   expect(await queued()).toBe(0);
 
   await answering(LEGAL_HOLD);
-  expect(await commandsOf(id, '&state=refused')).toMatchObject([{ attempts: 1, lastStatus: 422, detail: 'Under legal hold' }]);
+  expect(await commandsOf(id, '&state=refused')).toMatchObject([
+    { attempts: 1, lastStatus: 422, detail: 'Under legal hold' },
+  ]);
   await answering({ status: 503 });
-  expect(await commandsOf(id, '&stuck=true')).toMatchObject([{ state: 'refused', detail: 'Under legal hold' }]);
+  expect(await commandsOf(id, '&stuck=true')).toMatchObject([
+    { state: 'refused', detail: 'Under legal hold' },
+  ]);
   expect(await queued()).toBe(1);
 
   await answering({});
-  expect(await commandsOf(id)).toMatchObject([{ state: 'delivered', differs: false, attempts: 3, detail: null }]);
+  expect(await commandsOf(id)).toMatchObject([
+    { state: 'delivered', differs: false, attempts: 3, detail: null },
+  ]);
   expect(await queued()).toBe(0);
-  expect(platform.received('merchant.updated', id).map(({ webhookId }) => webhookId)).toEqual(Array(3).fill(command.id));
+  expect(platform.received('merchant.updated', id).map(({ webhookId }) => webhookId)).toEqual(
+    Array(3).fill(command.id),
+  );
 });
 
 test.each([
@@ -66,12 +74,15 @@ test.each([
   expect((await suspended({ status: 400, body })).command).toMatchObject({ state: 'refused', detail });
 });
 
-test.each([408, 429, 500])('after %i a command waits, and is queued only after five minutes', async (status) => {
-  expect((await suspended({ status })).command).toMatchObject({ state: 'waiting', lastStatus: status });
-  expect(await queued()).toBe(0);
-  clock.advance(301);
-  expect(await queued()).toBe(1);
-});
+test.each([408, 429, 500])(
+  'after %i a command waits, and is queued only after five minutes',
+  async (status) => {
+    expect((await suspended({ status })).command).toMatchObject({ state: 'waiting', lastStatus: status });
+    expect(await queued()).toBe(0);
+    clock.advance(301);
+    expect(await queued()).toBe(1);
+  },
+);
 
 test.each([
   { 'retry-after': '120' },
@@ -138,8 +149,10 @@ describe('Give up', () => {
 
 test('`changed` names what staff changed, with what an overtaken command did, which then leaves the queue', async () => {
   const { id } = await suspended({});
-  const edit = async (values) => admin.patch(`/merchants/${id}`, { ...values, version: (await admin.read(`/merchants/${id}`)).version });
-  const changedIn = (version) => platform.received('merchant.updated', id).find(({ data }) => data.version === version).data.changed;
+  const edit = async (values) =>
+    admin.patch(`/merchants/${id}`, { ...values, version: (await admin.read(`/merchants/${id}`)).version });
+  const changedIn = (version) =>
+    platform.received('merchant.updated', id).find(({ data }) => data.version === version).data.changed;
   const unlessThird = ({ data }) => (data.version === 3 ? LEGAL_HOLD : {});
 
   await edit({ email: 'new@harbour.example', tradingName: 'Harbour Bakery' });
@@ -147,7 +160,11 @@ test('`changed` names what staff changed, with what an overtaken command did, wh
   await edit({ legalName: 'Harbour Ltd' });
   await answering(unlessThird);
   expect([2, 3, 4].map(changedIn)).toEqual([['status'], ['email'], ['email', 'legalName']]);
-  expect((await commandsOf(id)).map(({ state }) => state).sort()).toEqual(['cancelled', 'delivered', 'delivered']);
+  expect((await commandsOf(id)).map(({ state }) => state).sort()).toEqual([
+    'cancelled',
+    'delivered',
+    'delivered',
+  ]);
   expect(await commandsOf(id, '&differs=true')).toEqual([]);
 });
 
@@ -155,16 +172,24 @@ describe('a payment link', () => {
   async function refusedLink() {
     const merchantId = await addMerchant();
     platform.answer = () => LEGAL_HOLD;
-    await admin.post(`/merchants/${merchantId}/payment-links`, { id: uniqueId('link'), amountMinor: 100, description: 'Paper' });
+    await admin.post(`/merchants/${merchantId}/payment-links`, {
+      id: uniqueId('link'),
+      amountMinor: 100,
+      description: 'Paper',
+    });
     return merchantId;
   }
 
   test('that is refused is queued like any command, and made once it is accepted', async () => {
     const merchantId = await refusedLink();
-    expect(await commandsOf(merchantId, '&stuck=true')).toMatchObject([{ type: 'payment_link.create', detail: 'Under legal hold' }]);
+    expect(await commandsOf(merchantId, '&stuck=true')).toMatchObject([
+      { type: 'payment_link.create', detail: 'Under legal hold' },
+    ]);
     platform.behave();
     await runJobs();
-    expect((await admin.read(`/merchants/${merchantId}/payment-links`)).items[0].url).toContain('pay.example');
+    expect((await admin.read(`/merchants/${merchantId}/payment-links`)).items[0].url).toContain(
+      'pay.example',
+    );
     expect(await queued()).toBe(0);
   });
 });
@@ -195,6 +220,8 @@ test('the OpenAPI description has each command as a webhook', async () => {
   const { webhooks } = await admin.read('/openapi.json');
   expect(Object.keys(webhooks)).toEqual(Object.keys(COMMANDS));
   const schemaOf = ({ content }) => content['application/json'].schema;
-  expect(schemaOf(webhooks['merchant.updated'].post.requestBody).properties.data.required).toContain('changed');
+  expect(schemaOf(webhooks['merchant.updated'].post.requestBody).properties.data.required).toContain(
+    'changed',
+  );
   expect(schemaOf(webhooks['refund.create'].post.responses['2XX']).required).toEqual(['status']);
 });

@@ -1,4 +1,10 @@
-import { type AdminUser, type CommandQuery, isBeingSent, type Page, type PlatformCommand } from '@payments-admin/contract';
+import {
+  type AdminUser,
+  type CommandQuery,
+  isBeingSent,
+  type Page,
+  type PlatformCommand,
+} from '@payments-admin/contract';
 import { sql } from 'kysely';
 import { writeAudit } from '../../core/audit/log';
 import type { Context } from '../../core/context';
@@ -31,7 +37,13 @@ const PROGRESS = ['state', 'differs', 'attempts', 'lastStatus', 'detail'] as con
 const selectCommands = (db: Db, admin: AdminUser) =>
   visibleTo(db, admin)
     .select(['id', 'type', 'targetType', 'targetId', targetName, 'changes', 'createdAt', ...PROGRESS])
-    .select(sql<string | null>`case when type in ('message.sent', 'payment_link.create') then coalesce(data ->> 'body', data ->> 'description') end`.as('text'));
+    .select(
+      sql<
+        string | null
+      >`case when type in ('message.sent', 'payment_link.create') then coalesce(data ->> 'body', data ->> 'description') end`.as(
+        'text',
+      ),
+    );
 
 export function listCommands(
   { db, clock }: Context,
@@ -47,7 +59,9 @@ export function listCommands(
 }
 
 export const readCommand = (db: Db, admin: AdminUser, id: string): Promise<PlatformCommand> =>
-  selectCommands(db, admin).where('id', '=', id).executeTakeFirstOrThrow(() => notFound('command'));
+  selectCommands(db, admin)
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow(() => notFound('command'));
 
 export const countStuckCommands = ({ db, clock }: Context, admin: AdminUser): Promise<number> =>
   countRows(visibleTo(db, admin).where(isStuck(clock.now())));
@@ -64,13 +78,22 @@ export async function requireRetryable(db: Db, admin: AdminUser, id: string): Pr
   return command;
 }
 
-export async function retryNow(context: Context, command: PlatformCommand, isRepeat: boolean): Promise<PlatformCommand> {
+export async function retryNow(
+  context: Context,
+  command: PlatformCommand,
+  isRepeat: boolean,
+): Promise<PlatformCommand> {
   if (!isRepeat) await attemptCommand(context, { id: command.id, isExtra: true });
   const progress = context.db.selectFrom('commands').select(PROGRESS).where('id', '=', command.id);
   return { ...command, ...(await progress.executeTakeFirst()) };
 }
 
-export const giveUp = (context: Context, admin: AdminUser, id: string, reason: string): Promise<PlatformCommand> =>
+export const giveUp = (
+  context: Context,
+  admin: AdminUser,
+  id: string,
+  reason: string,
+): Promise<PlatformCommand> =>
   transact(context.db, async (tx) => {
     const command = await visibleTo(tx, admin)
       .selectAll()
@@ -82,7 +105,14 @@ export const giveUp = (context: Context, admin: AdminUser, id: string, reason: s
     await tx.updateTable('commands').set({ state: 'cancelled' }).where('id', '=', id).execute();
     const { type, targetType, targetId, audience, changes } = command;
     const details = { commandId: id, type, fields: Object.keys(changes) };
-    await writeAudit(context, tx, admin, { action: 'command.give_up', targetType, targetId, audience, reason, details });
+    await writeAudit(context, tx, admin, {
+      action: 'command.give_up',
+      targetType,
+      targetId,
+      audience,
+      reason,
+      details,
+    });
     return readCommand(tx, admin, id);
   });
 

@@ -63,8 +63,7 @@ export async function readDocument(
     .select(['documents', 'later'])
     .where('id', '=', caseId)
     .executeTakeFirst();
-  const document =
-    found && findDocument(found, documentId, sha256);
+  const document = found && findDocument(found, documentId, sha256);
   if (!document) throw notFound('document');
   const { bytes } = await db
     .selectFrom('documentContents')

@@ -76,8 +76,10 @@ test.each([
 
 test('news waits until an officer has read all of it, and a resend does not bring it back', async () => {
   const record = await approved();
-  const send = (reasons, minutes) => ingest('compliance-cases', { ...record, reasons, updatedAt: minutesAgo(minutes) });
-  const acknowledge = ({ version }) => officer.post(`/compliance/${record.id}/acknowledge`, { version, reason: 'A namesake' });
+  const send = (reasons, minutes) =>
+    ingest('compliance-cases', { ...record, reasons, updatedAt: minutesAgo(minutes) });
+  const acknowledge = ({ version }) =>
+    officer.post(`/compliance/${record.id}/acknowledge`, { version, reason: 'A namesake' });
   await send(['Sanctions'], 9);
   const seen = await reread(record);
   await send(['Sanctions', 'Press report'], 8);

@@ -47,7 +47,8 @@ function inStoredForm(record: MerchantRecord) {
   return {
     ...record,
     ...(record.region !== undefined && address),
-    phone: record.phone === '' ? null : record.phone && (readPhone(record.phone, address.country) ?? record.phone),
+    phone:
+      record.phone === '' ? null : record.phone && (readPhone(record.phone, address.country) ?? record.phone),
     published: record.published ?? undefined,
     reportedKycStatus: record.kycStatus,
   };
@@ -88,13 +89,20 @@ export const merchantResource = defineResource({
   async write(tx, records, context) {
     const rejections: Rejection[] = [];
     const closed = new Set<string>();
-    const written = await mergeShared(context, tx, MERCHANTS, records.map(inStoredForm), (record, current) => {
-      const row = toMerchantRow(record, current);
-      rejections.push(...rejectionIn(record, current, row));
-      if (current?.subscribed && row.status === 'closed') closed.add(row.id);
-      return row;
-    });
-    if (closed.size > 0) for (const hooks of context.hooks) await hooks.subscribersClosed?.(context, tx, [...closed]);
+    const written = await mergeShared(
+      context,
+      tx,
+      MERCHANTS,
+      records.map(inStoredForm),
+      (record, current) => {
+        const row = toMerchantRow(record, current);
+        rejections.push(...rejectionIn(record, current, row));
+        if (current?.subscribed && row.status === 'closed') closed.add(row.id);
+        return row;
+      },
+    );
+    if (closed.size > 0)
+      for (const hooks of context.hooks) await hooks.subscribersClosed?.(context, tx, [...closed]);
     await reportRejections(context, tx, rejections);
     return written.length;
   },

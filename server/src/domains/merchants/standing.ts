@@ -122,7 +122,8 @@ export function changeStanding(
     const changes = { status: { before: current.status, after: status } };
     await auditMerchant(context, tx, actor, { action: `merchant.${change}`, targetId: id, reason, changes });
     if (status === 'closed' && current.subscribed) {
-      for (const hooks of context.hooks) await hooks.subscriberChanged?.(context, tx, actor, { ...current, status });
+      for (const hooks of context.hooks)
+        await hooks.subscriberChanged?.(context, tx, actor, { ...current, status });
     }
     return tellOfMerchant(context, tx, current);
   });

@@ -58,18 +58,27 @@ describe.skipIf(!POSTGRES_URL)('what release 0.1.0 stored', async () => {
   const rowsOf = async (query) => (await query.execute(server.db)).rows;
 
   test('holds no card number in any table, and the audit log is append-only again', async () => {
-    const tables = await rowsOf(sql`select schemaname, tablename from pg_tables where schemaname in ('public', 'pgboss')`);
+    const tables = await rowsOf(
+      sql`select schemaname, tablename from pg_tables where schemaname in ('public', 'pgboss')`,
+    );
     for (const { schemaname, tablename } of tables) {
       const holding = sql`select from ${sql.id(schemaname, tablename)} stored where stored::text ~ '4242 4242|0002 4242'`;
       expect(await rowsOf(holding), tablename).toEqual([]);
     }
-    expect((await itemsAt('/conversations/kept/messages'))[0].body).toBe(`Card ${MASKED}, IMEI 490154203237518`);
-    expect(await itemsAt('/audit?targetId=visit')).toMatchObject([{ reason: MASKED, changes: { notes: { after: MASKED } } }]);
+    expect((await itemsAt('/conversations/kept/messages'))[0].body).toBe(
+      `Card ${MASKED}, IMEI 490154203237518`,
+    );
+    expect(await itemsAt('/audit?targetId=visit')).toMatchObject([
+      { reason: MASKED, changes: { notes: { after: MASKED } } },
+    ]);
     await expect(rowsOf(sql`delete from audit_entries`)).rejects.toThrow('append-only');
   });
 
   test('has clean addresses and phone numbers', async () => {
-    expect(await admin.read('/merchants/shut')).toMatchObject({ email: 'a@shut.example', phone: '+442079460958' });
+    expect(await admin.read('/merchants/shut')).toMatchObject({
+      email: 'a@shut.example',
+      phone: '+442079460958',
+    });
     expect((await admin.read('/leads/asked')).email).toBe('hello@fern.example');
   });
 
@@ -81,7 +90,11 @@ describe.skipIf(!POSTGRES_URL)('what release 0.1.0 stored', async () => {
   });
 
   test('has its waiting commands listed, held against ingest, and delivered under their own ids', async () => {
-    expect((await itemsAt('/commands?state=waiting')).map(({ type, targetType, targetId }) => `${type} ${targetType} ${targetId}`).sort()).toEqual([
+    expect(
+      (await itemsAt('/commands?state=waiting'))
+        .map(({ type, targetType, targetId }) => `${type} ${targetType} ${targetId}`)
+        .sort(),
+    ).toEqual([
       'case.decided case alert',
       'fees.updated merchant kept',
       'message.sent conversation kept',
@@ -93,7 +106,9 @@ describe.skipIf(!POSTGRES_URL)('what release 0.1.0 stored', async () => {
 
     await server.runJobs();
     expect(await itemsAt('/commands?state=delivered')).toHaveLength(4);
-    expect(server.platform.received('fees.updated')).toMatchObject([{ webhookId: 'cmd_fees', data: { ...fees, changed: ['percentBps'] } }]);
+    expect(server.platform.received('fees.updated')).toMatchObject([
+      { webhookId: 'cmd_fees', data: { ...fees, changed: ['percentBps'] } },
+    ]);
     expect((await itemsAt('/merchants/kept/payment-links'))[0].url).toBe('https://pay.example/link');
   });
 });

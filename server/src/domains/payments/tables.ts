@@ -1,10 +1,17 @@
-import type { Dispute, RefundStatus, SentPlace, Transaction, TransactionStatus } from '@payments-admin/contract';
+import type {
+  Dispute,
+  RefundStatus,
+  SentPlace,
+  Transaction,
+  TransactionStatus,
+} from '@payments-admin/contract';
 import type { Generated, GeneratedAlways } from 'kysely';
 import type { Ingested, OptionalTime, Time } from '../../core/db/columns';
 
 declare module '../../core/db/tables' {
   interface Tables {
-    transactions: Ingested & SentPlace &
+    transactions: Ingested &
+      SentPlace &
       Omit<Transaction, 'merchantName' | 'status' | 'refundedMinor' | 'createdAt'> & {
         /** The platform's word on the payment itself. `status` derives from it and from the refunds. */
         outcome: 'pending' | 'succeeded' | 'failed';

@@ -57,7 +57,11 @@ async function toRows(tx: Tx, records: TransactionRecord[]) {
     .execute();
   const homes = new Map(merchants.map((merchant) => [merchant.id, merchant]));
 
-  return records.map(({ status, events: _, ...record }) => ({ ...record, outcome: status, ...placeOfSale(record, homes.get(record.merchantId)) }));
+  return records.map(({ status, events: _, ...record }) => ({
+    ...record,
+    outcome: status,
+    ...placeOfSale(record, homes.get(record.merchantId)),
+  }));
 }
 
 /** Events only accumulate, from late records too, so the platform may send all each time or only the new ones. */

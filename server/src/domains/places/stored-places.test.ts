@@ -30,9 +30,22 @@ describe('ingested payments', async () => {
   );
 
   test('make one row for each place, and keep what was sent', async () => {
-    expect(await placesIn(admin, 'GBP')).toEqual(['DE Bavaria 2', 'GB England 2', 'GB Scotland 1', 'GB Wales 1', 'GB Yorkshire 2']);
-    expect(await admin.read('/transactions/kent')).toMatchObject({ region: 'England', sentCountry: null, sentRegion: 'Kent' });
-    expect(await admin.read('/transactions/england')).toMatchObject({ sentCountry: 'England', sentRegion: null });
+    expect(await placesIn(admin, 'GBP')).toEqual([
+      'DE Bavaria 2',
+      'GB England 2',
+      'GB Scotland 1',
+      'GB Wales 1',
+      'GB Yorkshire 2',
+    ]);
+    expect(await admin.read('/transactions/kent')).toMatchObject({
+      region: 'England',
+      sentCountry: null,
+      sentRegion: 'Kent',
+    });
+    expect(await admin.read('/transactions/england')).toMatchObject({
+      sentCountry: 'England',
+      sentRegion: null,
+    });
     expect(await admin.read(`/merchants/${merchantId}`)).toMatchObject({ country: 'GB', region: 'Fife' });
   });
 
@@ -61,7 +74,8 @@ const RELEASED_ROWS = /* sql */ `
     ('nowhere', 'FR', null)) as made`;
 
 describe.skipIf(!POSTGRES_URL)('the places that release 0.1.0 stored', async () => {
-  const server = POSTGRES_URL && (await startConsole({ databaseUrl: await restoreRelease('0.1.0', RELEASED_ROWS) }));
+  const server =
+    POSTGRES_URL && (await startConsole({ databaseUrl: await restoreRelease('0.1.0', RELEASED_ROWS) }));
 
   test('are read anew, with their old names kept', async () => {
     const admin = await server.signIn();

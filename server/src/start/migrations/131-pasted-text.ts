@@ -67,7 +67,10 @@ function cleanAll(value: unknown, clean: Cleaner, field = ''): unknown {
   if (Array.isArray(value)) return value.map((item) => cleanAll(item, clean, field));
   if (typeof value !== 'object' || value === null) return value;
   return Object.fromEntries(
-    Object.entries(value).map(([name, inner]) => [name, cleanAll(inner, clean, /^(before|after)$/.test(name) ? field : name)]),
+    Object.entries(value).map(([name, inner]) => [
+      name,
+      cleanAll(inner, clean, /^(before|after)$/.test(name) ? field : name),
+    ]),
   );
 }
 
@@ -92,18 +95,25 @@ async function store(tx: Tx, table: string, column: string, place: string, value
 }
 
 async function cleanColumns(tx: Tx, columns: Columns, suspect: string, clean: Cleaner): Promise<void> {
-  for (const [table, column] of Object.entries(columns).flatMap(([table, names]) => names.map((name) => [table, name] as const))) {
+  for (const [table, column] of Object.entries(columns).flatMap(([table, names]) =>
+    names.map((name) => [table, name] as const),
+  )) {
     await sql`
       declare suspects cursor for
       select ctid::text as place, to_jsonb(${sql.id(column)})::text as json from ${sql.table(table)}
       where ${sql.id(column)}::text ~ ${sql.lit(suspect)}`.execute(tx);
-    for (let rows; (rows = (await sql<{ place: string; json: string }>`fetch 1000 from suspects`.execute(tx)).rows).length > 0; ) {
+    for (
+      let rows;
+      (rows = (await sql<{ place: string; json: string }>`fetch 1000 from suspects`.execute(tx)).rows)
+        .length > 0;
+    ) {
       for (const { place, json } of rows) {
         const stored: unknown = JSON.parse(json);
         let value = cleanAll(stored, clean);
         if (JSON.stringify(value) === JSON.stringify(stored)) continue;
         // An address or code that would repeat another stays as it is. A card number may not, so it gains a space.
-        while (!(await store(tx, table, column, place, value)) && suspect === LONG_NUMBER) value = `${String(value)} `;
+        while (!(await store(tx, table, column, place, value)) && suspect === LONG_NUMBER)
+          value = `${String(value)} `;
       }
     }
     await sql`close suspects`.execute(tx);
@@ -123,11 +133,15 @@ async function rereadPhones(tx: Tx): Promise<void> {
 /** Treats what release 0.1.0 stored as new input is treated. */
 export default async function cleanPastedText(tx: Tx): Promise<void> {
   await sql`alter table audit_entries disable trigger append_only`.execute(tx);
-  await cleanColumns(tx, FREE_TEXT, LONG_NUMBER, (text, field) => (CODE_FIELD.test(field) ? text : maskCardNumbers(text)));
+  await cleanColumns(tx, FREE_TEXT, LONG_NUMBER, (text, field) =>
+    CODE_FIELD.test(field) ? text : maskCardNumbers(text),
+  );
   await sql`alter table audit_entries enable trigger append_only`.execute(tx);
 
   await cleanColumns(tx, ADDRESSES, PASTED, bareAddress);
-  await cleanColumns(tx, { commands: ['data', 'changes'] }, PASTED, (text, field) => (field === 'email' ? bareAddress(text) : text));
+  await cleanColumns(tx, { commands: ['data', 'changes'] }, PASTED, (text, field) =>
+    field === 'email' ? bareAddress(text) : text,
+  );
   await cleanColumns(tx, CODES, PASTED, withoutInvisibles);
   await rereadPhones(tx);
 }

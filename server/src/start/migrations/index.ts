@@ -40,8 +40,8 @@ export const MIGRATIONS: Record<string, string | ((tx: Tx) => Promise<void>)> = 
   '100-write-outcomes': writeOutcomes,
   '150-search-entries': searchEntries,
   '170-rollup-blocks': rollupBlocks,
-'130-commands': commands,
-'131-pasted-text': pastedText,
-'132-one-plan': onePlan,
-'133-future-sightings': futureSightings,
+  '130-commands': commands,
+  '131-pasted-text': pastedText,
+  '132-one-plan': onePlan,
+  '133-future-sightings': futureSightings,
 };

@@ -21,7 +21,7 @@ function DocumentBytes({ record, document }: { record: CaseDetail; document: Cas
   useEffect(() => markOpened(record, document), [record, document]);
   return (
     <QueryView quiet query={bytes} skeleton={PAGE_SKELETON}>
-      {(base64) => <DocumentViewer document={document} base64={base64} />}
+      {({ base64 }) => <DocumentViewer document={document} base64={base64} />}
     </QueryView>
   );
 }

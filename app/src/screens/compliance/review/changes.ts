@@ -27,7 +27,9 @@ export interface CaseChanges {
 }
 
 export function changesSince(reviewed: CaseDetail, current: CaseDetail): CaseChanges {
-  const facts = (Object.keys(FACTS) as CaseFact[]).filter((fact) => FACTS[fact](reviewed) !== FACTS[fact](current));
+  const facts = (Object.keys(FACTS) as CaseFact[]).filter(
+    (fact) => FACTS[fact](reviewed) !== FACTS[fact](current),
+  );
   const reasons = difference(current.reasons, reviewed.reasons);
   const documents = current.documents.flatMap((document): CaseChanges['documents'] => {
     const seen = reviewed.documents.find(({ id }) => id === document.id);
@@ -39,7 +41,9 @@ export function changesSince(reviewed: CaseDetail, current: CaseDetail): CaseCha
       t('compliance.review.document.removed', { name }),
     ),
     ...reasons.map((reason) => t('compliance.review.reasonAdded', { reason })),
-    ...difference(reviewed.reasons, current.reasons).map((reason) => t('compliance.review.reasonRemoved', { reason })),
+    ...difference(reviewed.reasons, current.reasons).map((reason) =>
+      t('compliance.review.reasonRemoved', { reason }),
+    ),
     ...facts.map((fact) =>
       t('kit.history.changed', {
         field: t(`compliance.review.facts.${fact}`),

@@ -1,4 +1,9 @@
-import type { AdminUser, Subscription, SubscriptionCancellation, SubscriptionEdit } from '@payments-admin/contract';
+import type {
+  AdminUser,
+  Subscription,
+  SubscriptionCancellation,
+  SubscriptionEdit,
+} from '@payments-admin/contract';
 import type { Context } from '../../../core/context';
 import { requireVersion, saveEdit } from '../../../core/db/edits';
 import type { Row, Tx } from '../../../core/db/tables';
@@ -36,7 +41,12 @@ async function saveSubscription(
   const at = context.clock.now();
   const changes = await saveEdit(tx, { table: 'subscriptions', key: ['merchantId'], current, values, at });
   const subscription = await readSubscription(tx, current.merchantId);
-  if (changes?.status) await tx.updateTable('merchants').set({ subscribed: false }).where('id', '=', current.merchantId).execute();
+  if (changes?.status)
+    await tx
+      .updateTable('merchants')
+      .set({ subscribed: false })
+      .where('id', '=', current.merchantId)
+      .execute();
   if (changes) {
     const action = changes.status ? 'subscription.cancel' : 'subscription.update';
     await auditMerchant(context, tx, actor, { action, targetId: current.merchantId, changes, reason });
@@ -86,7 +96,12 @@ export const cancelSubscription = (
   });
 
 /** Moves a running subscription to its merchant's new plan, or ends it if the merchant is closed or has none. */
-export async function followMerchant(context: Context, tx: Tx, admin: AdminUser, { id, status, planId }: Subscriber): Promise<void> {
+export async function followMerchant(
+  context: Context,
+  tx: Tx,
+  admin: AdminUser,
+  { id, status, planId }: Subscriber,
+): Promise<void> {
   const values = planId && status !== 'closed' ? { planId } : { status: 'cancelled' as const };
   await saveSubscription(context, tx, admin, await lockRunning(tx, id), { values });
 }

@@ -32,7 +32,8 @@ async function subscriber() {
       (await admin.get(`/renewals/${merchant.id}`)).status === 200,
     ],
     plans: async () => [(await admin.read(path)).planId, (await admin.read(`${path}/subscription`)).planId],
-    actions: async () => (await admin.read(`/audit?targetId=${merchant.id}`)).items.map(({ action }) => action).reverse(),
+    actions: async () =>
+      (await admin.read(`/audit?targetId=${merchant.id}`)).items.map(({ action }) => action).reverse(),
     async told() {
       await runJobs();
       return platform.received('subscription.updated').filter(({ data }) => data.merchantId === merchant.id);
@@ -60,7 +61,11 @@ describe('closing a merchant', () => {
     expect(await billed()).toEqual(ENDED);
     await send('subscriptions', subscription);
     expect(await billed()).toEqual(ENDED);
-    expect(await actions()).toEqual(['merchant.platform_update', 'subscription.platform_update', 'subscription.platform_overruled']);
+    expect(await actions()).toEqual([
+      'merchant.platform_update',
+      'subscription.platform_update',
+      'subscription.platform_overruled',
+    ]);
     expect(await told()).toEqual([]);
 
     await send('merchants', merchant);

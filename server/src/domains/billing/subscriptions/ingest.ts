@@ -54,13 +54,18 @@ async function updateHolders(
   await sql`
     update merchants set subscribed = held.subscribed, plan_id = held.plan_id,
       version = merchants.version + (held.plan_id is distinct from merchants.plan_id)::int
-    from ${recordSet('merchants', updates.map(({ after }) => after))} as held where merchants.id = held.id`.execute(tx);
+    from ${recordSet(
+      'merchants',
+      updates.map(({ after }) => after),
+    )} as held where merchants.id = held.id`.execute(tx);
 
   const moved = updates.filter(({ before, after }) => before.planId !== after.planId);
   // History has told of the others already, as a change to their subscription.
   const notes = moved
     .filter(({ before }) => before.planId && !before.subscribed)
-    .map(({ before, after }) => platformChange('merchant', after.id, { planId: { before: before.planId, after: after.planId } }));
+    .map(({ before, after }) =>
+      platformChange('merchant', after.id, { planId: { before: before.planId, after: after.planId } }),
+    );
   await auditPlatform(context, tx, notes);
 }
 
@@ -76,7 +81,10 @@ export const subscriptionResource = defineResource({
   }),
   references: { merchantId: 'merchants', planId: 'plans', addOnIds: 'addOns', couponId: 'coupons' },
   async write(tx, records, context) {
-    const holders = await lockHolders(tx, records.map(({ merchantId }) => merchantId));
+    const holders = await lockHolders(
+      tx,
+      records.map(({ merchantId }) => merchantId),
+    );
     const failures: FailedMembership[] = [];
     const written = await mergeShared(context, tx, SUBSCRIPTIONS, records, (record, current) => {
       const { merchantId, renewsAt, updatedAt } = record;

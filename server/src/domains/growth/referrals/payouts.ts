@@ -104,7 +104,10 @@ export const payoutResource = defineResource({
   references: { partnerId: 'partners' },
   async write(tx, records, context) {
     // The platform knows best whether money has moved.
-    const kind = { ...PAYOUTS, isBadNews: (field: string, value: unknown) => field === 'status' && value !== 'pending' };
+    const kind = {
+      ...PAYOUTS,
+      isBadNews: (field: string, value: unknown) => field === 'status' && value !== 'pending',
+    };
     const written = await mergeKept(context, tx, kind, records, (record, current) => ({
       ...record,
       createdAt: firstKnownAt('createdAt', record, current),

@@ -59,7 +59,13 @@ export function recordPaymentLink(
         targetId: merchantId,
         details,
       });
-      await tellPlatform(context, tx, 'payment_link.create', { id, merchantId, ...details }, { id, delaySeconds: CHASE_AFTER_SECONDS });
+      await tellPlatform(
+        context,
+        tx,
+        'payment_link.create',
+        { id, merchantId, ...details },
+        { id, delaySeconds: CHASE_AFTER_SECONDS },
+      );
     }
     return selectLink(tx, id).executeTakeFirstOrThrow();
   });

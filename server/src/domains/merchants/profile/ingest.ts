@@ -27,7 +27,8 @@ const FEATURES: SharedKind<'featureFlags'> = {
   table: 'featureFlags',
   thing: 'feature',
   labelOf: ({ key }) => key,
-  read: (tx, { merchantId, key }) => selectFeatures(tx, merchantId).where('key', '=', key).executeTakeFirstOrThrow(),
+  read: (tx, { merchantId, key }) =>
+    selectFeatures(tx, merchantId).where('key', '=', key).executeTakeFirstOrThrow(),
 };
 
 export const featureResource = defineResource({
