@@ -3,6 +3,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useLayoutEffect, useState } from 'react';
 import { watchIncomingLinks } from '@/navigation/incoming-links';
 import { watchLock } from '@/services/lock';
+import { restoreChoices } from '@/services/report-choices';
 import { restoreSession } from '@/services/session';
 import { useSettings } from '@/stores/settings';
 import { FONT_FILES } from '@/theme/font-files';
@@ -17,8 +18,8 @@ export function useStartUp(): boolean {
 
   useEffect(() => {
     // What cannot be read leaves the defaults and the sign-in screen.
-    void Promise.allSettled([useSettings.persist.rehydrate(), restoreSession()]).then(() =>
-      setRestored(true),
+    void Promise.allSettled([useSettings.persist.rehydrate(), restoreSession().then(restoreChoices)]).then(
+      () => setRestored(true),
     );
   }, []);
 

@@ -1,4 +1,4 @@
-import { countryName, type GeoRow, UNKNOWN_PLACE } from '@payments-admin/contract';
+import { countryName, type GeoRow, OTHER_REGIONS, UNKNOWN_PLACE } from '@payments-admin/contract';
 import { t } from 'i18next';
 import deburr from 'lodash/deburr';
 import orderBy from 'lodash/orderBy';
@@ -30,9 +30,14 @@ export interface Breakdown {
 export const isSamePlace = (one: PlaceRef, other: PlaceRef | undefined): boolean =>
   other !== undefined && one.country === other.country && one.region === other.region;
 
+export function regionName(region: string): string {
+  if (region === OTHER_REGIONS) return t('geography.otherRegions');
+  return region === UNKNOWN_PLACE ? t('geography.unknownRegion') : region;
+}
+
 export function placeName({ country, region }: PlaceRef): string {
   if (country === undefined) return t('geography.everywhere');
-  if (region !== undefined) return region === UNKNOWN_PLACE ? t('geography.unknownRegion') : region;
+  if (region !== undefined) return regionName(region);
   return country === UNKNOWN_PLACE ? t('geography.unknownCountry') : countryName(country);
 }
 

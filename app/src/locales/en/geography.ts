@@ -3,6 +3,7 @@ export const geography = {
   total: 'Total',
   unknownCountry: 'Unknown',
   unknownRegion: 'Unknown region',
+  otherRegions: 'Other regions',
   new: 'New',
   smallSample: 'Small sample',
   source: 'Source',

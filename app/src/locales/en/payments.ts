@@ -31,7 +31,6 @@ export const payments = {
     to: 'To {{day}}',
     backwards: 'Choose a day on or after the first',
     unknownCountry: 'Unknown country',
-    unknownRegion: 'Unknown region',
   },
   refunded: 'Refunded',
   pendingRefunds: 'Pending',
@@ -51,6 +50,7 @@ export const payments = {
   },
   details: 'Details',
   place: 'Place of sale',
+  sentPlace: 'Place as sent',
   isvFee: 'ISV fee',
   timeline: 'Timeline',
   events: {

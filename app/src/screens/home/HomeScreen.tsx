@@ -1,4 +1,4 @@
-import { Currency, Period } from '@payments-admin/contract';
+import { Period } from '@payments-admin/contract';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import {
@@ -15,11 +15,10 @@ import {
 } from '@/components';
 import { useLayout } from '@/hooks/useLayout';
 import { useActionItems, useMetrics } from '@/hooks/useMetrics';
+import { useReportChoice } from '@/hooks/useReportChoice';
 import { classes } from '@/lib/classes';
 import { formatAsOf } from '@/lib/dates';
-import { readParam } from '@/lib/link-params';
 import { dotted } from '@/lib/text';
-import type { ScreenProps } from '@/navigation/types';
 import { useLinks } from '@/navigation/useLinks';
 import { useSignedIn } from '@/stores/session';
 import { UnsettledRefunds } from '../payments/refund/UnsettledRefunds';
@@ -27,13 +26,13 @@ import { ActionCentre } from './ActionCentre';
 import { InsightLinks } from './InsightLinks';
 import { MetricTiles } from './MetricTiles';
 
-export function HomeScreen({ navigation, route }: ScreenProps<'Home'>) {
+export function HomeScreen() {
   const { t } = useTranslation();
   const { isWide } = useLayout();
   const { info } = useSignedIn();
   const { canOpen, open } = useLinks();
-  const period = readParam(Period, route.params?.period) ?? 'today';
-  const currency = readParam(Currency, route.params?.currency) ?? info.currency;
+  const { dates, currency, choose } = useReportChoice();
+  const period = Period.parse(dates.period);
   const metrics = useMetrics({ period, currency });
   const areMetricsStale = useIsStale(metrics);
   const actions = useActionItems();
@@ -71,11 +70,11 @@ export function HomeScreen({ navigation, route }: ScreenProps<'Home'>) {
                 <CurrencyControl
                   currencies={metrics.data?.currencies ?? [info.currency]}
                   value={currency}
-                  onChange={(chosen) => navigation.setParams({ currency: chosen })}
+                  onChange={(chosen) => choose({ currency: chosen })}
                 />
               }
             >
-              <PeriodControl value={period} onChange={(chosen) => navigation.setParams({ period: chosen })} />
+              <PeriodControl value={period} onChange={(chosen) => choose({ dates: { period: chosen } })} />
             </Labelled>
             <QueryView quiet query={metrics} skeleton={<BlocksSkeleton heights={[196, 102, 78, 78]} />}>
               {(snapshot) => <MetricTiles snapshot={snapshot} isReloading={metrics.isPlaceholderData} />}

@@ -54,6 +54,7 @@ export function TransactionRecord({ payment }: { payment: TransactionDetail }) {
   const { linkTo } = useLinks();
   const { id, currency, country, region, refunds, disputes, isvFeeMinor } = payment;
   const disputed = disputedMinor(disputes);
+  const sentPlace = dotted(payment.sentRegion, payment.sentCountry);
   const excessMinor = payment.refundedMinor + disputed - payment.amountMinor;
 
   return (
@@ -89,6 +90,7 @@ export function TransactionRecord({ payment }: { payment: TransactionDetail }) {
             onPress={linkTo(`/merchants/${payment.merchantId}`)}
           />
           <Fact label={t('payments.place')} value={dotted(region, country && countryName(country)) || null} />
+          {sentPlace !== '' && <Fact label={t('payments.sentPlace')} value={sentPlace} />}
           <Fact
             label={t('payments.isvFee')}
             value={isvFeeMinor === null ? null : formatMoney(isvFeeMinor, currency)}

@@ -1,4 +1,4 @@
-import { Period, TransactionSource, TransactionStatus } from '@payments-admin/contract';
+import { ReportPeriod, TransactionSource, TransactionStatus } from '@payments-admin/contract';
 import xor from 'lodash/xor';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -54,7 +54,7 @@ function DateSheet({ filters, onChange, onClose }: FilterProps & { onClose(): vo
   const { t } = useTranslation();
   const form = useSchemaForm(
     z
-      .object({ period: Period.nullable(), firstDay: Day.nullable(), lastDay: Day.nullable() })
+      .object({ period: ReportPeriod.nullable(), firstDay: Day.nullable(), lastDay: Day.nullable() })
       .refine(({ firstDay, lastDay }) => !firstDay || !lastDay || firstDay <= lastDay, {
         path: ['lastDay'],
         error: t('payments.filters.backwards'),
@@ -81,7 +81,7 @@ function DateSheet({ filters, onChange, onClose }: FilterProps & { onClose(): vo
       onClose={onClose}
     >
       <ChipRow wrap>
-        {Period.options.map((option) => (
+        {ReportPeriod.options.map((option) => (
           <Chip
             key={option}
             label={t(`kit.period.${option}`)}

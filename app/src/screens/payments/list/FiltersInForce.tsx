@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Chip, ChipRow } from '@/components';
 import { useMerchantOptions } from '@/hooks/useMerchantOptions';
 import { formatDate } from '@/lib/dates';
+import { regionName } from '@/lib/geo/places';
 import { toListParam } from '@/lib/link-params';
 import type { FilterParams, FilterProps } from './filters';
 
@@ -38,9 +39,7 @@ export function FiltersInForce({ filters, onChange }: FilterProps) {
     chipsFor('country', filters.country, (country) =>
       country === UNKNOWN_PLACE ? t('payments.filters.unknownCountry') : countryName(country),
     ),
-    chipsFor('region', filters.region, (region) =>
-      region === UNKNOWN_PLACE ? t('payments.filters.unknownRegion') : region,
-    ),
+    chipsFor('region', filters.region, regionName),
     chipsFor('period', filters.period, (period) => t(`kit.period.${period}`)),
     chipsFor('firstDay', filters.firstDay, (day) => t('payments.filters.from', { day: formatDate(day) })),
     chipsFor('lastDay', filters.lastDay, (day) => t('payments.filters.to', { day: formatDate(day) })),

@@ -1,7 +1,7 @@
 import {
   Currency,
-  Period,
   RecordId,
+  ReportPeriod,
   requiredText,
   TransactionSource,
   TransactionStatus,
@@ -32,7 +32,7 @@ export const readFilters = (params: FilterParams = {}) => ({
   source: readListParam(TransactionSource, params.source),
   status: readListParam(TransactionStatus, params.status),
   merchantId: readListParam(RecordId, params.merchantId),
-  period: readParam(Period, params.period),
+  period: readParam(ReportPeriod, params.period),
   firstDay: readParam(Day, params.firstDay),
   lastDay: readParam(Day, params.lastDay),
   currency: readListParam(Currency, params.currency),
