@@ -49,6 +49,11 @@ export function exampleWrites({ db, ingest, addMerchant }, admin) {
       targetRoute.includes(id),
     ).id;
   }
+  async function command() {
+    const merchantId = await addMerchant();
+    await admin.post(`/merchants/${merchantId}/suspend`, REASON);
+    return (await admin.read(`/commands?targetId=${merchantId}`)).items[0].id;
+  }
   const on = (make, body) => async () => [await make(), body];
 
   /** The usual writes of a record that staff keep. */
@@ -68,6 +73,9 @@ export function exampleWrites({ db, ingest, addMerchant }, admin) {
     'POST /notifications/read': on(notification),
     'POST /notifications/:id/read': on(notification),
     'POST /conversations/:id/read': on(() => merchantWith('messages', aMessage), {}),
+
+    'POST /commands/:id/retry': on(command),
+    'POST /commands/:id/give-up': on(command, REASON),
 
     'POST /merchants/:id': on(() => uniqueId('mer'), NEW_MERCHANT),
     'PATCH /merchants/:id': on(addMerchant, { tradingName: 'Renamed', version: 1 }),

@@ -15,14 +15,14 @@ interface SocketListener {
   onSessionEnd(): void;
 }
 
-export interface LiveSocket {
+export interface KeptSocket {
   /** Only between a `ready` frame and the next drop. */
   send(frame: ClientFrame): void;
   close(): void;
 }
 
 /** Keeps a socket to the session's server open whenever the server can be reached. */
-export function keepSocket({ server, accessToken }: DeviceSession, listener: SocketListener): LiveSocket {
+export function keepSocket({ server, accessToken }: DeviceSession, listener: SocketListener): KeptSocket {
   let socket: WebSocket | undefined;
   let failures = 0;
   // One timer serves in turn to connect again, to ping, and to give up on an answer.

@@ -64,7 +64,25 @@ export const COMMANDS = {
     ...on('conversation', ACCESS.support, ['merchantId', 'id']),
     data: Message.extend({ merchantId: z.string(), version: z.int() }),
   },
-  'case.decided': { ...on('case', ACCESS.compliance), data: ComplianceCase },
+  'case.decided': {
+    ...on('case', ACCESS.compliance),
+    // How the officers share and follow their work stays in the console.
+    data: ComplianceCase.pick({
+      id: true,
+      merchantId: true,
+      merchantName: true,
+      kind: true,
+      riskTier: true,
+      score: true,
+      status: true,
+      submittedAt: true,
+      decisionReason: true,
+      decidedBy: true,
+      decidedByName: true,
+      decidedAt: true,
+      version: true,
+    }),
+  },
 
   'merchant.updated': updated(MerchantDetail, onMerchant('id')),
   'subscription.updated': updated(Subscription, onMerchant('merchantId')),

@@ -16,6 +16,7 @@ export const commandEndpoints = {
     topics: ['commands', 'clock'],
   }),
   read: read('/commands/:id', { access, reply, topics: ['commands'] }),
-  retry: write('POST', '/commands/:id/retry', { access, reply }),
+  /** Answers once the attempt is over, however it went. */
+  retry: write('POST', '/commands/:id/retry', { access, reply: reply.pick({ id: true }) }),
   giveUp: write('POST', '/commands/:id/give-up', { access, body: z.object({ reason: Reason }), reply }),
 };

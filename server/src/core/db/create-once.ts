@@ -22,3 +22,9 @@ export async function createOnce<Table extends TableWith<{ id: string }>>(
   if (Object.keys(changesBetween<object>(rows[0] ?? {}, values)).length === 0) return undefined;
   throw new Refusal('conflict', `This ${noun} was already saved, with other details`);
 }
+
+/** What a new row holds besides the `values` that it was given. Nobody chose these, so they are no part of an edit. */
+export const defaultsIn = <Made extends object>(row: Made, values: object): Partial<Made> =>
+  Object.fromEntries(
+    Object.entries(row).filter(([field]) => !(field in values) && field !== 'version'),
+  ) as Partial<Made>;

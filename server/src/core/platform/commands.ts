@@ -39,7 +39,7 @@ export async function tellPlatform<Type extends CommandType>(
       type,
       subject: subjectOf(type, record),
       ...targetOf(type, record),
-      data: JSON.stringify(record),
+      data: JSON.stringify(COMMANDS[type].data.parse({ ...record, changed: Object.keys(changes) })),
       changes: JSON.stringify(changes),
       createdAt: clock.now(),
     })

@@ -79,7 +79,7 @@ export async function attemptCommand(context: Context, { id, isExtra }: Attempt)
   const changed = await changedFields(db, command);
   const ownSender = hooks.find(({ senders }) => senders?.[type])?.senders?.[type];
   try {
-    await (ownSender?.(context, id) ?? platform.announce({ id, type, data: { ...data, changed } }));
+    await (ownSender?.(context, id) ?? platform.deliver({ id, type, data: { ...data, changed } }));
   } catch (error) {
     const answer = error instanceof PlatformStatusError ? error : undefined;
     await noteFailed(context, id, answer);

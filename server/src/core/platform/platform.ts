@@ -38,7 +38,7 @@ export interface Platform {
   /** Gives the link's address. Its id is its idempotency key. */
   createPaymentLink(link: PaymentLink): Promise<string>;
   /** Tells of a change that the platform must act on. */
-  announce(command: Command): Promise<void>;
+  deliver(command: Command): Promise<void>;
 }
 
 const MEANS_LATER = [408, 429];

@@ -40,7 +40,7 @@ export function signedHttpPlatform(url: string, secret: string): Platform {
       const reply = await post({ id: link.id, type: 'payment_link.create', data });
       return COMMANDS['payment_link.create'].reply.parse(JSON.parse(await readStart(reply))).url;
     },
-    async announce(command) {
+    async deliver(command) {
       // The status is the whole answer, so a slow or endless body cannot undo it.
       await (await post(command)).body?.cancel().catch(() => undefined);
     },

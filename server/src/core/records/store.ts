@@ -2,7 +2,7 @@ import { type CommandType, groupThousands } from '@payments-admin/contract';
 import { sql } from 'kysely';
 import { type AuditNote, writeAudit } from '../audit/log';
 import type { Context } from '../context';
-import { createOnce } from '../db/create-once';
+import { createOnce, defaultsIn } from '../db/create-once';
 import { changesBetween, requireVersion, saveEdit } from '../db/edits';
 import type { Db, Row, Tx } from '../db/tables';
 import { transact } from '../db/transact';
@@ -128,7 +128,7 @@ export function recordStore<Table extends KeptTable, Item extends object>(
         const item = await read(id, tx);
         if (!row) return item;
         await kind.checkNew?.(tx, row, context);
-        return record(tx, actor, id, item, { verb: 'create', details: values });
+        return record(tx, actor, id, item, { verb: 'create', details: values }, defaultsIn(row, values));
       }),
 
     edit: (actor: Actor, id: string, { version, ...values }: Values & { version?: number }) =>

@@ -88,6 +88,7 @@ describe('plans and add-ons', () => {
     await ingest('plans', plan);
     await admin.delete(`/plans/${plan.id}`);
     expect(await ingest('plans', plan)).toEqual({ written: 0, skipped: 1 });
+    await runJobs();
     expect(await ingest('plans', { ...plan, updatedAt: minutesAgo(-1) })).toEqual({ written: 1, skipped: 0 });
   });
 });

@@ -72,20 +72,17 @@ const noLongerSent = ({ state }: Pick<PlatformCommand, 'state'>): Refusal =>
     state === 'delivered' ? 'The platform has accepted this change' : 'This change is no longer being sent',
   );
 
-export async function requireRetryable(db: Db, admin: AdminUser, id: string): Promise<PlatformCommand> {
+type Named = Pick<PlatformCommand, 'id'>;
+
+export async function requireRetryable(db: Db, admin: AdminUser, id: string): Promise<Named> {
   const command = await readCommand(db, admin, id);
   if (command.state === 'cancelled') throw noLongerSent(command);
-  return command;
+  return { id };
 }
 
-export async function retryNow(
-  context: Context,
-  command: PlatformCommand,
-  isRepeat: boolean,
-): Promise<PlatformCommand> {
-  if (!isRepeat) await attemptCommand(context, { id: command.id, isExtra: true });
-  const progress = context.db.selectFrom('commands').select(PROGRESS).where('id', '=', command.id);
-  return { ...command, ...(await progress.executeTakeFirst()) };
+export async function retryNow(context: Context, { id }: Named, isRepeat: boolean): Promise<Named> {
+  if (!isRepeat) await attemptCommand(context, { id, isExtra: true });
+  return { id };
 }
 
 export const giveUp = (

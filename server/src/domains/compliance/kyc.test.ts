@@ -13,6 +13,7 @@ describe('the newest KYC case', () => {
     await ingest('merchants', later(aMerchant({ id: record.merchantId, published: true })));
     expect(await merchantOf(record)).toMatchObject({ kycStatus: 'rejected', published: false });
     expect((await colleague.read(`/audit?targetId=${record.merchantId}`)).items).toMatchObject([
+      { action: 'merchant.platform_overruled' },
       { action: 'merchant.unpublish' },
     ]);
   });

@@ -77,7 +77,7 @@ async function recentCheck(
 }
 
 /** Only the instance whose update flips the flag notifies, so an outage is told once. */
-const announceChange = (
+const notifyOfOutage = (
   context: Context,
   { component, status, note, checkedAt }: HealthCheck,
 ): Promise<void> =>
@@ -85,9 +85,9 @@ const announceChange = (
     const isDown = status === 'down';
     const flipped = await tx
       .updateTable('healthChecks')
-      .set({ downAnnounced: isDown })
+      .set({ downNotified: isDown })
       .where('component', '=', component)
-      .where('downAnnounced', '<>', isDown)
+      .where('downNotified', '<>', isDown)
       .returning('component')
       .executeTakeFirst();
     if (!flipped || !isDown) return;
@@ -108,8 +108,8 @@ export async function checkHealth(
       const isThis = (row: { component: HealthComponent }): boolean => row.component === component;
       const last = stored.find(isThis);
       const check = withReport(await recentCheck(context, component, last), reports.find(isThis));
-      if ((check.status === 'down') !== Boolean(last?.downAnnounced))
-        await announceChange(context, check).catch(unkept(context));
+      if ((check.status === 'down') !== Boolean(last?.downNotified))
+        await notifyOfOutage(context, check).catch(unkept(context));
       return check;
     }),
   );

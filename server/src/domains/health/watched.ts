@@ -41,13 +41,13 @@ export function watchPlatform(platform: Platform, watcher: Watcher): Platform {
     refund: (refund) => watch('refund.create', refund.id, refund.id, platform.refund(refund)),
     createPaymentLink: (link) =>
       watch('payment_link.create', link.id, link.id, platform.createPaymentLink(link)),
-    announce(command) {
+    deliver(command) {
       const record: { id?: string; merchantId?: string } = command.data;
       return watch(
         command.type,
         command.id,
         record.id ?? record.merchantId ?? command.id,
-        platform.announce(command),
+        platform.deliver(command),
       );
     },
   };

@@ -6,7 +6,7 @@ import {
   readPhone,
 } from '@payments-admin/contract';
 import type { Context } from '../../core/context';
-import { createOnce } from '../../core/db/create-once';
+import { createOnce, defaultsIn } from '../../core/db/create-once';
 import { requireVersion } from '../../core/db/edits';
 import { transact } from '../../core/db/transact';
 import { invalidField } from '../../core/refusal';
@@ -35,10 +35,10 @@ export function createMerchant(
     const isRepeat = await tx.selectFrom('merchants').select('id').where('id', '=', id).executeTakeFirst();
     if (values.planId && !isRepeat) await requireActivePlan(tx, values.planId);
     const stamps = { status: 'draft', kycStatus: 'not_started', createdAt: now, stepChangedAt: now } as const;
-    if (!(await createOnce(tx, { table: 'merchants', noun: 'merchant' }, { id, ...values }, stamps)))
-      return readMerchant(tx, id);
+    const row = await createOnce(tx, { table: 'merchants', noun: 'merchant' }, { id, ...values }, stamps);
+    if (!row) return readMerchant(tx, id);
     await auditMerchant(context, tx, actor, { action: 'merchant.create', targetId: id });
-    return tellOfMerchant(context, tx, { id });
+    return tellOfMerchant(context, tx, { ...defaultsIn(row, values), id });
   });
 }
 

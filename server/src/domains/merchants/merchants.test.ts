@@ -100,11 +100,12 @@ describe('an edit', () => {
     expect(await edit({ tradingName: 'Stale' })).toMatchObject(refusal(409, 'conflict'));
   });
 
-  test('outlasts an older platform record, but not a newer one', async () => {
+  test('outlasts an older platform record, but not one written after it arrived', async () => {
     const id = await addMerchant();
     await admin.patch(`/merchants/${id}`, { version: 1, tradingName: 'Edited' });
     await resend(id, { tradingName: 'Older', legalName: 'Older Ltd', updatedAt: minutesAgo(30) });
     expect(await read(id)).toMatchObject({ tradingName: 'Edited', legalName: 'Older Ltd' });
+    await runJobs();
     await resend(id, { tradingName: 'Newer' });
     expect((await read(id)).tradingName).toBe('Newer');
   });
@@ -149,7 +150,9 @@ describe('publishing', () => {
     await resend(id, { published: true });
     expect((await read(id)).published).toBe(false);
     expect((await history(id)).map(({ action }) => action)).toEqual([
+      'merchant.platform_overruled',
       'merchant.unpublish',
+      'merchant.platform_overruled',
       'merchant.publish',
     ]);
   });
@@ -170,6 +173,7 @@ test.each([
   expect((await act(id, 'reinstate')).body).toMatchObject({ status: 'active', published: false });
   expect((await history(id)).map((entry) => entry.action)).toEqual([
     'merchant.reinstate',
+    'merchant.platform_overruled',
     `merchant.${action}`,
     'merchant.unpublish',
   ]);

@@ -24,4 +24,6 @@ create table accepted_calls (
   accepted_at instant not null,
   after_sequence bigint not null
 );
+
+alter table health_checks rename down_announced to down_notified;
 `;

@@ -42,7 +42,10 @@ describe('a subscription', () => {
       chargeMinor: 8640,
       version: 2,
     });
-    expect(platform.received('subscription.updated').map(({ data }) => data)).toContainEqual(body);
+    expect(platform.received('subscription.updated').map(({ data }) => data)).toContainEqual({
+      ...body,
+      changed: ['addOnIds', 'couponId', 'planId'],
+    });
     expect(await admin.read(`/merchants/${id}`)).toMatchObject({ planId: 'pro' });
     expect((await admin.read(`/audit?targetId=${id}`)).items).toMatchObject([
       { action: 'subscription.update', changes: { planId: { before: 'standard', after: 'pro' } } },
@@ -93,6 +96,7 @@ describe('a subscription', () => {
     expect(await admin.read(path)).toMatchObject({ status: 'cancelled' });
     expect(await admin.patch(path, { planId: 'pro', version: 2 })).toMatchObject(refusal(409, 'conflict'));
     expect((await admin.read(`/audit?targetId=${id}`)).items).toMatchObject([
+      { action: 'subscription.platform_overruled' },
       { action: 'subscription.cancel', reason: 'Closing down' },
     ]);
   });

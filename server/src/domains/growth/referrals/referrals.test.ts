@@ -78,6 +78,7 @@ test('an open flag blocks its partner’s payouts until it is resolved with a re
 
   expect((await settle(waiting.id, 'paid')).body.status).toBe('paid');
   expect((await admin.read('/audit?targetId=flag_1')).items).toMatchObject([
+    { action: 'fraud_flag.platform_overruled' },
     { action: 'fraud_flag.resolve', reason: 'They are one family firm' },
   ]);
 });
