@@ -78,6 +78,8 @@ export function httpClient(url, token) {
     put: call('PUT'),
     patch: call('PATCH'),
     delete: call('DELETE'),
+    stream: async (path) =>
+      (await fetch(`${url}/api${path}`, { headers: { authorization: `Bearer ${token}` } })).body,
   };
 }
 

@@ -10,6 +10,8 @@ const NEWER_CURRENCIES = [{ code: 'XCG', digits: 2 }];
 // From ISO 4217, because Intl disagrees with it for some currencies.
 const EXPONENTS = new Map([...iso4217, ...NEWER_CURRENCIES].map(({ code, digits }) => [code, digits]));
 
+export const CURRENCIES = [...EXPONENTS.keys()];
+
 const SIGNS: Partial<Record<string, string>> = { GBP: '£', EUR: '€', USD: '$', JPY: '¥' };
 
 export const Currency = z

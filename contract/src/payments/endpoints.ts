@@ -1,26 +1,33 @@
 import { read, write } from '../core/endpoint';
 import { pageOf, PageQuery } from '../core/lists';
 import { ACCESS } from '../core/permissions';
+import { countedPageOf } from './filters';
 import {
   CancelledAttempt,
   DismissRequest,
+  ListedRefund,
+  PaymentRefundsQuery,
   Refund,
+  RefundFilters,
+  RefundMaker,
   RefundQuery,
   RefundRequest,
   FailedRefund,
   RetryRequest,
 } from './refunds';
-import { Transaction, TransactionDetail, TransactionQuery } from './transactions';
+import { Transaction, TransactionDetail, TransactionFilters, TransactionQuery } from './transactions';
 
 const PAYMENTS = { access: ACCESS.readTransactions, topics: ['payments', 'refunds', 'merchants'] } as const;
+const EXPORTS = { access: ACCESS.readTransactions, topics: [], reply: 'file' } as const;
 const MAKES_REFUND = { access: ACCESS.refund, key: 'required', status: 201, reply: Refund } as const;
 
 export const transactionEndpoints = {
-  list: read('/transactions', { ...PAYMENTS, query: TransactionQuery, reply: pageOf(Transaction) }),
+  list: read('/transactions', { ...PAYMENTS, query: TransactionQuery, reply: countedPageOf(Transaction) }),
+  export: read('/transactions.csv', { ...EXPORTS, query: TransactionFilters }),
   read: read('/transactions/:id', { ...PAYMENTS, reply: TransactionDetail }),
   listRefunds: read('/transactions/:id/refunds', {
     access: ACCESS.readTransactions,
-    query: RefundQuery,
+    query: PaymentRefundsQuery,
     reply: pageOf(Refund),
     topics: ['refunds'],
   }),
@@ -33,6 +40,18 @@ export const transactionEndpoints = {
 };
 
 export const refundEndpoints = {
+  list: read('/refunds', {
+    access: ACCESS.readTransactions,
+    query: RefundQuery,
+    reply: countedPageOf(ListedRefund),
+    topics: ['refunds', 'merchants'],
+  }),
+  export: read('/refunds.csv', { ...EXPORTS, query: RefundFilters }),
+  listMakers: read('/refund-makers', {
+    access: ACCESS.readTransactions,
+    reply: pageOf(RefundMaker),
+    topics: ['refunds'],
+  }),
   listFailed: read('/failed-refunds', {
     access: ACCESS.refund,
     query: PageQuery,

@@ -1,8 +1,9 @@
 import { z } from 'zod';
-import { PageQuery } from '../core/lists';
+import { anyOf, PageQuery } from '../core/lists';
 import { AmountMinor } from '../core/money';
-import { ClientKey, OptionalReason, Timestamp } from '../core/values';
+import { ClientKey, OptionalReason, RecordId, Timestamp } from '../core/values';
 import { Dispute } from './disputes';
+import { LedgerFilters } from './filters';
 
 export const RefundStatus = z.enum(['pending', 'succeeded', 'failed']);
 export type RefundStatus = z.infer<typeof RefundStatus>;
@@ -47,17 +48,32 @@ export type RefundRequest = z.input<typeof RefundRequest>;
 export const CancelledAttempt = z.object({ refund: Refund.nullable() });
 export type CancelledAttempt = z.infer<typeof CancelledAttempt>;
 
-export const RefundQuery = PageQuery.extend({ key: ClientKey.optional() });
+export const PaymentRefundsQuery = PageQuery.extend({ key: ClientKey.optional() });
+export type PaymentRefundsQuery = z.infer<typeof PaymentRefundsQuery>;
+
+/** The `adminId` filter's value for refunds made outside the console. */
+export const NO_ADMIN = 'none';
+
+/** Its dates and amounts are the refund's own, not its payment's. */
+export const RefundFilters = LedgerFilters.extend({ status: anyOf(RefundStatus), adminId: anyOf(RecordId) });
+export type RefundFilters = z.infer<typeof RefundFilters>;
+
+export const RefundQuery = RefundFilters.extend(PageQuery.shape);
 export type RefundQuery = z.infer<typeof RefundQuery>;
+
+export const ListedRefund = Refund.extend({ merchantId: z.string(), merchantName: z.string() });
+export type ListedRefund = z.infer<typeof ListedRefund>;
+
+/** An admin who has made a refund. */
+export const RefundMaker = z.object({ id: z.string(), name: z.string() });
+export type RefundMaker = z.infer<typeof RefundMaker>;
 
 /** Why a refund is in the failed-refund queue. Only a `failed` one can be retried. */
 export const RefundTrouble = z.enum(['failed', 'stuck', 'refused', 'over_refunded', 'paid_twice']);
 export type RefundTrouble = z.infer<typeof RefundTrouble>;
 
-export const FailedRefund = Refund.extend({
+export const FailedRefund = ListedRefund.extend({
   trouble: RefundTrouble,
-  merchantId: z.string(),
-  merchantName: z.string(),
   /** The payment's amount, what is left of it to refund, and by how much its succeeded refunds exceed it. */
   paidMinor: z.int(),
   refundableMinor: z.int(),

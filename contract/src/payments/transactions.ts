@@ -1,10 +1,9 @@
 import { z } from 'zod';
 import { anyOf, PageQuery } from '../core/lists';
-import { Currency } from '../core/money';
-import { ReportPeriod } from '../core/periods';
 import { Dispute } from './disputes';
+import { LedgerFilters } from './filters';
 import { Refund } from './refunds';
-import { anyText, RecordId, Timestamp, TimestampInput } from '../core/values';
+import { anyText, Timestamp } from '../core/values';
 import { SentPlace } from '../places/places';
 
 export const TransactionSource = z.enum(['booking', 'pos', 'collect', 'online', 'hardware']);
@@ -37,6 +36,11 @@ export const Transaction = z.object({
   country: z.string().nullable(),
   region: z.string().nullable(),
   isvFeeMinor: z.int().nullable(),
+  cardBrand: z.string().nullable(),
+  cardLast4: z.string().nullable(),
+  /** The merchant's order or receipt number. */
+  reference: z.string().nullable(),
+  declineCode: z.string().nullable(),
   createdAt: Timestamp,
 });
 export type Transaction = z.infer<typeof Transaction>;
@@ -63,20 +67,22 @@ export const TransactionDetail = Transaction.extend({
 });
 export type TransactionDetail = z.infer<typeof TransactionDetail>;
 
-export const TransactionQuery = PageQuery.extend({
-  q: z.string().trim().max(200).optional(),
+/** Room for a pasted message with an ID somewhere in it. */
+export const MAX_PAYMENT_SEARCH_LENGTH = 500;
+
+export const TransactionFilters = LedgerFilters.extend({
+  q: z
+    .string()
+    .trim()
+    .max(MAX_PAYMENT_SEARCH_LENGTH, `Use at most ${MAX_PAYMENT_SEARCH_LENGTH} characters`)
+    .optional(),
   source: anyOf(TransactionSource),
   status: anyOf(TransactionStatus),
-  merchantId: anyOf(RecordId),
-  currency: anyOf(Currency),
   country: anyOf(anyText(100)),
   // One value, since a region's name may hold a comma.
   region: anyText(100).optional(),
-  period: ReportPeriod.optional(),
-  from: TimestampInput.optional(),
-  to: TimestampInput.optional(),
-  // Whole days in the reporting time zone, both inclusive, for date pickers.
-  firstDay: z.iso.date().optional(),
-  lastDay: z.iso.date().optional(),
 });
+export type TransactionFilters = z.infer<typeof TransactionFilters>;
+
+export const TransactionQuery = TransactionFilters.extend(PageQuery.shape);
 export type TransactionQuery = z.infer<typeof TransactionQuery>;

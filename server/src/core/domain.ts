@@ -1,6 +1,7 @@
 import type { ActionQueue, AdminUser, ServerFrame } from '@payments-admin/contract';
 import type { FastifyPluginAsync } from 'fastify';
 import type { Context } from './context';
+import type { LateIndex } from './db/late-indexes';
 import type { Db } from './db/tables';
 import type { Announcement, EventLoader } from './events/announce';
 import type { Hooks } from './hooks';
@@ -32,6 +33,7 @@ export interface Domain {
   resources?: Resource[];
   jobs?: Job[];
   chores?: Chore[];
+  lateIndexes?: LateIndex[];
   hooks?: Hooks;
   /** Counts what waits in its queues of the action centre. */
   queues?: Partial<Record<ActionQueue, (context: Context, admin: AdminUser) => Promise<number>>>;

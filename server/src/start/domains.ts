@@ -44,3 +44,5 @@ export const DOMAINS: Domain[] = [
   places,
   reporting,
 ];
+
+export const LATE_INDEXES = DOMAINS.flatMap((domain) => domain.lateIndexes ?? []);

@@ -25,7 +25,7 @@ const WHO_GETS_IN = [
   [/ \/(plans|add-ons|coupons|renewals|agreements|leads|royalties)/, ['growth']],
   [/ \/(partners|payouts|campaigns|tiers|referral-rules|fraud-flags)/, ['growth']],
   [/ \/(products|devices|device-counts|installations|technicians|fundraising|releases)/, ['operations']],
-  [/^GET \/transactions/, ['merchants', 'payments.refund']],
+  [/^GET \/(transactions|refunds|refund-makers)/, ['merchants', 'payments.refund']],
   [/refunds/, ['payments.refund']],
   [/ \/compliance/, ['compliance']],
 ];

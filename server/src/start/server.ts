@@ -1,10 +1,11 @@
 import type { FastifyInstance } from 'fastify';
 import type { Context } from '../core/context';
 import type { Connection } from '../core/db/connection';
+import { buildLateIndexes } from '../core/db/late-indexes';
 import { endStalledSessions } from '../core/db/stalled';
 import { watchMailer, watchPlatform } from '../domains/health/watched';
 import { buildApp } from '../core/http/app';
-import { DOMAINS } from './domains';
+import { DOMAINS, LATE_INDEXES } from './domains';
 import { openJobQueue } from '../core/jobs/queue';
 import { repeat, type Stop } from '../core/repeat';
 
@@ -52,6 +53,7 @@ export async function assembleServer(connection: Connection, surroundings: Surro
 export function startBackgroundWork({ context: shared, every }: Server): void {
   const context = { ...shared, db: shared.poolFor('background').db };
   every('ending stalled sessions', 5000, () => endStalledSessions(context));
+  every('building indexes', 60_000, () => buildLateIndexes(context, LATE_INDEXES));
   every('jobs', 500, () => context.jobs.startDue(context));
   for (const { name, pauseMs, run } of DOMAINS.flatMap((domain) => domain.chores ?? []))
     every(name, pauseMs, () => run(context));

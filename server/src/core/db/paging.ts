@@ -1,5 +1,5 @@
 import { isStorable, type Page, type PageQuery, TimestampInput } from '@payments-admin/contract';
-import { type SelectQueryBuilder, sql } from 'kysely';
+import { type Expression, type SelectQueryBuilder, sql } from 'kysely';
 import { z } from 'zod';
 import { Refusal } from '../refusal';
 
@@ -29,23 +29,29 @@ export function readCursor<Position>(cursor: string, list: string, position: z.Z
   }
 }
 
+/** True of the rows that come after a cursor, and of all where there is none. */
+export function beyondCursor(
+  { list, direction, by }: ListOrder,
+  cursor: string | undefined,
+): Expression<boolean> {
+  if (cursor === undefined) return sql`true`;
+  const columns = Object.keys(by).map((column) => sql.ref(column));
+  const types = Object.values(by);
+  const keys = types.map((type): z.ZodType => KEY_TYPES[type]) as [z.ZodType];
+  const position: unknown[] = readCursor(cursor, list, z.tuple(keys));
+  const values = types.map((type, index) => sql`${position[index]}::${sql.raw(type)}`);
+  return sql`(${sql.join(columns)}) ${sql.raw(direction === 'asc' ? '>' : '<')} (${sql.join(values)})`;
+}
+
 /** One keyset page of `query`, which must have no order or limit of its own. */
 export async function fetchPage<From, Alias extends keyof From, Item>(
   query: SelectQueryBuilder<From, Alias, Item>,
-  { list, direction, by }: ListOrder,
+  order: ListOrder,
   { cursor, limit }: PageQuery,
 ): Promise<Page<Item>> {
+  const { list, direction, by } = order;
   const columns = Object.keys(by).map((column) => sql.ref(column));
-  const types = Object.values(by);
-
-  let remaining = query;
-  if (cursor !== undefined) {
-    const keys = types.map((type): z.ZodType => KEY_TYPES[type]) as [z.ZodType];
-    const position: unknown[] = readCursor(cursor, list, z.tuple(keys));
-    const values = types.map((type, index) => sql`${position[index]}::${sql.raw(type)}`);
-    const beyond = sql.raw(direction === 'asc' ? '>' : '<');
-    remaining = query.where(sql<boolean>`(${sql.join(columns)}) ${beyond} (${sql.join(values)})`);
-  }
+  const remaining = cursor === undefined ? query : query.where(beyondCursor(order, cursor));
 
   const rows = await columns
     .reduce((ordered, column) => ordered.orderBy(column, direction), remaining)

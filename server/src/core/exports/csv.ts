@@ -21,6 +21,13 @@ const BYTE_ORDER_MARK = '\ufeff';
 // What a spreadsheet would run as a formula, sparing negative numbers.
 const FORMULA = /^(?!-\d+(\.\d+)?$)([\t\r\n]|\s*[=+\-@＝＋－＠])/;
 
+// What it would read as a number or a date, and so change: leading zeros, a long run of digits, 1E5, 12-03.
+const MISREAD = /^(0\d+|\d{12,}|\d+e[+-]?\d+|\d+([-/.,:]\d+){1,2})$/i;
+
+/** Keeps an ID or a reference as it is in a spreadsheet, with the mark that a formula gets. */
+export const asText = (code: string | null): string | null =>
+  code && MISREAD.test(code) ? `'${code}` : code;
+
 type CsvValue = string | number | boolean | null | undefined;
 
 export interface CsvExport<Row> {

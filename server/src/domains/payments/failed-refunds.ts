@@ -19,8 +19,9 @@ import type { Actor } from '../../core/sessions/sessions';
 import { DAY, secondsBefore } from '../../core/time';
 import { readBalances } from './balance';
 import { lockPayments } from './ledger';
+import { newestFirst } from './lists/newest-first';
 import { isPaidTwice, isRedone } from './redone';
-import { newestRefundsFirst, readRefund, selectRefunds } from './refund-read';
+import { readRefund, selectListedRefunds } from './refund-read';
 
 const isOpenDouble = sql`refunds.dismissed_at is null and ${isPaidTwice}`;
 
@@ -54,13 +55,10 @@ const trouble = sql<RefundTrouble>`case
 end`;
 
 const selectFailedRefunds = (db: Db, now: Date) =>
-  selectRefunds(db)
-    .innerJoin('merchants', 'merchants.id', 'transactions.merchantId')
+  selectListedRefunds(db)
     .select([
-      'transactions.merchantId',
       'transactions.amountMinor as paidMinor',
       'transactions.status as paymentStatus',
-      'merchants.tradingName as merchantName',
       sql<number>`greatest(0, transactions.refunded_minor - transactions.amount_minor)`.as('excessMinor'),
       trouble.as('trouble'),
     ])
@@ -75,7 +73,7 @@ export async function listFailedRefunds(
 ): Promise<Page<FailedRefund>> {
   const page = await fetchPage(
     selectFailedRefunds(db, clock.now()),
-    newestRefundsFirst('failed-refunds'),
+    newestFirst('refunds', 'failed-refunds'),
     query,
   );
   const balanceOf = await readBalances(

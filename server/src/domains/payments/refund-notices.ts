@@ -4,7 +4,7 @@ import { isAnyOf } from '../../core/db/expressions';
 import type { Tx } from '../../core/db/tables';
 import { notify, recentEvents } from '../notifications/notify';
 import { isPaidTwice } from './redone';
-import { selectRefunds } from './refund-read';
+import { selectListedRefunds } from './refund-read';
 
 const WORDS = {
   failed: ['Refund failed', 'did not reach the customer'],
@@ -20,9 +20,8 @@ export async function notifyOfRefunds(
 ): Promise<void> {
   const recent = recentEvents(context.clock.now(), turns);
   if (recent.length === 0) return;
-  const refunds = await selectRefunds(tx)
-    .innerJoin('merchants', 'merchants.id', 'transactions.merchantId')
-    .select(['merchants.tradingName', isPaidTwice.as('paidTwice')])
+  const refunds = await selectListedRefunds(tx)
+    .select(isPaidTwice.as('paidTwice'))
     .where(
       isAnyOf(
         'refunds.id',
@@ -40,7 +39,7 @@ export async function notifyOfRefunds(
       // A refund and the platform's copy of it tell of one failure once.
       key: `refund:${refund.platformId ?? id}${revivedAt ? `:${status}:${revivedAt}` : ''}`,
       title,
-      body: `${refund.tradingName}: ${formatMoney(refund.amountMinor, refund.currency)} ${fate}`,
+      body: `${refund.merchantName}: ${formatMoney(refund.amountMinor, refund.currency)} ${fate}`,
       targetRoute: `/transactions/${refund.transactionId}`,
       audience: ACCESS.refund,
       at,

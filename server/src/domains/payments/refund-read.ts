@@ -1,9 +1,10 @@
-import type { Page, Refund, RefundQuery } from '@payments-admin/contract';
+import type { Page, PaymentRefundsQuery, Refund } from '@payments-admin/contract';
 import type { Actor } from '../../core/sessions/sessions';
 import { matching } from '../../core/db/expressions';
-import { fetchPage, type ListOrder } from '../../core/db/paging';
+import { fetchPage } from '../../core/db/paging';
 import type { Db, Row } from '../../core/db/tables';
 import { notFound } from '../../core/refusal';
+import { newestFirst } from './lists/newest-first';
 import { isRedone } from './redone';
 
 export const selectRefunds = (db: Db) =>
@@ -14,24 +15,23 @@ export const selectRefunds = (db: Db) =>
     .selectAll('refunds')
     .select(['transactions.currency', 'admins.name as adminName', isRedone.as('redone')]);
 
-export const newestRefundsFirst = (list: string): ListOrder => ({
-  list,
-  direction: 'desc',
-  by: { 'refunds.createdAt': 'timestamptz', 'refunds.id': 'text' },
-});
+export const selectListedRefunds = (db: Db) =>
+  selectRefunds(db)
+    .innerJoin('merchants', 'merchants.id', 'transactions.merchantId')
+    .select(['transactions.merchantId', 'merchants.tradingName as merchantName']);
 
 export const readRefund = (db: Db, id: string): Promise<Refund & Row<'refunds'>> =>
   selectRefunds(db)
     .where('refunds.id', '=', id)
     .executeTakeFirstOrThrow(() => notFound('refund'));
 
-export function listRefunds(
+export function listRefundsOfPayment(
   db: Db,
   actor: Actor,
   transactionId: string,
-  query: RefundQuery,
+  query: PaymentRefundsQuery,
 ): Promise<Page<Refund>> {
   const madeWithKey = query.key === undefined ? {} : { adminId: actor.id, idempotencyKey: query.key };
   const found = selectRefunds(db).where(matching({ transactionId, ...madeWithKey }));
-  return fetchPage(found, newestRefundsFirst('refunds'), query);
+  return fetchPage(found, newestFirst('refunds'), query);
 }

@@ -1,17 +1,20 @@
 import { refundEndpoints, transactionEndpoints } from '@payments-admin/contract';
 import { serve } from '../../core/http/serve';
 import { dismissRefund, listFailedRefunds } from './failed-refunds';
+import { exportTransactions, listTransactions } from './lists/payments';
+import { exportRefunds, listRefundMakers, listRefunds } from './lists/refunds';
 import { recordRefund, recordRetry, sendRecordedRefund } from './refund-create';
 import { cancelRefundKey } from './refund-keys';
-import { listRefunds } from './refund-read';
-import { listTransactions, readTransaction } from './transactions';
+import { listRefundsOfPayment } from './refund-read';
+import { readTransaction } from './transactions';
 
 export const transactionRoutes = serve(
   transactionEndpoints,
   {
     list: ({ context, query }) => listTransactions(context, query),
+    export: ({ context, actor, query }) => exportTransactions(context, actor, query),
     read: ({ db, params }) => readTransaction(db, params.id),
-    listRefunds: ({ db, actor, params, query }) => listRefunds(db, actor, params.id, query),
+    listRefunds: ({ db, actor, params, query }) => listRefundsOfPayment(db, actor, params.id, query),
     refund: {
       record: ({ context, actor, key, params, body }) =>
         recordRefund(context, actor, key, { ...body, transactionId: params.id, retryOf: null }),
@@ -27,6 +30,9 @@ export const transactionRoutes = serve(
 export const refundRoutes = serve(
   refundEndpoints,
   {
+    list: ({ context, query }) => listRefunds(context, query),
+    export: ({ context, actor, query }) => exportRefunds(context, actor, query),
+    listMakers: ({ db }) => listRefundMakers(db),
     listFailed: ({ context, query }) => listFailedRefunds(context, query),
     retry: {
       record: ({ context, actor, key, params, body }) => recordRetry(context, actor, key, params.id, body),

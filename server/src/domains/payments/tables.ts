@@ -17,6 +17,8 @@ declare module '../../core/db/tables' {
         outcome: 'pending' | 'succeeded' | 'failed';
         status: GeneratedAlways<TransactionStatus>;
         refundedMinor: Generated<number>;
+        /** The reference as a search reads it. */
+        referenceKey: string | null;
         /** How much of an over-refund staff have seen and dismissed. */
         dismissedExcessMinor: Generated<number>;
         createdAt: Time;

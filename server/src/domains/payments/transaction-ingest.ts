@@ -2,6 +2,7 @@ import {
   AmountMinor,
   anyText,
   Currency,
+  optionalCode,
   optionalText,
   PriceMinor,
   RecordId,
@@ -24,7 +25,13 @@ import {
 import { latestByKey, upsert } from '../../core/ingest/upsert';
 import { placeOfSale } from '../places/place';
 import { lockPayments } from './ledger';
+import { referenceKey } from './search/clues';
 import { isNewerOrSettles } from './settling';
+
+const CardLast4 = optionalCode(100).refine(
+  (digits) => digits === null || /^\d{4}$/.test(digits),
+  'Send only the last four digits of the card, never its whole number',
+);
 
 const TransactionRecord = IngestRecord.extend({
   id: RecordId,
@@ -36,6 +43,10 @@ const TransactionRecord = IngestRecord.extend({
   country: optionalText(100),
   region: optionalText(100),
   isvFeeMinor: PriceMinor.nullable().default(null),
+  cardBrand: optionalText(50),
+  cardLast4: CardLast4,
+  reference: optionalText(255),
+  declineCode: optionalText(100),
   createdAt: TimestampInput,
   events: z
     .array(z.object({ type: requiredText(100), at: TimestampInput, detail: orDefault(anyText(1000), '') }))
@@ -60,6 +71,7 @@ async function toRows(tx: Tx, records: TransactionRecord[]) {
   return records.map(({ status, events: _, ...record }) => ({
     ...record,
     outcome: status,
+    referenceKey: referenceKey(record.reference ?? '') || null,
     ...placeOfSale(record, homes.get(record.merchantId)),
   }));
 }

@@ -10,6 +10,7 @@ import inbox from './080-inbox';
 import growth from './090-growth';
 import operations from './095-operations';
 import refundsAndDisputes from './110-refunds-and-disputes';
+import cardsAndReferences from './111-cards-and-references';
 import caseEvidence from './120-case-evidence';
 import mailAndHealth from './140-mail-and-health';
 import places from './160-places';
@@ -34,6 +35,7 @@ export const MIGRATIONS: Record<string, string | ((tx: Tx) => Promise<void>)> = 
   '090-growth': growth,
   '095-operations': operations,
   '110-refunds-and-disputes': refundsAndDisputes,
+  '111-cards-and-references': cardsAndReferences,
   '120-case-evidence': caseEvidence,
   '140-mail-and-health': mailAndHealth,
   '160-places': places,

@@ -1,0 +1,44 @@
+import { CURRENCIES, currencyExponent, readAmount } from '@payments-admin/contract';
+
+/** An amount in minor units, with the currencies in which the typed number means that. */
+export interface SoughtAmount {
+  minor: number;
+  currencies: string[];
+}
+
+const NAMES = {
+  '£': ['pound', 'pounds', 'quid'],
+  '€': ['euro', 'euros'],
+  $: ['dollar', 'dollars'],
+  '¥': ['yen'],
+};
+
+function unitsOf(currency: string): string[] {
+  const format = new Intl.NumberFormat('en', {
+    style: 'currency',
+    currency,
+    currencyDisplay: 'narrowSymbol',
+  });
+  const sign = /^\p{Sc}(?=\d)/u.exec(format.format(1))?.[0];
+  return [currency.toLowerCase(), ...(sign ? [sign, ...(NAMES[sign as keyof typeof NAMES] ?? [])] : [])];
+}
+
+/** The currencies that each code, sign or name may stand for. A caller's `$` is any dollar. */
+export const UNITS = new Map<string, string[]>();
+for (const currency of CURRENCIES) {
+  for (const unit of unitsOf(currency)) UNITS.set(unit, [...(UNITS.get(unit) ?? []), currency]);
+}
+
+/** A form refuses `2,500`, which may be thousands or decimals. A search looks for both. */
+const spellingsOf = (number: string): string[] =>
+  /^[1-9]\d{0,2}[.,]\d{3}$/.test(number) ? [number.replace(/\D/, ''), number.replace(',', '.')] : [number];
+
+export function amountsMeantBy(number: string, among: string[] = CURRENCIES): SoughtAmount[] {
+  return [...new Set(among.map(currencyExponent))].flatMap((exponent) => {
+    const currencies = among.filter((currency) => currencyExponent(currency) === exponent);
+    return spellingsOf(number).flatMap((spelling) => {
+      const { minor } = readAmount(spelling, currencies[0] ?? '');
+      return minor ? { minor, currencies } : [];
+    });
+  });
+}
