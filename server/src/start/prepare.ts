@@ -53,16 +53,22 @@ export async function storedMode(db: Db): Promise<Stamp['mode']> {
   return (await db.selectFrom('databaseStamp').select('mode').executeTakeFirstOrThrow()).mode;
 }
 
-async function migrate(db: Db): Promise<void> {
+function migratorOf(db: Db): Migrator {
   const migrations = Object.entries(MIGRATIONS).map(([name, migration]) => [
     name,
     { up: typeof migration === 'string' ? (tx: Tx) => sql.raw(migration).execute(tx) : migration },
   ]);
-  const migrator = new Migrator({
+  return new Migrator({
     db,
     provider: { getMigrations: async () => Object.fromEntries(migrations) },
   });
-  const { error } = await migrator.migrateToLatest();
+}
+
+export const needsMigrating = async (db: Db): Promise<boolean> =>
+  (await migratorOf(db).getMigrations()).some(({ executedAt }) => !executedAt);
+
+async function migrate(db: Db): Promise<void> {
+  const { error } = await migratorOf(db).migrateToLatest();
   if (error instanceof Error && /previously executed migration .* is missing/.test(error.message)) {
     throw new SetupError('This database was migrated by a newer release. Upgrade the program.');
   }

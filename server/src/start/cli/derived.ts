@@ -1,9 +1,11 @@
 import { Argument, Command } from 'commander';
+import { sql } from 'kysely';
 import { connectPostgres } from '../../core/db/postgres';
 import type { Db } from '../../core/db/tables';
 import { gathered, type OnProgress } from '../../core/domain';
+import { SetupError } from '../../core/refusal';
 import { DOMAINS } from '../domains';
-import { prepareDatabase, storedMode } from '../prepare';
+import { needsMigrating, prepareDatabase, storedMode } from '../prepare';
 import { AdminEnvironment, readEnvironment } from './environment';
 
 const DERIVED = gathered(DOMAINS, 'derived');
@@ -19,12 +21,25 @@ function progressOf(work: string): OnProgress {
   };
 }
 
+/** Migrating would take tables away from under a server of an earlier release. */
+async function spareEarlierRelease(db: Db): Promise<void> {
+  if (!(await needsMigrating(db))) return;
+  const { rows: others } = await sql`
+    select from pg_stat_activity where datname = current_database() and backend_type = 'client backend'
+      and backend_start < now() - make_interval(secs => ${process.uptime()})`.execute(db);
+  if (others.length > 0) {
+    throw new SetupError('This database is in use, and is still of an earlier release. Upgrade the server first.');
+  }
+}
+
 async function onDatabase(task: (db: Db) => Promise<void>): Promise<void> {
   const { db, close } = await connectPostgres(
     readEnvironment(AdminEnvironment.pick({ DATABASE_URL: true })).DATABASE_URL,
   );
   try {
-    await prepareDatabase(db, { mode: await storedMode(db) });
+    const mode = await storedMode(db);
+    await spareEarlierRelease(db);
+    await prepareDatabase(db, { mode });
     await task(db);
   } finally {
     await close();

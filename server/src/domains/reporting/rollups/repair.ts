@@ -9,6 +9,7 @@ import { foldChanges } from './fold';
 import { type Keys, readKeys } from './keys';
 import { coarsen, groupBy, type Shelf, shelfName, type Shelved, shelveFacts } from './shelves';
 import { BLOCKS_LOCK, insertBlocks, withKeys } from './store';
+import { checkSubscriptionKinds, rebuildSubscriptionKinds } from './subscription-kinds';
 
 /** The shelves of some grains, for the buckets that start in a stretch of time. */
 interface Section {
@@ -107,7 +108,7 @@ function countDiffering(expected: Shelved[], stored: Shelved[]): number {
 
 /** Where the rollups differ from the records, in words. It only reads. */
 export async function checkRollups(db: Db, onProgress?: OnProgress): Promise<string[]> {
-  const differences: string[] = [];
+  const differences = await checkSubscriptionKinds(db);
   const inSnapshot = db.transaction().setIsolationLevel('repeatable read');
   await eachStep(db, onProgress, (step) =>
     inSnapshot.execute(async (tx) => {
@@ -123,6 +124,7 @@ export async function checkRollups(db: Db, onProgress?: OnProgress): Promise<str
 
 /** Makes the rollups again, a month at a time. Reports and ingest carry on meanwhile. */
 export async function rebuildRollups(db: Db, onProgress?: OnProgress): Promise<void> {
+  await rebuildSubscriptionKinds(db);
   await eachStep(db, onProgress, async (step) => {
     // The servers cannot fold while a step holds the lock.
     await foldChanges(db);
