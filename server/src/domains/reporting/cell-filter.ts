@@ -1,7 +1,7 @@
 import { OTHER_REGIONS, type TransactionSource } from '@payments-admin/contract';
 import { placeTest } from '../places/filter';
 import { foldedTest } from './other-regions';
-import type { Cell } from './rollups/keys';
+import type { Cell } from './rollups/cells';
 import type { Slice } from './rollups/read';
 
 /** Which payments a report is about. A country or region is as a user would give it. */

@@ -67,9 +67,7 @@ export async function readRanking(db: Db, scope: MerchantScope): Promise<Ranking
   return {
     scope,
     merchants,
-    rows:
-      merchantIds?.map((id) => merchants.rowOf(slice.keys.merchants.find(id))).filter(isListed) ??
-      merchants.rowsWhere(isListed),
+    rows: merchantIds?.map(merchants.rowOf).filter(isListed) ?? merchants.rowsWhere(isListed),
     order: [(row) => first[row] ?? 0, (row) => second[row] ?? 0, merchants.idAt],
     ever,
   };

@@ -1,7 +1,7 @@
 import type { Activity, ComparedActivity } from '@payments-admin/contract';
 import type { Settings } from '../../core/context';
 import type { PeriodWindow } from './periods';
-import type { Cell } from './rollups/keys';
+import type { Cell } from './rollups/cells';
 import type { Slice } from './rollups/read';
 import { sumByCell } from './rollups/sums';
 

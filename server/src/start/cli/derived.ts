@@ -28,7 +28,9 @@ async function spareEarlierRelease(db: Db): Promise<void> {
     select from pg_stat_activity where datname = current_database() and backend_type = 'client backend'
       and backend_start < now() - make_interval(secs => ${process.uptime()})`.execute(db);
   if (others.length > 0) {
-    throw new SetupError('This database is in use, and is still of an earlier release. Upgrade the server first.');
+    throw new SetupError(
+      'This database is in use, and is still of an earlier release. Upgrade the server first.',
+    );
   }
 }
 

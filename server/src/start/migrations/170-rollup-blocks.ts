@@ -95,6 +95,7 @@ create table rollup_keys (
   kind text not null,
   number integer not null,
   key text not null,
+  stamp integer not null default random() * 2e9,
   primary key (kind, number)
 );
 

@@ -1,14 +1,7 @@
-import type { HealthReason, MerchantHealth } from '@payments-admin/contract';
+import { HealthReason, type MerchantHealth } from '@payments-admin/contract';
 import type { Context } from '../../../core/context';
-import { runPrepared } from '../../../core/db/prepared';
-import { isUnpaid } from '../../billing/subscriptions/failed-memberships';
-import { periodWindow } from '../periods';
-import { readRollups } from '../rollups/read';
-import { sumByMerchant } from '../rollups/sums';
-import { everyStanding, type Standing } from './standings';
-
-const MIN_ATTEMPTS = 20;
-const MIN_SUCCESS_PERCENT = 80;
+import { currentStandings, type Standing, type Standings } from './standings';
+import { readTrading, type Trading } from './trading';
 
 const HEALTH_OF_REASON: Record<HealthReason, MerchantHealth> = {
   trading: 'healthy',
@@ -19,17 +12,12 @@ const HEALTH_OF_REASON: Record<HealthReason, MerchantHealth> = {
   low_success_rate: 'at_risk',
 };
 
-interface Trading {
-  hasPaid: boolean;
-  /** Over 30 days, in all currencies. */
-  txCount: number;
-  failedCount: number;
-}
-
-interface Classified extends Trading {
+/** What places a merchant in the funnel, the plans and the health list. */
+export interface MerchantClass {
   /** How many of the funnel's stages it has reached. */
   stages: number;
   isMember: boolean;
+  planId: string | null;
   reason: HealthReason | null;
   health: MerchantHealth | null;
 }
@@ -41,54 +29,33 @@ function stagesReached({ status, kycStatus }: Standing, hasPaid: boolean): numbe
   return status === 'draft' ? 0 : 1;
 }
 
-function reasonOf(
-  { id, status }: Standing,
-  { hasPaid, txCount, failedCount }: Trading,
-  arrears: Map<string, string>,
-): HealthReason | null {
-  if (status !== 'active') return null;
-  if (txCount === 0) return hasPaid ? 'no_recent_payment' : 'never_paid';
-  const subscription = arrears.get(id);
-  if (subscription) return subscription === 'failed' ? 'subscription_failed' : 'subscription_past_due';
-  const attempts = txCount + failedCount;
-  return attempts >= MIN_ATTEMPTS && txCount * 100 < attempts * MIN_SUCCESS_PERCENT
-    ? 'low_success_rate'
-    : 'trading';
+const classOf = (standing: Standing, reason: HealthReason): MerchantClass => ({
+  stages: stagesReached(standing, reason !== 'never_paid'),
+  isMember: standing.status !== 'draft' && standing.status !== 'closed',
+  planId: standing.planId,
+  reason: standing.status === 'active' ? reason : null,
+  health: standing.status === 'active' ? HEALTH_OF_REASON[reason] : null,
+});
+
+interface Classified {
+  standings: Standings;
+  trading: Trading;
+  /** Null for seats that have no merchant. */
+  classes: (MerchantClass | null)[];
+  /** For each seat, its position in `classes`. */
+  classAt: Int32Array;
 }
 
-/** Every merchant, and what places it in the funnel, the plans and the health list. Counts and lists both read this. */
-export async function readMerchants(
-  context: Context,
-): Promise<{ merchants: Standing[]; classify(merchant: Standing): Classified }> {
-  const { db, clock, settings } = context;
-  const window = periodWindow('30d', clock.now(), settings.timeZone);
-  const [merchants, unpaid, slices] = await Promise.all([
-    everyStanding(context),
-    runPrepared(db, db.selectFrom('subscriptions').select(['merchantId', 'status']).where(isUnpaid)),
-    readRollups(db, window.now, [
-      { series: 'merchants', window: 'ever' },
-      { series: 'merchants', window },
-    ]),
-  ]);
-  const arrears = new Map(unpaid.map(({ merchantId, status }) => [merchantId, status]));
-  const ever = sumByMerchant(slices[0], ['txCount']);
-  const recent = sumByMerchant(slices[1], ['txCount', 'failedCount']);
-
-  function classify(merchant: Standing): Classified {
-    const number = slices[0].keys.merchants.find(merchant.id);
-    const hasPaid = Boolean(ever.sums.txCount[ever.rowOf(number)]);
-    const txCount = recent.sums.txCount[recent.rowOf(number)] ?? 0;
-    const failedCount = recent.sums.failedCount[recent.rowOf(number)] ?? 0;
-    const reason = reasonOf(merchant, { hasPaid, txCount, failedCount }, arrears);
-    return {
-      hasPaid,
-      txCount,
-      failedCount,
-      stages: stagesReached(merchant, hasPaid),
-      isMember: merchant.status !== 'draft' && merchant.status !== 'closed',
-      reason,
-      health: reason && HEALTH_OF_REASON[reason],
-    };
-  }
-  return { merchants, classify };
+/** Sorts every merchant into one of a few classes. Counts and lists both read this. */
+export async function classifyMerchants(context: Context): Promise<Classified> {
+  const [standings, trading] = await Promise.all([currentStandings(context), readTrading(context)]);
+  const { options } = HealthReason;
+  const classes = standings.distinct.flatMap((standing) =>
+    options.map((reason) => standing && classOf(standing, reason)),
+  );
+  const reasons = trading.reasonsIn(standings);
+  const classAt = new Int32Array(reasons.length);
+  for (let seat = 0; seat < classAt.length; seat++)
+    classAt[seat] = (standings.standingAt[seat] ?? 0) * options.length + (reasons[seat] ?? 0);
+  return { standings, trading, classes, classAt };
 }

@@ -1,6 +1,7 @@
 import { type RawBuilder, sql } from 'kysely';
 import { type Block, FIGURES, makeBlock, toColumn } from './block';
-import { cellKey, type Keys } from './keys';
+import { cellKey } from './cells';
+import type { Keys } from './keys';
 
 /** What a payment or a refund adds to each of `FIGURES`. The migration of `folded_facts` defines it. */
 export type Fact = [merchantId: string | null, cell: string, ...figures: number[]];

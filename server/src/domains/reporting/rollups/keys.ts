@@ -1,57 +1,52 @@
-import type { TransactionSource } from '@payments-admin/contract';
+// Blocks name merchants and cells by number. `rollup_keys` lists them, and only ever grows at its end.
 import { sql } from 'kysely';
 import type { Db, Row, Tx } from '../../../core/db/tables';
-
-/** What figures can be split by, besides the merchant. A null country or region is not known. */
-export interface Cell {
-  source: TransactionSource;
-  currency: string;
-  country: string | null;
-  region: string | null;
-  /** The same for all sources of one currency, country and region. */
-  placeKey: string;
-}
-
-export const cellKey = sql`concat(source, E'\t', currency, E'\t', country, E'\t', region)`;
-
-function readCell(key: string): Cell {
-  const [source = '', currency = '', country, ...region] = key.split('\t');
-  return {
-    source: source as TransactionSource,
-    currency,
-    country: country || null,
-    region: region.join('\t') || null,
-    placeKey: key.slice(source.length + 1),
-  };
-}
+import { type Cell, readCell } from './cells';
 
 type Kind = Row<'rollupKeys'>['kind'];
 
-/** An instance's copy of one kind of `rollup_keys`, which only ever grows at its end. */
+/**
+ * The last key that a reading saw. After a restore or a failover a number may stand for another key, which its
+ * random stamp gives away.
+ */
+type LastKey = Pick<Row<'rollupKeys'>, 'number' | 'stamp'> | null;
+
+/** An instance's copy of the keys of one kind. */
 class Dictionary<Value> {
   readonly numbers = new Map<string, number>();
   readonly values: Value[] = [];
+  readonly lookUps = new WeakMap<object, number[]>();
+  private readonly stamps: number[] = [];
 
   constructor(
     readonly kind: Kind,
     readonly read: (key: string) => Value,
   ) {}
 
-  add(key: string): number {
+  add(key: string): void {
     this.numbers.set(key, this.values.length);
-    return this.values.push(this.read(key)) - 1;
+    this.values.push(this.read(key));
   }
 
-  async upTo(db: Db, count: number): Promise<Numbering<Value>> {
-    const held = this.values.length;
-    if (held < count) {
-      const { rows } = await sql<{ keys: string[] }>`
-        select json_agg(key order by number) as keys from rollup_keys
-        where kind = ${this.kind} and number >= ${held} and number < ${count}`.execute(db);
-      // Another request may have added some of them meanwhile.
-      for (const key of rows[0]?.keys.slice(this.values.length - held) ?? []) this.add(key);
+  /** Reads on as far as `last`, and says whether these are still the database's keys. */
+  async reaches(db: Db, last: LastKey): Promise<boolean> {
+    if (!last) return true;
+    const { stamps } = this;
+    if (stamps.length <= last.number) {
+      const overlap = Math.max(0, stamps.length - 1);
+      const { rows } = await sql<{ keys: [key: string, stamp: number][] }>`
+        select json_agg(json_build_array(coalesce(key, ''), coalesce(stamp, 0)) order by wanted) as keys
+        from generate_series(${overlap}::int, ${last.number}) as wanted
+        left join rollup_keys on kind = ${this.kind} and number = wanted`.execute(db);
+      for (const [index, [key, stamp]] of (rows[0]?.keys ?? []).entries()) {
+        // Another request may have added some of them meanwhile.
+        if (overlap + index === stamps.length) {
+          stamps.push(stamp);
+          this.add(key);
+        } else if (stamps[overlap + index] !== stamp) return false;
+      }
     }
-    return new Numbering(this, count);
+    return stamps[last.number] === last.stamp;
   }
 }
 
@@ -88,50 +83,62 @@ export class Numbering<Value> {
     return (number < storedCount ? stored.values[number] : added.values[number - storedCount]) as Value;
   }
 
+  /** `lookUp` by number. Its answers are kept between readings, so they must never change. */
+  remembering(lookUp: (value: Value) => number): (number: number) => number {
+    const { stored, storedCount } = this;
+    const answers = stored.lookUps.get(lookUp) ?? [];
+    stored.lookUps.set(lookUp, answers);
+    while (answers.length < storedCount) answers.push(lookUp(this.at(answers.length)));
+    return (number) => (number < storedCount ? (answers[number] as number) : lookUp(this.at(number)));
+  }
+
   /** Makes the new numbers lasting. It needs the lock on the blocks, held since the keys were read. */
   async save(tx: Tx): Promise<void> {
     if (this.count === this.storedCount) return;
+    const keys = [...this.added.numbers.keys()];
     await sql`
-      insert into rollup_keys select ${this.added.kind}, ${this.storedCount} + position - 1, key
-      from unnest(${[...this.added.numbers.keys()]}::text[]) with ordinality as added (key, position)`.execute(
-      tx,
-    );
+      insert into rollup_keys (kind, number, key) select ${this.added.kind}, ${this.storedCount} + position - 1, key
+      from unnest(${keys}::text[]) with ordinality as added (key, position)`.execute(tx);
   }
 }
+
+function numberingOf<Value>(kind: Kind, read: (key: string) => Value) {
+  let held = new Dictionary(kind, read);
+  return async (db: Db, last: LastKey): Promise<Numbering<Value>> => {
+    let dictionary = held;
+    if (!(await dictionary.reaches(db, last))) {
+      held = dictionary = new Dictionary(kind, read);
+      if (!(await dictionary.reaches(db, last)))
+        throw new Error('The rollups were replaced during a reading');
+    }
+    return new Numbering(dictionary, last ? last.number + 1 : 0);
+  };
+}
+
+const merchantsUpTo = numberingOf('merchants', (id) => id);
+const cellsUpTo = numberingOf('cells', readCell);
 
 export interface Keys {
   merchants: Numbering<string>;
   cells: Numbering<Cell>;
 }
 
-export type KeyCounts = Record<Kind, number> & { origin: string };
+export type LastKeys = Record<Kind, LastKey>;
 
-const countOf = (kind: Kind): string =>
-  `(select coalesce(max(number) + 1, 0) from rollup_keys where kind = '${kind}')`;
+const lastOf = (kind: Kind): string => /* sql */ `(
+  select json_build_object('number', number, 'stamp', stamp) from rollup_keys
+  where kind = '${kind}' order by number desc limit 1)`;
 
-// After a restore or a failover the same numbers may stand for other keys. Either changes the origin.
-export const keyCounts = sql.raw<KeyCounts>(`json_build_object(
-  'merchants', ${countOf('merchants')}, 'cells', ${countOf('cells')},
-  'origin', concat_ws(' ', extract(epoch from pg_postmaster_start_time()), 'rollup_keys'::regclass::oid,
-    (select oid from pg_database where datname = current_database()))
-)`);
+export const lastKeys = sql.raw<LastKeys>(
+  `json_build_object('merchants', ${lastOf('merchants')}, 'cells', ${lastOf('cells')})`,
+);
 
-const dictionariesOf = (origin: string) => ({
-  origin,
-  merchants: new Dictionary('merchants', (id) => id),
-  cells: new Dictionary('cells', readCell),
+export const keysUpTo = async (db: Db, last: LastKeys): Promise<Keys> => ({
+  merchants: await merchantsUpTo(db, last.merchants),
+  cells: await cellsUpTo(db, last.cells),
 });
 
-let held = dictionariesOf('');
-
-export async function keysUpTo(db: Db, counts: KeyCounts): Promise<Keys> {
-  if (held.origin !== counts.origin) held = dictionariesOf(counts.origin);
-  const { merchants, cells } = held;
-  return { merchants: await merchants.upTo(db, counts.merchants), cells: await cells.upTo(db, counts.cells) };
-}
-
-/** A transaction that has saved keys must not call this: it may yet roll back. */
 export async function readKeys(db: Db): Promise<Keys> {
-  const { counts } = await db.selectNoFrom(keyCounts.as('counts')).executeTakeFirstOrThrow();
-  return keysUpTo(db, counts);
+  const { last } = await db.selectNoFrom(lastKeys.as('last')).executeTakeFirstOrThrow();
+  return keysUpTo(db, last);
 }

@@ -6,7 +6,7 @@ import type { Window } from '../periods';
 import { type Block, FIGURES, unpack } from './block';
 import { coverWindow } from './buckets';
 import { type Fact, factList, toBlock } from './facts';
-import { type KeyCounts, keyCounts, type Keys, keysUpTo } from './keys';
+import { type Keys, keysUpTo, type LastKeys, lastKeys } from './keys';
 import { GRAINS, type Series, type Shelf, timeAt } from './shelves';
 
 export interface Question {
@@ -16,9 +16,14 @@ export interface Question {
   currency?: string;
 }
 
+export interface Part {
+  block: Block;
+  sign: number;
+}
+
 /** Blocks whose signed sum answers a question. `sums.ts` adds them up. */
 export interface Slice {
-  parts: { block: Block; sign: number }[];
+  parts: Part[];
   keys: Keys;
 }
 
@@ -69,7 +74,7 @@ interface Found {
   id: string | null;
   data: Buffer | null;
   facts: Fact[] | null;
-  counts: KeyCounts | null;
+  last: LastKeys | null;
 }
 
 /** One statement, and so one moment. With `heldIds`, it brings the data of every other block. */
@@ -82,7 +87,7 @@ const find = (db: Db, sources: Source[], heldIds: string[] | null): Promise<Foun
         json_to_recordset(${JSON.stringify(sources)}::json) as (kind text, series text, "only" text, since bigint, until bigint)
       ) with ordinality as source (kind, series, "only", since, until, position)
     )
-    select position, id, case when id <> all(${heldIds}::uuid[]) then data end as data, null::json as facts, null::json as counts
+    select position, id, case when id <> all(${heldIds}::uuid[]) then data end as data, null::json as facts, null::json as last
     from sources, lateral (
       select id, data from rollup_blocks
       where bucket = ${timeAt('since')} and grain = kind and series = sources.series
@@ -91,7 +96,7 @@ const find = (db: Db, sources: Source[], heldIds: string[] | null): Promise<Foun
     ) as blocks where kind not in ('records', 'log')
     union all ${looseFacts('records', 'foldedFacts')}
     union all ${looseFacts('log', 'rollupChanges')}
-    union all select null, null, null, null, ${keyCounts}`,
+    union all select null, null, null, null, ${lastKeys}`,
   );
 
 // Roughly what a block's arrays take besides their contents.
@@ -127,7 +132,7 @@ export async function readRollups<const Questions extends readonly Question[]>(
 ): Promise<{ -readonly [Index in keyof Questions]: Slice }> {
   const sources = questions.flatMap((question, index) => sourcesOf(question, index, now));
   const [found, blocks] = await findWithBlocks(db, sources);
-  const keys = await keysUpTo(db, found.findLast(({ counts }) => counts)?.counts as KeyCounts);
+  const keys = await keysUpTo(db, found.findLast(({ last }) => last)?.last as LastKeys);
 
   const slices = questions.map((): Slice => ({ parts: [], keys }));
   for (const { position, id, facts } of found) {

@@ -66,6 +66,20 @@ test('changes that are not yet folded count once, before and after a rebuild', a
   expect(await table('12m')).toEqual(['Scotland 7000 0', 'Wales 5001 0']);
 });
 
+test.each([
+  'truncate rollup_keys, rollup_blocks',
+  `delete from rollup_keys where kind = 'cells' and number = 0`,
+  `delete from rollup_keys where kind = 'cells' and number > 0`,
+])('keys that are lost by `%s` are numbered anew', async (damage) => {
+  await run(damage);
+  // As in a process of its own, which does not share the server's copy of them.
+  vi.resetModules();
+  const command = await import('./repair');
+  expect(await command.checkRollups(db)).not.toEqual([]);
+  await command.rebuildRollups(db);
+  expect(await table('12m')).toEqual(['Scotland 7000 0', 'Wales 5001 0']);
+});
+
 test('a total too large to give exactly fails, and is exact again once it is corrected', async () => {
   await run(`
     insert into transactions (id, merchant_id, source, amount_minor, currency, outcome, created_at)

@@ -1,37 +1,37 @@
-import { type Column, type Figure, type Figures, sizeOf } from './block';
-import type { Cell } from './keys';
-import type { Slice } from './read';
+import type { Column, Figure, Figures } from './block';
+import type { Cell } from './cells';
+import type { Part, Slice } from './read';
 
-// Sums are numbered from 1. Rows that are not wanted go to sum 0, which is quicker than passing over them.
-const UNWANTED = 0;
+// Sums are numbered from 1, so that a new table sends every row nowhere.
+const NOWHERE = 0;
 
-function addColumn(sums: Float64Array, targets: Int32Array, column: Column, sign: number): void {
-  for (let row = 0; row < targets.length; row++) {
-    const target = targets[row] ?? UNWANTED;
-    const value = sign * (column[row] ?? 0);
-    const sum = (sums[target] ?? 0) + value;
-    sums[target] = sum;
-    const isRounded = Math.abs(sum) > Number.MAX_SAFE_INTEGER || Math.abs(value) > Number.MAX_SAFE_INTEGER;
-    if (isRounded && target !== UNWANTED) throw new RangeError('A total is too large to give exactly');
-  }
-}
-
-interface Routed {
-  part: Slice['parts'][number];
-  /** Which sum each of the block's rows goes to. */
+/** Which rows of a block are wanted, and which sum each of those goes to. */
+interface Routed extends Part {
+  rows: Int32Array;
   targets: Int32Array;
 }
 
+function addColumn(sums: Float64Array, column: Column, { rows, targets, sign }: Routed): void {
+  for (let index = 0; index < rows.length; index++) {
+    const value = column[rows[index] ?? 0] ?? 0;
+    if (value === 0) continue;
+    const target = targets[index] ?? NOWHERE;
+    const sum = (sums[target] ?? 0) + sign * value;
+    if (Math.abs(sum) > Number.MAX_SAFE_INTEGER || Math.abs(value) > Number.MAX_SAFE_INTEGER)
+      throw new RangeError('A total is too large to give exactly');
+    sums[target] = sum;
+  }
+}
+
 function addUp<Wanted extends Figure>(
-  routed: Routed[],
+  parts: Routed[],
   count: number,
   figures: readonly Wanted[],
 ): Record<Wanted, Float64Array> {
   const sums = {} as Record<Wanted, Float64Array>;
   for (const figure of figures) {
     sums[figure] = new Float64Array(count + 1);
-    for (const { part, targets } of routed) addColumn(sums[figure], targets, part.block[figure], part.sign);
-    sums[figure][UNWANTED] = 0;
+    for (const part of parts) addColumn(sums[figure], part.block[figure], part);
   }
   return sums;
 }
@@ -45,10 +45,18 @@ export function figuresAt<Wanted extends Figure>(
   return figures;
 }
 
-function lookUp(table: Int32Array, column: Column): Int32Array {
-  const found = new Int32Array(column.length);
-  for (let row = 0; row < found.length; row++) found[row] = table[column[row] ?? 0] ?? UNWANTED;
-  return found;
+function routeByCell({ block, sign }: Part, targetOfCell: Int32Array): Routed {
+  const { cell } = block;
+  const [rows, targets] = [new Int32Array(cell.length), new Int32Array(cell.length)];
+  let count = 0;
+  for (let row = 0; row < cell.length; row++) {
+    const target = targetOfCell[cell[row] ?? 0] ?? NOWHERE;
+    rows[count] = row;
+    targets[count] = target;
+    // An unwanted row is written over, which is quicker than a branch that cannot be foreseen.
+    count += Math.sign(target);
+  }
+  return { block, sign, rows: rows.subarray(0, count), targets };
 }
 
 export interface CellGroup<Wanted extends Figure> {
@@ -80,50 +88,72 @@ export function sumByCell<Wanted extends Figure>(
   }
 
   for (const { parts } of slices) {
-    const routed = parts.map((part) => ({ part, targets: lookUp(targetOfCell, part.block.cell) }));
+    const routed = parts.map((part) => routeByCell(part, targetOfCell));
     const sums = addUp(routed, groups.length, figures);
     groups.forEach((group, index) => group.sums.push(figuresAt(sums, index + 1)));
   }
   return groups;
 }
 
+/** Gives each merchant that it meets the next row. */
+class MerchantRows {
+  count = 0;
+  readonly rowOfMerchant: Int32Array;
+  readonly merchantAt: Int32Array;
+
+  constructor(merchants: number) {
+    this.rowOfMerchant = new Int32Array(merchants);
+    this.merchantAt = new Int32Array(merchants + 1);
+  }
+
+  retarget({ block: { merchant }, rows, targets }: Routed): void {
+    const { rowOfMerchant, merchantAt } = this;
+    for (let index = 0; index < rows.length; index++) {
+      const number = merchant[rows[index] ?? 0] ?? 0;
+      if (rowOfMerchant[number] === NOWHERE) {
+        rowOfMerchant[number] = ++this.count;
+        merchantAt[this.count] = number;
+      }
+      targets[index] = rowOfMerchant[number] ?? NOWHERE;
+    }
+  }
+}
+
 /** Columns with a row for each merchant. A row may be all zeros, as row 0 always is. */
 export interface MerchantSums<Wanted extends Figure> {
   sums: Record<Wanted, Float64Array>;
+  /** The last row. */
+  count: number;
   rowsWhere(holds: (row: number) => unknown): number[];
+  /** The merchant's number. */
+  numberAt(row: number): number;
   idAt(row: number): string;
-  /** By the merchant's number. */
-  rowOf(merchant: number): number;
+  rowOf(id: string): number;
 }
 
 /** Sums a slice of `merchants` over the wanted cells. */
 export function sumByMerchant<Wanted extends Figure>(
   { parts, keys: { merchants, cells } }: Slice,
   figures: readonly Wanted[],
-  isWanted?: (cell: Cell) => boolean,
+  isWanted: (cell: Cell) => boolean = () => true,
 ): MerchantSums<Wanted> {
-  const wanted = new Uint8Array(cells.count).map((_, cell) => Number(isWanted?.(cells.at(cell)) ?? true));
-  const rowOfMerchant = new Int32Array(merchants.count);
-  const merchantAt = [0];
+  const wanted = new Int32Array(cells.count).map((_, cell) => Number(isWanted(cells.at(cell))));
+  const routed = parts.map((part) => routeByCell(part, wanted));
+  const met = new MerchantRows(merchants.count);
+  for (const part of routed) met.retarget(part);
 
-  const routed = parts.map((part) => {
-    const { merchant, cell } = part.block;
-    const targets = new Int32Array(sizeOf(part.block));
-    for (let row = 0; row < targets.length; row++) {
-      const number = merchant[row] ?? 0;
-      if (wanted[cell[row] ?? 0]) targets[row] = rowOfMerchant[number] ||= merchantAt.push(number) - 1;
-    }
-    return { part, targets };
-  });
-  const count = merchantAt.length - 1;
+  const { count, merchantAt, rowOfMerchant } = met;
+  const numberAt = (row: number): number => merchantAt[row] ?? 0;
   return {
     sums: addUp(routed, count, figures),
+    count,
     rowsWhere(holds) {
       const rows = [];
       for (let row = 1; row <= count; row++) if (holds(row)) rows.push(row);
       return rows;
     },
-    idAt: (row) => merchants.at(merchantAt[row] ?? 0),
-    rowOf: (merchant) => rowOfMerchant[merchant] ?? UNWANTED,
+    numberAt,
+    idAt: (row) => merchants.at(numberAt(row)),
+    rowOf: (id) => rowOfMerchant[merchants.find(id)] ?? NOWHERE,
   };
 }

@@ -5,7 +5,7 @@ import type { Shelf } from './shelves';
 declare module '../../../core/db/tables' {
   interface Tables {
     rollupBlocks: Omit<Shelf, 'bucket'> & { id: Generated<string>; bucket: Time; size: number; data: Buffer };
-    rollupKeys: { kind: 'merchants' | 'cells'; number: number; key: string };
+    rollupKeys: { kind: 'merchants' | 'cells'; number: number; key: string; stamp: number };
     rollupsUnbuilt: { unbuilt: true };
     subscriptionKinds: { planId: string; addOnIds: string[]; couponId: string | null; holders: number };
   }
