@@ -2,7 +2,7 @@ import { cardNumber } from 'card-validator/dist/card-number.js';
 
 // Latin, Arabic, Persian and full-width. The last four bits of each are its value.
 const DIGIT = String.raw`[0-9\u0660-\u0669\u06f0-\u06f9\uff10-\uff19]`;
-const GAP = String.raw`[\s.\-\u2010-\u2015\p{Default_Ignorable_Code_Point}]{0,3}`;
+const GAP = /[\s.\-\u2010-\u2015\p{Default_Ignorable_Code_Point}]{0,3}/u.source;
 
 const GROUPS = new RegExp(`${DIGIT}+`, 'g');
 const LONG_NUMBERS = new RegExp(`${DIGIT}(?:${GAP}${DIGIT}){13,}`, 'gu');
