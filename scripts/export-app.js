@@ -1,9 +1,8 @@
 // Exports the app: `web` into app/dist/web if it is stale, or `native` to prove that both phone bundles build.
 import { execSync } from 'node:child_process';
-import { readdirSync, readFileSync } from 'node:fs';
+import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
-import { gzipSync } from 'node:zlib';
-import { ROOT, whenChanged } from './files.js';
+import { ROOT, webScriptKilobytes, whenChanged } from './files.js';
 
 const APP = join(ROOT, 'app');
 const MAX_SCRIPT_KB = 900;
@@ -17,9 +16,7 @@ function expoExport(flags) {
 }
 
 function checkScriptSize() {
-  const folder = join(APP, 'dist/web/_expo/static/js/web');
-  const sizes = readdirSync(folder).map((name) => gzipSync(readFileSync(join(folder, name))).length);
-  const kilobytes = Math.ceil(sizes.reduce((sum, size) => sum + size) / 1000);
+  const kilobytes = webScriptKilobytes(ROOT);
   console.log(`The web script is ${kilobytes} kB gzipped.`);
   if (kilobytes > MAX_SCRIPT_KB) throw new Error(`The web script is over its limit of ${MAX_SCRIPT_KB} kB.`);
 }

@@ -2,6 +2,7 @@ import { createHash } from 'node:crypto';
 import { existsSync, mkdirSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 import { fileURLToPath } from 'node:url';
+import { gzipSync } from 'node:zlib';
 
 export const ROOT = fileURLToPath(new URL('..', import.meta.url));
 
@@ -23,4 +24,10 @@ export function whenChanged(inputs, stamp, build) {
   build();
   mkdirSync(dirname(stampPath), { recursive: true });
   writeFileSync(stampPath, digest);
+}
+
+/** The gzipped size of the script that a checkout has built for the web. */
+export function webScriptKilobytes(checkout) {
+  const scripts = filesUnder(join(checkout, 'app/dist/web')).filter((file) => file.endsWith('.js'));
+  return Math.ceil(scripts.reduce((bytes, file) => bytes + gzipSync(readFileSync(file)).length, 0) / 1000);
 }
