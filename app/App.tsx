@@ -7,6 +7,7 @@ import { Concealed, CrashBoundary, KeyboardProvider, ToastHost } from '@/compone
 import { useStartUp } from '@/hooks/useStartUp';
 import { Console } from '@/navigation/Console';
 import { SignInScreen } from '@/screens/sign-in/SignInScreen';
+import { UpdateGate } from '@/screens/update/UpdateGate';
 import { queryClient } from '@/services/query-cache';
 import { useSession } from '@/stores/session';
 import { useAppliedTheme } from '@/theme';
@@ -24,7 +25,13 @@ export default function App() {
         <Concealed>
           <CrashBoundary>
             <QueryClientProvider client={queryClient}>
-              {token ? <Console key={token} /> : <SignInScreen />}
+              {token ? (
+                <Console key={token} />
+              ) : (
+                <UpdateGate>
+                  <SignInScreen />
+                </UpdateGate>
+              )}
             </QueryClientProvider>
           </CrashBoundary>
           <ToastHost />

@@ -54,3 +54,26 @@ test('with the socket silent, Back reads the list again', async ({ page, openApp
   await button('Back').click();
   await expect(row('Kim')).toBeVisible();
 });
+
+test('a new row moves nothing in a scrolled list, which offers the way up', async ({
+  page,
+  backend,
+  openApp,
+}) => {
+  const { button, row } = staffAt(page);
+  const { id: merchantId } = await backend.addMerchant();
+  for (let n = 10; n < 30; n++)
+    await backend.addTransaction({ merchantId, amountMinor: n * 100, createdAt: daysAgo(n / 10_000) });
+  await openApp(`/transactions?merchantId=${merchantId}`);
+  await row('£10.00').hover();
+  await page.mouse.wheel(0, 600);
+  await row('£20.00').hover();
+  const before = await row('£20.00').boundingBox();
+
+  await backend.addTransaction({ merchantId, amountMinor: 7700 });
+  await expect(button('New above')).toBeVisible();
+  expect(await row('£20.00').boundingBox()).toEqual(before);
+  await button('New above').click();
+  await expect(row('£77.00')).toBeInViewport();
+  await expect(button('New above')).toHaveCount(0);
+});

@@ -119,3 +119,28 @@ test('a message queued in one tab outlives what is typed in another', async ({
     .poll(async () => (await admin.get(`/conversations/${one.id}/messages`)).items[0].body)
     .toBe('On its way');
 });
+
+test('a message that arrives while scrolled up moves nothing, and is unread until in view', async ({
+  page,
+  backend,
+  openApp,
+}) => {
+  const { id: merchantId } = await backend.addMerchant();
+  for (let n = 1; n <= 20; n++) await backend.addMessage({ merchantId, body: `Line ${n}.` });
+  const admin = await openApp(`/inbox/${merchantId}`);
+  const unread = async () => (await admin.get(`/conversations/${merchantId}`)).unreadCount;
+  await expect.poll(unread).toBe(0);
+  await page.getByText('Line 1.').scrollIntoViewIfNeeded();
+  await expect(page.getByText('Line 20.')).not.toBeInViewport();
+  const before = await page.getByText('Line 1.').boundingBox();
+
+  await backend.addMessage({ merchantId, body: 'Anyone there?' });
+  const wayDown = page.getByRole('button', { name: '1 new message' });
+  await wayDown.hover();
+  expect(await page.getByText('Line 1.').boundingBox()).toEqual(before);
+  expect(await unread()).toBe(1);
+
+  await wayDown.click();
+  await expect(page.getByText('Anyone there?')).toBeInViewport();
+  await expect.poll(unread).toBe(0);
+});

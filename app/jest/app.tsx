@@ -87,7 +87,7 @@ beforeEach(async () => {
   keychain.clear();
   await AsyncStorage.clear();
   useSettings.setState({ ...useSettings.getInitialState(), server: backend.url });
-  Object.assign(network, { isOffline: false, losesReply: null, losesFrame: null });
+  Object.assign(network, { isOffline: false, losesReply: null, losesFrame: null, rewritesReply: null });
   Object.assign(biometrics, { hasHardware: true, isEnrolled: true, prompts: [] });
   setAppState('active');
   setWindow(390, 844);

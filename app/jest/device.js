@@ -15,8 +15,11 @@ function fakeEvents(module) {
 const emitLinking = fakeEvents(Linking);
 const emitAppState = fakeEvents(AppState);
 
-/** Set `isOffline`, `losesReply` to a test of a request's axios config, or `losesFrame` to one of a frame. */
-const network = { isOffline: false, losesReply: null, losesFrame: null };
+/**
+ * Set `isOffline`, `losesReply` to a test of a request's axios config, or `losesFrame` to one of a frame.
+ * `rewritesReply(config, body)` stands in for another release of the server.
+ */
+const network = { isOffline: false, losesReply: null, losesFrame: null, rewritesReply: null };
 const send = axios.getAdapter('http');
 
 axios.defaults.adapter = async (config) => {
@@ -24,7 +27,7 @@ axios.defaults.adapter = async (config) => {
   if (network.isOffline) throw silence;
   const reply = await send({ ...config, proxy: false });
   if (network.losesReply?.(config)) throw silence;
-  return reply;
+  return { ...reply, data: network.rewritesReply?.(config, reply.data) ?? reply.data };
 };
 
 const sockets = new Set();

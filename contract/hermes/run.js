@@ -7,7 +7,13 @@ import { transformSync } from '@babel/core';
 import { buildSync } from 'esbuild';
 import { ROOT } from '../../scripts/files.js';
 
-const TESTS = ['core/money', 'core/dates', 'core/values', 'merchants/search/highlight', 'merchants/search/words/folding'];
+const TESTS = [
+  'core/money',
+  'core/dates',
+  'core/values',
+  'merchants/search/highlight',
+  'merchants/search/words/folding',
+];
 const BUILDS = { 'linux x64': 'linux64', 'darwin x64': 'osx', 'darwin arm64': 'osx', 'win32 x64': 'win64' };
 
 const machine = `${process.platform} ${process.arch}`;

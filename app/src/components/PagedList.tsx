@@ -1,8 +1,11 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { type ReactNode, type Ref, useEffect, useImperativeHandle, useRef } from 'react';
+import { type ReactNode, type Ref, useCallback, useEffect, useImperativeHandle, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { PagedRead } from '@/hooks/usePagedList';
+import { useSteadyRows } from '@/hooks/useSteadyRows';
 import { classes } from '@/lib/classes';
+import { JumpButton } from './JumpButton';
 import { QueryView, shownData, StaleBanner, useIsStale } from './QueryView';
 import { RecyclingList } from './RecyclingList';
 import { ScrollBody, useBottomInset, usePullToRefresh } from './Screen';
@@ -13,6 +16,7 @@ import { SectionLabel } from './Text';
 // Lets the last row scroll clear of the floating Add button.
 const END_ROOM = 88;
 const COLUMN = 'w-full max-w-[728px] self-center';
+const NO_ROWS: never[] = [];
 
 interface PagedListProps<Item> {
   ref?: Ref<FlashListRef<Item> | null>;
@@ -41,19 +45,42 @@ export function PagedList<Item>({
   keepsScroll,
   empty,
 }: PagedListProps<Item>) {
+  const { t } = useTranslation();
   const bottomInset = useBottomInset();
   const refreshControl = usePullToRefresh(list.refetch);
   const isStale = useIsStale(list);
-  const items = shownData(list);
-  const rows = useRef<FlashListRef<Item>>(null);
-  useImperativeHandle<FlashListRef<Item> | null, FlashListRef<Item> | null>(ref, () => rows.current);
+  const scroller = useRef<FlashListRef<Item>>(null);
+  useImperativeHandle<FlashListRef<Item> | null, FlashListRef<Item> | null>(ref, () => scroller.current);
+  const { rows, hasNewAbove, touchProps, onScroll, release } = useSteadyRows(list, {
+    latest: shownData(list) ?? NO_ROWS,
+    keyOf,
+    countAbove: () => scroller.current?.getFirstVisibleIndex() ?? 0,
+  });
 
   useEffect(() => {
-    // The old rows are standing in for a new search or filter, whose results start at the top.
-    if (list.isPlaceholderData && !keepsScroll) rows.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [list.isPlaceholderData, keepsScroll]);
+    // The results of a new search or filter start at the top.
+    if (!keepsScroll && scroller.current?.getAbsoluteLastScrollOffset())
+      scroller.current.scrollToTop({ animated: false });
+  }, [list.key, keepsScroll]);
 
-  if (!items?.length) {
+  const renderRow = useCallback(
+    ({ item, index }: { item: Item; index: number }) => {
+      const above = rows[index - 1];
+      const group = groupOf?.(item);
+      const startsGroup = group !== undefined && (above === undefined || groupOf?.(above) !== group);
+      return (
+        <View className={classes(COLUMN, 'pb-2')}>
+          {startsGroup && (
+            <SectionLabel className={classes('pb-2 pl-1', index > 0 && 'pt-3')}>{group}</SectionLabel>
+          )}
+          {renderItem(item, index)}
+        </View>
+      );
+    },
+    [rows, groupOf, renderItem],
+  );
+
+  if (rows.length === 0) {
     return (
       <ScrollBody onRefresh={list.refetch}>
         {header}
@@ -71,33 +98,36 @@ export function PagedList<Item>({
           <StaleBanner query={list} />
         </View>
       )}
-      <RecyclingList
-        ref={rows}
-        data={items}
-        keyExtractor={keyOf}
-        renderItem={({ item, index }) => {
-          const above = items[index - 1];
-          const group = groupOf?.(item);
-          const startsGroup = group !== undefined && (above === undefined || groupOf?.(above) !== group);
-          return (
-            <View className={classes(COLUMN, 'pb-2')}>
-              {startsGroup && (
-                <SectionLabel className={classes('pb-2 pl-1', index > 0 && 'pt-3')}>{group}</SectionLabel>
-              )}
-              {renderItem(item, index)}
-            </View>
-          );
-        }}
-        ListHeaderComponent={header ? <View className={classes(COLUMN, 'gap-5 pb-4')}>{header}</View> : null}
-        ListFooterComponent={list.isLoadingMore ? <Spinner className="py-4" /> : null}
-        contentContainerStyle={{ padding: 16, paddingBottom: bottomInset + END_ROOM }}
-        // New rows arrive at the top, and must be seen there.
-        maintainVisibleContentPosition={{ disabled: true }}
-        onEndReached={list.loadMore}
-        onEndReachedThreshold={1}
-        refreshControl={refreshControl}
-        keyboardShouldPersistTaps="handled"
-      />
+      <View className="flex-1" collapsable={false} {...touchProps}>
+        <RecyclingList
+          ref={scroller}
+          data={rows}
+          keyExtractor={keyOf}
+          renderItem={renderRow}
+          ListHeaderComponent={
+            header ? <View className={classes(COLUMN, 'gap-5 pb-4')}>{header}</View> : null
+          }
+          ListFooterComponent={list.isLoadingMore ? <Spinner className="py-4" /> : null}
+          contentContainerStyle={{ padding: 16, paddingBottom: bottomInset + END_ROOM }}
+          // New rows arrive at the top, and must be seen there.
+          maintainVisibleContentPosition={{ disabled: true }}
+          onEndReached={list.loadMore}
+          onEndReachedThreshold={1}
+          refreshControl={refreshControl}
+          onScroll={onScroll}
+          keyboardShouldPersistTaps="handled"
+        />
+        {hasNewAbove && (
+          <JumpButton
+            towards="top"
+            label={t('kit.newAbove')}
+            onPress={() => {
+              scroller.current?.scrollToTop({ animated: false });
+              release();
+            }}
+          />
+        )}
+      </View>
     </View>
   );
 }

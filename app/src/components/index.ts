@@ -20,6 +20,7 @@ export * from './Hero';
 export * from './History';
 export * from './Icon';
 export * from './IconButton';
+export * from './JumpButton';
 export * from './keyboard';
 export * from './MenuRow';
 export * from './MerchantPills';

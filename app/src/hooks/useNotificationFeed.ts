@@ -7,7 +7,7 @@ import { usePagedList } from './usePagedList';
 import { useRead } from './useRead';
 import { useWrite } from './useWrite';
 
-const { list, markRead, markAllRead } = notificationsApi;
+const { list, markAllRead } = notificationsApi;
 
 /** Leaves out the unread count, which includes compliance cases and so may not be stored with the list. */
 const listFeed = standingFor(list.endpoint, async (paging: Paging, options) => {
@@ -26,9 +26,6 @@ export const useNotificationFeed = () =>
 // An officer's count would tell of their cases.
 export const useUnreadNotifications = () =>
   useRead(countUnread, { limit: 1 }, { persist: !useIsAllowed(ACCESS.compliance) }).data;
-
-export const useMarkNotificationRead = () =>
-  useWrite((id: string, options) => markRead({ id }, options), { perTap: true });
 
 export const useMarkAllNotificationsRead = () =>
   useWrite((_: void, options) => markAllRead({}, options), { perTap: true });

@@ -1,5 +1,5 @@
 import type { Page } from '@payments-admin/contract';
-import { type InfiniteData, keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
+import { hashKey, type InfiniteData, keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import type { Call } from '@/api/calls';
 import type { Paging } from '@/api/records/records.api';
@@ -28,6 +28,8 @@ export interface ReadState<Data> {
 
 /** `data` is the items of every page loaded so far. */
 export interface PagedRead<Item, Reply = unknown> extends ReadState<Item[]> {
+  /** Differs for each list and each choice of filters. */
+  key: string;
   /** For what only the first page carries, such as totals. */
   firstPage: Reply | undefined;
   hasMore: boolean;
@@ -52,8 +54,9 @@ export function usePagedList<Input extends Paging, Reply extends Page<unknown>>(
     };
   }
 
+  const queryKey = pagesKeyOf(call, input);
   const query = useInfiniteQuery({
-    queryKey: pagesKeyOf(call, input),
+    queryKey,
     queryFn: ({ pageParam, signal }) => call({ ...input, cursor: pageParam ?? undefined }, { signal }),
     initialPageParam: null as string | null,
     getNextPageParam: (page: Reply) => page.nextCursor,
@@ -74,6 +77,7 @@ export function usePagedList<Input extends Paging, Reply extends Page<unknown>>(
   }
 
   return {
+    key: hashKey(queryKey),
     data,
     error,
     dataUpdatedAt,

@@ -1,12 +1,13 @@
 import { useQuery } from '@tanstack/react-query';
 import { sessionApi } from '@/api/sessions/sessions.api';
+import { SERVER_INFO_KEY } from '@/services/query-cache';
 import { serverAddress, useSettings } from '@/stores/settings';
 
-/** For the sign-in screen. Afterwards the session carries it: `useSignedIn().info`. */
+/** The server's latest word. A screen behind sign-in takes the session's copy: `useSignedIn().info`. */
 export function useServerInfo() {
   const address = useSettings(serverAddress);
   return useQuery({
-    queryKey: ['info', address],
+    queryKey: [...SERVER_INFO_KEY, address],
     queryFn: () => sessionApi.readServerInfo({}),
     enabled: address !== '',
   });

@@ -1,5 +1,6 @@
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { useEffect, useMemo, useState } from 'react';
+import { UpdateGate } from '@/screens/update/UpdateGate';
 import { hideFromAppSwitcher } from '@/services/app-switcher';
 import { watchConnection } from '@/services/connection';
 import { reportCrash } from '@/services/crash-reports';
@@ -27,7 +28,9 @@ function SignedInConsole({ session }: { session: DeviceSession }) {
     <SessionContext value={session}>
       <PersistQueryClientProvider client={queryClient} persistOptions={persistence}>
         <DirectoryContext value={directory}>
-          <Navigator />
+          <UpdateGate>
+            <Navigator />
+          </UpdateGate>
         </DirectoryContext>
       </PersistQueryClientProvider>
     </SessionContext>

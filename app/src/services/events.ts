@@ -5,10 +5,11 @@ import { showToast } from '@/components/Toast';
 import type { Unsent } from '@/stores/outbox';
 import type { DeviceSession } from '@/stores/session';
 import { reportCrash } from './crash-reports';
+import { sendOpenedNotifications } from './opened-notifications';
 import { sendOutbox } from './outbox';
 import { storeOutbox } from './outbox-storage';
 import { pushService } from './push';
-import { pagesKeyOf, queryClient } from './query-cache';
+import { pagesKeyOf, queryClient, SERVER_INFO_KEY } from './query-cache';
 import { rereadTopics } from './rereads';
 import { endSession, followPermissions } from './session';
 import { keepSocket } from './socket';
@@ -46,6 +47,8 @@ function followFrame(frame: ServerFrame): void {
   // A hidden app reads everything again when it returns.
   if (!focusManager.isFocused()) return;
   if (hasMissedEvents) rereadTopics();
+  // A new connection may be to an upgraded server.
+  if (frame.type === 'ready') void queryClient.invalidateQueries({ queryKey: SERVER_INFO_KEY });
   if (frame.type === 'changed') rereadTopics(frame.topics);
   // A chat cannot wait out the pause between a busy topic's frames.
   if (['ack', 'message.new', 'message.read'].includes(frame.type)) rereadTopics(['inbox']);
@@ -55,6 +58,7 @@ function followFrame(frame: ServerFrame): void {
 export function watchEvents(session: DeviceSession): () => void {
   const clock = setInterval(() => focusManager.isFocused() && rereadTopics(['clock']), CLOCK_MS);
   const stopStoring = storeOutbox(session);
+  const stopMarking = sendOpenedNotifications();
   const sender = sendOutbox(
     (frame) => socket.send(frame),
     (message, id) => addToThread(session, message, id),
@@ -78,6 +82,7 @@ export function watchEvents(session: DeviceSession): () => void {
     stopReceiving();
     sender.stop();
     socket.close();
+    stopMarking();
     stopStoring();
     clearInterval(clock);
   };

@@ -38,6 +38,8 @@ export const keyOf = <Input>(call: Call<Input, unknown>, input: NoInfer<Input>):
 /** Where it holds the pages of a list. */
 export const pagesKeyOf: typeof keyOf = (call, input) => [...keyOf(call, input), 'pages'];
 
+export const SERVER_INFO_KEY: QueryKey = ['info'];
+
 const KEPT_PAGES = 2;
 
 export const firstPagesOf = <Reply>({ pages, pageParams }: InfiniteData<Reply>): InfiniteData<Reply> => ({

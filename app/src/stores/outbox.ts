@@ -1,4 +1,5 @@
 import pickBy from 'lodash/pickBy';
+import union from 'lodash/union';
 import { z } from 'zod';
 import { create } from 'zustand';
 import { newId } from '@/lib/ids';
@@ -25,10 +26,12 @@ export interface Outbox {
   messages: Unsent[];
   /** What is typed in each conversation's send box. */
   drafts: Record<string, string>;
+  /** The IDs of opened notifications that the server still counts as unread. */
+  opened: string[];
 }
 
 /** The signed-in admin's. `services/outbox-storage` stores it, and `services/outbox` sends it. */
-export const useOutbox = create<Outbox>()(() => ({ messages: [], drafts: {} }));
+export const useOutbox = create<Outbox>()(() => ({ messages: [], drafts: {}, opened: [] }));
 
 export const setDraft = (conversationId: string, text: string): void =>
   useOutbox.setState(({ drafts }) => ({
@@ -63,3 +66,9 @@ export const removeUnsent = (clientId: string): void =>
   useOutbox.setState(({ messages }) => ({
     messages: messages.filter((message) => message.clientId !== clientId),
   }));
+
+export const noteOpened = (notificationId: string): void =>
+  useOutbox.setState(({ opened }) => ({ opened: union(opened, [notificationId]) }));
+
+export const forgetOpened = (notificationId: string): void =>
+  useOutbox.setState(({ opened }) => ({ opened: opened.filter((id) => id !== notificationId) }));

@@ -48,6 +48,8 @@ export type StepUpReply = z.infer<typeof StepUpReply>;
 
 /** What the app needs to know of a server before anyone signs in. */
 export const ServerInfo = z.object({
+  /** The version of the oldest app that works with this server. An older one says "Update needed". */
+  oldestApp: z.string(),
   timeZone: z.string(),
   currency: z.string(),
   demo: z

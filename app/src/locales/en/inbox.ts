@@ -6,6 +6,8 @@ export const inbox = {
   choose: 'Choose a conversation',
   chooseHint: 'Its messages appear here.',
   unread: '{{count}} unread',
+  arrivals_one: '1 new message',
+  arrivals_other: '{{count}} new messages',
   replied: 'Replied: {{text}}',
   you: 'You',
   state: { queued: 'Queued', sent: 'Sent', failed: 'Failed' },

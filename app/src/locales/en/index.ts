@@ -22,3 +22,4 @@ export { refunds } from './refunds';
 export { search } from './search';
 export { settings } from './settings';
 export { signIn } from './sign-in';
+export { update } from './update';

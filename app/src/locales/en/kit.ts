@@ -12,6 +12,7 @@ export const kit = {
   saved: 'Saved',
   retry: 'Retry',
   showMore: 'Show more',
+  newAbove: 'New above',
   loading: 'Loading',
   all: 'All',
   none: 'None',

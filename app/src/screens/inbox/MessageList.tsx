@@ -1,8 +1,10 @@
-import type { Message } from '@payments-admin/contract';
-import { useEffect, useRef } from 'react';
+import type { Conversation, Message } from '@payments-admin/contract';
+import { useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import {
+  JumpButton,
   QueryView,
   RowsSkeleton,
   ScrollBody,
@@ -12,6 +14,7 @@ import {
   StaleBanner,
   useIsStale,
 } from '@/components';
+import { useMarkReadInView } from '@/hooks/useInbox';
 import type { PagedRead } from '@/hooks/usePagedList';
 import { formatDay } from '@/lib/dates';
 import { type Unsent, useOutbox } from '@/stores/outbox';
@@ -20,15 +23,23 @@ import { SentBubble, UnsentBubble } from './Bubbles';
 
 type Row = Message | Unsent;
 
+// Scrolled up by less than this, the newest message is still in view.
+const AT_BOTTOM = 40;
+
 const dayOf = (row: Row): string => formatDay(row.state === 'sent' ? row.sentAt : Date.now());
 
 interface MessageListProps {
   conversationId: string;
+  conversation: Conversation | undefined;
   messages: PagedRead<Message>;
 }
 
-/** Newest at the bottom: the outbox under what the server holds. */
-export function MessageList({ conversationId, messages }: MessageListProps) {
+/**
+ * Newest at the bottom: the outbox under what the server holds. What arrives while it is scrolled up stays undrawn
+ * and unread until the admin comes down to it.
+ */
+export function MessageList({ conversationId, conversation, messages }: MessageListProps) {
+  const { t } = useTranslation();
   const { user } = useSignedIn();
   const isStale = useIsStale(messages);
   const list = useRef<FlatList<Row>>(null);
@@ -40,7 +51,15 @@ export function MessageList({ conversationId, messages }: MessageListProps) {
   const unsent = outbox.filter(
     ({ clientId }) => !sent.some((row) => row.clientId === clientId && row.adminId === user.id),
   );
-  const rows: Row[] = [...unsent.reverse(), ...sent];
+  const [scrolledUpFrom, setScrolledUpFrom] = useState<string>();
+  const arrivals = Math.max(
+    0,
+    sent.findIndex(({ id }) => id === scrolledUpFrom),
+  );
+  const rows: Row[] = [...unsent.reverse(), ...sent.slice(arrivals)];
+
+  const showsNewest = messages.data && !messages.error && !messages.isFetching && !scrolledUpFrom;
+  useMarkReadInView(showsNewest ? conversation : undefined);
 
   const lastQueued = outbox.at(-1)?.clientId;
   useEffect(() => {
@@ -86,8 +105,22 @@ export function MessageList({ conversationId, messages }: MessageListProps) {
         contentContainerStyle={{ paddingHorizontal: 16, paddingVertical: 8 }}
         initialNumToRender={15}
         onEndReached={messages.loadMore}
+        scrollEventThrottle={16}
+        onScroll={({ nativeEvent: { contentOffset } }) =>
+          setScrolledUpFrom(contentOffset.y > AT_BOTTOM ? (scrolledUpFrom ?? sent[0]?.id) : undefined)
+        }
         keyboardShouldPersistTaps="handled"
       />
+      {arrivals > 0 && (
+        <JumpButton
+          towards="bottom"
+          label={t('inbox.arrivals', { count: arrivals })}
+          onPress={() => {
+            list.current?.scrollToOffset({ offset: 0, animated: false });
+            setScrolledUpFrom(undefined);
+          }}
+        />
+      )}
     </View>
   );
 }

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isRefusal } from '@/api/refusal';
 import { IconButton, KeyboardAvoidingView, Screen, useBottomInset } from '@/components';
-import { useConversation, useConversations, useMarkReadInView, useMessages } from '@/hooks/useInbox';
+import { useConversation, useConversations, useMessages } from '@/hooks/useInbox';
 import { dotted } from '@/lib/text';
 import { CorrespondentSheet } from './CorrespondentSheet';
 import { MessageList } from './MessageList';
@@ -17,7 +17,6 @@ export function Thread({ id }: { id: string }) {
   const listed = useConversations().data?.find((row) => row.id === id);
   const messages = useMessages(id);
   const [showsMerchant, setShowsMerchant] = useState(false);
-  useMarkReadInView(messages.data && !messages.error ? conversation : undefined);
 
   return (
     <KeyboardAvoidingView
@@ -41,7 +40,7 @@ export function Thread({ id }: { id: string }) {
           )
         }
       >
-        <MessageList conversationId={id} messages={messages} />
+        <MessageList conversationId={id} conversation={conversation} messages={messages} />
         {!isRefusal(messages.error, 'not_found', 'no_access') && <SendBox conversationId={id} />}
         {showsMerchant && conversation && (
           <CorrespondentSheet conversation={conversation} onClose={() => setShowsMerchant(false)} />

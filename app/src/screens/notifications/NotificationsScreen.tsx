@@ -16,17 +16,16 @@ import {
 import { useLayout } from '@/hooks/useLayout';
 import {
   useMarkAllNotificationsRead,
-  useMarkNotificationRead,
   useNotificationFeed,
   useUnreadNotifications,
 } from '@/hooks/useNotificationFeed';
-import { useOnline } from '@/hooks/useOnline';
 import { formatDay, formatTime } from '@/lib/dates';
 import { dotted } from '@/lib/text';
 import { LinkedPane } from '@/navigation/LinkedPane';
 import { ListDetail, useSelection } from '@/navigation/ListDetail';
 import type { ScreenProps } from '@/navigation/types';
 import { useLinks } from '@/navigation/useLinks';
+import { noteOpened, useOutbox } from '@/stores/outbox';
 import type { Tone } from '@/theme';
 
 /** By the permission of those whom a notification is for. */
@@ -50,11 +49,10 @@ const showFailure = { onError: (error: Error) => showToast(messageOf(error), 'er
 function NotificationRow({ notification }: { notification: AdminNotification }) {
   const { t } = useTranslation();
   const { id, title, body, read, targetRoute, audience, createdAt } = notification;
-  const isOnline = useOnline();
+  const isUnread = !useOutbox(({ opened }) => read || opened.includes(id));
   const { isSplit } = useLayout();
   const { selectedId, select } = useSelection();
-  const openTarget = useLinks().linkTo(targetRoute);
-  const markRead = useMarkNotificationRead();
+  const { linkTo } = useLinks();
 
   return (
     <RowCard
@@ -65,13 +63,13 @@ function NotificationRow({ notification }: { notification: AdminNotification }) 
           {formatTime(createdAt)}
         </Text>
       }
-      unread={!read}
+      unread={isUnread}
       selected={id === selectedId}
-      aria-label={dotted(!read && t('notifications.unread'), title, body)}
+      aria-label={dotted(isUnread && t('notifications.unread'), title, body)}
       onPress={() => {
-        if (!read && isOnline) markRead.mutate(id, showFailure);
+        if (isUnread) noteOpened(id);
         if (isSplit) select(id, { target: targetRoute });
-        else openTarget?.();
+        else linkTo(targetRoute)?.();
       }}
     >
       <Text variant="meta" numberOfLines={3} style={LEFT_TO_RIGHT}>

@@ -4,10 +4,13 @@ import { serve } from '../http/serve';
 import { signOut } from './sessions';
 import { logIn, passChallenge, stepUp } from './sign-in';
 
+// Raise it with any reply that a released app cannot draw, such as a new queue or status.
+const OLDEST_APP = '0.2.0';
+
 export const sessionRoutes = serve(sessionEndpoints, {
   async readServerInfo({ context }) {
     const { timeZone, currency, demo } = context.settings;
-    return { timeZone, currency, demo };
+    return { oldestApp: OLDEST_APP, timeZone, currency, demo };
   },
   readAdmin: async ({ actor }) => actor,
   logOut: ({ context, actor }) => signOut(context, actor),
