@@ -9,13 +9,12 @@ import type {
 import type { Context } from '../../core/context';
 import { isAnyOf } from '../../core/db/expressions';
 import { runPrepared } from '../../core/db/prepared';
+import type { Db } from '../../core/db/tables';
 import { ROWS_PER_BATCH } from '../../core/exports/csv';
 import { type CellFilter, cellTest } from './cell-filter';
 import { type PeriodWindow, reportDates, reportWindow } from './periods';
 import { PLACES_EVER } from './place-activity';
 import { type Order, ranked, rankedPage } from './ranking';
-import type { Db } from '../../core/db/tables';
-import { type Figure, FIGURES } from './rollups/block';
 import { readRollups, type Slice } from './rollups/read';
 import { figuresAt, type MerchantSums, sumByMerchant } from './rollups/sums';
 
@@ -46,7 +45,7 @@ export function merchantScope(
 
 export interface Ranking {
   scope: MerchantScope;
-  merchants: MerchantSums<Figure>;
+  merchants: MerchantSums;
   /** The rows of `merchants` that are listed, in no order. */
   rows: number[];
   order: Order<number>;
@@ -59,7 +58,7 @@ export async function readRanking(db: Db, scope: MerchantScope): Promise<Ranking
     PLACES_EVER,
     { series: 'merchants', window, currency: filter.currency },
   ]);
-  const merchants = sumByMerchant(slice, FIGURES, cellTest(filter, ever));
+  const merchants = sumByMerchant(slice, cellTest(filter, ever));
   const { volumeMinor, refundedMinor, failedCount } = merchants.sums;
   const isListed = (row: number) =>
     volumeMinor[row] || refundedMinor[row] || (!withMoneyOnly && failedCount[row]);
@@ -73,7 +72,7 @@ export async function readRanking(db: Db, scope: MerchantScope): Promise<Ranking
   };
 }
 
-async function named(db: Db, { idAt, sums }: Ranking['merchants'], rows: number[]): Promise<PlaceMerchant[]> {
+async function named(db: Db, { idAt, sums }: MerchantSums, rows: number[]): Promise<PlaceMerchant[]> {
   const wanted = db
     .selectFrom('merchants')
     .select(['id', 'tradingName'])

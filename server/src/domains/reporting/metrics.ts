@@ -12,7 +12,7 @@ import { isOnline } from '../operations/devices/online';
 import { reportWindow } from './periods';
 import { compareActivity, currenciesInUse, NO_ACTIVITY, PLACES_EVER, placesInBoth } from './place-activity';
 import { readRollups } from './rollups/read';
-import { sumByMerchant } from './rollups/sums';
+import { countByMerchant } from './rollups/sums';
 
 const tilesOf = ({
   volumeMinor,
@@ -27,6 +27,12 @@ const tilesOf = ({
   successRate: successRate(txCount, failedCount),
 });
 
+function countActive(captured: Int32Array): number {
+  let active = 0;
+  for (let merchant = 0; merchant < captured.length; merchant++) active += Number(captured[merchant] !== 0);
+  return active;
+}
+
 export async function readMetrics(context: Context, query: ComparedQuery): Promise<MetricSnapshot> {
   const { db, clock, settings } = context;
   const { period = query.firstDay ? null : 'today', currency = settings.currency } = query;
@@ -38,16 +44,16 @@ export async function readMetrics(context: Context, query: ComparedQuery): Promi
     monthlyRecurringMinor(db),
     countRows(db.selectFrom('devices').where(isOnline(now))),
   ]);
-  const activity = compareActivity(periods, (cell) => (cell.currency === currency ? currency : undefined))[0]
-    ?.activity;
-  const merchants = sumByMerchant(byMerchant, ['txCount']);
+  const [{ activity } = {}] = compareActivity(periods, (cell) =>
+    cell.currency === currency ? currency : undefined,
+  );
   return {
     ...tilesOf(activity),
     period,
     currency,
     currencies: currenciesInUse(ever, settings),
     previous: tilesOf(activity?.previous),
-    activeMerchants: merchants.rowsWhere((row) => merchants.sums.txCount[row]).length,
+    activeMerchants: countActive(countByMerchant(byMerchant, 'txCount')),
     mrrMinor,
     mrrCurrency: settings.currency,
     devicesOnline,

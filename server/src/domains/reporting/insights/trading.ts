@@ -5,7 +5,7 @@ import { runPrepared } from '../../../core/db/prepared';
 import { isUnpaid } from '../../billing/subscriptions/failed-memberships';
 import { periodWindow } from '../periods';
 import { readRollups } from '../rollups/read';
-import { figuresAt, sumByMerchant } from '../rollups/sums';
+import { countByMerchant } from '../rollups/sums';
 import type { Standings } from './standings';
 
 const MIN_ATTEMPTS = 20;
@@ -15,8 +15,12 @@ const REASON = Object.fromEntries(
   HealthReason.options.map((reason, position) => [reason, position]),
 ) as Record<HealthReason, number>;
 
-const hasLowRate = (captured: number, attempts: number): boolean =>
-  attempts >= MIN_ATTEMPTS && captured * 100 < attempts * MIN_SUCCESS_PERCENT;
+function reasonOf(capturedEver = 0, captured = 0, failed = 0): number {
+  if (captured === 0) return capturedEver === 0 ? REASON.never_paid : REASON.no_recent_payment;
+  const attempts = captured + failed;
+  const isLow = attempts >= MIN_ATTEMPTS && captured * 100 < attempts * MIN_SUCCESS_PERCENT;
+  return isLow ? REASON.low_success_rate : REASON.trading;
+}
 
 export interface Trading {
   /** Over 30 days, in all currencies. */
@@ -27,7 +31,7 @@ export interface Trading {
 
 export async function readTrading({ db, clock, settings }: Context): Promise<Trading> {
   const window = periodWindow('30d', clock.now(), settings.timeZone);
-  const [unpaid, slices] = await Promise.all([
+  const [unpaid, [ever, recent]] = await Promise.all([
     runPrepared(
       db,
       sql<{ status: 'failed' | 'past_due'; ids: string[] }>`
@@ -38,28 +42,26 @@ export async function readTrading({ db, clock, settings }: Context): Promise<Tra
       { series: 'merchants', window },
     ]),
   ]);
-  const ever = sumByMerchant(slices[0], ['txCount']);
-  const recent = sumByMerchant(slices[1], ['txCount', 'failedCount']);
+  const { merchants } = ever.keys;
+  const capturedEver = countByMerchant(ever, 'txCount');
+  const captured = countByMerchant(recent, 'txCount');
+  const failed = countByMerchant(recent, 'failedCount');
 
-  function reasonsIn({ seatOf, idAt }: Standings): Uint8Array {
-    const seatOfNumber = slices[0].keys.merchants.remembering(seatOf);
-    const reasons = new Uint8Array(idAt.length).fill(REASON.never_paid);
-    const { txCount, failedCount } = recent.sums;
-    // Each finding overrules those before it.
-    for (let row = 1; row <= ever.count; row++) {
-      if (ever.sums.txCount[row]) reasons[seatOfNumber(ever.numberAt(row))] = REASON.no_recent_payment;
-    }
-    for (let row = 1; row <= recent.count; row++) {
-      const captured = txCount[row];
-      if (!captured) continue;
-      const isLow = hasLowRate(captured, captured + (failedCount[row] ?? 0));
-      reasons[seatOfNumber(recent.numberAt(row))] = isLow ? REASON.low_success_rate : REASON.trading;
-    }
-    for (const { status, ids } of unpaid) {
-      const reason = REASON[`subscription_${status}`];
-      for (const id of ids) if (txCount[recent.rowOf(id)]) reasons[seatOf(id)] = reason;
-    }
-    return reasons;
-  }
-  return { reasonsIn, countsOf: (id) => figuresAt(recent.sums, recent.rowOf(id)) };
+  return {
+    countsOf: (id) => ({
+      txCount: captured[merchants.find(id)] ?? 0,
+      failedCount: failed[merchants.find(id)] ?? 0,
+    }),
+    reasonsIn({ seatOf, idAt }) {
+      const seats = merchants.mapRemembering(seatOf);
+      const reasons = new Uint8Array(idAt.length).fill(REASON.never_paid);
+      for (let number = 0; number < seats.length; number++)
+        reasons[seats[number] ?? 0] = reasonOf(capturedEver[number], captured[number], failed[number]);
+      for (const { status, ids } of unpaid) {
+        const reason = REASON[`subscription_${status}`];
+        for (const id of ids) if (captured[merchants.find(id)]) reasons[seatOf(id)] = reason;
+      }
+      return reasons;
+    },
+  };
 }

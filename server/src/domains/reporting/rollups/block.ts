@@ -11,7 +11,7 @@ export type Figure = (typeof FIGURES)[number];
 export type Figures = Record<Figure, number>;
 
 // Stored blocks depend on the order of these two lists.
-const COLUMNS = ['merchant', 'cell', ...FIGURES] as const;
+export const COLUMNS = ['merchant', 'cell', ...FIGURES] as const;
 const WIDTHS = [Int8Array, Int32Array, Float64Array] as const;
 
 export type Column = Int8Array | Int32Array | Float64Array;
@@ -28,9 +28,9 @@ export function makeBlock(columnOf: (name: keyof Block, position: number) => Col
 }
 
 /** The values in the narrowest kind of array that holds them exactly. */
-export function toColumn(values: number[]): Column {
+export function toColumn(values: ArrayLike<number>): Column {
   let largest = 0;
-  for (const value of values) largest = Math.max(largest, Math.abs(value));
+  for (let row = 0; row < values.length; row++) largest = Math.max(largest, Math.abs(values[row] ?? 0));
   if (largest < 2 ** 7) return new Int8Array(values);
   return largest < 2 ** 31 ? new Int32Array(values) : new Float64Array(values);
 }
@@ -52,50 +52,6 @@ export function unpack(data: Buffer): Block {
     offset += data.copy(Buffer.from(column.buffer), 0, offset);
     return column;
   });
-}
-
-/** What a sum keeps apart. The other key becomes 0. */
-export type Split = 'merchant' | 'cell' | 'both';
-
-const MOST_MERCHANTS = 2 ** 26;
-
-/** One block with the sums of several. Rows that cancel out are dropped. */
-export function mergeBlocks(blocks: Block[], split: Split = 'both'): Block {
-  const rowOfKey = new Map<number, number>();
-  const width = COLUMNS.length;
-  const table = new Float64Array(width * blocks.reduce((sum, block) => sum + sizeOf(block), 0));
-  let end = 0;
-
-  for (const block of blocks) {
-    const figures = FIGURES.map((figure) => block[figure]);
-    const sumAt = (row: number, index: number, figure: number): number =>
-      (table[row + 2 + figure] ?? 0) + (figures[figure]?.[index] ?? 0);
-
-    for (let index = 0; index < sizeOf(block); index++) {
-      const merchant = split === 'cell' ? 0 : (block.merchant[index] ?? 0);
-      const cell = split === 'merchant' ? 0 : (block.cell[index] ?? 0);
-      const key = split === 'both' ? cell * MOST_MERCHANTS + merchant : cell + merchant;
-      const held = rowOfKey.get(key);
-      // A sum too large to hold exactly goes on in a second row.
-      const fits =
-        held !== undefined && FIGURES.every((_, figure) => Number.isSafeInteger(sumAt(held, index, figure)));
-      const row = fits ? held : end;
-      if (!fits) {
-        rowOfKey.set(key, row);
-        table[row] = merchant;
-        table[row + 1] = cell;
-        end += width;
-      }
-      for (let figure = 0; figure < FIGURES.length; figure++)
-        table[row + 2 + figure] = sumAt(row, index, figure);
-    }
-  }
-
-  const kept: number[] = [];
-  for (let row = 0; row < end; row += width) {
-    if (FIGURES.some((_, figure) => table[row + 2 + figure] !== 0)) kept.push(row);
-  }
-  return makeBlock((_, position) => toColumn(kept.map((row) => table[row + position] ?? 0)));
 }
 
 export const negated = (block: Block): Block =>

@@ -15,7 +15,7 @@ type LastKey = Pick<Row<'rollupKeys'>, 'number' | 'stamp'> | null;
 class Dictionary<Value> {
   readonly numbers = new Map<string, number>();
   readonly values: Value[] = [];
-  readonly lookUps = new WeakMap<object, number[]>();
+  readonly answers = new WeakMap<object, Int32Array>();
   private readonly stamps: number[] = [];
 
   constructor(
@@ -83,13 +83,15 @@ export class Numbering<Value> {
     return (number < storedCount ? stored.values[number] : added.values[number - storedCount]) as Value;
   }
 
-  /** `lookUp` by number. Its answers are kept between readings, so they must never change. */
-  remembering(lookUp: (value: Value) => number): (number: number) => number {
-    const { stored, storedCount } = this;
-    const answers = stored.lookUps.get(lookUp) ?? [];
-    stored.lookUps.set(lookUp, answers);
-    while (answers.length < storedCount) answers.push(lookUp(this.at(answers.length)));
-    return (number) => (number < storedCount ? (answers[number] as number) : lookUp(this.at(number)));
+  /** `lookUp` of each key. Its answers are kept between readings, so they must never change. */
+  mapRemembering(lookUp: (value: Value) => number): Int32Array {
+    const kept = this.stored.answers.get(lookUp)?.subarray(0, this.storedCount) ?? [];
+    const answers = new Int32Array(this.count);
+    answers.set(kept);
+    for (let number = kept.length; number < answers.length; number++)
+      answers[number] = lookUp(this.at(number));
+    this.stored.answers.set(lookUp, answers.subarray(0, this.storedCount));
+    return answers;
   }
 
   /** Makes the new numbers lasting. It needs the lock on the blocks, held since the keys were read. */

@@ -1,8 +1,9 @@
 import { type RawBuilder, sql } from 'kysely';
-import { type Block, mergeBlocks } from './block';
+import type { Block } from './block';
 import { type Grain, SCALES } from './buckets';
 import { type Fact, type TimedFacts, toBlock } from './facts';
 import type { Keys } from './keys';
+import { mergeBlocks } from './merge';
 
 /** `places` has a row for each cell, and `merchants` one for each merchant and cell. Coarsest grain first. */
 export const GRAINS = {

@@ -1,8 +1,9 @@
 import { sql } from 'kysely';
 import { isAnyOf } from '../../../core/db/expressions';
 import type { Tx } from '../../../core/db/tables';
-import { mergeBlocks, pack, sizeOf, unpack } from './block';
+import { pack, sizeOf, unpack } from './block';
 import { type Keys, readKeys } from './keys';
+import { mergeBlocks } from './merge';
 import { groupBy, type Shelved, timeAt } from './shelves';
 
 /** Held by whoever writes blocks or keys. Neither reports nor the writers of payments wait for it. */

@@ -1,4 +1,4 @@
-import type { Column, Figure, Figures } from './block';
+import { type Column, type Figure, FIGURES, type Figures } from './block';
 import type { Cell } from './cells';
 import type { Part, Slice } from './read';
 
@@ -95,65 +95,62 @@ export function sumByCell<Wanted extends Figure>(
   return groups;
 }
 
-/** Gives each merchant that it meets the next row. */
-class MerchantRows {
-  count = 0;
-  readonly rowOfMerchant: Int32Array;
-  readonly merchantAt: Int32Array;
-
-  constructor(merchants: number) {
-    this.rowOfMerchant = new Int32Array(merchants);
-    this.merchantAt = new Int32Array(merchants + 1);
-  }
-
-  retarget({ block: { merchant }, rows, targets }: Routed): void {
-    const { rowOfMerchant, merchantAt } = this;
-    for (let index = 0; index < rows.length; index++) {
-      const number = merchant[rows[index] ?? 0] ?? 0;
-      if (rowOfMerchant[number] === NOWHERE) {
-        rowOfMerchant[number] = ++this.count;
-        merchantAt[this.count] = number;
-      }
-      targets[index] = rowOfMerchant[number] ?? NOWHERE;
-    }
+/** Sends each row to its merchant's sum instead. A merchant that is met for the first time gets the next one. */
+function routeByMerchant(
+  { block, rows, targets }: Routed,
+  rowOfMerchant: Int32Array,
+  merchantAt: number[],
+): void {
+  const { merchant } = block;
+  for (let index = 0; index < rows.length; index++) {
+    const number = merchant[rows[index] ?? 0] ?? 0;
+    targets[index] = rowOfMerchant[number] ||= merchantAt.push(number) - 1;
   }
 }
 
 /** Columns with a row for each merchant. A row may be all zeros, as row 0 always is. */
-export interface MerchantSums<Wanted extends Figure> {
-  sums: Record<Wanted, Float64Array>;
-  /** The last row. */
-  count: number;
+export interface MerchantSums {
+  sums: Record<Figure, Float64Array>;
   rowsWhere(holds: (row: number) => unknown): number[];
-  /** The merchant's number. */
-  numberAt(row: number): number;
   idAt(row: number): string;
   rowOf(id: string): number;
 }
 
 /** Sums a slice of `merchants` over the wanted cells. */
-export function sumByMerchant<Wanted extends Figure>(
+export function sumByMerchant(
   { parts, keys: { merchants, cells } }: Slice,
-  figures: readonly Wanted[],
-  isWanted: (cell: Cell) => boolean = () => true,
-): MerchantSums<Wanted> {
+  isWanted: (cell: Cell) => boolean,
+): MerchantSums {
   const wanted = new Int32Array(cells.count).map((_, cell) => Number(isWanted(cells.at(cell))));
   const routed = parts.map((part) => routeByCell(part, wanted));
-  const met = new MerchantRows(merchants.count);
-  for (const part of routed) met.retarget(part);
+  const rowOfMerchant = new Int32Array(merchants.count);
+  const merchantAt = [0];
+  for (const part of routed) routeByMerchant(part, rowOfMerchant, merchantAt);
 
-  const { count, merchantAt, rowOfMerchant } = met;
-  const numberAt = (row: number): number => merchantAt[row] ?? 0;
   return {
-    sums: addUp(routed, count, figures),
-    count,
+    sums: addUp(routed, merchantAt.length - 1, FIGURES),
     rowsWhere(holds) {
       const rows = [];
-      for (let row = 1; row <= count; row++) if (holds(row)) rows.push(row);
+      for (let row = 1; row < merchantAt.length; row++) if (holds(row)) rows.push(row);
       return rows;
     },
-    numberAt,
-    idAt: (row) => merchants.at(numberAt(row)),
+    idAt: (row) => merchants.at(merchantAt[row] ?? 0),
     rowOf: (id) => rowOfMerchant[merchants.find(id)] ?? NOWHERE,
   };
+}
+
+function addCounts(counts: Int32Array, merchant: Column, column: Column, sign: number): void {
+  for (let row = 0; row < column.length; row++) {
+    const count = column[row] ?? 0;
+    if (count === 0) continue;
+    const number = merchant[row] ?? 0;
+    counts[number] = (counts[number] ?? 0) + sign * count;
+  }
+}
+
+/** Counts payments in a slice of `merchants` over all its cells, by the merchant's number. */
+export function countByMerchant({ parts, keys }: Slice, figure: 'txCount' | 'failedCount'): Int32Array {
+  const counts = new Int32Array(keys.merchants.count);
+  for (const { block, sign } of parts) addCounts(counts, block.merchant, block[figure], sign);
+  return counts;
 }
