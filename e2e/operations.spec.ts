@@ -43,8 +43,12 @@ test('stock, devices, installations, fundraising and releases', async ({ page, b
   await fill({ Date: '2099-07-01', Time: '9.30' });
   await submit();
   await sees('1 Jul 2099, 09:30');
-  await save('Mark done', {}, 'Confirm');
-  await sees('Marked done');
+  await button('Mark done').click();
+  await button('Confirm', sheet).click();
+  await sees('booked for a later day');
+  await submit('Cancel');
+  await save('Cancel visit', {}, 'Confirm');
+  await sees('Status: Scheduled → Cancelled');
 
   await open('Fundraising');
   await row(tradingName).click();
@@ -74,7 +78,7 @@ test('an edit keeps what a colleague changed meanwhile, and a listed record open
   await fill({ Name: `${name} Jr` });
   await admin.patch(`/technicians/${id}`, { region: 'Argyll' });
   await button('Save', sheet).click();
-  await sees('since you opened this');
+  await sees('meanwhile');
   await sees('Region: Avon → Argyll');
   await submit();
   expect(await admin.get(`/technicians/${id}`)).toMatchObject({ name: `${name} Jr`, region: 'Argyll' });

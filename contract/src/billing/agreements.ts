@@ -11,6 +11,8 @@ export const Agreement = z.object({
   version: z.string(),
   body: z.string(),
   effectiveAt: Timestamp,
+  /** Of two that take effect at the same time, the one with the higher number holds. */
+  sequence: z.int(),
   standing: z.enum(['scheduled', 'current', 'superseded']),
   revision: z.int(),
 });

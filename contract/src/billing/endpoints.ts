@@ -14,6 +14,8 @@ import {
   PlanFields,
   Renewal,
   RenewalQuery,
+  SubscriberQuery,
+  Subscribers,
 } from './offers';
 import { FailedMembership, Subscription, SubscriptionCancellation, SubscriptionEdit } from './subscriptions';
 
@@ -21,7 +23,18 @@ const OFFERS = { access: ACCESS.growth, readers: ACCESS.readPlans, topics: ['bil
 
 export const planEndpoints = recordAt('/plans', Plan, OFFERS).all(OfferQuery, PlanFields);
 export const addOnEndpoints = recordAt('/add-ons', AddOn, OFFERS).all(OfferQuery, AddOnFields);
-export const couponEndpoints = recordAt('/coupons', Coupon, OFFERS).all(OfferQuery, CouponFields);
+export const couponEndpoints = recordAt('/coupons', Coupon, { ...OFFERS, topics: ['billing', 'clock'] }).all(
+  OfferQuery,
+  CouponFields,
+);
+export const subscriberEndpoints = {
+  count: read('/subscriber-counts', {
+    access: ACCESS.growth,
+    query: SubscriberQuery,
+    reply: Subscribers,
+    topics: ['billing'],
+  }),
+};
 
 const agreement = recordAt('/agreements', Agreement, { access: ACCESS.growth, topics: ['billing', 'clock'] });
 export const agreementEndpoints = {

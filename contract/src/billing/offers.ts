@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { PageQuery } from '../core/lists';
 import { AmountMinor, PriceMinor } from '../core/money';
 import { KeptRecord, RecordName, SearchQuery, YesOrNo } from '../core/records';
-import { DueTimeInput, requiredCode, Timestamp } from '../core/values';
+import { DueTimeInput, RecordId, requiredCode, Timestamp } from '../core/values';
 
 export const PlanInterval = z.enum(['month', 'year']);
 export type PlanInterval = z.infer<typeof PlanInterval>;
@@ -83,3 +83,11 @@ export const Renewal = z.object({
 export type Renewal = z.infer<typeof Renewal>;
 
 export const RenewalQuery = PageQuery.extend({ due: RenewalDue.optional() });
+
+export const SubscriberQuery = z
+  .object({ planId: RecordId, addOnId: RecordId, couponId: RecordId })
+  .partial();
+export type SubscriberQuery = z.infer<typeof SubscriberQuery>;
+
+/** The merchants whose running subscriptions hold an offer, and the names of the first few. */
+export const Subscribers = z.object({ count: z.int(), names: z.array(z.string()) });

@@ -29,7 +29,6 @@ import {
 
 const access = ACCESS.operations;
 const OPERATIONS = { access, topics: ['operations'] } as const;
-const WITH_MERCHANT = { access, topics: ['operations', 'merchants'] } as const;
 const DEVICES = { access, topics: ['devices', 'merchants', 'clock'] } as const;
 
 const product = recordAt('/products', Product, OPERATIONS);
@@ -49,14 +48,20 @@ export const technicianEndpoints = recordAt('/technicians', Technician, OPERATIO
   TechnicianFields,
 );
 
-const installation = recordAt('/installations', Installation, WITH_MERCHANT);
+const installation = recordAt('/installations', Installation, {
+  access,
+  topics: ['operations', 'merchants', 'clock'],
+});
 export const installationEndpoints = {
   ...installation.reads(InstallationQuery),
   create: installation.create(NewInstallation),
   edit: installation.edit(editOf(InstallationFields)),
 };
 
-const fundraiser = recordAt('/fundraising', FundraisingVerification, WITH_MERCHANT);
+const fundraiser = recordAt('/fundraising', FundraisingVerification, {
+  access,
+  topics: ['operations', 'merchants'],
+});
 export const fundraiserEndpoints = {
   ...fundraiser.reads(FundraisingQuery),
   decide: fundraiser.edit(FundraisingDecision),

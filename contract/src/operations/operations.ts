@@ -84,6 +84,12 @@ export const Installation = KeptRecord.extend({
 });
 export type Installation = z.infer<typeof Installation>;
 
+/** How long a visit is taken to keep its technician. */
+export const VISIT_MINUTES = 60;
+
+export const isOverdue = ({ status, scheduledAt }: Installation, now: Date): boolean =>
+  status === 'scheduled' && Date.parse(scheduledAt) + VISIT_MINUTES * 60_000 < now.getTime();
+
 export const NewInstallation = z.object({
   merchantId: RecordId,
   technicianId: RecordId.nullish(),

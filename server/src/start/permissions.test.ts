@@ -22,7 +22,7 @@ const WHO_GETS_IN = [
   [/^GET \/health$/, ['dashboard']],
   [/^GET \/merchant-options$/, ['merchants', 'payments.refund', 'growth', 'operations']],
   [/^GET \/(plans|add-ons|coupons)/, ['merchants', 'growth']],
-  [/ \/(plans|add-ons|coupons|renewals|agreements|leads|royalties)/, ['growth']],
+  [/ \/(plans|add-ons|coupons|renewals|subscriber-counts|agreements|leads|royalties)/, ['growth']],
   [/ \/(partners|payouts|campaigns|tiers|referral-rules|fraud-flags)/, ['growth']],
   [/ \/(products|devices|device-counts|installations|technicians|fundraising|releases)/, ['operations']],
   [/^GET \/(transactions|refunds|refund-makers)/, ['merchants', 'payments.refund']],

@@ -5,6 +5,7 @@ import {
   membershipEndpoints,
   planEndpoints,
   renewalEndpoints,
+  subscriberEndpoints,
   subscriptionEndpoints,
 } from '@payments-admin/contract';
 import { callsTo } from '../calls';
@@ -16,3 +17,4 @@ export const agreementsApi = callsTo(agreementEndpoints);
 export const renewalsApi = callsTo(renewalEndpoints);
 export const subscriptionsApi = callsTo(subscriptionEndpoints);
 export const membershipsApi = callsTo(membershipEndpoints);
+export const subscribersApi = callsTo(subscriberEndpoints);

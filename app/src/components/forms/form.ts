@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import has from 'lodash/has';
 import isEqual from 'lodash/isEqual';
 import pickBy from 'lodash/pickBy';
+import { useEffect } from 'react';
 import {
   type Control,
   type DefaultValues,
@@ -31,13 +32,30 @@ export interface FieldProps<Values extends FieldValues, Output> {
 }
 
 /** Checks a field against the schema when it is first left, and on every change from then on. */
-export const useSchemaForm = <Values extends FieldValues, Output>(
+export function useSchemaForm<Values extends FieldValues, Output>(
   schema: z.ZodType<Output, Values>,
   defaultValues: NoInfer<DefaultValues<Values>>,
-): Form<Values, Output> => ({
-  ...useForm<Values, unknown, Output>({ resolver: zodResolver(schema), defaultValues, mode: 'onTouched' }),
-  latestDefaults: defaultValues,
-});
+): Form<Values, Output> {
+  const form = useForm<Values, unknown, Output>({
+    resolver: zodResolver(schema),
+    defaultValues,
+    mode: 'onTouched',
+  });
+  useEffect(() => recheckErrorsOnChange(form), [form]);
+  return { ...form, latestDefaults: defaultValues };
+}
+
+/** An error may be mended in another field than its own, as the order of two dates can. */
+function recheckErrorsOnChange<Values extends FieldValues, Output>(
+  form: UseFormReturn<Values, unknown, Output>,
+): () => void {
+  return form.watch((values, { type }) => {
+    const inError = (Object.keys(values) as FieldPath<Values>[]).filter(
+      (name) => form.getFieldState(name).invalid,
+    );
+    if (type === 'change' && inError.length > 0) void form.trigger(inError);
+  }).unsubscribe;
+}
 
 /** The submitted fields that say something other than the record that was seen, or than the form showed of it. */
 export function touchedFields<Values extends FieldValues, Output extends object>(

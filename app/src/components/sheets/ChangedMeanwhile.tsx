@@ -52,7 +52,8 @@ export function ChangedMeanwhile({ targetType, targetId, ...records }: ChangedMe
   return (
     <Banner
       tone="warning"
-      message={[who ? t('kit.overtaken.by', { who }) : t('kit.overtaken.unknown'), ...lines].join('\n')}
+      title={who ? t('kit.overtaken.by', { who }) : t('kit.overtaken.unknown')}
+      message={lines.join('\n')}
     />
   );
 }

@@ -6,7 +6,10 @@ import { FormSheet, type FormSheetProps } from './FormSheet';
 const NO_FIELDS = z.object({});
 
 /** What a sheet that brings its own form passes on to `FormSheet`. */
-export type ActionSheetProps = Omit<FormSheetProps<object, object>, 'form' | 'onSubmit' | 'submitLabel'> & {
+export type ActionSheetProps = Omit<
+  FormSheetProps<object, object>,
+  'form' | 'warn' | 'onSubmit' | 'submitLabel'
+> & {
   /** What will happen. */
   message?: string;
   confirmLabel: string;

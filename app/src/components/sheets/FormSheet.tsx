@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { isRefusal } from '@/api/refusal';
 import type { Seen } from '@/hooks/useSeen';
+import { useTimeToRead } from '@/hooks/useTimeToRead';
 import { haptics } from '@/lib/haptics';
 import { Banner } from '../Banner';
 import { Button, OfflineNote } from '../Button';
@@ -14,9 +15,6 @@ import { ChangedMeanwhile } from './ChangedMeanwhile';
 import { ButtonRow, CancelButton, Sheet, useSheet } from './Sheet';
 import { StepUp } from './StepUp';
 
-// Keeps the second tap of a double tap from accepting a change that has only just been shown.
-const REVIEW_MS = 1000;
-
 export interface FormSheetProps<Values extends FieldValues, Output> {
   form: Form<Values, Output>;
   title: string;
@@ -24,6 +22,8 @@ export interface FormSheetProps<Values extends FieldValues, Output> {
   children?: ReactNode;
   /** The record that it acts on, from `useSeen`. */
   seen?: Seen;
+  /** What the admin should know before these values are saved. They are then asked to tap again. */
+  warn?(values: Output): Promise<string | undefined> | string | undefined;
   /** Resolving closes the sheet. A refusal is shown at its field or above the buttons, and the values stay. */
   onSubmit(values: Output): Promise<unknown>;
   onClose(): void;
@@ -46,6 +46,7 @@ export function FormSheet<Values extends FieldValues, Output>({
   subtitle,
   children,
   seen,
+  warn,
   onSubmit,
   onClose,
   onSaved,
@@ -61,6 +62,7 @@ export function FormSheet<Values extends FieldValues, Output>({
   const [needsCode, setNeedsCode] = useState(false);
   // Not one of the form's errors, which would make it invalid until the next keystroke.
   const [problem, setProblem] = useState<string>();
+  const [warning, setWarning] = useState<string>();
   const [isSaved, setSaved] = useState(false);
   // State would let the second tap of a double tap through.
   const isSending = useRef(false);
@@ -70,17 +72,17 @@ export function FormSheet<Values extends FieldValues, Output>({
   });
 
   const overtaken = seen?.earlier;
-  const [reviewed, setReviewed] = useState(overtaken);
+  const wasRead = [useTimeToRead(overtaken), useTimeToRead(warning)].every(Boolean);
   const followRecord = useEffectEvent(() => takeLatestDefaults(form));
   useEffect(() => {
-    if (overtaken === undefined) return;
-    followRecord();
-    const timer = setTimeout(() => setReviewed(overtaken), REVIEW_MS);
-    return () => clearTimeout(timer);
+    if (overtaken !== undefined) followRecord();
   }, [overtaken]);
 
   const save = async (values: Output): Promise<void> => {
     try {
+      const due = await warn?.(values);
+      setWarning(due);
+      if (due !== undefined && due !== warning) return;
       await onSubmit(values);
       haptics.success();
       if (savedMessage) showToast(savedMessage);
@@ -111,6 +113,7 @@ export function FormSheet<Values extends FieldValues, Output>({
       {seen && overtaken !== undefined && (
         <ChangedMeanwhile {...seen.target} before={overtaken} after={seen.record} />
       )}
+      {warning && <Banner tone="warning" message={warning} />}
       {problem && !isExplained && <Banner tone="danger" message={problem} />}
       {!local && <OfflineNote />}
       <ButtonRow>
@@ -118,10 +121,10 @@ export function FormSheet<Values extends FieldValues, Output>({
         <Button
           writes={!local}
           variant={destructive ? 'danger' : 'filled'}
-          label={submitLabel ?? t('kit.save')}
+          label={submitLabel ?? t(warning ? 'kit.saveAnyway' : 'kit.save')}
           busy={isSubmitting || isSaved}
           busyLabel={busyLabel ?? (submitLabel ? undefined : t('kit.saving'))}
-          disabled={(requireValid && !isValid) || reviewed !== overtaken}
+          disabled={(requireValid && !isValid) || !wasRead}
           onPress={submit}
           className="flex-1"
         />

@@ -9,7 +9,6 @@ export const growth = {
     message: 'Message',
     call: 'Call',
     write: 'Email',
-    noApp: 'No app on this device can do that.',
     changeStatus: 'Change status',
   },
   royalties: {
@@ -31,6 +30,8 @@ export const growth = {
     from: 'From {{date}}',
     effectiveAt: 'Takes effect',
     effectiveHint: 'From the start of that day it can no longer be edited or deleted.',
+    atOnce:
+      'This version takes effect at once, and can then be neither edited nor deleted. A later version can supersede it.',
     body: 'Text',
     length_one: '{{count}} character',
     length_other: '{{count}} characters',

@@ -8,6 +8,7 @@ export const kit = {
   edit: 'Edit',
   delete: 'Delete',
   save: 'Save',
+  saveAnyway: 'Save anyway',
   saving: 'Saving…',
   saved: 'Saved',
   retry: 'Retry',
@@ -53,8 +54,8 @@ export const kit = {
   staleAsOf: 'Couldn’t refresh. Showing data as of {{time}}.',
   offlineWrite: 'You’re offline, so changes can’t be saved.',
   overtaken: {
-    by: 'Changed by {{who}} since you opened this',
-    unknown: 'Changed since you opened this',
+    by: 'Changed by {{who}} meanwhile',
+    unknown: 'Changed meanwhile',
     platform: 'the platform',
   },
   discard: { question: 'Discard what you typed?', keep: 'Keep editing', confirm: 'Discard' },

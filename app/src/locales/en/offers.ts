@@ -6,6 +6,14 @@ export const offers = {
   billing: 'Billing',
   interval: { month: 'Monthly', year: 'Yearly' },
   eachRenewal: 'At each renewal',
+  changesPrice_one: 'This changes what {{names}} pays at each renewal, and MRR with it.',
+  changesPrice_other:
+    'This changes what {{merchants}} merchants pay at each renewal, and MRR with it: {{names}}.',
+  changesInterval_one: 'This changes how often {{names}} pays this price, and MRR with it.',
+  changesInterval_other:
+    'This changes how often {{merchants}} merchants pay this price, and MRR with it: {{names}}.',
+  others: 'and {{others}} more',
+  charge: { title: 'Each renewal', coupon: 'Coupon {{code}}', total: 'Total' },
   coupons: {
     search: 'Search by code',
     code: 'Code',

@@ -24,6 +24,7 @@ export const operations = {
   },
   installations: {
     status: { scheduled: 'Scheduled', done: 'Done', cancelled: 'Cancelled' },
+    overdue: 'Overdue',
     technician: 'Technician',
     unassigned: 'No technician yet',
     date: 'Date',

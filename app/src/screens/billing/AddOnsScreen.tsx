@@ -4,6 +4,7 @@ import { AmountField, Hero, SwitchField, TextField, useSchemaForm } from '@/comp
 import { useSubscriptionService } from '@/services/subscriptions';
 import { RecordForm, type RecordFormProps, type RecordProps, RecordsScreen, useMoney } from '../records';
 import { activeChips, activePill } from './offer';
+import { priceWarning } from './price-warning';
 
 function AddOnFacts({ record: addOn }: RecordProps<AddOn>) {
   const { money } = useMoney();
@@ -27,7 +28,13 @@ function AddOnForm(props: RecordFormProps<AddOn>) {
   });
   const { control } = form;
   return (
-    <RecordForm thing="add_on" source={useSubscriptionService().addOns} form={form} {...props}>
+    <RecordForm
+      thing="add_on"
+      source={useSubscriptionService().addOns}
+      form={form}
+      warn={priceWarning('addOnId', props.record)}
+      {...props}
+    >
       <TextField control={control} name="name" label={t('records.name')} />
       <AmountField
         control={control}

@@ -46,7 +46,15 @@ function AgreementForm(props: RecordFormProps<Agreement>) {
   });
   const { control } = form;
   return (
-    <RecordForm thing="agreement" source={agreementsApi} form={form} {...props}>
+    <RecordForm
+      thing="agreement"
+      source={agreementsApi}
+      form={form}
+      warn={({ effectiveAt }) =>
+        new Date(effectiveAt) <= new Date() ? t('growth.agreements.atOnce') : undefined
+      }
+      {...props}
+    >
       <SelectField
         control={control}
         name="kind"

@@ -32,6 +32,7 @@ import {
   useMoney,
 } from '../records';
 import { activeChips, activePill } from './offer';
+import { priceWarning } from './price-warning';
 
 const KINDS = ['percent', 'amount'] as const;
 
@@ -91,7 +92,13 @@ function CouponForm(props: RecordFormProps<Coupon>) {
   const { control } = form;
 
   return (
-    <RecordForm thing="coupon" source={useSubscriptionService().coupons} form={form} {...props}>
+    <RecordForm
+      thing="coupon"
+      source={useSubscriptionService().coupons}
+      form={form}
+      warn={priceWarning('couponId', props.record)}
+      {...props}
+    >
       <TextField control={control} name="code" kind="code" label={t('offers.coupons.code')} />
       <SegmentedControl
         label={t('offers.coupons.discount')}

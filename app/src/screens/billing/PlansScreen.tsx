@@ -11,6 +11,7 @@ import {
   useMoney,
 } from '../records';
 import { activeChips, activePill } from './offer';
+import { priceWarning } from './price-warning';
 
 const intervalName = (interval: PlanInterval): string => t(`offers.interval.${interval}`);
 
@@ -37,7 +38,13 @@ function PlanForm(props: RecordFormProps<Plan>) {
   });
   const { control } = form;
   return (
-    <RecordForm thing="plan" source={useSubscriptionService().plans} form={form} {...props}>
+    <RecordForm
+      thing="plan"
+      source={useSubscriptionService().plans}
+      form={form}
+      warn={priceWarning('planId', props.record)}
+      {...props}
+    >
       <TextField control={control} name="name" label={t('records.name')} />
       <AmountField control={control} name="priceMinor" label={t('records.price')} currency={currency} />
       <SelectField

@@ -1,7 +1,7 @@
 import { formatPhone, type Lead, LeadFields, LeadSource, LeadStatus } from '@payments-admin/contract';
 import { t } from 'i18next';
 import { useController } from 'react-hook-form';
-import { Linking, View } from 'react-native';
+import { View } from 'react-native';
 import { leadsApi } from '@/api/growth/growth.api';
 import {
   Avatar,
@@ -11,12 +11,12 @@ import {
   Hero,
   RowGroup,
   SegmentedControl,
-  showToast,
   StatusPill,
   useSchemaForm,
 } from '@/components';
 import { useRecordWrite } from '@/hooks/useRecords';
 import { useSeen } from '@/hooks/useSeen';
+import { call, writeTo } from '@/lib/contact';
 import { formatDateTime, formatDay } from '@/lib/dates';
 import { dotted } from '@/lib/text';
 import { labelled, Passage, RecordActions, type RecordProps, RecordsScreen } from '../records';
@@ -26,9 +26,6 @@ const TONES = { new: 'info', contacted: 'warning', won: 'success', lost: 'neutra
 const statusName = (status: LeadStatus): string => t(`growth.leads.status.${status}`);
 const sourceName = (source: Lead['source']): string => t(`growth.leads.source.${source}`);
 const pill = ({ status }: Lead) => <StatusPill label={statusName(status)} tone={TONES[status]} />;
-
-const reach = (url: string) => () =>
-  void Linking.openURL(url).catch(() => showToast(t('growth.leads.noApp'), 'error'));
 
 const LeadFacts = ({ record: lead }: RecordProps<Lead>) => (
   <>
@@ -44,7 +41,7 @@ const LeadFacts = ({ record: lead }: RecordProps<Lead>) => (
           variant="tonal"
           icon="call-outline"
           label={t('growth.leads.call')}
-          onPress={reach(`tel:${lead.phone.replace(/\(0\)|[^\d+]/g, '')}`)}
+          onPress={() => call(lead.phone ?? '')}
           className="flex-1"
         />
       )}
@@ -52,7 +49,7 @@ const LeadFacts = ({ record: lead }: RecordProps<Lead>) => (
         variant="tonal"
         icon="mail-outline"
         label={t('growth.leads.write')}
-        onPress={reach(`mailto:${encodeURIComponent(lead.email).replace('%40', '@')}`)}
+        onPress={() => writeTo(lead.email)}
         className="flex-1"
       />
     </View>

@@ -1,4 +1,4 @@
-import { type Installation, InstallationStatus, NewInstallation } from '@payments-admin/contract';
+import { type Installation, InstallationStatus, isOverdue, NewInstallation } from '@payments-admin/contract';
 import { t } from 'i18next';
 import { installationsApi, techniciansApi } from '@/api/operations/operations.api';
 import {
@@ -37,9 +37,12 @@ const TONES = { scheduled: 'info', done: 'success', cancelled: 'neutral' } as co
 const statusName = (status: Status): string => t(`operations.installations.status.${status}`);
 const technicianOf = ({ technicianName }: Installation): string =>
   technicianName ?? t('operations.installations.unassigned');
-export const installationPill = ({ status }: Installation) => (
-  <StatusPill label={statusName(status)} tone={TONES[status]} />
-);
+export const installationPill = (visit: Installation) =>
+  isOverdue(visit, new Date()) ? (
+    <StatusPill label={t('operations.installations.overdue')} tone="danger" />
+  ) : (
+    <StatusPill label={statusName(visit.status)} tone={TONES[visit.status]} />
+  );
 
 const InstallationFacts = ({ record: visit }: RecordProps<Installation>) => (
   <>

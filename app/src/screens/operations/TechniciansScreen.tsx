@@ -44,7 +44,7 @@ export const TechniciansScreen = () => (
     icon="construct-outline"
     source={techniciansApi}
     search={t('operations.technicians.search')}
-    groupOf={({ region }) => region}
+    groupOf={({ region }) => region.toUpperCase()}
     row={({ name }) => ({ leading: <Avatar name={name} />, title: name })}
     Facts={TechnicianFacts}
     Form={TechnicianForm}

@@ -71,16 +71,19 @@ export function RecordField<Item extends Named, Values extends FieldValues, Outp
   source,
   describe,
   initialName,
+  onChoose,
   ...frame
-}: FieldProps<Values, Output> & Picking<Item> & { initialName?: string | null }) {
+}: FieldProps<Values, Output> &
+  Picking<Item> & { initialName?: string | null; onChoose?(item: Item): void }) {
   const { field, fieldState } = useController({ control, name });
   const [isOpen, setOpen] = useState(false);
   const [picked, setPicked] = useState<Named>();
   const shown = picked?.id === field.value ? picked?.name : initialName;
-  const choose = (item?: Named): void => {
+  const choose = (item?: Item): void => {
     setPicked(item);
     field.onChange(item?.id ?? null);
     field.onBlur();
+    if (item) onChoose?.(item);
   };
 
   return (

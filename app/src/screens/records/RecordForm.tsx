@@ -4,7 +4,7 @@ import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { Write } from '@/api/intention';
 import type { Identified, RecordWriter } from '@/api/records/records.api';
-import { type Form, FormSheet, touchedFields } from '@/components';
+import { type Form, FormSheet, type FormSheetProps, touchedFields } from '@/components';
 import { useRecordWrite } from '@/hooks/useRecords';
 import { useSeen } from '@/hooks/useSeen';
 import type { RecordFormProps, Thing } from './types';
@@ -16,6 +16,7 @@ interface Props<Item, Values extends FieldValues, Fields> extends RecordFormProp
   thing: Thing;
   source: RecordWriter<Item, NoInfer<Fields>>;
   form: Form<Values, Fields>;
+  warn?: FormSheetProps<Values, Fields>['warn'];
   children: ReactNode;
 }
 
@@ -24,7 +25,7 @@ export function RecordForm<
   Item extends Identified & Versioned,
   Values extends FieldValues,
   Fields extends object,
->({ thing, source, form, record, onClose, onAdded, children }: Props<Item, Values, Fields>) {
+>({ thing, source, form, record, onClose, onAdded, warn, children }: Props<Item, Values, Fields>) {
   const { t } = useTranslation();
   const seen = useSeen(record ?? null, { targetType: thing, targetId: record?.id ?? '' });
   const { create, edit } = source;
@@ -47,6 +48,7 @@ export function RecordForm<
     <FormSheet
       form={form}
       seen={seen}
+      warn={warn}
       title={t(record ? 'records.edit' : 'records.add', { noun: t(`things.${thing}.noun`) })}
       savedMessage={t('kit.saved')}
       onSubmit={save.mutateAsync}

@@ -13,8 +13,9 @@ import { Refusal } from '../../core/refusal';
 const standingAt = (now: Date) => sql<Agreement['standing']>`
   case
     when effective_at > ${now} then 'scheduled'
-    when effective_at = (
-      select max(effective_at) from agreements other where other.kind = agreements.kind and effective_at <= ${now}
+    when id = (
+      select id from agreements other where other.kind = agreements.kind and effective_at <= ${now}
+      order by effective_at desc, sequence desc limit 1
     ) then 'current'
     else 'superseded'
   end`;
@@ -26,13 +27,12 @@ const AGREEMENTS: RecordKind<'agreements', Agreement> = {
   select: (db, now) =>
     db
       .selectFrom('agreements')
-      .select(['id', 'kind', 'label as version', 'body', 'effectiveAt', 'version as revision'])
+      .select(['id', 'kind', 'label as version', 'body', 'effectiveAt', 'sequence', 'version as revision'])
       .select(standingAt(now).as('standing')),
   versionField: 'revision',
   tellsPlatform: true,
   constraints: {
     agreements_label_key: ['version', 'This version already exists'],
-    agreements_effective_at_key: ['effectiveAt', 'Another version takes effect at the same time'],
   },
   checkEditable: requireNotInEffect,
   checkDeletable: requireNotInEffect,
@@ -52,7 +52,7 @@ export const agreementRoutes = serve(
         recordStore(context, AGREEMENTS)
           .all()
           .where(matching({ kind: query.kind })),
-        { list: 'agreements', direction: 'desc', by: { effectiveAt: 'timestamptz', id: 'text' } },
+        { list: 'agreements', direction: 'desc', by: { effectiveAt: 'timestamptz', sequence: 'bigint' } },
         query,
       ),
     create: ({ context, actor, body: { version: label, ...fields } }) =>

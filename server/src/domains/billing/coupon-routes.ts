@@ -5,7 +5,8 @@ import {
   couponEndpoints,
   ONE_DISCOUNT_RULE,
 } from '@payments-admin/contract';
-import { containing, countRows, matching } from '../../core/db/expressions';
+import { sql } from 'kysely';
+import { containing, countRows } from '../../core/db/expressions';
 import { fetchPage } from '../../core/db/paging';
 import type { Tx } from '../../core/db/tables';
 import { serve } from '../../core/http/serve';
@@ -34,6 +35,8 @@ async function requireNoSubscriptions(tx: Tx, { id }: { id: string }): Promise<v
   requireUnused(await countRows(users), 'subscription', 'Deactivate it instead.');
 }
 
+const isUsable = (now: Date) => sql`(active and coalesce(expires_at > ${now}, true))`;
+
 export const couponRoutes = serve(
   couponEndpoints,
   {
@@ -42,7 +45,11 @@ export const couponRoutes = serve(
       fetchPage(
         recordStore(context, COUPONS)
           .all()
-          .where(matching({ active: query.active }))
+          .where(
+            query.active === undefined
+              ? sql.lit(true)
+              : sql<boolean>`${isUsable(context.clock.now())} = ${query.active}`,
+          )
           .where(containing(query.q, 'code')),
         { list: 'coupons', direction: 'asc', by: { code: 'text', id: 'text' } },
         query,

@@ -173,3 +173,28 @@ test('renewals come soonest first, priced with add-ons and coupon, and leave out
   ]);
   expect(await admin.read(`/renewals/${soon}`)).toMatchObject({ amountMinor: 4500, overdue: false });
 });
+
+test('the active coupons are those that can be used', async () => {
+  await ingest(
+    'coupons',
+    aCoupon({ code: 'FILTER-OLD', expiresAt: daysAgo(1) }),
+    aCoupon({ code: 'FILTER-NEW' }),
+  );
+  const codes = async (active) =>
+    (await admin.read(`/coupons?q=FILTER&active=${active}`)).items.map(({ code }) => code);
+  expect([await codes(true), await codes(false)]).toEqual([['FILTER-NEW'], ['FILTER-OLD']]);
+});
+
+test('an offer’s subscribers are those whose subscription runs', async () => {
+  const [plan, coupon] = [aPlan(), aCoupon({ code: 'HELD' })];
+  await ingest('plans', plan);
+  await ingest('coupons', coupon);
+  for (const fields of [{}, { couponId: coupon.id }, { status: 'cancelled' }])
+    await subscribe({ planId: plan.id, ...fields });
+  expect((await admin.read(`/subscriber-counts?planId=${plan.id}`)).count).toBe(2);
+  expect(await admin.read(`/subscriber-counts?couponId=${coupon.id}`)).toEqual({
+    count: 1,
+    names: ['Harbour Bakery'],
+  });
+  expect((await admin.read('/subscriber-counts?addOnId=none')).count).toBe(0);
+});

@@ -1,4 +1,5 @@
-import type { Plan, SubscriptionStatus } from '@payments-admin/contract';
+import type { Agreement, Plan, SubscriptionStatus } from '@payments-admin/contract';
+import type { Generated } from 'kysely';
 import type { Editable, OptionalTime, Time } from '../../core/db/columns';
 
 declare module '../../core/db/tables' {
@@ -13,6 +14,8 @@ declare module '../../core/db/tables' {
       expiresAt: OptionalTime;
       active: boolean;
     };
+    agreements: Pick<Agreement, 'id' | 'kind' | 'body' | 'effectiveAt'> &
+      Editable & { label: string; sequence: Generated<number> };
     subscriptions: Editable & {
       merchantId: string;
       planId: string;

@@ -13,6 +13,7 @@ import type { RecordKind } from '../../core/records/kind';
 import { recordStore } from '../../core/records/store';
 import { Refusal } from '../../core/refusal';
 import type { Actor } from '../../core/sessions/sessions';
+import { requireBookable } from './booking';
 
 const INSTALLATIONS: RecordKind<'installations', Installation> = {
   table: 'installations',
@@ -27,6 +28,7 @@ const INSTALLATIONS: RecordKind<'installations', Installation> = {
       .select(['technicianId', 'technicians.name as technicianName'])
       .select(['installations.status', 'installations.version']),
   tellsPlatform: true,
+  checkNew: requireBookable,
   constraints: {
     installations_merchant_id_fkey: ['merchantId', 'No such merchant'],
     installations_technician_id_fkey: ['technicianId', 'No such technician'],
@@ -43,9 +45,10 @@ function editInstallation(
   { version, ...values }: Partial<InstallationFields> & { version?: number },
 ): Promise<Installation> {
   const verb = VERBS[values.status ?? 'scheduled'];
-  return recordStore(context, INSTALLATIONS).change(actor, id, { verb, version }, (_tx, current) => {
+  return recordStore(context, INSTALLATIONS).change(actor, id, { verb, version }, async (tx, current) => {
     if (current.status !== 'scheduled')
       throw new Refusal('conflict', `This installation is already ${current.status}`);
+    await requireBookable(tx, { ...current, ...values }, context, current);
     return values;
   });
 }

@@ -119,3 +119,50 @@ test('releases are listed by platform, newest first, with each version once', as
   expect(await column('/releases?platform=ios', 'version')).toEqual(['1.1', '1.0.1']);
   expect((await admin.delete(`/releases/${id}`)).body).toMatchObject({ version: '1.0.1', notes: 'Fixes' });
 });
+
+test('releases of one day are listed newest version first', async () => {
+  const versions = ['2.0.10', 'v2.0.9', '2.0.1', '2.0.0', '2.0.0-beta.2'];
+  for (const version of versions.toSorted())
+    await create('/releases', { platform: 'pos', version, releasedAt: NOW });
+  expect(await column('/releases?platform=pos', 'version')).toEqual(versions);
+});
+
+test('technicians of one region are listed together, whatever its case', async () => {
+  for (const [name, region] of [
+    ['Case A', 'london'],
+    ['Case B', 'Wales'],
+    ['Case C', 'London'],
+  ])
+    await create('/technicians', { name, region });
+  expect(await column('/technicians?q=Case', 'name')).toEqual(['Case A', 'Case C', 'Case B']);
+});
+
+describe('a visit', () => {
+  const book = (fields) => admin.post('/installations', { merchantId, scheduledAt: daysAgo(-20), ...fields });
+
+  test('is not booked in the past or for a closed merchant, nor finished before its day', async () => {
+    expect((await book({ scheduledAt: minutesAgo(10) })).body.fields).toEqual({
+      scheduledAt: 'That time has passed',
+    });
+    expect((await book({ merchantId: await addMerchant({ status: 'closed' }) })).body.fields).toEqual({
+      merchantId: 'This merchant is closed',
+    });
+    const { id: technicianId } = await create('/technicians', { name: 'Early', region: 'Kent' });
+    const { id } = (await book({ technicianId, scheduledAt: daysAgo(-0.5) })).body;
+    expect(await admin.patch(`/installations/${id}`, { status: 'done' })).toMatchObject(
+      refusal(409, 'conflict'),
+    );
+    expect(await admin.patch(`/installations/${id}`, { scheduledAt: daysAgo(1) })).toMatchObject(
+      refusal(422, 'invalid'),
+    );
+  });
+
+  test('keeps its technician for an hour, however many book at once', async () => {
+    const { id: technicianId } = await create('/technicians', { name: 'Busy', region: 'Kent' });
+    const at = (minutes) => book({ technicianId, scheduledAt: minutesAgo(-minutes) });
+    const replies = await Promise.all([at(600), at(600), at(600)]);
+    expect(replies.map(({ status }) => status).sort()).toEqual([200, 422, 422]);
+    expect((await at(659)).body.fields.technicianId).toContain('Already visiting Harbour Bakery');
+    expect((await at(660)).status).toBe(200);
+  });
+});

@@ -27,7 +27,11 @@ export const releaseRoutes = serve(
         recordStore(context, RELEASES)
           .all()
           .where(matching({ platform: query.platform })),
-        { list: 'releases', direction: 'desc', by: { releasedAt: 'timestamptz', id: 'text' } },
+        {
+          list: 'releases',
+          direction: 'desc',
+          by: { releasedAt: 'timestamptz', labelOrder: 'text', id: 'text' },
+        },
         query,
       ),
     create: ({ context, actor, body: { version: label, ...fields } }) =>

@@ -29,7 +29,7 @@ export const technicianRoutes = serve(
         recordStore(context, TECHNICIANS)
           .all()
           .where(containing(query.q, 'name', 'region')),
-        { list: 'technicians', direction: 'asc', by: { region: 'text', name: 'text', id: 'text' } },
+        { list: 'technicians', direction: 'asc', by: { regionOrder: 'text', name: 'text', id: 'text' } },
         query,
       ),
   },

@@ -1,7 +1,8 @@
 import type { FraudFlag } from '@payments-admin/contract';
 import { t } from 'i18next';
-import { fraudFlagsApi } from '@/api/growth/growth.api';
-import { Hero, IconTile, RowGroup, StatusPill } from '@/components';
+import { fraudFlagsApi, partnersApi } from '@/api/growth/growth.api';
+import { Chip, Hero, IconTile, RowGroup, StatusPill } from '@/components';
+import { useRecord } from '@/hooks/useRecords';
 import { formatDate, formatDay } from '@/lib/dates';
 import {
   DecisionSheet,
@@ -10,6 +11,7 @@ import {
   RecordActions,
   type RecordProps,
   RecordsScreen,
+  useLinkParams,
 } from '../../records';
 import { PartnerFact } from './PartnerFact';
 
@@ -54,27 +56,46 @@ function FlagActions({ record: flag }: RecordProps<FraudFlag>) {
   return <RecordActions when={!flag.resolved} actions={[{ label, sheet }]} />;
 }
 
-export const FraudFlagsScreen = () => (
-  <RecordsScreen
-    thing="fraud_flag"
-    icon="flag-outline"
-    source={fraudFlagsApi}
-    chips={{
-      param: 'resolved',
-      initial: 'false',
-      options: [
-        { value: 'false', label: t('referrals.flags.open') },
-        { value: 'true', label: t('referrals.flags.resolved') },
-      ],
-    }}
-    groupOf={(flag) => formatDay(flag.createdAt)}
-    row={(flag) => ({
-      leading: <IconTile name="flag-outline" tone={flag.resolved ? 'neutral' : 'danger'} />,
-      title: flag.partnerName,
-      meta: flag.reason,
-      badge: pill(flag),
-    })}
-    Facts={FlagFacts}
-    Actions={FlagActions}
-  />
-);
+function PartnerChip({ id, onRemove }: { id: string; onRemove(): void }) {
+  return (
+    <Chip
+      removable
+      label={useRecord(partnersApi, id).data?.name ?? t('referrals.partner')}
+      onPress={onRemove}
+    />
+  );
+}
+
+export function FraudFlagsScreen() {
+  const [{ partnerId }, setParams] = useLinkParams();
+  return (
+    <RecordsScreen
+      thing="fraud_flag"
+      icon="flag-outline"
+      source={fraudFlagsApi}
+      extra={{
+        filters: { partnerId },
+        chip: partnerId && (
+          <PartnerChip id={partnerId} onRemove={() => setParams({ partnerId: undefined })} />
+        ),
+      }}
+      chips={{
+        param: 'resolved',
+        initial: 'false',
+        options: [
+          { value: 'false', label: t('referrals.flags.open') },
+          { value: 'true', label: t('referrals.flags.resolved') },
+        ],
+      }}
+      groupOf={(flag) => formatDay(flag.createdAt)}
+      row={(flag) => ({
+        leading: <IconTile name="flag-outline" tone={flag.resolved ? 'neutral' : 'danger'} />,
+        title: flag.partnerName,
+        meta: flag.reason,
+        badge: pill(flag),
+      })}
+      Facts={FlagFacts}
+      Actions={FlagActions}
+    />
+  );
+}

@@ -41,7 +41,7 @@ function PartnerFacts({ record: partner }: RecordProps<Partner>) {
               compact
               variant="outlined"
               label={t('referrals.partners.review')}
-              onPress={() => open('FraudFlags')}
+              onPress={() => open('FraudFlags', { partnerId: partner.id })}
             />
           }
         />

@@ -76,7 +76,7 @@ function PayoutActions({ record: payout }: RecordProps<Payout>) {
   );
 }
 
-/** With a `partner`, it starts from their whole balance. */
+/** The amount starts from the whole balance of the partner chosen. */
 export function PayoutForm({ partner, ...props }: RecordFormProps<Payout> & { partner?: Partner }) {
   const { currency, money, asTyped } = useMoney();
   const form = useSchemaForm(
@@ -96,6 +96,9 @@ export function PayoutForm({ partner, ...props }: RecordFormProps<Payout> & { pa
         thing="partner"
         source={partnersApi}
         initialName={partner?.name}
+        onChoose={({ balanceMinor }) =>
+          form.setValue('amountMinor', asTyped(balanceMinor > 0 ? balanceMinor : undefined))
+        }
         describe={({ balanceMinor }) => t('referrals.partners.balanceOf', { amount: money(balanceMinor) })}
       />
       <AmountField

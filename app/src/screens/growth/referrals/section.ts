@@ -14,7 +14,7 @@ declare module '@/navigation/types' {
     Campaigns: { id?: string; q?: string } | undefined;
     Tiers: { id?: string } | undefined;
     ReferralRules: { id?: string } | undefined;
-    FraudFlags: { id?: string; resolved?: string } | undefined;
+    FraudFlags: { id?: string; resolved?: string; partnerId?: string } | undefined;
   }
 }
 

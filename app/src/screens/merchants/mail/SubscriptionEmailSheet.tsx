@@ -1,8 +1,10 @@
 import { type Merchant, SubscriptionEmailRequest } from '@payments-admin/contract';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, BlocksSkeleton, FormSheet, QueryView, SelectField, useSchemaForm } from '@/components';
 import { useSendSubscriptionEmail } from '@/hooks/useMemberships';
 import { usePlanOptions } from '@/hooks/usePlanOptions';
+import { useSubscription } from '@/hooks/useSubscription';
 
 interface SubscriptionEmailSheetProps {
   merchant: Pick<Merchant, 'id' | 'email' | 'planId'>;
@@ -11,9 +13,14 @@ interface SubscriptionEmailSheetProps {
 
 export function SubscriptionEmailSheet({ merchant, onClose }: SubscriptionEmailSheetProps) {
   const { t } = useTranslation();
-  const { plans, planOptions } = usePlanOptions(merchant.planId);
+  const held = useSubscription(merchant.id).data;
+  // A withdrawn plan can be the subject of a reminder, but not of an invitation.
+  const { plans, planOptions } = usePlanOptions(held?.status === 'cancelled' ? null : held?.planId);
   const send = useSendSubscriptionEmail();
-  const form = useSchemaForm(SubscriptionEmailRequest, { planId: merchant.planId ?? undefined });
+  const form = useSchemaForm(SubscriptionEmailRequest, {});
+  const suggested = planOptions.find(({ value }) => value === merchant.planId)?.value;
+  const { reset } = form;
+  useEffect(() => reset({ planId: suggested }, { keepDirtyValues: true }), [reset, suggested]);
 
   return (
     <FormSheet
