@@ -29,6 +29,7 @@ const DOMAINS = [
   'commands',
   'health',
   'team',
+  'audit',
 ];
 const SERVER_FLOORS = ['core', ...DOMAINS.map((name) => `domains/${name}`), 'start'];
 

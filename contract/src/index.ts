@@ -12,3 +12,4 @@ export * from './payments';
 export * from './places';
 export * from './reporting';
 export * from './socket';
+export * from './team';

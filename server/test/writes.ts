@@ -21,7 +21,7 @@ const NEW_MERCHANT = {
 };
 
 /** For each write of the API, a function that makes records for it and gives `[id, body]` of a request that succeeds. */
-export function exampleWrites({ db, ingest, addMerchant }, admin) {
+export function exampleWrites({ db, ingest, addMerchant, signIn }, admin) {
   async function sent(resource, fields) {
     const record = { id: uniqueId('rec'), updatedAt: minutesAgo(60), ...fields };
     await ingest(resource, record);
@@ -54,6 +54,7 @@ export function exampleWrites({ db, ingest, addMerchant }, admin) {
     await admin.post(`/merchants/${merchantId}/suspend`, REASON);
     return (await admin.read(`/commands?targetId=${merchantId}`)).items[0].id;
   }
+  const colleague = async () => (await signIn(['support'])).id;
   const on = (make, body) => async () => [await make(), body];
 
   /** The usual writes of a record that staff keep. */
@@ -70,6 +71,13 @@ export function exampleWrites({ db, ingest, addMerchant }, admin) {
 
   return {
     'POST /auth/stepup': async () => ['', { code: '123456' }],
+    'POST /auth/password': async () => ['', { currentPassword: 'any', newPassword: 'a much longer one' }],
+    'PATCH /admins/:id': on(colleague, { permissions: ['growth'], version: 1 }),
+    'POST /admins/:id/disable': on(colleague, { version: 1 }),
+    'POST /admins/:id/enable': on(colleague),
+    'POST /admins/:id/unlock': on(colleague),
+    'POST /admins/:id/end-sessions': on(colleague),
+
     'POST /notifications/read': on(notification),
     'POST /notifications/:id/read': on(notification),
     'POST /conversations/:id/read': on(() => merchantWith('messages', aMessage), {}),

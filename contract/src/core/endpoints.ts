@@ -1,5 +1,5 @@
 import { ActionItem } from './actions';
-import { AuditEntry, AuditQuery } from './audit';
+import { AuditChoices, AuditEntry, AuditFilters, AuditQuery } from './audit';
 import { read, write } from './endpoint';
 import { pageOf } from './lists';
 import {
@@ -32,6 +32,9 @@ export const auditEndpoints = {
     reply: pageOf(AuditEntry),
     topics: ['history'],
   }),
+  exportCsv: read('/audit.csv', { access: 'admin', query: AuditFilters, reply: 'file', topics: [] }),
+  readChoices: read('/audit/choices', { access: 'admin', reply: AuditChoices, topics: ['history'] }),
+  read: read('/audit/:id', { access: 'admin', reply: AuditEntry, topics: [] }),
 };
 
 export const actionEndpoints = {

@@ -8,6 +8,7 @@ export const Permission = z.enum([
   'support',
   'growth',
   'operations',
+  'admins',
 ]);
 export type Permission = z.infer<typeof Permission>;
 
@@ -25,6 +26,8 @@ export const ACCESS = {
   support: ['support'],
   growth: ['growth'],
   operations: ['operations'],
+  admins: ['admins'],
+  signIns: ['operations', 'admins'],
   commands: ['merchants', 'compliance', 'support', 'growth', 'operations'],
 } as const satisfies Record<string, Audience>;
 

@@ -1,10 +1,10 @@
-import { auditRoutes } from '../core/audit/routes';
 import type { Domain } from '../core/domain';
 import { forgetOldOutcomes } from '../core/http/repeats';
 import { deliverMail } from '../core/mail/deliver';
 import { deliverCommand } from '../core/platform/delivery';
 import { forgetExpired } from '../core/sessions/housekeeping';
 import { sessionRoutes, signInRoutes } from '../core/sessions/routes';
+import { audit } from '../domains/audit/domain';
 import { billing } from '../domains/billing/domain';
 import { commands } from '../domains/commands/domain';
 import { compliance } from '../domains/compliance/domain';
@@ -17,10 +17,11 @@ import { operations } from '../domains/operations/domain';
 import { payments } from '../domains/payments/domain';
 import { places } from '../domains/places/domain';
 import { reporting } from '../domains/reporting/domain';
+import { team } from '../domains/team/domain';
 import { serveWebApp } from './web-app';
 
 const core: Domain = {
-  routes: [auditRoutes, sessionRoutes, signInRoutes],
+  routes: [sessionRoutes, signInRoutes],
   jobs: [deliverCommand, deliverMail],
   chores: [
     { name: 'housekeeping', pauseMs: 3_600_000, run: forgetExpired },
@@ -31,6 +32,7 @@ const core: Domain = {
 
 export const DOMAINS: Domain[] = [
   core,
+  audit,
   billing,
   commands,
   compliance,
@@ -43,6 +45,7 @@ export const DOMAINS: Domain[] = [
   payments,
   places,
   reporting,
+  team,
 ];
 
 export const LATE_INDEXES = DOMAINS.flatMap((domain) => domain.lateIndexes ?? []);

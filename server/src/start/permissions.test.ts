@@ -10,7 +10,8 @@ const ANY_ADMIN = Permission.options;
 const WHO_GETS_IN = [
   [/^GET \/(info|openapi.json)$|^POST \/auth\/(login|mfa)$/, 'anyone'],
   [/^POST \/ingest\//, ['the platform']],
-  [/ \/(auth\/|audit$|actions$)/, ANY_ADMIN],
+  [/ \/(auth\/|audit|actions$)/, ANY_ADMIN],
+  [/ \/admins/, ['admins']],
   [/ \/commands/, ANY_ADMIN],
   [/ \/notifications/, ANY_ADMIN],
   [/^GET \/places$/, ANY_ADMIN],

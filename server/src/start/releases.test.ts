@@ -32,4 +32,14 @@ describe.skipIf(!POSTGRES_URL)('a database of release 0.1.0', async () => {
     await server.runJobs();
     expect(server.platform.received('case.decided', 'alert')).toHaveLength(1);
   });
+
+  test('keeps the ids of its audit entries, and gives nobody `admins`', async () => {
+    const { read } = await server.signIn();
+    const stored = await server.db.selectFrom('auditEntries').select('id').where('targetId', '=', 'paid').execute();
+    expect((await read('/audit?targetId=paid')).items).toMatchObject(stored);
+    const earlier = (await read('/admins')).items.filter(({ name }) => name !== 'Test Admin');
+    expect(earlier).toMatchObject([
+      { permissions: expect.not.arrayContaining(['admins']), lastSignInAt: expect.any(String) },
+    ]);
+  });
 });

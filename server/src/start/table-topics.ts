@@ -74,6 +74,7 @@ export const TABLE_TOPICS: Record<TableName, TableTopic> = {
   admins: null,
   challenges: null,
   sessions: null,
+  sessionReads: null,
   knownAddresses: null,
   passwordAttempts: null,
   writeOutcomes: null,

@@ -14,6 +14,7 @@ export const settings = {
     support: 'Support',
     growth: 'Growth',
     operations: 'Operations',
+    admins: 'Team',
   },
   signOut: 'Sign out',
   signOutQuestion: 'Sign out?',

@@ -37,6 +37,7 @@ const TILES: Record<Permission, { name: IconName; tone: Tone }> = {
   growth: { name: 'person-add-outline', tone: 'success' },
   support: { name: 'chatbubbles-outline', tone: 'info' },
   operations: { name: 'construct-outline', tone: 'info' },
+  admins: { name: 'people-outline', tone: 'info' },
 };
 
 export const NotificationsBadge = () => <CountBadge count={useUnreadNotifications()} />;

@@ -1,8 +1,6 @@
-import type { AdminUser, Audience, AuditEntry, AuditQuery, Page } from '@payments-admin/contract';
+import type { AdminUser, Audience } from '@payments-admin/contract';
 import type { Context } from '../context';
 import type { Changes } from '../db/edits';
-import { matching } from '../db/expressions';
-import { fetchPage } from '../db/paging';
 import type { Tx } from '../db/tables';
 
 export interface AuditNote {
@@ -22,7 +20,7 @@ export interface AuditNote {
 export async function writeAudit(
   { clock }: Pick<Context, 'clock'>,
   tx: Tx,
-  admin: AdminUser | null,
+  admin: Pick<AdminUser, 'id' | 'name'> | null,
   note: AuditNote,
 ): Promise<void> {
   await tx
@@ -40,13 +38,4 @@ export async function writeAudit(
       at: clock.now(),
     })
     .execute();
-}
-
-export function listAudit({ db }: Context, reader: AdminUser, query: AuditQuery): Promise<Page<AuditEntry>> {
-  const visible = db
-    .selectFrom('auditEntries')
-    .selectAll()
-    .where(matching({ targetId: query.targetId, targetType: query.targetType }))
-    .where((eb) => eb('audience', '&&', eb.val(reader.permissions)));
-  return fetchPage(visible, { list: 'audit', direction: 'desc', by: { id: 'bigint' } }, query);
 }

@@ -4,8 +4,10 @@ import type { Json, Time } from '../db/columns';
 
 declare module '../db/tables' {
   interface Tables {
-    auditEntries: Omit<AuditEntry, 'id' | 'changes' | 'details' | 'at'> & {
+    auditEntries: Omit<AuditEntry, 'id' | 'targetName' | 'changes' | 'details' | 'at'> & {
+      /** The order of writing. It leaves the server only for an entry without a `publicId`. */
       id: Generated<number>;
+      publicId: Generated<number | null>;
       changes: Json<AuditEntry['changes']>;
       details: Json<AuditEntry['details']>;
       audience: Permission[];

@@ -3,16 +3,18 @@ import type { Row, Tx } from '../db/tables';
 import { transact } from '../db/transact';
 import { RecordedRefusal, Refusal } from '../refusal';
 import { MINUTE, secondsAfter } from '../time';
+import { auditSignIn } from './audit';
 
 const WRONG_CODE_LIMIT = 10;
 const LOCK_MINUTES = 30;
 
 /** Checks a code under the account's lock and, if it is right, runs `onRight` in the same transaction. */
 export function withRightCode<Result>(
-  { db, clock, credentials }: Context,
+  context: Context,
   attempt: { adminId: string; code: string },
   onRight: (tx: Tx, account: Row<'admins'>) => Promise<Result>,
 ): Promise<Result> {
+  const { db, clock, credentials } = context;
   return transact(db, async (tx) => {
     const now = clock.now();
     const account = await tx
@@ -36,6 +38,7 @@ export function withRightCode<Result>(
       const wrongCodes = account.wrongCodes + 1;
       const lockedUntil = wrongCodes >= WRONG_CODE_LIMIT ? secondsAfter(now, LOCK_MINUTES * MINUTE) : null;
       await update.set({ wrongCodes, lockedUntil }).execute();
+      if (lockedUntil) await auditSignIn(context, tx, account, 'locked', { cause: 'wrong_codes' });
       throw new RecordedRefusal('invalid_code', 'That code is invalid or has expired');
     }
 

@@ -12,6 +12,8 @@ export type CodeVerdict = { kind: 'right'; step: number } | { kind: 'reused' } |
 export interface Credentials {
   checkPassword(account: Account | undefined, password: string): Promise<boolean>;
   checkCode(account: Account, code: string, now: Date): CodeVerdict;
+  /** Enabling such an account would keep the server from starting again. */
+  isUnderAnotherKey(account: Account): boolean;
 }
 
 const CIPHER = 'aes-256-gcm';
@@ -38,6 +40,15 @@ export function openSecret(secretKey: string, stored: string): Secret {
   }
 }
 
+export function isUnderAnotherKey(secretKey: string, { totpSecret }: Pick<Account, 'totpSecret'>): boolean {
+  try {
+    if (totpSecret !== null) openSecret(secretKey, totpSecret);
+    return false;
+  } catch {
+    return true;
+  }
+}
+
 // Keyboards differ in how they compose accents.
 const normalised = (password: string): string => password.normalize('NFKC');
 
@@ -60,5 +71,7 @@ export function liveCredentials(secretKey: string): Credentials {
       const step = TOTP.counter({ timestamp }) + drift;
       return step > lastTotpStep ? { kind: 'right', step } : { kind: 'reused' };
     },
+
+    isUnderAnotherKey: (account) => isUnderAnotherKey(secretKey, account),
   };
 }

@@ -2,7 +2,7 @@ import { Secret, URI } from 'otpauth';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { refusal, startConsole } from '../../../test/console';
 import { NOW, uniqueId } from '../../../test/records';
-import { addAdmin, resetAdmin, setEnabled, setPermissions } from '../../domains/team/admins';
+import { addAdmin, disableAdmin, replacePermissions, resetAdmin } from '../../domains/team/operator';
 import { liveCredentials, sealSecret } from './credentials';
 
 const secretKey = 'a secret key of at least thirty-two characters';
@@ -147,14 +147,14 @@ test('the sign-in routes take 120 requests a minute from one address', async () 
 describe("an admin's life", () => {
   test('new permissions apply at the next request', async () => {
     const admin = await signIn();
-    await setPermissions(operator, email, ['compliance']);
+    await replacePermissions(operator, email, ['compliance']);
     expect(await admin.get('/metrics')).toMatchObject(refusal(403, 'no_access'));
     expect((await admin.get('/compliance')).status).toBe(200);
   });
 
   test.each([
     ['signing out', (admin) => admin.post('/auth/logout')],
-    ['disabling', () => setEnabled(operator, email, false)],
+    ['disabling', () => disableAdmin(operator, email)],
     ['a reset', () => resetAdmin(operator, email, 'another long password')],
   ])('%s ends the session', async (_, end) => {
     const admin = await signIn();
@@ -163,7 +163,7 @@ describe("an admin's life", () => {
   });
 
   test('a disabled account is told so only after a right password', async () => {
-    await setEnabled(operator, email, false);
+    await disableAdmin(operator, email);
     expect(await logIn({ password: 'guess' })).toMatchObject(refusal(401, 'invalid_credentials'));
     expect(await logIn()).toMatchObject(refusal(403, 'not_admin', { message: 'No admin access' }));
   });

@@ -2,8 +2,9 @@ import type { LoginReply, LoginRequest, MfaRequest, Session, StepUpReply } from 
 import type { Context } from '../context';
 import { Refusal } from '../refusal';
 import { MINUTE, secondsAfter } from '../time';
+import { auditSignIn } from './audit';
 import { withRightCode } from './codes';
-import { countPasswordAttempt, forgivePasswordAttempts } from './password-attempts';
+import { tryPassword } from './password-attempts';
 import type { Actor } from './sessions';
 import { hashToken, newToken } from './tokens';
 
@@ -14,17 +15,12 @@ const challengeExpired = (): Refusal =>
 
 export async function logIn(
   context: Context,
-  { email, password }: LoginRequest,
+  request: LoginRequest,
   address: string,
 ): Promise<LoginReply> {
-  const { db, clock, credentials } = context;
-  await countPasswordAttempt(context, email, address);
-
-  const account = await db.selectFrom('admins').selectAll().where('email', '=', email).executeTakeFirst();
-  if (!(await credentials.checkPassword(account, password)) || !account) {
-    throw new Refusal('invalid_credentials', 'Wrong email or password');
-  }
-  await forgivePasswordAttempts(db, email, address);
+  const { db, clock } = context;
+  const account = await tryPassword(context, request, address);
+  if (!account) throw new Refusal('invalid_credentials', 'Wrong email or password');
   if (!account.enabled) throw new Refusal('not_admin', 'No admin access');
 
   const challenge = newToken();
@@ -72,6 +68,8 @@ export async function passChallenge(context: Context, { challenge, code }: MfaRe
         .insertInto('sessions')
         .values({ tokenHash: hashToken(accessToken), adminId: id, ...times })
         .execute();
+      await tx.updateTable('admins').set({ lastSignInAt: now }).where('id', '=', id).execute();
+      await auditSignIn(context, tx, { id, name }, 'sign_in', { address: open.address });
       return { accessToken, ...times, user: { id, email, name, permissions, mfaEnabled: true } };
     },
   );

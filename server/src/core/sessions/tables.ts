@@ -16,9 +16,13 @@ declare module '../db/tables' {
       lastTotpStep: Generated<number>;
       wrongCodes: Generated<number>;
       lockedUntil: OptionalTime;
+      lastSignInAt: OptionalTime;
+      version: Generated<number>;
     };
     challenges: { tokenHash: string; adminId: string; address: string; expiresAt: Time };
     sessions: { tokenHash: string; adminId: string; expiresAt: Time; lastMfaAt: Time };
+    /** What the audit log already says that a session has read. */
+    sessionReads: { tokenHash: string; noteHash: string };
     /** Where an admin has passed MFA. */
     knownAddresses: { email: string; address: string; lastSeenAt: Time };
     passwordAttempts: { email: string; address: string; attempts: number; forgetAt: Time };

@@ -5,13 +5,14 @@ import { couponRoutes } from './coupon-routes';
 import { addOnResource, couponResource, planResource } from './ingest';
 import { planRoutes } from './plan-routes';
 import { renewalRoutes } from './renewal-routes';
+import { subscriberRoutes } from './subscriber-routes';
 import { followMerchant } from './subscriptions/change';
 import { countFailedMemberships } from './subscriptions/failed-memberships';
 import { endWithMerchants, subscriptionResource } from './subscriptions/ingest';
 import { subscriptionRoutes } from './subscriptions/routes';
 
 export const billing: Domain = {
-  routes: [addOnRoutes, couponRoutes, planRoutes, renewalRoutes, agreementRoutes, subscriptionRoutes],
+  routes: [addOnRoutes, couponRoutes, planRoutes, renewalRoutes, agreementRoutes, subscriberRoutes, subscriptionRoutes],
   resources: [addOnResource, couponResource, planResource, subscriptionResource],
   hooks: { subscriberChanged: followMerchant, subscribersClosed: endWithMerchants },
   queues: { failed_memberships: countFailedMemberships },

@@ -14,6 +14,7 @@ const renewalsAt = (db: Db, now: string) =>
     .leftJoin('coupons', 'coupons.id', 'subscriptions.couponId')
     .select(['merchantId as id', 'merchantId', 'tradingName as merchantName', 'plans.name as planName'])
     .select(['interval', 'coupons.code as couponCode', 'subscriptions.status', 'renewsAt'])
+    .select(['subscriptions.planId', 'addOnIds', 'couponId'])
     .select([pricing, sql<boolean>`renews_at < ${now}`.as('overdue')])
     .where('subscriptions.status', '<>', 'cancelled');
 

@@ -1,22 +1,10 @@
-import type { Db, Row } from '../../core/db/tables';
+import type { Db } from '../../core/db/tables';
 import { SetupError } from '../../core/refusal';
-import { openSecret } from '../../core/sessions/credentials';
+import { isUnderAnotherKey } from '../../core/sessions/credentials';
 
 interface KeyHolder {
   db: Db;
   secretKey: string;
-}
-
-export function isUnderAnotherKey(
-  secretKey: string,
-  { totpSecret }: Pick<Row<'admins'>, 'totpSecret'>,
-): boolean {
-  try {
-    if (totpSecret !== null) openSecret(secretKey, totpSecret);
-    return false;
-  } catch {
-    return true;
-  }
 }
 
 /** Stops unless `secretKey` is the one in use. Only a disabled admin may have been left under an earlier one. */

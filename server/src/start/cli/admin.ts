@@ -1,18 +1,10 @@
 import { text } from 'node:stream/consumers';
 import promptPassword from '@inquirer/password';
-import { Email, Permission, requiredText } from '@payments-admin/contract';
+import { Email, NewPassword, Permission, requiredText } from '@payments-admin/contract';
 import { Command } from 'commander';
 import QRCode from 'qrcode';
 import { z } from 'zod';
-import {
-  addAdmin,
-  listAdmins,
-  type Operator,
-  replaceLostKey,
-  resetAdmin,
-  setEnabled,
-  setPermissions,
-} from '../../domains/team/admins';
+import { addAdmin, disableAdmin, enableAdmin, listAccounts, type Operator, replaceLostKey, replacePermissions, resetAdmin } from '../../domains/team/operator';
 import { databaseClock } from '../../core/db/clock';
 import { SetupError } from '../../core/refusal';
 import { parsedWith } from './arguments';
@@ -31,7 +23,7 @@ async function readPassword(): Promise<string> {
   const password = process.stdin.isTTY
     ? await promptPassword({ message: 'Password' }, { output: process.stderr })
     : (await text(process.stdin)).replace(/\r?\n$/, '');
-  if (password.length < 12 || password.length > 1024)
+  if (!NewPassword.safeParse(password).success)
     throw new SetupError('The password must have 12 to 1,024 characters');
   return password;
 }
@@ -66,7 +58,7 @@ export function adminCommand(): Command {
     .description('list the admins')
     .action(() =>
       asOperator(async (operator) => {
-        for (const { email, name, enabled, permissions } of await listAdmins(operator)) {
+        for (const { email, name, enabled, permissions } of await listAccounts(operator)) {
           console.log([email, name, enabled ? 'enabled' : 'disabled', permissions.join()].join('\t'));
         }
       }),
@@ -75,7 +67,7 @@ export function adminCommand(): Command {
   onEmail('permissions', "replace an admin's permissions")
     .argument('<a,b>', Permission.options.join(', '), permissions)
     .action((email: string, granted: Permission[]) =>
-      asOperator((operator) => setPermissions(operator, email, granted)),
+      asOperator((operator) => replacePermissions(operator, email, granted)),
     );
 
   onEmail('reset', 'set a new password and authenticator secret, lift a lock and end every session').action(
@@ -84,11 +76,11 @@ export function adminCommand(): Command {
   );
 
   onEmail('disable', 'end every session and refuse new ones').action((email: string) =>
-    asOperator((operator) => setEnabled(operator, email, false)),
+    asOperator((operator) => disableAdmin(operator, email)),
   );
 
   onEmail('enable', 'let a disabled admin sign in again').action((email: string) =>
-    asOperator((operator) => setEnabled(operator, email, true)),
+    asOperator((operator) => enableAdmin(operator, email)),
   );
 
   admin

@@ -15,6 +15,7 @@ import caseEvidence from './120-case-evidence';
 import mailAndHealth from './140-mail-and-health';
 import places from './160-places';
 import writeOutcomes from './100-write-outcomes';
+import auditAndTeam from './101-audit-and-team';
 import backOfficeOrder from './105-back-office-order';
 import searchEntries from './150-search-entries';
 import rollupBlocks from './170-rollup-blocks';
@@ -41,6 +42,7 @@ export const MIGRATIONS: Record<string, string | ((tx: Tx) => Promise<void>)> = 
   '140-mail-and-health': mailAndHealth,
   '160-places': places,
   '100-write-outcomes': writeOutcomes,
+  '101-audit-and-team': auditAndTeam,
   '105-back-office-order': backOfficeOrder,
   '150-search-entries': searchEntries,
   '170-rollup-blocks': rollupBlocks,

@@ -2,6 +2,7 @@ import { profileEndpoints } from '@payments-admin/contract';
 import { fetchPage, wholeList } from '../../../core/db/paging';
 import { serve } from '../../../core/http/serve';
 import { MERCHANT } from '../routes';
+import { readBankAccount } from './bank';
 import { selectFeatures, switchFeature } from './features';
 import { selectFees, setFees } from './fees';
 
@@ -19,12 +20,7 @@ export const profileRoutes = serve(
         { list: 'team', direction: 'asc', by: { name: 'text', id: 'text' } },
         query,
       ),
-    readBankAccount: async ({ db, params }) =>
-      (await db
-        .selectFrom('bankAccounts')
-        .selectAll()
-        .where('merchantId', '=', params.id)
-        .executeTakeFirst()) ?? null,
+    readBankAccount: ({ context, actor, params }) => readBankAccount(context, actor, params.id),
   },
   { about: MERCHANT },
 );

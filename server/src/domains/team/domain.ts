@@ -1,0 +1,4 @@
+import type { Domain } from '../../core/domain';
+import { adminRoutes } from './routes';
+
+export const team: Domain = { routes: [adminRoutes] };
