@@ -20,11 +20,19 @@ export const AdminAction = Grounds.nullish().transform((grounds) => grounds ?? {
 export type AdminAction = z.infer<typeof AdminAction>;
 
 export const PermissionsEdit = Grounds.extend({
-  permissions: z.array(Permission).overwrite((held) => Permission.options.filter((one) => held.includes(one))),
+  permissions: z
+    .array(Permission)
+    .overwrite((held) => Permission.options.filter((one) => held.includes(one))),
 });
 export type PermissionsEdit = z.infer<typeof PermissionsEdit>;
 
-export const NewPassword = z.string().min(12, 'Use at least 12 characters').max(1024, 'Use at most 1024 characters');
+export const NewPassword = z
+  .string()
+  .min(12, 'Use at least 12 characters')
+  .max(1024, 'Use at most 1024 characters');
 
-export const PasswordChange = z.object({ currentPassword: LoginRequest.shape.password, newPassword: NewPassword });
+export const PasswordChange = z.object({
+  currentPassword: LoginRequest.shape.password,
+  newPassword: NewPassword,
+});
 export type PasswordChange = z.infer<typeof PasswordChange>;

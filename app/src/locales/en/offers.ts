@@ -13,7 +13,11 @@ export const offers = {
   changesInterval_other:
     'This changes how often {{merchants}} merchants pay this price, and MRR with it: {{names}}.',
   others: 'and {{others}} more',
-  charge: { title: 'Each renewal', coupon: 'Coupon {{code}}', total: 'Total' },
+  charge: {
+    title: 'Each renewal',
+    coupon: 'Coupon {{code}}',
+    total: { month: 'Total a month', year: 'Total a year' },
+  },
   coupons: {
     search: 'Search by code',
     code: 'Code',
@@ -30,8 +34,6 @@ export const offers = {
     due: { overdue: 'Overdue', upcoming: 'Upcoming' },
     status: { active: 'Active', past_due: 'Past due', failed: 'Charge failed', cancelled: 'Cancelled' },
     dueOn: 'Due {{date}}',
-    plan: 'Plan',
-    coupon: 'Coupon',
     subscription: 'Subscription',
     open: 'Open subscription',
   },

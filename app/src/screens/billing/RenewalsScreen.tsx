@@ -7,6 +7,7 @@ import { formatDate, formatDay } from '@/lib/dates';
 import { dotted } from '@/lib/text';
 import { useLinks } from '@/navigation/useLinks';
 import { labelled, MerchantFact, type RecordProps, RecordsScreen, useMoney } from '../records';
+import { ChargeBreakdown } from './ChargeBreakdown';
 
 const overduePill = ({ overdue }: Renewal) =>
   overdue && <StatusPill label={t('offers.renewals.due.overdue')} tone="danger" />;
@@ -22,14 +23,12 @@ function RenewalFacts({ record: renewal }: RecordProps<Renewal>) {
       />
       <RowGroup>
         <MerchantFact record={renewal} />
-        <Fact label={t('offers.renewals.plan')} value={renewal.planName} />
-        <Fact label={t('offers.billing')} value={t(`offers.interval.${renewal.interval}`)} />
-        <Fact label={t('offers.renewals.coupon')} value={renewal.couponCode} />
         <Fact
           label={t('offers.renewals.subscription')}
           value={t(`offers.renewals.status.${renewal.status}`)}
         />
       </RowGroup>
+      <ChargeBreakdown {...renewal} />
     </>
   );
 }

@@ -73,7 +73,9 @@ export async function tryPassword(
     return account;
   }
   if (isLast && account)
-    await transact(db, (tx) => auditSignIn(context, tx, account, 'locked', { cause: 'wrong_passwords', address }));
+    await transact(db, (tx) =>
+      auditSignIn(context, tx, account, 'locked', { cause: 'wrong_passwords', address }),
+    );
   return undefined;
 }
 

@@ -13,11 +13,7 @@ const CHALLENGE_SECONDS = 5 * MINUTE;
 const challengeExpired = (): Refusal =>
   new Refusal('invalid_code', 'This sign-in has expired. Enter your email and password again.');
 
-export async function logIn(
-  context: Context,
-  request: LoginRequest,
-  address: string,
-): Promise<LoginReply> {
+export async function logIn(context: Context, request: LoginRequest, address: string): Promise<LoginReply> {
   const { db, clock } = context;
   const account = await tryPassword(context, request, address);
   if (!account) throw new Refusal('invalid_credentials', 'Wrong email or password');

@@ -9,7 +9,10 @@ const { db, clock, signIn, ingest, addMerchant } = await startConsole();
 const admin = await signIn();
 const entries = async (reader, query) => (await reader.read(`/audit?${query}`)).items;
 const exported = async (reader, query = '') =>
-  Papa.parse((await reader.get(`/audit.csv?${query}`)).bytes.toString(), { header: true, skipEmptyLines: true }).data;
+  Papa.parse((await reader.get(`/audit.csv?${query}`)).bytes.toString(), {
+    header: true,
+    skipEmptyLines: true,
+  }).data;
 
 async function decidedCase() {
   const record = aCase({ merchantId: await addMerchant() });
@@ -22,21 +25,46 @@ beforeEach(() => clock.set(NOW));
 
 test('every page and export, under any filters and permissions, holds what a plain filter finds', async () => {
   const authors = [(await signIn()).id, (await signIn()).id];
-  const audiences = { 'lead.update': ['growth'], 'plan.update': ['merchants', 'growth'], 'case.approve': ['compliance'] };
+  const audiences = {
+    'lead.update': ['growth'],
+    'plan.update': ['merchants', 'growth'],
+    'case.approve': ['compliance'],
+  };
   // Either side of London's midnights in summer.
-  const days = { '2025-06-01T22:59:59.999Z': '2025-06-01', '2025-06-01T23:00:00.000Z': '2025-06-02', '2025-06-02T23:00:00.000Z': '2025-06-03' };
+  const days = {
+    '2025-06-01T22:59:59.999Z': '2025-06-01',
+    '2025-06-01T23:00:00.000Z': '2025-06-02',
+    '2025-06-02T23:00:00.000Z': '2025-06-03',
+  };
   const action = fc.constantFrom(...Object.keys(audiences));
   const adminId = fc.constantFrom(...authors);
   const targetId = fc.constantFrom('first', 'second');
   const written = fc
-    .sample(fc.record({ action, adminId, targetId, at: fc.constantFrom(...Object.keys(days)) }), { numRuns: 60, seed: 18 })
-    .map((entry, order) => ({ ...entry, targetType: 'thing', audience: audiences[entry.action], reason: `${order}` }));
+    .sample(fc.record({ action, adminId, targetId, at: fc.constantFrom(...Object.keys(days)) }), {
+      numRuns: 60,
+      seed: 18,
+    })
+    .map((entry, order) => ({
+      ...entry,
+      targetType: 'thing',
+      audience: audiences[entry.action],
+      reason: `${order}`,
+    }));
   await db.insertInto('auditEntries').values(written).execute();
   const readers = await Promise.all(
-    [['growth'], ['merchants'], ['support'], Permission.options].map(async (held) => ({ ...(await signIn(held)), held })),
+    [['growth'], ['merchants'], ['support'], Permission.options].map(async (held) => ({
+      ...(await signIn(held)),
+      held,
+    })),
   );
   const someFilters = fc.record(
-    { action, adminId, targetId, firstDay: fc.constant('2025-06-02'), lastDay: fc.constantFrom('2025-06-02', '2025-12-31') },
+    {
+      action,
+      adminId,
+      targetId,
+      firstDay: fc.constant('2025-06-02'),
+      lastDay: fc.constantFrom('2025-06-02', '2025-12-31'),
+    },
     { requiredKeys: ['lastDay'] },
   );
 
@@ -44,14 +72,17 @@ test('every page and export, under any filters and permissions, holds what a pla
     fc.asyncProperty(fc.constantFrom(...readers), someFilters, async (reader, filters) => {
       const { firstDay = '', lastDay, ...fields } = filters;
       const expected = written
-        .filter((entry) => isAllowed(reader.held, entry.audience) && days[entry.at] >= firstDay && days[entry.at] <= lastDay)
+        .filter(
+          (entry) =>
+            isAllowed(reader.held, entry.audience) && days[entry.at] >= firstDay && days[entry.at] <= lastDay,
+        )
         .filter((entry) => Object.entries(fields).every(([field, value]) => entry[field] === value))
         .sort((a, b) => b.at.localeCompare(a.at) || b.reason - a.reason)
         .map(({ reason }) => reason);
 
       const query = new URLSearchParams(filters);
       const listed = [];
-      for (let cursor = ''; cursor !== null; ) {
+      for (let cursor = ''; cursor !== null;) {
         const page = await reader.read(`/audit?limit=7&${query}${cursor && `&cursor=${cursor}`}`);
         listed.push(...page.items.map(({ reason }) => reason));
         cursor = page.nextCursor;
@@ -66,7 +97,8 @@ test('every page and export, under any filters and permissions, holds what a pla
 test('neither ids nor cursors count the entries that a reader may not see', async () => {
   const clerk = await signIn(['merchants']);
   const id = await addMerchant();
-  for (const tradingName of ['One', 'Two', 'Three']) await clerk.patch(`/merchants/${id}`, { tradingName });
+  for (const version of [1, 2, 3])
+    await clerk.patch(`/merchants/${id}`, { tradingName: `Quay ${version}`, version });
 
   const { items, nextCursor } = await clerk.read(`/audit?targetId=${id}&limit=2`);
   expect(Math.abs(items[0].id - items[1].id)).toBeGreaterThan(1e6);
@@ -75,23 +107,36 @@ test('neither ids nor cursors count the entries that a reader may not see', asyn
 
 test('an entry names its target, and opens only for those who may see that', async () => {
   const [entry] = await entries(admin, `targetId=${await decidedCase()}`);
-  expect(await admin.read(`/audit/${entry.id}`)).toEqual({ ...entry, targetName: expect.stringMatching(/\w/) });
+  expect(await admin.read(`/audit/${entry.id}`)).toEqual({
+    ...entry,
+    targetName: expect.stringMatching(/\w/),
+  });
 
   const others = await signIn(Permission.options.filter((permission) => permission !== 'compliance'));
-  for (const id of [entry.id, 1, 'words']) expect(await others.get(`/audit/${id}`)).toMatchObject(refusal(404, 'not_found'));
+  for (const id of [entry.id, 1, 'words'])
+    expect(await others.get(`/audit/${id}`)).toMatchObject(refusal(404, 'not_found'));
   expect((await admin.read('/audit/choices')).actions).toContain('case.approve');
   expect((await others.read('/audit/choices')).actions).not.toContain('case.approve');
 });
 
 test('bank details are on record once for each session that reads them', async () => {
   const merchantId = await addMerchant();
-  const bank = { merchantId, holderName: 'Quay Ltd', maskedNumber: '****1234', sortOrRouting: '20-00-00', verified: true };
+  const bank = {
+    merchantId,
+    holderName: 'Quay Ltd',
+    maskedNumber: '****1234',
+    sortOrRouting: '20-00-00',
+    verified: true,
+  };
   await ingest('bank-accounts', { ...bank, updatedAt: minutesAgo(5) });
   const clerk = await signIn(['merchants']);
-  await Promise.all([1, 2, 3].map(() => clerk.read(`/merchants/${merchantId}/bank`)));
-  await admin.read(`/merchants/${merchantId}/bank`);
+  await Promise.all([1, 2, 3].map(() => clerk.read(`/merchants/${merchantId}/bank-account`)));
+  await admin.read(`/merchants/${merchantId}/bank-account`);
 
-  expect(await entries(clerk, `action=bank.view&targetId=${merchantId}`)).toMatchObject([{ adminId: admin.id }, { adminId: clerk.id }]);
+  expect(await entries(clerk, `action=bank.view&targetId=${merchantId}`)).toMatchObject([
+    { adminId: admin.id },
+    { adminId: clerk.id },
+  ]);
 });
 
 test.each(Permission.options)('sign-ins are for operations and admins: %s', async (permission) => {
@@ -104,8 +149,13 @@ test.each(Permission.options)('sign-ins are for operations and admins: %s', asyn
 test('an export is on record with its filters, hidden from those who may not see what they name', async () => {
   const officer = await signIn();
   const merchantId = await addMerchant();
-  await officer.patch(`/merchants/${merchantId}`, { tradingName: '=Quay' });
-  for (const query of [`targetId=${await decidedCase()}`, 'targetId=case_unseen', 'action=case.approve', 'targetType=case'])
+  await officer.patch(`/merchants/${merchantId}`, { tradingName: '=Quay', version: 1 });
+  for (const query of [
+    `targetId=${await decidedCase()}`,
+    'targetId=case_unseen',
+    'action=case.approve',
+    'targetType=case',
+  ])
     await exported(officer, query);
   expect(await exported(officer, `targetId=${merchantId}`)).toMatchObject([{ Target: "'=Quay" }]);
 
@@ -116,5 +166,7 @@ test('an export is on record with its filters, hidden from those who may not see
 });
 
 test('days in the wrong order are refused', async () => {
-  expect((await admin.get('/audit?firstDay=2026-07-02&lastDay=2026-07-01')).body.message).toMatch(/before the first/);
+  expect((await admin.get('/audit?firstDay=2026-07-02&lastDay=2026-07-01')).body.message).toMatch(
+    /before the first/,
+  );
 });

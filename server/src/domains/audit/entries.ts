@@ -1,4 +1,11 @@
-import type { AdminUser, AuditChoices, AuditEntry, AuditFilters, AuditQuery, Page } from '@payments-admin/contract';
+import type {
+  AdminUser,
+  AuditChoices,
+  AuditEntry,
+  AuditFilters,
+  AuditQuery,
+  Page,
+} from '@payments-admin/contract';
 import { type Expression, sql } from 'kysely';
 import { z } from 'zod';
 import type { Context } from '../../core/context';
@@ -22,7 +29,10 @@ export const selectEntries = (db: Db, reader: AdminUser) =>
     .where(isVisibleTo(reader))
     .orderBy(newestFirst);
 
-export function passing({ firstDay, lastDay, ...columns }: AuditFilters, timeZone: string): Expression<boolean> {
+export function passing(
+  { firstDay, lastDay, ...columns }: AuditFilters,
+  timeZone: string,
+): Expression<boolean> {
   const from = firstDay ? localDay(firstDay, timeZone).from : '-infinity';
   const to = lastDay ? localDay(lastDay, timeZone).to : 'infinity';
   return sql`${matching(columns)} and at >= ${from} and at < ${to}`;
@@ -53,7 +63,12 @@ export async function listEntries(
     order by ${newestFirst} limit ${sql.lit(limit + 1)}
   ))`;
 
-  const rows = await runPrepared(db, selectEntries(db, reader).where(filters.targetId ? isWanted : isOnPage).limit(limit + 1));
+  const rows = await runPrepared(
+    db,
+    selectEntries(db, reader)
+      .where(filters.targetId ? isWanted : isOnPage)
+      .limit(limit + 1),
+  );
   const items = rows.slice(0, limit);
   return { items, nextCursor: rows.length > limit ? writeCursor('audit', [items.at(-1)?.id]) : null };
 }

@@ -1,4 +1,11 @@
-import { ACCESS, type AdminUser, type Audience, type AuditEntry, type AuditFilters, isAllowed } from '@payments-admin/contract';
+import {
+  ACCESS,
+  type AdminUser,
+  type Audience,
+  type AuditEntry,
+  type AuditFilters,
+  isAllowed,
+} from '@payments-admin/contract';
 import type { Context } from '../../core/context';
 import { matching } from '../../core/db/expressions';
 import type { Db } from '../../core/db/tables';
@@ -7,7 +14,11 @@ import { passing, selectEntries } from './entries';
 import { isVisibleTo } from './kinds';
 
 /** An export's own entry repeats its filters, so it is for those who may see all that they name. */
-async function audienceOf(db: Db, exporter: AdminUser, { action, targetType, targetId }: AuditFilters): Promise<Audience> {
+async function audienceOf(
+  db: Db,
+  exporter: AdminUser,
+  { action, targetType, targetId }: AuditFilters,
+): Promise<Audience> {
   if (!action && !targetType && !targetId) return ACCESS.signIns;
   const named = await db
     .selectFrom('auditEntries')
@@ -27,7 +38,11 @@ const changeLines = ({ changes }: AuditEntry): string =>
     .map(([field, { before, after }]) => `${field}: ${JSON.stringify(before)} → ${JSON.stringify(after)}`)
     .join('\n');
 
-export const exportEntries = async (context: Context, exporter: AdminUser, filters: AuditFilters): Promise<Response> =>
+export const exportEntries = async (
+  context: Context,
+  exporter: AdminUser,
+  filters: AuditFilters,
+): Promise<Response> =>
   exportCsv<AuditEntry>(context, exporter, {
     list: 'audit',
     scope: [filters.firstDay, filters.lastDay],
@@ -47,5 +62,8 @@ export const exportEntries = async (context: Context, exporter: AdminUser, filte
       Details: ({ details }) => details && JSON.stringify(details),
     },
     read: (snapshot) =>
-      inBatches(snapshot, selectEntries(snapshot, exporter).where(passing(filters, context.settings.timeZone))),
+      inBatches(
+        snapshot,
+        selectEntries(snapshot, exporter).where(passing(filters, context.settings.timeZone)),
+      ),
   });

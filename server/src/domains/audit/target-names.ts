@@ -4,9 +4,11 @@ import type { Row, TableName } from '../../core/db/tables';
 const own = <Table extends TableName>(table: Table, column: keyof Row<Table> & string): RawBuilder<string> =>
   sql`(select ${sql.ref(column)} from ${sql.table(table)} as target where target.id = audit_entries.target_id)`;
 
-const ofMerchant = (id: RawBuilder<string>): RawBuilder<string> => sql`(select trading_name from merchants where id = ${id})`;
+const ofMerchant = (id: RawBuilder<string>): RawBuilder<string> =>
+  sql`(select trading_name from merchants where id = ${id})`;
 
-const ofPartner = (id: RawBuilder<string>): RawBuilder<string> => sql`(select name from partners where id = ${id})`;
+const ofPartner = (id: RawBuilder<string>): RawBuilder<string> =>
+  sql`(select name from partners where id = ${id})`;
 
 const NAMES = {
   admin: own('admins', 'name'),
@@ -34,4 +36,6 @@ const NAMES = {
 
 const byType = Object.entries(NAMES).map(([type, name]) => sql`when ${sql.lit(type)} then ${name}`);
 
-export const targetName = sql<string | null>`case target_type ${sql.join(byType, sql` `)} end`.as('targetName');
+export const targetName = sql<string | null>`case target_type ${sql.join(byType, sql` `)} end`.as(
+  'targetName',
+);

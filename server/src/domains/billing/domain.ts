@@ -12,7 +12,15 @@ import { endWithMerchants, subscriptionResource } from './subscriptions/ingest';
 import { subscriptionRoutes } from './subscriptions/routes';
 
 export const billing: Domain = {
-  routes: [addOnRoutes, couponRoutes, planRoutes, renewalRoutes, agreementRoutes, subscriberRoutes, subscriptionRoutes],
+  routes: [
+    addOnRoutes,
+    couponRoutes,
+    planRoutes,
+    renewalRoutes,
+    agreementRoutes,
+    subscriberRoutes,
+    subscriptionRoutes,
+  ],
   resources: [addOnResource, couponResource, planResource, subscriptionResource],
   hooks: { subscriberChanged: followMerchant, subscribersClosed: endWithMerchants },
   queues: { failed_memberships: countFailedMemberships },

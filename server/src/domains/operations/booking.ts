@@ -45,7 +45,8 @@ export async function requireBookable(
   const scheduled = DateTime.fromISO(visit.scheduledAt, { zone: settings.timeZone });
 
   if (visit.status === 'done') {
-    if (scheduled.startOf('day').toJSDate() <= clock.now()) return;
+    // The table's own check names a missing technician.
+    if (!visit.technicianId || scheduled.startOf('day').toJSDate() <= clock.now()) return;
     throw new Refusal(
       'conflict',
       'This visit is booked for a later day. If it has taken place, edit its date first.',

@@ -38,11 +38,18 @@ export async function endSessions({ tx, account, actor }: AccountChange): Promis
 }
 
 export async function liftLocks({ tx, account }: AccountChange): Promise<void> {
-  await tx.updateTable('admins').set({ wrongCodes: 0, lockedUntil: null }).where('id', '=', account.id).execute();
+  await tx
+    .updateTable('admins')
+    .set({ wrongCodes: 0, lockedUntil: null })
+    .where('id', '=', account.id)
+    .execute();
   await tx.deleteFrom('passwordAttempts').where('email', '=', account.email).execute();
 }
 
-const saveAccess = ({ tx, account }: AccountChange, access: { permissions?: Permission[]; enabled?: boolean }) =>
+const saveAccess = (
+  { tx, account }: AccountChange,
+  access: { permissions?: Permission[]; enabled?: boolean },
+) =>
   tx
     .updateTable('admins')
     .set({ ...access, version: account.version + 1 })

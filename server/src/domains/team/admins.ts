@@ -15,13 +15,21 @@ function selectAdmins({ db, clock }: Context) {
     .selectFrom('admins')
     .select(['id', 'email', 'name', 'permissions', 'enabled', 'lastSignInAt', 'version'])
     .select([
-      sql<string | null>`nullif(greatest(locked_until, ${passwordLockEnd}, ${now}), ${now})`.as('lockedUntil'),
-      sql<number>`(select count(*) from sessions where admin_id = admins.id and expires_at > ${now})`.as('sessionCount'),
+      sql<string | null>`nullif(greatest(locked_until, ${passwordLockEnd}, ${now}), ${now})`.as(
+        'lockedUntil',
+      ),
+      sql<number>`(select count(*) from sessions where admin_id = admins.id and expires_at > ${now})`.as(
+        'sessionCount',
+      ),
     ]);
 }
 
 export const listAdmins = (context: Context, page: PageQuery): Promise<Page<Admin>> =>
-  fetchPage(selectAdmins(context), { list: 'admins', direction: 'asc', by: { name: 'text', id: 'text' } }, page);
+  fetchPage(
+    selectAdmins(context),
+    { list: 'admins', direction: 'asc', by: { name: 'text', id: 'text' } },
+    page,
+  );
 
 export const readAdmin = (context: Context, id: string): Promise<Admin> =>
   selectAdmins(context)

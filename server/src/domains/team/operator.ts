@@ -6,7 +6,14 @@ import { transact } from '../../core/db/transact';
 import { newId } from '../../core/ids';
 import { SetupError } from '../../core/refusal';
 import { hashPassword, isUnderAnotherKey, sealSecret } from '../../core/sessions/credentials';
-import { type AccountChange, auditAccount, endSessions, liftLocks, setEnabled, setPermissions } from './accounts';
+import {
+  type AccountChange,
+  auditAccount,
+  endSessions,
+  liftLocks,
+  setEnabled,
+  setPermissions,
+} from './accounts';
 import { requireRightKey } from './secret-key';
 
 /** Whoever runs the command line. They hold the database, so none of the app's rules binds them. */
@@ -17,7 +24,10 @@ async function issueCredentials(operator: Operator, email: string, password: str
   await requireRightKey(operator);
   const secret = new Secret({ size: 20 });
   return {
-    stored: { passwordHash: await hashPassword(password), totpSecret: sealSecret(operator.secretKey, secret) },
+    stored: {
+      passwordHash: await hashPassword(password),
+      totpSecret: sealSecret(operator.secretKey, secret),
+    },
     uri: new TOTP({ issuer: 'Payments Admin', label: email, secret }).toString(),
   };
 }
@@ -61,7 +71,11 @@ export async function addAdmin(
 export async function resetAdmin(operator: Operator, email: string, password: string): Promise<string> {
   const { stored, uri } = await issueCredentials(operator, email, password);
   await changeAccount(operator, email, async (change) => {
-    await change.tx.updateTable('admins').set({ ...stored, lastTotpStep: 0 }).where('email', '=', email).execute();
+    await change.tx
+      .updateTable('admins')
+      .set({ ...stored, lastTotpStep: 0 })
+      .where('email', '=', email)
+      .execute();
     await liftLocks(change);
     await endSessions(change);
     await auditAccount(change, 'reset');
@@ -69,8 +83,11 @@ export async function resetAdmin(operator: Operator, email: string, password: st
   return uri;
 }
 
-export const replacePermissions = (operator: Operator, email: string, permissions: Permission[]): Promise<void> =>
-  changeAccount(operator, email, (change) => setPermissions(change, permissions));
+export const replacePermissions = (
+  operator: Operator,
+  email: string,
+  permissions: Permission[],
+): Promise<void> => changeAccount(operator, email, (change) => setPermissions(change, permissions));
 
 export const disableAdmin = (operator: Operator, email: string): Promise<void> =>
   changeAccount(operator, email, (change) => setEnabled(change, false));
@@ -78,7 +95,9 @@ export const disableAdmin = (operator: Operator, email: string): Promise<void> =
 export const enableAdmin = (operator: Operator, email: string): Promise<void> =>
   changeAccount(operator, email, (change) => {
     if (isUnderAnotherKey(operator.secretKey, change.account))
-      throw new SetupError(`SECRET_KEY: ${email} enrolled under another key. Check the key, or reset them first.`);
+      throw new SetupError(
+        `SECRET_KEY: ${email} enrolled under another key. Check the key, or reset them first.`,
+      );
     return setEnabled(change, true);
   });
 

@@ -18,7 +18,11 @@ export const changeOwnPassword = (
   transact(context.db, async (tx) => {
     // First, so that a session alone cannot be used to guess the password.
     requireStepUp(actor, context.clock);
-    const account = await tryPassword({ ...context, db: tx }, { email: actor.email, password: currentPassword }, address);
+    const account = await tryPassword(
+      { ...context, db: tx },
+      { email: actor.email, password: currentPassword },
+      address,
+    );
     if (!account) throw new RecordedRefusal('invalid', WRONG, { currentPassword: WRONG });
 
     const passwordHash = await hashPassword(newPassword);

@@ -10,12 +10,16 @@ export const adminRoutes = serve(
   {
     list: ({ context, query }) => listAdmins(context, query),
     read: ({ context, params }) => readAdmin(context, params.id),
-    setPermissions: (asked) => changeColleague(asked, (change) => setPermissions(change, asked.body.permissions)),
+    setPermissions: (asked) =>
+      changeColleague(asked, (change) => setPermissions(change, asked.body.permissions)),
     disable: (asked) => changeColleague(asked, (change) => setEnabled(change, false)),
     enable: (asked) =>
       changeColleague(asked, (change) => {
         if (asked.context.credentials.isUnderAnotherKey(change.account))
-          throw new Refusal('conflict', 'Their authenticator no longer works. Ask the operator to reset them first.');
+          throw new Refusal(
+            'conflict',
+            'Their authenticator no longer works. Ask the operator to reset them first.',
+          );
         return setEnabled(change, true);
       }),
     unlock: (asked) =>
@@ -28,7 +32,8 @@ export const adminRoutes = serve(
         await endSessions(change);
         await auditAccount(change, 'end_sessions');
       }),
-    changeOwnPassword: ({ context, actor, body, address }) => changeOwnPassword(context, actor, body, address),
+    changeOwnPassword: ({ context, actor, body, address }) =>
+      changeOwnPassword(context, actor, body, address),
   },
   { about: { table: 'admins', thing: 'admin' } },
 );

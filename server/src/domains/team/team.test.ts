@@ -14,7 +14,10 @@ async function hire(...permissions) {
   const email = `${uniqueId('staff')}@example.com`;
   const address = `192.0.2.${++addresses}`;
   const phone = client(undefined, address);
-  const uri = await addAdmin({ db, clock, secretKey }, { email, name: email, permissions, password: PASSWORD });
+  const uri = await addAdmin(
+    { db, clock, secretKey },
+    { email, name: email, permissions, password: PASSWORD },
+  );
   function nextCode() {
     clock.advance(30);
     return URI.parse(uri).generate({ timestamp: clock.now().getTime() });
@@ -23,7 +26,11 @@ async function hire(...permissions) {
   async function signIn(password) {
     const { body } = await phone.post('/auth/mfa', { ...(await logIn(password)).body, code: nextCode() });
     const session = client(body.accessToken, address);
-    return { ...session, id: body.user.id, stepUp: (code = nextCode()) => session.post('/auth/stepup', { code }) };
+    return {
+      ...session,
+      id: body.user.id,
+      stepUp: (code = nextCode()) => session.post('/auth/stepup', { code }),
+    };
   }
   return { ...(await signIn()), logIn, signIn };
 }
@@ -76,7 +83,11 @@ test('disabling ends every session and refuses new ones, until they are enabled'
 
 test('an admin enrolled under a lost key is not enabled', async () => {
   const [leaver, manager] = [await hire('support'), await hire('admins')];
-  await db.updateTable('admins').set({ enabled: false, totpSecret: 'A'.repeat(64) }).where('id', '=', leaver.id).execute();
+  await db
+    .updateTable('admins')
+    .set({ enabled: false, totpSecret: 'A'.repeat(64) })
+    .where('id', '=', leaver.id)
+    .execute();
   expect(await manager.post(`/admins/${leaver.id}/enable`)).toMatchObject(refusal(409, 'conflict'));
 });
 
@@ -93,7 +104,9 @@ test.each([
   const [agent, manager] = [await hire('support'), await hire('admins')];
   for (let tries = 0; tries < 10; tries++) await guess(agent);
   expect(await guess(agent)).toMatchObject({ body: { code: 'locked' } });
-  expect((await manager.read(`/audit?action=auth.locked&targetId=${agent.id}`)).items).toMatchObject([{ details: { cause } }]);
+  expect((await manager.read(`/audit?action=auth.locked&targetId=${agent.id}`)).items).toMatchObject([
+    { details: { cause } },
+  ]);
   expect((await manager.read(`/admins/${agent.id}`)).lockedUntil).not.toBeNull();
 
   expect((await manager.post(`/admins/${agent.id}/unlock`)).body.lockedUntil).toBeNull();
@@ -102,7 +115,10 @@ test.each([
 
 describe.each([
   ['permissions', (actor, id) => actor.patch(`/admins/${id}`, { permissions: [] })],
-  ...['disable', 'enable', 'unlock', 'end-sessions'].map((verb) => [verb, (actor, id) => actor.post(`/admins/${id}/${verb}`)]),
+  ...['disable', 'enable', 'unlock', 'end-sessions'].map((verb) => [
+    verb,
+    (actor, id) => actor.post(`/admins/${id}/${verb}`),
+  ]),
 ])('%s', (name, change) => {
   test("needs a fresh code, and is never one's own to change", async () => {
     const [agent, manager] = [await hire('support'), await hire('admins')];
@@ -111,11 +127,14 @@ describe.each([
     expect(await change(manager, agent.id)).toMatchObject({ body: { code: 'step_up_required' } });
   });
 
-  test.runIf(['permissions', 'disable'].includes(name))('leaves one holder when two remove each other at once', async () => {
-    const [first, second] = [await hire('admins'), await hire('admins')];
-    const replies = await Promise.all([change(first, second.id), change(second, first.id)]);
-    expect(replies.filter(({ status }) => status === 200)).toHaveLength(1);
-  });
+  test.runIf(['permissions', 'disable'].includes(name))(
+    'leaves one holder when two remove each other at once',
+    async () => {
+      const [first, second] = [await hire('admins'), await hire('admins')];
+      const replies = await Promise.all([change(first, second.id), change(second, first.id)]);
+      expect(replies.filter(({ status }) => status === 200)).toHaveLength(1);
+    },
+  );
 });
 
 describe("changing one's own password", () => {
@@ -133,7 +152,9 @@ describe("changing one's own password", () => {
   test('needs a long one, the current one and a fresh code, and counts guesses', async () => {
     const agent = await hire('support');
     const ask = async (fields) => (await agent.post('/auth/password', { ...change, ...fields })).body;
-    expect((await ask({ newPassword: 'short' })).fields).toEqual({ newPassword: 'Use at least 12 characters' });
+    expect((await ask({ newPassword: 'short' })).fields).toEqual({
+      newPassword: 'Use at least 12 characters',
+    });
     for (let tries = 0; tries < 10; tries++)
       expect((await ask({ currentPassword: 'a guess' })).fields).toHaveProperty('currentPassword');
     expect(await ask()).toMatchObject({ code: 'locked' });

@@ -4,7 +4,16 @@ import { Email, NewPassword, Permission, requiredText } from '@payments-admin/co
 import { Command } from 'commander';
 import QRCode from 'qrcode';
 import { z } from 'zod';
-import { addAdmin, disableAdmin, enableAdmin, listAccounts, type Operator, replaceLostKey, replacePermissions, resetAdmin } from '../../domains/team/operator';
+import {
+  addAdmin,
+  disableAdmin,
+  enableAdmin,
+  listAccounts,
+  type Operator,
+  replaceLostKey,
+  replacePermissions,
+  resetAdmin,
+} from '../../domains/team/operator';
 import { databaseClock } from '../../core/db/clock';
 import { SetupError } from '../../core/refusal';
 import { parsedWith } from './arguments';

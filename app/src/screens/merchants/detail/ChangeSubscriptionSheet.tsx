@@ -1,6 +1,6 @@
 import { couponProblem, formatMoney, type Subscription, SubscriptionEdit } from '@payments-admin/contract';
 import xor from 'lodash/xor';
-import { useController } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { z } from 'zod';
@@ -20,6 +20,7 @@ import { useSeenOfMerchant } from '@/hooks/useMerchant';
 import { usePlanOptions } from '@/hooks/usePlanOptions';
 import { useChangeSubscription } from '@/hooks/useSubscription';
 import { useSignedIn } from '@/stores/session';
+import { ChargeBreakdown } from '../../billing/ChargeBreakdown';
 
 const Choices = SubscriptionEdit.omit({ version: true });
 
@@ -119,6 +120,7 @@ export function ChangeSubscriptionSheet({
   const { merchantId: id, planId, addOnIds, couponId, version } = seen.record;
   const form = useSchemaForm(Choices, { planId, addOnIds, couponId });
   const change = useChangeSubscription();
+  const chosen = useWatch({ control: form.control });
   const field = { control: form.control, subscription };
 
   return (
@@ -136,6 +138,7 @@ export function ChangeSubscriptionSheet({
       <PlanField {...field} />
       <AddOnSwitches {...field} />
       <CouponField {...field} />
+      <ChargeBreakdown {...chosen} />
     </FormSheet>
   );
 }

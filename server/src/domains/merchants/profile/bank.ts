@@ -3,7 +3,11 @@ import { recordRead } from '../../../core/audit/reads';
 import type { Context } from '../../../core/context';
 import type { Actor } from '../../../core/sessions/sessions';
 
-export async function readBankAccount(context: Context, reader: Actor, merchantId: string): Promise<BankAccount | null> {
+export async function readBankAccount(
+  context: Context,
+  reader: Actor,
+  merchantId: string,
+): Promise<BankAccount | null> {
   const account = await context.db
     .selectFrom('bankAccounts')
     .selectAll()
