@@ -16,6 +16,7 @@ import {
   readRanking,
 } from './merchant-ranking';
 import { currenciesInUse } from './place-activity';
+import { addExactly } from './rollups/sums';
 
 async function earningsScope(
   context: Context,
@@ -27,7 +28,8 @@ async function earningsScope(
 }
 
 function totalsOf({ merchants: { sums }, rows }: Ranking): EarningsFigures {
-  const total = (column: Float64Array): number => rows.reduce((sum, row) => sum + (column[row] ?? 0), 0);
+  const total = (column: Float64Array): number =>
+    rows.reduce((sum, row) => addExactly(sum, column[row] ?? 0), 0);
   return {
     volumeMinor: total(sums.volumeMinor),
     txCount: total(sums.txCount),

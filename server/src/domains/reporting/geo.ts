@@ -24,7 +24,7 @@ import {
 } from './place-activity';
 import { type Order, rankedPage } from './ranking';
 import { readRollups, type Slice } from './rollups/read';
-import { sumByCell } from './rollups/sums';
+import { addExactly, sumByCell } from './rollups/sums';
 
 /** A row for each place and currency, none of them folded. */
 async function readPlaces({ db, clock, settings }: Context, query: PlaceQuery) {
@@ -47,8 +47,8 @@ async function readPlaces({ db, clock, settings }: Context, query: PlaceQuery) {
 
 function addActivity(sum: ComparedActivity, more: ComparedActivity): void {
   for (const figure of ACTIVITY) {
-    sum[figure] += more[figure];
-    sum.previous[figure] += more.previous[figure];
+    sum[figure] = addExactly(sum[figure], more[figure]);
+    sum.previous[figure] = addExactly(sum.previous[figure], more.previous[figure]);
   }
 }
 

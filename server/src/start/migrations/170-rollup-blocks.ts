@@ -113,7 +113,7 @@ alter table rollup_blocks alter data set storage external;
 create index on rollup_blocks (bucket, grain, series, currency);
 
 -- With a row here, the program builds the blocks from the records before it goes on.
-create table rollups_unbuilt as select true as unbuilt from transactions limit 1;
+create table rollups_unbuilt as select float8 '-infinity' as reached from transactions limit 1;
 
 ${follow('transactions', (rows) => `${paymentFacts(rows)} union all ${refundFacts(withRefunds(rows))}`)}
 ${follow('refunds', (rows) => refundFacts(withPayments(rows)), holdPayments)}

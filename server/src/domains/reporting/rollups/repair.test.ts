@@ -5,7 +5,7 @@ import { POSTGRES_URL } from '../../../../test/databases';
 import { aPayment, aRefund, daysAgo } from '../../../../test/records';
 import { createLog } from '../../../core/log';
 import { foldChanges } from './fold';
-import { checkRollups, rebuildRollups } from './repair';
+import { buildUnbuiltRollups, checkRollups, rebuildRollups } from './repair';
 
 const { db, signIn, ingest, addMerchant } = await startConsole({ log: createLog('silent') });
 const admin = await signIn();
@@ -78,6 +78,18 @@ test.each([
   expect(await command.checkRollups(db)).not.toEqual([]);
   await command.rebuildRollups(db);
   expect(await table('12m')).toEqual(['Scotland 7000 0', 'Wales 5001 0']);
+});
+
+test("an upgrade's build that is stopped goes on from where it was", async () => {
+  await run(`delete from rollup_blocks; insert into rollups_unbuilt values ('-infinity')`);
+  await expect(buildUnbuiltRollups(db, () => expect.fail('stopped'))).rejects.toThrow('stopped');
+  const blockIds = async () => (await run('select id from rollup_blocks')).rows;
+  const built = await blockIds();
+  expect(built).not.toEqual([]);
+
+  await Promise.all([buildUnbuiltRollups(db), buildUnbuiltRollups(db)]);
+  expect(await blockIds()).toEqual(expect.arrayContaining(built));
+  expect(await checkRollups(db)).toEqual([]);
 });
 
 test('a total too large to give exactly fails, and is exact again once it is corrected', async () => {

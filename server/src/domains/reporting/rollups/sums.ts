@@ -11,15 +11,18 @@ interface Routed extends Part {
   targets: Int32Array;
 }
 
+export function addExactly(total: number, more: number): number {
+  if (Math.abs(total + more) > Number.MAX_SAFE_INTEGER || Math.abs(more) > Number.MAX_SAFE_INTEGER)
+    throw new RangeError('A total is too large to give exactly');
+  return total + more;
+}
+
 function addColumn(sums: Float64Array, column: Column, { rows, targets, sign }: Routed): void {
   for (let index = 0; index < rows.length; index++) {
     const value = column[rows[index] ?? 0] ?? 0;
     if (value === 0) continue;
     const target = targets[index] ?? NOWHERE;
-    const sum = (sums[target] ?? 0) + sign * value;
-    if (Math.abs(sum) > Number.MAX_SAFE_INTEGER || Math.abs(value) > Number.MAX_SAFE_INTEGER)
-      throw new RangeError('A total is too large to give exactly');
-    sums[target] = sum;
+    sums[target] = addExactly(sums[target] ?? 0, sign * value);
   }
 }
 

@@ -6,7 +6,7 @@ declare module '../../../core/db/tables' {
   interface Tables {
     rollupBlocks: Omit<Shelf, 'bucket'> & { id: Generated<string>; bucket: Time; size: number; data: Buffer };
     rollupKeys: { kind: 'merchants' | 'cells'; number: number; key: string; stamp: number };
-    rollupsUnbuilt: { unbuilt: true };
+    rollupsUnbuilt: { reached: number };
     subscriptionKinds: { planId: string; addOnIds: string[]; couponId: string | null; holders: number };
   }
 }
