@@ -15,6 +15,17 @@ async function suspendNewMerchant() {
   return id;
 }
 
+async function refundAPayment(merchantId) {
+  const payment = aPayment({ merchantId, ...justNow() });
+  await ingest(0, 'transactions', payment);
+  await staySteppedUp();
+  return admin(0).post(
+    `/transactions/${payment.id}/refunds`,
+    { amountMinor: 100 },
+    { 'idempotency-key': payment.id },
+  );
+}
+
 const commandOf = async (id) => (await admin(1).get(`/commands?targetId=${id}`)).body.items[0];
 const reaches = (id, outcome) => expect.poll(() => commandOf(id), SOON).toMatchObject(outcome);
 const queued = async () =>
@@ -51,6 +62,40 @@ test.each([408, 429])('%i means later, and no instance asks before Retry-After',
   expect(askedAt[1] - askedAt[0]).toBeGreaterThanOrEqual(7000);
 });
 
+test('a refund that gets 429 is not queued as failed, and a later `pending` ends a refusal', async () => {
+  const failed = async () => (await admin(1).get('/failed-refunds')).body.items;
+  const merchant = aMerchant();
+  await ingest(0, 'merchants', merchant);
+  platform.answer = () => ({ status: 429, headers: { 'retry-after': '1' } });
+  const { body: refund } = await refundAPayment(merchant.id);
+  expect([refund.status, await failed()]).toEqual(['pending', []]);
+
+  platform.answer = () => ({ status: 422 });
+  await expect.poll(failed, SOON).toMatchObject([{ trouble: 'refused' }]);
+  platform.answer = () => ({ body: { status: 'pending' } });
+  await expect.poll(failed, SOON).toEqual([]);
+});
+
+test('a fee holds against the old one, stamped now, while the platform is down', async () => {
+  const merchant = aMerchant();
+  const path = `/merchants/${merchant.id}/fees`;
+  const sendOldFee = () =>
+    ingest(1, 'fee-schedules', {
+      merchantId: merchant.id,
+      percentBps: 300,
+      fixedMinor: 20,
+      updatedAt: new Date().toISOString(),
+    });
+  await ingest(0, 'merchants', merchant);
+  await sendOldFee();
+  platform.answer = () => ({ status: 503 });
+  await admin(0).put(path, { percentBps: 120, version: 1 });
+  await sendOldFee();
+  platform.behave();
+  await reaches(merchant.id, { state: 'delivered' });
+  expect((await admin(1).get(path)).body.percentBps).toBe(120);
+});
+
 test.runIf(process.platform === 'linux')('five replies of 100 MB take no memory to speak of', async () => {
   const peakMegabytes = () =>
     instances.reduce(
@@ -71,14 +116,7 @@ test.runIf(process.platform === 'linux')('five replies of 100 MB take no memory 
 test('a 200 whose body never ends is sent once, for a refund too', async () => {
   platform.answer = () => ({ body: Readable.from(thenSilence('{"status":"succeeded"}')) });
   const id = await suspendNewMerchant();
-  const payment = aPayment({ merchantId: id, ...justNow() });
-  await ingest(0, 'transactions', payment);
-  await staySteppedUp();
-  const refund = await admin(0).post(
-    `/transactions/${payment.id}/refunds`,
-    { amountMinor: 100 },
-    { 'idempotency-key': id },
-  );
+  const refund = await refundAPayment(id);
   expect(refund.body.status).toBe('succeeded');
   await sleep(4000);
   expect(await commandOf(id)).toMatchObject({ state: 'delivered', attempts: 1 });

@@ -1,3 +1,4 @@
+import { maskCardNumbers } from '@payments-admin/contract';
 import { useCallback, useEffect, useState } from 'react';
 import { recentMerchants, recentSearches } from '@/services/recents';
 import { useSignedIn } from '@/stores/session';
@@ -33,7 +34,7 @@ export function useRecents(isShown: boolean): Recents {
     ...(isShown ? entries : NONE),
     reread,
     addSearch(q) {
-      if (q !== '') void recentSearches.add(session, q);
+      if (q !== '' && maskCardNumbers(q) === q) void recentSearches.add(session, q);
     },
     clear() {
       setEntries(NONE);

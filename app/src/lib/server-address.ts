@@ -1,3 +1,4 @@
+import { withoutInvisibles } from '@payments-admin/contract';
 import { t } from 'i18next';
 import { z } from 'zod';
 
@@ -7,7 +8,7 @@ const ADDRESS = /^https?:\/\/[^\s/?#@]+(\/[^\s?#]*)?$/;
 export const serverAddressSchema = (allowsHttp: boolean = __DEV__) =>
   z
     .string()
-    .trim()
+    .overwrite(withoutInvisibles)
     .overwrite((typed) => (typed.includes('://') ? typed : `https://${typed}`))
     .overwrite((address) => address.replace(/^\w+:\/\/[^/]*/, (origin) => origin.toLowerCase()))
     .overwrite((address) => address.replace(/([^/])(\/api)?\/*$/, '$1'))

@@ -1,5 +1,6 @@
 import { analyticsSection } from '@/screens/analytics/section';
 import { billingSection } from '@/screens/billing/section';
+import { commandsSection } from '@/screens/commands/section';
 import { complianceSection } from '@/screens/compliance/section';
 import { earningsSection } from '@/screens/earnings/section';
 import { growthSection } from '@/screens/growth/section';
@@ -27,6 +28,7 @@ export const registry: Registry = {
   ...complianceSection,
   ...inboxSection,
   ...notificationsSection,
+  ...commandsSection,
   ...membershipsSection,
   ...healthSection,
   ...growthSection,

@@ -1,3 +1,4 @@
+import { maskCardNumbers } from '@payments-admin/contract';
 import { t } from 'i18next';
 import union from 'lodash/union';
 import uniqBy from 'lodash/uniqBy';
@@ -18,7 +19,9 @@ const Draft = z.tuple([z.string(), z.string()]);
 const entriesOf = ({ messages, drafts, opened }: Outbox): Map<string, string> =>
   new Map([
     ...messages.map((message) => [MESSAGE + message.clientId, JSON.stringify(message)] as const),
-    ...Object.entries(drafts).map((draft) => [DRAFT + draft[0], JSON.stringify(draft)] as const),
+    ...Object.entries(drafts).map(
+      ([id, text]) => [DRAFT + id, JSON.stringify([id, maskCardNumbers(text)])] as const,
+    ),
     ...opened.map((id) => [OPENED + id, JSON.stringify(id)] as const),
   ]);
 

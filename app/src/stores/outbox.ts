@@ -1,3 +1,4 @@
+import { maskCardNumbers } from '@payments-admin/contract';
 import pickBy from 'lodash/pickBy';
 import union from 'lodash/union';
 import { z } from 'zod';
@@ -10,7 +11,7 @@ export const MAX_UNSENT_MESSAGES = 100;
 export const Unsent = z.object({
   clientId: z.string(),
   conversationId: z.string(),
-  body: z.string(),
+  body: z.string().overwrite(maskCardNumbers),
   /** Rises with each message, so that stored ones go back in order. */
   position: z.number(),
   state: z.enum(['queued', 'failed']),

@@ -18,7 +18,9 @@ export const PlatformCommand = z.object({
   targetType: z.string(),
   targetId: z.string(),
   targetName: z.string(),
-  /** By field, for an edit. */
+  /** It tells of a record that staff created. */
+  isNew: z.boolean(),
+  /** By field, for an edit. A feature's is under its key. */
   changes: AuditEntry.shape.changes.unwrap(),
   /** A chat reply's words, or what a payment link is for. */
   text: z.string().nullable(),

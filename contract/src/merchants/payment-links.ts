@@ -21,7 +21,7 @@ export const PaymentLink = z.object({
   description: z.string(),
   /** Null until the platform has answered. */
   url: z.string().nullable(),
-  /** Null until then too, and where no mail server is set up. */
+  /** Null until then too, and where no mail server is set up or the merchant had closed by then. */
   mailId: z.string().nullable(),
   createdAt: Timestamp,
 });

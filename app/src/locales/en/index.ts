@@ -1,4 +1,5 @@
 export { analytics } from './analytics';
+export { commands } from './commands';
 export { compliance } from './compliance';
 export { growth } from './growth';
 export { health } from './health';

@@ -101,7 +101,7 @@ export const merchants = {
   close: {
     action: 'Close account',
     question: 'Close {{name}}?',
-    effect: 'Unpublishes the merchant and ends its account. Its records are kept.',
+    effect: 'Unpublishes the merchant, and ends its account and any subscription. Its records are kept.',
     done: 'Account closed',
   },
 };

@@ -38,6 +38,8 @@ export const profile = {
     cancel: 'Cancel subscription',
     cancelQuestion: 'Cancel {{name}}’s subscription?',
     cancelEffect: 'It won’t renew. To have a plan again, the merchant must subscribe anew.',
+    ending: 'This ends the {{plan}} subscription ({{price}})',
+    closed: 'A closed merchant can’t be invited to a plan.',
     cancelConfirm: 'End it',
     cancelled: 'Subscription cancelled',
     empty: 'No subscription',
@@ -83,6 +85,9 @@ export const profile = {
     waitingPill: 'Waiting',
     waiting:
       'The platform hasn’t made the link yet. Once it has, the link appears here and under Payments setup.',
+    refused:
+      'The platform refused to make the link, so nothing was emailed. It is asked again until you give up.',
+    givenUp: 'This link was given up before the platform made it. Nothing was emailed.',
     mailed: 'It goes to the merchant by email. History shows whether that was delivered.',
     mail: {
       queued: 'Its email is waiting to reach the mail server.',
@@ -91,7 +96,7 @@ export const profile = {
       failed: 'Its email was not delivered. Share it yourself, or send it again from History.',
       unknown: 'Its email may or may not have left. Share it yourself, or send it again from History.',
     },
-    unmailed: 'It wasn’t emailed, because no mail server is set up. Share it yourself.',
+    unmailed: 'It wasn’t emailed, because no mail server is set up or the merchant had closed.',
     copy: 'Copy link',
     share: 'Share',
   },

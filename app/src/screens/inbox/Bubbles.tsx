@@ -1,4 +1,4 @@
-import type { Message } from '@payments-admin/contract';
+import type { Message, PlatformCommand } from '@payments-admin/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,6 +8,7 @@ import { formatTime } from '@/lib/dates';
 import { dotted } from '@/lib/text';
 import { removeUnsent, retryUnsent, type Unsent } from '@/stores/outbox';
 import { useSignedIn } from '@/stores/session';
+import { fateOf, isUntried } from '../commands/wording';
 
 const LOOKS = {
   merchant: { box: 'rounded-bl-md border-outline bg-card', color: 'ink' },
@@ -29,14 +30,17 @@ function Bubble({ look, body, children }: { look: keyof typeof LOOKS; body: stri
   );
 }
 
-export function SentBubble({ message }: { message: Message }) {
+/** `undelivered` is a reply's command, while the platform lacks it. */
+export function SentBubble({ message, undelivered }: { message: Message; undelivered?: PlatformCommand }) {
   const { t } = useTranslation();
   const { sender, body, adminId, adminName, sentAt } = message;
   const author = adminId === useSignedIn().user.id ? t('inbox.you') : adminName;
+  const fate = undelivered && !isUntried(undelivered) && fateOf(undelivered);
+  const state = t(fate ? `commands.fate.${fate}.label` : 'inbox.state.sent');
   return (
-    <Bubble look={sender} body={body}>
+    <Bubble look={fate && fate !== 'waiting' ? 'failed' : sender} body={body}>
       <Text variant="caption" className="px-1">
-        {dotted(author, formatTime(sentAt), sender === 'admin' && t('inbox.state.sent'))}
+        {dotted(author, formatTime(sentAt), sender === 'admin' && state)}
       </Text>
     </Bubble>
   );

@@ -15,6 +15,7 @@ import {
   useIsStale,
 } from '@/components';
 import { useMarkReadInView } from '@/hooks/useInbox';
+import { useUndelivered } from '@/hooks/useCommands';
 import type { PagedRead } from '@/hooks/usePagedList';
 import { formatDay } from '@/lib/dates';
 import { type Unsent, useOutbox } from '@/stores/outbox';
@@ -44,6 +45,7 @@ export function MessageList({ conversationId, conversation, messages }: MessageL
   const isStale = useIsStale(messages);
   const list = useRef<FlatList<Row>>(null);
   const sent = shownData(messages) ?? [];
+  const undelivered = useUndelivered({ targetType: 'conversation', targetId: conversationId });
   const outbox = useOutbox(
     useShallow((state) => state.messages.filter((row) => row.conversationId === conversationId)),
   );
@@ -92,7 +94,11 @@ export function MessageList({ conversationId, conversation, messages }: MessageL
               {(!earlier || dayOf(earlier) !== dayOf(item)) && (
                 <SectionLabel className="pb-3 pt-1 text-center">{dayOf(item)}</SectionLabel>
               )}
-              {item.state === 'sent' ? <SentBubble message={item} /> : <UnsentBubble message={item} />}
+              {item.state === 'sent' ? (
+                <SentBubble message={item} undelivered={undelivered.find(({ id }) => id === item.id)} />
+              ) : (
+                <UnsentBubble message={item} />
+              )}
             </View>
           );
         }}

@@ -5,6 +5,7 @@ import { isRefusal } from '@/api/refusal';
 import { IconButton, KeyboardAvoidingView, Screen, useBottomInset } from '@/components';
 import { useConversation, useConversations, useMessages } from '@/hooks/useInbox';
 import { dotted } from '@/lib/text';
+import { UndeliveredBanner } from '../commands/UndeliveredBanner';
 import { CorrespondentSheet } from './CorrespondentSheet';
 import { MessageList } from './MessageList';
 import { SendBox } from './SendBox';
@@ -40,6 +41,11 @@ export function Thread({ id }: { id: string }) {
           )
         }
       >
+        <UndeliveredBanner
+          targetType="conversation"
+          targetId={id}
+          className="w-full max-w-[760px] self-center px-4 pt-3"
+        />
         <MessageList conversationId={id} conversation={conversation} messages={messages} />
         {!isRefusal(messages.error, 'not_found', 'no_access') && <SendBox conversationId={id} />}
         {showsMerchant && conversation && (

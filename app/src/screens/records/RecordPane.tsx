@@ -16,6 +16,7 @@ import {
 } from '@/components';
 import { useOnline } from '@/hooks/useOnline';
 import { useRecord } from '@/hooks/useRecords';
+import { UndeliveredBanner } from '../commands/UndeliveredBanner';
 import { DeleteSheet } from './DeleteSheet';
 import type { RecordFormProps, RecordProps, Row, Thing } from './types';
 
@@ -87,6 +88,7 @@ export function RecordPane<Item extends Identified>({
   return (
     <Screen title={upperFirst(noun)} actions={headerActions}>
       <ScrollBody onRefresh={query.refetch}>
+        {!readOnly && <UndeliveredBanner targetType={thing} targetId={id} />}
         <QueryView query={query}>{(loaded) => <Facts record={loaded} />}</QueryView>
         {record && !readOnly && (
           <Labelled label={t('kit.history.title')}>

@@ -23,8 +23,13 @@ export async function createOnce<Table extends TableWith<{ id: string }>>(
   throw new Refusal('conflict', `This ${noun} was already saved, with other details`);
 }
 
-/** What a new row holds besides the `values` that it was given. Nobody chose these, so they are no part of an edit. */
-export const defaultsIn = <Made extends object>(row: Made, values: object): Partial<Made> =>
+/**
+ * What a new record holds besides the `values` that it was given and the names of the ids among them. Nobody chose
+ * these, so they are no part of an edit. An agreement's `version` is chosen.
+ */
+export const defaultsIn = <Made extends object>(record: Made, values: object): Partial<Made> =>
   Object.fromEntries(
-    Object.entries(row).filter(([field]) => !(field in values) && field !== 'version'),
+    Object.entries(record).filter(
+      ([field]) => !(field in values || field.replace(/Name$/, 'Id') in values || field === 'version'),
+    ),
   ) as Partial<Made>;

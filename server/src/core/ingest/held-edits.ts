@@ -41,6 +41,12 @@ export async function editsBehind(
   return bySubject;
 }
 
+/** For commands that were given up, once the two sides agree without them. */
+export async function noteInStep(tx: Tx, ids: string[]): Promise<void> {
+  if (ids.length > 0)
+    await tx.updateTable('commands').set({ differs: false }).where(isAnyOf('id', ids)).execute();
+}
+
 /** Whether the platform wrote the record before it received the edit. One that was given up will never arrive. */
 export const crosses = ({ updatedAt }: IngestRecord, edit: SentEdit): boolean =>
   edit.receivedAt ? edit.receivedAt > updatedAt : isBeingSent(edit);

@@ -3,10 +3,17 @@ import { auditPlatform, type PlatformNote } from '../audit/platform-notes';
 import type { Context } from '../context';
 import type { Editable } from '../db/columns';
 import type { Changes } from '../db/edits';
-import { isAnyOf } from '../db/expressions';
 import type { Row, TableWith, Tx } from '../db/tables';
 import { subjectOf, targetOf, tellPlatform } from '../platform/commands';
-import { crosses, editsBehind, type Fields, isSameValue, type SentEdit, withHeldEdits } from './held-edits';
+import {
+  crosses,
+  editsBehind,
+  type Fields,
+  isSameValue,
+  noteInStep,
+  type SentEdit,
+  withHeldEdits,
+} from './held-edits';
 import type { IngestRecord } from './resource';
 import { type Incoming, type Key, mergeNewer } from './upsert';
 
@@ -120,9 +127,7 @@ export async function mergeShared<
     meetings.flatMap((meeting) => notesOn(kind, meeting)),
   );
 
-  const reconciled = meetings.flatMap(reconciledBy);
-  if (reconciled.length > 0)
-    await tx.updateTable('commands').set({ differs: false }).where(isAnyOf('id', reconciled)).execute();
+  await noteInStep(tx, meetings.flatMap(reconciledBy));
 
   // Where the platform's side won or joined in, the edit's own command would undo that there.
   for (const { sent, before, after, edits } of meetings) {

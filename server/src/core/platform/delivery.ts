@@ -41,6 +41,12 @@ const noteAccepted = ({ db, clock }: Context, command: StoredCommand, changed?: 
       .where(isEarlierThan(command))
       .where(sql<boolean>`(${stillBeingSent} or ${isSetAgain})`)
       .execute();
+    // Those left were given up, and differ only in the fields that this one has not set.
+    await tx
+      .updateTable('commands')
+      .set({ changes: sql`changes - ${changed ?? []}::text[]` })
+      .where(isEarlierThan(command))
+      .execute();
   });
 
 async function noteFailed({ db, clock }: Context, id: string, answer?: PlatformStatusError): Promise<void> {

@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import type { Context } from '../context';
 import { isAnyOf } from '../db/expressions';
 import type { Row, Tx } from '../db/tables';
-import { crosses, editsBehind } from '../ingest/held-edits';
+import { crosses, editsBehind, noteInStep } from '../ingest/held-edits';
 import { type IngestRecord, type RecordProblem, refuseProblems } from '../ingest/resource';
 import { mergeShared, type SharedKind } from '../ingest/shared-records';
 import { subjectOf } from '../platform/commands';
@@ -56,6 +56,13 @@ export async function mergeKept<
       (record.updatedAt > at && !told.get(subjectOf(type, record))?.some((edit) => crosses(record, edit)))
     );
   });
+
+  // A record that comes back leaves nothing different of a deletion that was given up.
+  const undone = living
+    .filter(({ id }) => deletedAt.has(id))
+    .flatMap((record) => told.get(subjectOf(type, record)) ?? [])
+    .map(({ id }) => id);
+  await noteInStep(tx, undone);
 
   const read = (_tx: Tx, row: Row<Table>): Promise<object> =>
     kind

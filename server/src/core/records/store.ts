@@ -128,7 +128,7 @@ export function recordStore<Table extends KeptTable, Item extends object>(
         const item = await read(id, tx);
         if (!row) return item;
         await kind.checkNew?.(tx, row, context);
-        return record(tx, actor, id, item, { verb: 'create', details: values }, defaultsIn(row, values));
+        return record(tx, actor, id, item, { verb: 'create', details: values }, defaultsIn(item, values));
       }),
 
     edit: (actor: Actor, id: string, { version, ...values }: Values & { version?: number }) =>

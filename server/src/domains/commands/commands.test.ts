@@ -1,11 +1,13 @@
 import { COMMANDS } from '@payments-admin/contract';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { refusal, startConsole } from '../../../test/console';
-import { aCase, aMerchant, uniqueId } from '../../../test/records';
+import { aCase, aMerchant, aPlan, uniqueId } from '../../../test/records';
 import { DAY } from '../../core/time';
 import { forgetOldCommands } from './queue';
 
-const { context, signIn, ingest, addMerchant, platform, clock, runJobs } = await startConsole();
+const { context, signIn, ingest, addMerchant, platform, clock, runJobs } = await startConsole({
+  mailer: { check: async () => undefined, send: async () => 'kept' },
+});
 const admin = await signIn();
 
 beforeEach(async () => {
@@ -143,6 +145,28 @@ describe('Give up', () => {
     expect(await commandsOf(merchant.id, '&differs=true')).toEqual([]);
   });
 
+  test('leaves the two differing only in what no later change has set', async () => {
+    const id = await addMerchant({ published: true });
+    await admin.post(`/merchants/${id}/suspend`, { reason: 'Fraud' });
+    await giveUp((await commandsOf(id))[0]);
+    await admin.post(`/merchants/${id}/reinstate`, { reason: 'Cleared' });
+    await runJobs();
+    expect((await commandsOf(id, '&differs=true')).map(({ changes }) => Object.keys(changes))).toEqual([
+      ['published'],
+    ]);
+  });
+
+  test('on a deletion lets the record come back, after which nothing differs', async () => {
+    const plan = aPlan();
+    await ingest('plans', plan);
+    await admin.delete(`/plans/${plan.id}`);
+    await giveUp((await commandsOf(plan.id))[0]);
+    clock.advance(1);
+    await ingest('plans', { ...plan, updatedAt: clock.now().toISOString() });
+    expect((await admin.read(`/plans/${plan.id}`)).name).toBe(plan.name);
+    expect(await commandsOf(plan.id, '&differs=true')).toEqual([]);
+  });
+
   test('is refused once the platform has accepted', async () => {
     expect(await giveUp((await suspended({})).command)).toMatchObject(refusal(409, 'conflict'));
   });
@@ -169,6 +193,35 @@ test('`changed` names what staff changed, with what an overtaken command did, wh
   expect(await commandsOf(id, '&differs=true')).toEqual([]);
 });
 
+test('a new record holds what staff typed against the platform, but not its defaults', async () => {
+  const { id, legalName, email, country } = aMerchant();
+  await admin.post(`/merchants/${id}`, {
+    legalName,
+    tradingName: 'Typed',
+    email,
+    country,
+    phone: '07400 123456',
+  });
+  clock.advance(1);
+  await ingest('merchants', aMerchant({ id, status: 'registered', updatedAt: clock.now().toISOString() }));
+  expect(await admin.read(`/merchants/${id}`)).toMatchObject({ tradingName: 'Typed', status: 'registered' });
+  expect(await commandsOf(id)).toMatchObject([{ isNew: true }]);
+});
+
+test("a feature's command names the feature", async () => {
+  const merchantId = await addMerchant();
+  await ingest('feature-flags', {
+    merchantId,
+    key: 'tips',
+    enabled: false,
+    updatedAt: clock.now().toISOString(),
+  });
+  await admin.put(`/merchants/${merchantId}/features/tips`, { enabled: true });
+  expect(await commandsOf(merchantId)).toMatchObject([
+    { isNew: false, targetName: 'Harbour Bakery', changes: { tips: { before: false, after: true } } },
+  ]);
+});
+
 describe('a payment link', () => {
   async function refusedLink() {
     const merchantId = await addMerchant();
@@ -191,7 +244,17 @@ describe('a payment link', () => {
     expect((await admin.read(`/merchants/${merchantId}/payment-links`)).items[0].url).toContain(
       'pay.example',
     );
+    expect((await admin.read(`/merchants/${merchantId}/mails`)).items).toHaveLength(1);
     expect(await queued()).toBe(0);
+  });
+
+  test('is not mailed to a merchant who was closed while it waited', async () => {
+    const merchantId = await refusedLink();
+    await admin.post(`/merchants/${merchantId}/close`, { reason: 'Ceased trading' });
+    platform.behave();
+    await runJobs();
+    expect(await commandsOf(merchantId, '&differs=true')).toEqual([]);
+    expect((await admin.read(`/merchants/${merchantId}/mails`)).items).toEqual([]);
   });
 });
 

@@ -8,6 +8,7 @@ import {
 import { sql } from 'kysely';
 import { writeAudit } from '../../core/audit/log';
 import type { Context } from '../../core/context';
+import type { Changes } from '../../core/db/edits';
 import { countRows, matching } from '../../core/db/expressions';
 import { fetchPage } from '../../core/db/paging';
 import type { Db } from '../../core/db/tables';
@@ -32,18 +33,21 @@ const targetName = sql<string>`coalesce(
   data ->> 'version'
 )`.as('targetName');
 
-const PROGRESS = ['state', 'differs', 'attempts', 'lastStatus', 'detail'] as const;
+const isNew = sql<boolean>`type like '%.updated' and coalesce(data -> 'revision', data -> 'version') = '1'`;
+
+const changes = sql<Changes>`case type
+  when 'feature.updated' then jsonb_build_object(data ->> 'key', changes -> 'enabled') else changes
+end`;
+
+const text = sql<string | null>`case type
+  when 'message.sent' then data ->> 'body' when 'payment_link.create' then data ->> 'description'
+end`;
 
 const selectCommands = (db: Db, admin: AdminUser) =>
   visibleTo(db, admin)
-    .select(['id', 'type', 'targetType', 'targetId', targetName, 'changes', 'createdAt', ...PROGRESS])
-    .select(
-      sql<
-        string | null
-      >`case when type in ('message.sent', 'payment_link.create') then coalesce(data ->> 'body', data ->> 'description') end`.as(
-        'text',
-      ),
-    );
+    .select(['id', 'type', 'targetType', 'targetId', targetName, 'createdAt'])
+    .select([isNew.as('isNew'), changes.as('changes'), text.as('text')])
+    .select(['state', 'differs', 'attempts', 'lastStatus', 'detail']);
 
 export function listCommands(
   { db, clock }: Context,
@@ -100,8 +104,8 @@ export const giveUp = (
     if (!isBeingSent(command)) throw noLongerSent(command);
 
     await tx.updateTable('commands').set({ state: 'cancelled' }).where('id', '=', id).execute();
-    const { type, targetType, targetId, audience, changes } = command;
-    const details = { commandId: id, type, fields: Object.keys(changes) };
+    const { type, targetType, targetId, audience } = command;
+    const details = { commandId: id, type, fields: Object.keys(command.changes) };
     await writeAudit(context, tx, admin, {
       action: 'command.give_up',
       targetType,
@@ -113,10 +117,10 @@ export const giveUp = (
     return readCommand(tx, admin, id);
   });
 
-/** An edit that was given up is kept for as long as its record differs. */
+/** One that was given up is kept for as long as the two differ. */
 export const forgetOldCommands = ({ db, clock }: Context): Promise<unknown> =>
   db
     .deleteFrom('commands')
-    .where(sql<boolean>`not (${stillBeingSent} or differs and type like '%.updated')`)
+    .where(sql<boolean>`not (${stillBeingSent} or differs)`)
     .where('createdAt', '<', secondsBefore(clock.now(), KEPT_FOR).toISOString())
     .execute();

@@ -53,7 +53,13 @@ export const sendReply = (
 
     if (message.id === id) {
       await followMessages(tx, [conversationId]);
-      await tellPlatform(context, tx, 'message.sent', { ...message, merchantId: conversationId, version: 1 });
+      await tellPlatform(
+        context,
+        tx,
+        'message.sent',
+        { ...message, merchantId: conversationId, version: 1 },
+        { id },
+      );
       await announce(tx, [{ type: 'message.new', id }]);
     }
     return message.id;

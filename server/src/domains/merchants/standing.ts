@@ -97,7 +97,7 @@ function statusInService({ status, statusBeforeHold, kycStatus }: MerchantRow): 
 
 export function changeStanding(
   context: Context,
-  actor: Actor,
+  actor: AdminUser,
   id: string,
   change: StandingChange,
   { reason, version }: StandingRequest,

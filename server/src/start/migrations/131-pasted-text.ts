@@ -33,6 +33,7 @@ const FREE_TEXT: Columns = {
   royalties: ['franchise_name'],
   team_members: ['name', 'role'],
   technicians: ['name', 'region'],
+  tiers: ['name'],
   timeline_events: ['type', 'detail'],
 };
 

@@ -16,7 +16,7 @@ insert into audit_entries (action, target_type, target_id, reason, changes, audi
 select 'merchant.update', 'merchant', id, 'The subscription is to this plan',
   jsonb_build_object('planId', jsonb_build_object('before', merchants.plan_id, 'after', running.plan_id)), '{merchants}', now()
 from merchants join subscriptions as running on running.merchant_id = id
-where running.status <> 'cancelled' and running.plan_id <> merchants.plan_id;
+where running.status <> 'cancelled' and coalesce(running.plan_id <> merchants.plan_id, merchants.edited_at ? 'planId');
 
 update merchants set subscribed = true, plan_id = running.plan_id,
   version = merchants.version + (running.plan_id is distinct from merchants.plan_id)::int

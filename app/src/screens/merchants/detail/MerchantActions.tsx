@@ -62,7 +62,11 @@ export function MerchantActions({ merchant }: { merchant: MerchantDetail }) {
         )}
       </ActionBar>
       {open === 'menu' && (
-        <MenuSheet title={merchant.tradingName} items={[...sending, ...standing]} onClose={sheet.onClose} />
+        <MenuSheet
+          title={merchant.tradingName}
+          items={merchant.status === 'closed' ? standing : [...sending, ...standing]}
+          onClose={sheet.onClose}
+        />
       )}
       {open === 'link' && <SendPaymentLink {...sheet} />}
       {open === 'email' && <SubscriptionEmailSheet {...sheet} />}

@@ -5,6 +5,7 @@ import { z } from 'zod';
 import { Button, QueryView, Screen, ScrollBody, shownData, Tabs } from '@/components';
 import { useMerchant } from '@/hooks/useMerchant';
 import { readParam } from '@/lib/link-params';
+import { UndeliveredBanner } from '../../commands/UndeliveredBanner';
 import { EditMerchantSheet } from '../form/EditMerchantSheet';
 import { BankTab } from './BankTab';
 import { FeaturesTab } from './FeaturesTab';
@@ -80,6 +81,7 @@ export function MerchantProfile({ id, tab, onTabChange }: MerchantProfileProps) 
       }
     >
       <ScrollBody key={shownTab} onRefresh={() => queryClient.refetchQueries({ type: 'active' })}>
+        <UndeliveredBanner targetType="merchant" targetId={id} />
         <QueryView quiet={hasOwnRead} query={query}>
           {(loaded) => <Body merchant={loaded} />}
         </QueryView>

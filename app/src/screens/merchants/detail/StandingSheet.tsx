@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { type IconName, ReasonSheet } from '@/components';
 import { useChangeStanding, useSeenOfMerchant } from '@/hooks/useMerchant';
 import type { Tone } from '@/theme';
+import { SubscriptionEndsBanner } from './SubscriptionEndsBanner';
 
 export const STANDING_LOOKS: Record<StandingChange, { icon: IconName; tone: Tone }> = {
   suspend: { icon: 'pause-circle-outline', tone: 'warning' },
@@ -31,6 +32,8 @@ export function StandingSheet({ merchant, change, onClose }: StandingSheetProps)
       seen={seen}
       onConfirm={(reason) => changeStanding.mutateAsync({ id, version, reason })}
       onClose={onClose}
-    />
+    >
+      {change === 'close' && <SubscriptionEndsBanner merchantId={id} />}
+    </ReasonSheet>
   );
 }

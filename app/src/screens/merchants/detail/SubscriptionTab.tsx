@@ -79,7 +79,8 @@ export function SubscriptionTab({ merchant }: { merchant: Merchant }) {
   const [open, setOpen] = useState<'change' | 'cancel' | 'email'>();
   const onClose = (): void => setOpen(undefined);
 
-  const invite = (
+  const isClosed = merchant.status === 'closed';
+  const invite = !isClosed && (
     <Button
       writes
       variant="tonal"
@@ -118,7 +119,7 @@ export function SubscriptionTab({ merchant }: { merchant: Merchant }) {
             <EmptyState
               icon="repeat-outline"
               title={t('profile.subscription.empty')}
-              hint={t('profile.subscription.emptyHint')}
+              hint={t(isClosed ? 'profile.subscription.closed' : 'profile.subscription.emptyHint')}
               action={invite}
             />
           )

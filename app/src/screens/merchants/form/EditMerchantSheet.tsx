@@ -6,10 +6,12 @@ import {
   PHONE_PROBLEM,
   readPhone,
 } from '@payments-admin/contract';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { FormSheet, touchedFields, useSchemaForm } from '@/components';
 import { useEditMerchant, useSeenOfMerchant } from '@/hooks/useMerchant';
+import { SubscriptionEndsBanner } from '../detail/SubscriptionEndsBanner';
 import { MerchantFields } from './MerchantFields';
 
 const toValues = ({ legalName, tradingName, email, phone, country, planId }: Merchant): NewMerchant => ({
@@ -36,6 +38,7 @@ export function EditMerchantSheet({ merchant, onClose }: { merchant: Merchant; o
   const before = toValues(seen.record);
   const form = useSchemaForm(editSchema(before), before);
   const edit = useEditMerchant();
+  const planId = useWatch({ control: form.control, name: 'planId' });
 
   const save = async (values: NewMerchant): Promise<void> => {
     const touched = touchedFields(form, values, seen.record);
@@ -53,6 +56,7 @@ export function EditMerchantSheet({ merchant, onClose }: { merchant: Merchant; o
       onClose={onClose}
     >
       <MerchantFields form={form} currentPlanId={before.planId} />
+      {!planId && <SubscriptionEndsBanner merchantId={merchant.id} />}
     </FormSheet>
   );
 }

@@ -1,4 +1,4 @@
-import { canResend, type MerchantMail } from '@payments-admin/contract';
+import { canResend, type Merchant, type MerchantMail } from '@payments-admin/contract';
 import { useTranslation } from 'react-i18next';
 import { messageOf } from '@/api/refusal';
 import { Banner, Button, Sheet, showToast, Text, useSheet } from '@/components';
@@ -7,17 +7,16 @@ import { MAIL_TONES } from './tones';
 
 interface MailSheetProps {
   mail: MerchantMail;
-  /** Where a copy would go. */
-  presentAddress: string;
+  merchant: Pick<Merchant, 'email' | 'status'>;
   onClose(): void;
 }
 
-export function MailSheet({ mail, presentAddress, onClose }: MailSheetProps) {
+export function MailSheet({ mail, merchant, onClose }: MailSheetProps) {
   const { t } = useTranslation();
   const sheet = useSheet(onClose);
   const resend = useResendMail();
   const outcome = t(`profile.mail.explained.${mail.status}`);
-  const isResendable = canResend(mail);
+  const isResendable = canResend(mail) && merchant.status !== 'closed';
 
   const onResent = (): void => {
     sheet.close();
@@ -50,8 +49,8 @@ export function MailSheet({ mail, presentAddress, onClose }: MailSheetProps) {
         message={mail.problem ?? outcome}
       />
       {mail.resentAs ? <Banner message={t('profile.mail.resent')} /> : null}
-      {isResendable && presentAddress !== mail.address && (
-        <Banner message={t('profile.mail.newAddress', { email: presentAddress })} />
+      {isResendable && merchant.email !== mail.address && (
+        <Banner message={t('profile.mail.newAddress', { email: merchant.email })} />
       )}
       <Text selectable>{mail.body}</Text>
     </Sheet>

@@ -31,9 +31,7 @@ export function Mails({ merchant }: { merchant: Merchant }) {
             />
           ))}
           <ShowMore list={list} />
-          {opened && (
-            <MailSheet mail={opened} presentAddress={merchant.email} onClose={() => setOpenId(undefined)} />
-          )}
+          {opened && <MailSheet mail={opened} merchant={merchant} onClose={() => setOpenId(undefined)} />}
         </Labelled>
       )}
     </QueryView>

@@ -4,8 +4,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking, Platform, Share } from 'react-native';
 import { Banner, Button, ButtonRow, Card, Sheet, Text, Touchable, useSheet } from '@/components';
+import { useUndelivered } from '@/hooks/useCommands';
 import { usePaymentLink } from '@/hooks/useMail';
 import { dotted } from '@/lib/text';
+import { answerTo } from '../../commands/wording';
 import { MAIL_TONES } from '../mail/tones';
 
 function ShareButtons({ url }: { url: string }) {
@@ -37,6 +39,16 @@ function MailOutcome({ status }: { status?: MailStatus | null }) {
   const { t } = useTranslation();
   if (!status) return <Banner message={t('profile.link.mailed')} />;
   return <Banner tone={MAIL_TONES[status]} message={t(`profile.link.mail.${status}`)} />;
+}
+
+function Unmade({ link }: { link: PaymentLink }) {
+  const { t } = useTranslation();
+  const undelivered = useUndelivered({ targetType: 'merchant', targetId: link.merchantId });
+  const command = undelivered.find(({ id }) => id === link.id);
+  if (command?.state === 'cancelled') return <Banner tone="warning" message={t('profile.link.givenUp')} />;
+  if (command?.state === 'refused')
+    return <Banner tone="danger" title={answerTo(command)} message={t('profile.link.refused')} />;
+  return <Banner tone="warning" icon="time" message={t('profile.link.waiting')} />;
 }
 
 /** Opens on the link as it was last seen, and follows it from there. */
@@ -75,7 +87,7 @@ export function PaymentLinkSheet({ link, onClose }: { link: PaymentLink; onClose
           )}
         </>
       ) : (
-        <Banner tone="warning" icon="time" message={t('profile.link.waiting')} />
+        <Unmade link={link} />
       )}
     </Sheet>
   );

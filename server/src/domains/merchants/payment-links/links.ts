@@ -35,7 +35,8 @@ export async function completeLink(context: Context, id: string): Promise<void> 
   await transact(context.db, async (tx) => {
     if ((await selectLink(tx, id).forUpdate().executeTakeFirstOrThrow()).url) return;
     const merchant = await readMerchant(tx, link.merchantId);
-    const mail = context.mailer && (await queueMail(context, tx, merchant, letterFor(link, url)));
+    const isMailed = context.mailer && merchant.status !== 'closed';
+    const mail = isMailed ? await queueMail(context, tx, merchant, letterFor(link, url)) : null;
     await tx.updateTable('paymentLinks').set({ url, mailId: mail?.id }).where('id', '=', id).execute();
   });
 }

@@ -1,0 +1,4 @@
+import { commandEndpoints } from '@payments-admin/contract';
+import { callsTo } from '../calls';
+
+export const commandsApi = callsTo(commandEndpoints);
