@@ -21,19 +21,4 @@ export const growth = {
     about: 'What each master franchise owes by period, as the platform reports it.',
     choose: 'Choose a franchise',
   },
-  agreements: {
-    menu: 'Agreements',
-    kind: { agreement: 'Merchant agreement', terms: 'Terms of use' },
-    standing: { scheduled: 'Scheduled', current: 'In effect', superseded: 'Superseded' },
-    document: 'Document',
-    version: 'Version {{version}}',
-    from: 'From {{date}}',
-    effectiveAt: 'Takes effect',
-    effectiveHint: 'From the start of that day it can no longer be edited or deleted.',
-    atOnce:
-      'This version takes effect at once, and can then be neither edited nor deleted. A later version can supersede it.',
-    body: 'Text',
-    length_one: '{{count}} character',
-    length_other: '{{count}} characters',
-  },
 };

@@ -1,4 +1,5 @@
 export { analytics } from './analytics';
+export { billing } from './billing';
 export { commands } from './commands';
 export { compliance } from './compliance';
 export { growth } from './growth';
@@ -13,7 +14,6 @@ export { memberships } from './memberships';
 export { merchants } from './merchants';
 export { navigation } from './navigation';
 export { notifications } from './notifications';
-export { offers } from './offers';
 export { operations } from './operations';
 export { payments } from './payments';
 export { profile } from './profile';

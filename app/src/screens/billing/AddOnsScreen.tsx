@@ -10,7 +10,7 @@ function AddOnFacts({ record: addOn }: RecordProps<AddOn>) {
   const { money } = useMoney();
   return (
     <Hero
-      label={t('offers.eachRenewal')}
+      label={t('billing.eachRenewal')}
       figure={money(addOn.priceMinor)}
       title={addOn.name}
       badge={activePill(addOn)}
@@ -40,10 +40,15 @@ function AddOnForm(props: RecordFormProps<AddOn>) {
         control={control}
         name="priceMinor"
         label={t('records.price')}
-        hint={t('offers.eachRenewal')}
+        hint={t('billing.eachRenewal')}
         currency={currency}
       />
-      <SwitchField control={control} name="active" label={t('offers.active')} hint={t('offers.activeHint')} />
+      <SwitchField
+        control={control}
+        name="active"
+        label={t('billing.active')}
+        hint={t('billing.activeHint')}
+      />
     </RecordForm>
   );
 }
@@ -60,7 +65,7 @@ export function AddOnsScreen() {
       row={(addOn) => ({
         title: addOn.name,
         value: money(addOn.priceMinor),
-        meta: t('offers.eachRenewal'),
+        meta: t('billing.eachRenewal'),
         badge: activePill(addOn),
       })}
       Facts={AddOnFacts}

@@ -16,12 +16,12 @@ import {
 
 const TONES = { scheduled: 'info', current: 'success', superseded: 'neutral' } as const;
 
-const kindName = (kind: Agreement['kind']): string => t(`growth.agreements.kind.${kind}`);
-const versionName = ({ version }: Agreement): string => t('growth.agreements.version', { version });
+const kindName = (kind: Agreement['kind']): string => t(`billing.agreements.kind.${kind}`);
+const versionName = ({ version }: Agreement): string => t('billing.agreements.version', { version });
 const since = ({ effectiveAt }: Agreement): string =>
-  t('growth.agreements.from', { date: formatDate(effectiveAt) });
+  t('billing.agreements.from', { date: formatDate(effectiveAt) });
 const pill = ({ standing }: Agreement) => (
-  <StatusPill label={t(`growth.agreements.standing.${standing}`)} tone={TONES[standing]} />
+  <StatusPill label={t(`billing.agreements.standing.${standing}`)} tone={TONES[standing]} />
 );
 
 const AgreementFacts = ({ record }: RecordProps<Agreement>) => (
@@ -32,7 +32,7 @@ const AgreementFacts = ({ record }: RecordProps<Agreement>) => (
       caption={since(record)}
       badge={pill(record)}
     />
-    <Passage label={t('growth.agreements.body')} text={record.body} />
+    <Passage label={t('billing.agreements.body')} text={record.body} />
   </>
 );
 
@@ -51,24 +51,24 @@ function AgreementForm(props: RecordFormProps<Agreement>) {
       source={agreementsApi}
       form={form}
       warn={({ effectiveAt }) =>
-        new Date(effectiveAt) <= new Date() ? t('growth.agreements.atOnce') : undefined
+        new Date(effectiveAt) <= new Date() ? t('billing.agreements.atOnce') : undefined
       }
       {...props}
     >
       <SelectField
         control={control}
         name="kind"
-        label={t('growth.agreements.document')}
+        label={t('billing.agreements.document')}
         options={labelled(AgreementKind.options, kindName)}
       />
       <TextField control={control} name="version" label={t('records.version')} autoCorrect={false} />
       <DateField
         control={control}
         name="effectiveAt"
-        label={t('growth.agreements.effectiveAt')}
-        hint={t('growth.agreements.effectiveHint')}
+        label={t('billing.agreements.effectiveAt')}
+        hint={t('billing.agreements.effectiveHint')}
       />
-      <TextField control={control} name="body" label={t('growth.agreements.body')} multiline />
+      <TextField control={control} name="body" label={t('billing.agreements.body')} multiline />
     </RecordForm>
   );
 }
@@ -89,7 +89,7 @@ export const AgreementsScreen = () => (
     remove={agreementsApi.remove}
     isFinal={({ standing }) => standing !== 'scheduled'}
     formatChange={(field, value) =>
-      field === 'body' ? t('growth.agreements.length', { count: String(value).length }) : undefined
+      field === 'body' ? t('billing.agreements.length', { count: String(value).length }) : undefined
     }
   />
 );

@@ -19,19 +19,19 @@ export function ChargeBreakdown({ planId, addOnIds = [], couponId }: Chosen) {
   const pricesMinor = offers.map(({ priceMinor }) => priceMinor);
   const totalMinor = chargeFor({ ...coupon, pricesMinor });
   return (
-    <Labelled label={t('offers.charge.title')}>
+    <Labelled label={t('billing.charge.title')}>
       <RowGroup>
         {offers.map(({ name, priceMinor }, line) => (
           <Fact key={line} label={name} value={money(priceMinor)} />
         ))}
         {coupon && (
           <Fact
-            label={t('offers.charge.coupon', { code: coupon.code })}
+            label={t('billing.charge.coupon', { code: coupon.code })}
             value={money(totalMinor - chargeFor({ pricesMinor }))}
           />
         )}
         <Fact
-          label={t(`offers.charge.total.${plan.interval}`)}
+          label={t(`billing.charge.total.${plan.interval}`)}
           value={
             <Text variant="strong" weight="bold" tabular>
               {money(totalMinor)}

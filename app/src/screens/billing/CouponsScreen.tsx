@@ -41,16 +41,16 @@ const lastDayOf = (expiresAt: string): string => dayOf(Date.parse(expiresAt) - 1
 const endOf = (day: string): string => instantOf(moment.utc(day).add(1, 'day').format(DAY_FORMAT));
 
 const discountOf = ({ percentOff, amountOffMinor }: Coupon, money: (minor: number) => string): string =>
-  t('offers.coupons.off', { discount: amountOffMinor === null ? `${percentOff}%` : money(amountOffMinor) });
+  t('billing.coupons.off', { discount: amountOffMinor === null ? `${percentOff}%` : money(amountOffMinor) });
 
 const validity = ({ expiresAt }: Coupon): string =>
   expiresAt
-    ? t('offers.coupons.until', { date: formatDate(lastDayOf(expiresAt)) })
-    : t('offers.coupons.noExpiry');
+    ? t('billing.coupons.until', { date: formatDate(lastDayOf(expiresAt)) })
+    : t('billing.coupons.noExpiry');
 
 const pill = (coupon: Coupon) =>
   hasExpired(coupon, new Date()) ? (
-    <StatusPill label={t('offers.expired')} tone="warning" />
+    <StatusPill label={t('billing.expired')} tone="warning" />
   ) : (
     activePill(coupon)
   );
@@ -59,7 +59,7 @@ function CouponFacts({ record: coupon }: RecordProps<Coupon>) {
   const { money } = useMoney();
   return (
     <Hero
-      label={t('offers.eachRenewal')}
+      label={t('billing.eachRenewal')}
       figure={discountOf(coupon, money)}
       title={coupon.code}
       caption={validity(coupon)}
@@ -99,10 +99,10 @@ function CouponForm(props: RecordFormProps<Coupon>) {
       warn={priceWarning('couponId', props.record)}
       {...props}
     >
-      <TextField control={control} name="code" kind="code" label={t('offers.coupons.code')} />
+      <TextField control={control} name="code" kind="code" label={t('billing.coupons.code')} />
       <SegmentedControl
-        label={t('offers.coupons.discount')}
-        options={labelled(KINDS, (value) => t(`offers.coupons.kind.${value}`))}
+        label={t('billing.coupons.discount')}
+        options={labelled(KINDS, (value) => t(`billing.coupons.kind.${value}`))}
         value={kind}
         onChange={(value) => setKind(value)}
       />
@@ -111,18 +111,23 @@ function CouponForm(props: RecordFormProps<Coupon>) {
           control={control}
           name="percentOff"
           kind="integer"
-          label={t('offers.coupons.percentOff')}
+          label={t('billing.coupons.percentOff')}
         />
       ) : (
         <AmountField
           control={control}
           name="amountOffMinor"
-          label={t('offers.coupons.amountOff')}
+          label={t('billing.coupons.amountOff')}
           currency={currency}
         />
       )}
-      <DateField control={control} name="expiresAt" optional label={t('offers.coupons.lastDay')} />
-      <SwitchField control={control} name="active" label={t('offers.active')} hint={t('offers.activeHint')} />
+      <DateField control={control} name="expiresAt" optional label={t('billing.coupons.lastDay')} />
+      <SwitchField
+        control={control}
+        name="active"
+        label={t('billing.active')}
+        hint={t('billing.activeHint')}
+      />
     </RecordForm>
   );
 }
@@ -135,7 +140,7 @@ export function CouponsScreen() {
       thing="coupon"
       icon="pricetag-outline"
       source={coupons}
-      search={t('offers.coupons.search')}
+      search={t('billing.coupons.search')}
       chips={activeChips()}
       row={(coupon) => ({
         title: coupon.code,

@@ -13,7 +13,7 @@ import {
 import { activeChips, activePill } from './offer';
 import { priceWarning } from './price-warning';
 
-const intervalName = (interval: PlanInterval): string => t(`offers.interval.${interval}`);
+const intervalName = (interval: PlanInterval): string => t(`billing.interval.${interval}`);
 
 function PlanFacts({ record: plan }: RecordProps<Plan>) {
   const { money } = useMoney();
@@ -50,10 +50,15 @@ function PlanForm(props: RecordFormProps<Plan>) {
       <SelectField
         control={control}
         name="interval"
-        label={t('offers.billing')}
+        label={t('billing.billing')}
         options={labelled(PlanInterval.options, intervalName)}
       />
-      <SwitchField control={control} name="active" label={t('offers.active')} hint={t('offers.activeHint')} />
+      <SwitchField
+        control={control}
+        name="active"
+        label={t('billing.active')}
+        hint={t('billing.activeHint')}
+      />
     </RecordForm>
   );
 }

@@ -10,22 +10,22 @@ import { labelled, MerchantFact, type RecordProps, RecordsScreen, useMoney } fro
 import { ChargeBreakdown } from './ChargeBreakdown';
 
 const overduePill = ({ overdue }: Renewal) =>
-  overdue && <StatusPill label={t('offers.renewals.due.overdue')} tone="danger" />;
+  overdue && <StatusPill label={t('billing.renewals.due.overdue')} tone="danger" />;
 
 function RenewalFacts({ record: renewal }: RecordProps<Renewal>) {
   const { money } = useMoney();
   return (
     <>
       <Hero
-        label={t('offers.renewals.dueOn', { date: formatDate(renewal.renewsAt) })}
+        label={t('billing.renewals.dueOn', { date: formatDate(renewal.renewsAt) })}
         figure={money(renewal.amountMinor)}
         badge={overduePill(renewal)}
       />
       <RowGroup>
         <MerchantFact record={renewal} />
         <Fact
-          label={t('offers.renewals.subscription')}
-          value={t(`offers.renewals.status.${renewal.status}`)}
+          label={t('billing.renewals.subscription')}
+          value={t(`billing.renewals.status.${renewal.status}`)}
         />
       </RowGroup>
       <ChargeBreakdown {...renewal} />
@@ -38,7 +38,7 @@ function OpenSubscription({ record }: RecordProps<Renewal>) {
   if (!open) return null;
   return (
     <ActionBar>
-      <Button label={t('offers.renewals.open')} onPress={open} className="flex-1" />
+      <Button label={t('billing.renewals.open')} onPress={open} className="flex-1" />
     </ActionBar>
   );
 }
@@ -53,7 +53,7 @@ export function RenewalsScreen() {
       source={renewalsApi}
       chips={{
         param: 'due',
-        options: labelled(RenewalDue.options, (due) => t(`offers.renewals.due.${due}`)),
+        options: labelled(RenewalDue.options, (due) => t(`billing.renewals.due.${due}`)),
       }}
       groupOf={(renewal) => formatDay(renewal.renewsAt)}
       row={(renewal) => ({

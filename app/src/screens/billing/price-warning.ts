@@ -16,8 +16,8 @@ export const priceWarning =
     const { count, names } = await subscribersApi.count({ [holding]: offer.id });
     if (count === 0) return undefined;
     const others =
-      count > names.length ? [t('offers.others', { others: formatCount(count - names.length) })] : [];
-    return t(edited.interval === offer.interval ? 'offers.changesPrice' : 'offers.changesInterval', {
+      count > names.length ? [t('billing.others', { others: formatCount(count - names.length) })] : [];
+    return t(edited.interval === offer.interval ? 'billing.changesPrice' : 'billing.changesInterval', {
       count,
       merchants: formatCount(count),
       names: [names.join(', '), ...others].join(' '),

@@ -45,6 +45,6 @@ export const billingSection = {
     path: 'agreements/:id?',
     getComponent: () => AgreementsScreen,
     audience: ACCESS.growth,
-    menu: { label: 'growth.agreements.menu', icon: 'document-text', group: 'billing' },
+    menu: { label: 'billing.agreements.menu', icon: 'document-text', group: 'billing' },
   },
 } satisfies Section;

@@ -17,9 +17,14 @@ export function changesBetween<Fields extends object>(current: Fields, values: P
   );
 }
 
-export function requireVersion(current: { version: number }, basedOn: number | undefined): void {
+/** `message` is for a record that can say more than that it has changed. */
+export function requireVersion(
+  current: { version: number },
+  basedOn: number | undefined,
+  message?: string,
+): void {
   const problem = versionProblem(current, basedOn);
-  if (problem) throw new Refusal('conflict', problem);
+  if (problem) throw new Refusal('conflict', message ?? problem);
 }
 
 /**

@@ -1,4 +1,4 @@
-export const offers = {
+export const billing = {
   active: 'Active',
   inactive: 'Inactive',
   expired: 'Expired',
@@ -29,6 +29,21 @@ export const offers = {
     lastDay: 'Last day',
     until: 'Until {{date}}',
     noExpiry: 'Never expires',
+  },
+  agreements: {
+    menu: 'Agreements',
+    kind: { agreement: 'Merchant agreement', terms: 'Terms of use' },
+    standing: { scheduled: 'Scheduled', current: 'In effect', superseded: 'Superseded' },
+    document: 'Document',
+    version: 'Version {{version}}',
+    from: 'From {{date}}',
+    effectiveAt: 'Takes effect',
+    effectiveHint: 'From the start of that day it can no longer be edited or deleted.',
+    atOnce:
+      'This version takes effect at once, and can then be neither edited nor deleted. A later version can supersede it.',
+    body: 'Text',
+    length_one: '{{count}} character',
+    length_other: '{{count}} characters',
   },
   renewals: {
     due: { overdue: 'Overdue', upcoming: 'Upcoming' },
