@@ -1,62 +1,16 @@
-import { daysAgo, DEMO_CODE, expect, test as base, uniqueId } from './support/test';
-
-const test = base.extend({
-  /** A succeeded payment of £50.00. */
-  payment: async ({ backend }, use) => {
-    const { id: merchantId, tradingName } = await backend.addMerchant();
-    await use({ ...(await backend.addTransaction({ merchantId })), merchantName: tradingName });
-  },
-});
-
-const button = (scope, name) => scope.getByRole('button', { name, exact: true });
-const sheet = (page) => page.getByRole('dialog');
-const amountField = (page) => sheet(page).getByRole('textbox', { name: 'Amount' });
-const codeField = (page) => sheet(page).getByLabel('6-digit code');
-const REFUND_CALLS = /\/api\/transactions\/[^/]+\/refunds/;
-
-async function refund(page, amount, reason = '') {
-  await button(page, 'Refund').click();
-  await amountField(page).fill(amount);
-  await sheet(page).getByRole('textbox', { name: 'Reason' }).fill(reason);
-  await sheet(page)
-    .getByRole('button', { name: /^Refund/ })
-    .click();
-}
-
-/** The idempotency key of every refund that the page sends from now on. */
-function watchKeys(page) {
-  const keys = [];
-  page.on('request', (request) => {
-    const key = request.headers()['idempotency-key'];
-    if (key && !request.url().endsWith('/cancel')) keys.push(key);
-  });
-  return keys;
-}
-
-const refundsOf = async (admin, { id }) => (await admin.get(`/transactions/${id}`)).refunds;
-
-const refundAsColleague = async (backend, { id }, amountMinor) =>
-  (await backend.signIn()).post(
-    `/transactions/${id}/refunds`,
-    { amountMinor, reason: 'By a colleague' },
-    { 'idempotency-key': uniqueId('key') },
-  );
-
-async function refundElsewhere(backend, payment, amountMinor, status = 'succeeded') {
-  const made = { id: uniqueId('re'), transactionId: payment.id, amountMinor, status, createdAt: daysAgo(0) };
-  await backend.ingest('refunds', made);
-  return made;
-}
-
-/** Keeps the page's refunds from the server, until a test delivers one late. Its other calls get through. */
-async function holdUpRefunds(page) {
-  const requests = [];
-  await page.route(/\/refunds$/, (route) => {
-    requests.push(route.request());
-    return route.abort();
-  });
-  return { end: () => page.unroute(/\/refunds$/), deliver: () => page.request.fetch(requests[0]) };
-}
+import {
+  amountField,
+  button,
+  codeField,
+  refund,
+  refundAsColleague,
+  refundElsewhere,
+  refundsOf,
+  sheet,
+  test,
+  watchKeys,
+} from './support/refunding';
+import { daysAgo, DEMO_CODE, expect, uniqueId } from './support/test';
 
 test('Acceptance 5: refunding 20.00 of 50.00 with fresh MFA leaves it partially refunded, on the timeline and audited', async ({
   page,
@@ -139,73 +93,6 @@ for (const hearsEvents of [true, false]) {
   });
 }
 
-test('a request held up in the network cannot follow "not made" and a fresh refund', async ({
-  page,
-  payment,
-  openApp,
-}) => {
-  const admin = await openApp(`/transactions/${payment.id}`);
-  const holdUp = await holdUpRefunds(page);
-  await page.route(/\/cancel$/, (route) => route.abort());
-  const triedToCancel = page.waitForEvent('requestfailed', (request) => request.url().endsWith('/cancel'));
-  await refund(page, '20');
-  await triedToCancel;
-  await expect(sheet(page)).toContainText('Checking whether this refund went through');
-
-  await page.unroute(/\/cancel$/);
-  await expect(sheet(page)).toContainText('This refund was not made');
-  await holdUp.end();
-  await button(page, 'Don’t send').click();
-  await expect(sheet(page)).toBeHidden();
-  await refund(page, '20');
-  await expect(sheet(page)).toContainText('Refund went through');
-
-  expect(await (await holdUp.deliver()).json()).toMatchObject({
-    code: 'conflict',
-    message: expect.stringContaining('cancelled'),
-  });
-  expect(await refundsOf(admin, payment)).toHaveLength(1);
-});
-
-test('Back from the code cancels the key, so an earlier try cannot use a later code', async ({
-  page,
-  payment,
-  openApp,
-}) => {
-  const admin = await openApp(`/transactions/${payment.id}`);
-  await admin.ageMfa();
-  const sent = page.waitForRequest(/\/refunds$/);
-  await refund(page, '20');
-  await button(sheet(page), 'Back').click();
-  await expect(amountField(page)).toHaveValue('20');
-
-  await admin.post('/auth/stepup', { code: DEMO_CODE });
-  expect((await page.request.fetch(await sent)).status()).toBe(409);
-});
-
-test("a lost request gives way to a colleague's refund, with a link to the payment", async ({
-  page,
-  backend,
-  payment,
-  openApp,
-}) => {
-  const admin = await openApp(`/transactions/${payment.id}`);
-  const holdUp = await holdUpRefunds(page);
-  await refund(page, '20');
-  await expect(sheet(page)).toContainText('This refund was not made');
-  await holdUp.end();
-  await page.goto('/');
-  await refundAsColleague(backend, payment, 2000);
-
-  await button(page, 'Review').click();
-  await expect(sheet(page)).toContainText('By a colleague');
-  await expect(sheet(page)).toContainText(/Your refund of £20.00, tried on .* \d\d:\d\d, was not made/);
-  await expect(button(page, 'Send again')).toHaveCount(0);
-  await button(page, 'View payment').click();
-  await expect(page).toHaveURL(new RegExp(`/transactions/${payment.id}`));
-  expect(await refundsOf(admin, payment)).toHaveLength(1);
-});
-
 test('a double tap neither refunds from the payment nor closes the result', async ({
   page,
   payment,
@@ -283,74 +170,6 @@ test('Failed refunds shows other refunds before Retry, drops a redone one, and n
   await expect(retry).toHaveCount(0);
   await refundElsewhere(backend, payment, 6200);
   await expect(button(page, `Dismiss: £47.00, ${payment.merchantName}`)).toBeVisible();
-});
-
-test('after a lost request and a restart, nothing is sent until Send again', async ({
-  page,
-  payment,
-  openApp,
-}) => {
-  const admin = await openApp(`/transactions/${payment.id}`);
-  const keys = watchKeys(page);
-  await page.route(REFUND_CALLS, (route) => route.abort());
-  await refund(page, '20');
-  await expect(sheet(page)).toContainText('Checking whether this refund went through');
-
-  await page.goto('/healthz');
-  await page.unroute(REFUND_CALLS);
-  await page.goto('/');
-  await expect(page.getByText('This refund was not made')).toBeVisible();
-  await button(page, 'Review').click();
-  await expect(button(page, 'Send again')).toBeVisible();
-  expect(keys).toHaveLength(3);
-  expect(await refundsOf(admin, payment)).toEqual([]);
-
-  await button(page, 'Send again').click();
-  await expect(sheet(page)).toContainText('Refund went through');
-  expect(await refundsOf(admin, payment)).toMatchObject([{ amountMinor: 2000 }]);
-});
-
-test('after a lost reply and a restart, the true outcome shows before another refund can start', async ({
-  page,
-  payment,
-  openApp,
-}) => {
-  const admin = await openApp(`/transactions/${payment.id}`);
-  await page.route(REFUND_CALLS, (route) => route.fetch().then(() => route.abort()));
-  await refund(page, '20');
-  await expect(sheet(page)).toContainText('Checking whether this refund went through');
-
-  await page.goto('/healthz');
-  await page.unrouteAll({ behavior: 'ignoreErrors' });
-  const keys = watchKeys(page);
-  await page.goto(`/transactions/${payment.id}`);
-  await expect(page.getByText('Refund went through', { exact: true })).toBeVisible();
-  await button(page, 'Refund').click();
-  await expect(sheet(page)).toContainText('Refund went through');
-  await button(page, 'Done').click();
-
-  await expect(page.getByText('Refund went through')).toHaveCount(0);
-  expect(keys).toEqual([]);
-  expect(await refundsOf(admin, payment)).toMatchObject([{ amountMinor: 2000, status: 'succeeded' }]);
-});
-
-test('closing the sheet ends the automatic retries', async ({ page, payment, openApp }) => {
-  await openApp(`/transactions/${payment.id}`);
-  const keys = watchKeys(page);
-  const held = [];
-  await page.route(/\/refunds$/, (route) => held.push(route));
-  await refund(page, '20');
-  await expect.poll(() => held).toHaveLength(1);
-
-  const calledOff = page.waitForEvent('requestfailed', (request) => request.method() === 'POST');
-  await button(page, 'Close').click();
-  await calledOff;
-  await expect(page.getByText('This refund was not made')).toBeVisible();
-  await button(page, 'Review').click();
-  await button(page, 'Don’t send').click();
-  await expect(sheet(page)).toBeHidden();
-  await expect(page.getByText('This refund was not made')).toBeHidden();
-  expect(keys).toHaveLength(1);
 });
 
 test('pending and declined refunds say so, and the queue retries and dismisses', async ({

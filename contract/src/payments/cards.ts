@@ -1,3 +1,6 @@
+import { cardNumber } from 'card-validator/dist/card-number.js';
+import { withoutInvisibles } from '../core/pasted-text';
+
 /** Each brand, with a pattern for how platforms and people spell it. PostgreSQL reads the patterns too. */
 export const CARD_BRANDS = [
   { name: 'Visa', spelling: 'visa' },
@@ -19,3 +22,12 @@ const STARTS = CARD_BRANDS.map(({ name, spelling }) => ({
 /** The brand that a platform's word stands for: `visa_debit` is Visa. */
 export const readCardBrand = (sent: string): CardBrand | undefined =>
   STARTS.find(({ start }) => start.test(sent))?.name;
+
+// Eight digits or more that are neither the end of a code nor the start of an amount.
+const LONG_NUMBERS = /(?:^|[^\w-])\d(?:[\s-]{0,3}\d){7,}(?!\w|[.,]\d)/g;
+
+/** True of a card number that is half typed or mistyped, which no check digit can yet tell from an order number. */
+export const mayHoldCardNumber = (text: string): boolean =>
+  (withoutInvisibles(text).normalize('NFKC').match(LONG_NUMBERS) ?? []).some(
+    (number) => cardNumber(number.replace(/\D/g, '').slice(0, 8)).isPotentiallyValid,
+  );

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { ListDetail } from '@/navigation/ListDetail';
 import type { ScreenProps } from '@/navigation/types';
 import { TransactionPane } from './detail/TransactionPane';
-import { readFilters } from './list/filters';
+import { readPaymentFilters } from './filters/filters';
 import { TransactionList } from './list/TransactionList';
 
 export function TransactionsScreen({ navigation, route }: ScreenProps<'Transactions'>) {
@@ -11,7 +11,7 @@ export function TransactionsScreen({ navigation, route }: ScreenProps<'Transacti
     <ListDetail
       list={
         <TransactionList
-          filters={readFilters(route.params)}
+          filters={readPaymentFilters(route.params)}
           onChange={(change) => navigation.setParams(change)}
         />
       }

@@ -5,8 +5,10 @@ import { View } from 'react-native';
 import { Banner, Fact, Hero, History, Labelled, RowGroup, Text } from '@/components';
 import { useHistory } from '@/hooks/useHistory';
 import { formatDateTime } from '@/lib/dates';
+import { declineWords } from '@/lib/declines';
 import { dotted } from '@/lib/text';
 import { useLinks } from '@/navigation/useLinks';
+import { cardLabel } from '../card-label';
 import { TransactionPill } from '../PaymentPills';
 import { DisputeRow, RefundRow } from '../RefundRows';
 import { PaymentTimeline } from './PaymentTimeline';
@@ -52,7 +54,7 @@ function StaffHistory({ id }: { id: string }) {
 export function TransactionRecord({ payment }: { payment: TransactionDetail }) {
   const { t } = useTranslation();
   const { linkTo } = useLinks();
-  const { id, currency, country, region, refunds, disputes, isvFeeMinor } = payment;
+  const { id, currency, country, region, refunds, disputes, isvFeeMinor, declineCode } = payment;
   const disputed = disputedMinor(disputes);
   const sentPlace = dotted(payment.sentRegion, payment.sentCountry);
   const excessMinor = payment.refundedMinor + disputed - payment.amountMinor;
@@ -67,6 +69,13 @@ export function TransactionRecord({ payment }: { payment: TransactionDetail }) {
       >
         {refunds.length + disputes.length > 0 && <Balance payment={payment} />}
       </Hero>
+      {payment.status === 'failed' && (
+        <Banner
+          tone="warning"
+          title={t('payments.decline.title')}
+          message={declineCode ? declineWords(declineCode) : t('payments.decline.noCode')}
+        />
+      )}
       {excessMinor > 0 && (
         <Banner
           tone="warning"
@@ -89,17 +98,17 @@ export function TransactionRecord({ payment }: { payment: TransactionDetail }) {
             value={payment.merchantName}
             onPress={linkTo(`/merchants/${payment.merchantId}`)}
           />
+          <Fact label={t('payments.card')} value={cardLabel(payment) || null} />
+          <Fact copyable label={t('payments.reference')} value={payment.reference} />
+          {declineCode ? <Fact copyable label={t('payments.decline.code')} value={declineCode} /> : null}
           <Fact label={t('payments.place')} value={dotted(region, country && countryName(country)) || null} />
           {sentPlace !== '' && <Fact label={t('payments.sentPlace')} value={sentPlace} />}
           <Fact
             label={t('payments.isvFee')}
             value={isvFeeMinor === null ? null : formatMoney(isvFeeMinor, currency)}
           />
-          <Fact copyable label={t('payments.search')} value={id} />
+          <Fact copyable label={t('payments.id')} value={id} />
         </RowGroup>
-      </Labelled>
-      <Labelled label={t('payments.timeline')}>
-        <PaymentTimeline events={payment.timeline} currency={currency} />
       </Labelled>
       {refunds.length > 0 && (
         <Labelled label={t('refunds.title')}>
@@ -108,6 +117,9 @@ export function TransactionRecord({ payment }: { payment: TransactionDetail }) {
           ))}
         </Labelled>
       )}
+      <Labelled label={t('payments.timeline')}>
+        <PaymentTimeline events={payment.timeline} currency={currency} />
+      </Labelled>
       {refunds.length > 0 && <StaffHistory id={id} />}
     </>
   );

@@ -1,83 +1,63 @@
-import { formatMoney, type Transaction } from '@payments-admin/contract';
-import mapValues from 'lodash/mapValues';
-import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Avatar, Button, EmptyState, PagedList, RowCard, Screen, SearchField } from '@/components';
+import { countryName, TransactionSource, TransactionStatus, UNKNOWN_PLACE } from '@payments-admin/contract';
+import { t } from 'i18next';
+import { transactionsApi } from '@/api/payments/payments.api';
+import { Button, EmptyState, ExportButton, PagedList, Screen } from '@/components';
 import { useTransactions } from '@/hooks/useTransactions';
-import { formatDay, formatTime } from '@/lib/dates';
-import { dotted } from '@/lib/text';
+import { formatDay } from '@/lib/dates';
+import { regionName } from '@/lib/geo/places';
 import { useSelection } from '@/navigation/ListDetail';
-import { TransactionPill } from '../PaymentPills';
+import { useLinks } from '@/navigation/useLinks';
+import { FilterBar } from '../filters/FilterBar';
+import type { FilterProps, OwnFilter, readPaymentFilters } from '../filters/filters';
+import { NoMatches } from '../filters/NoMatches';
 import { UnsettledRefunds } from '../refund/UnsettledRefunds';
-import { FilterPickers } from './FilterPickers';
-import type { FilterProps } from './filters';
-import { FiltersInForce } from './FiltersInForce';
+import { PaymentSearch } from './PaymentSearch';
+import { TransactionRow } from './TransactionRow';
 
-function NoTransactions({ filters, onChange }: FilterProps) {
-  const { t } = useTranslation();
-  if (!Object.values(filters).some((value) => value?.length)) {
-    return <EmptyState icon="card-outline" title={t('payments.empty')} hint={t('payments.emptyHint')} />;
-  }
-  return (
-    <EmptyState
-      icon="search-outline"
-      title={t('kit.noMatches')}
-      hint={t(filters.q ? 'payments.unknownIdHint' : 'payments.noMatchesHint')}
-      action={
-        <Button
-          variant="tonal"
-          label={t('payments.filters.clear')}
-          onPress={() => onChange(mapValues(filters, () => undefined))}
-        />
-      }
-    />
-  );
-}
+type PaymentFilters = ReturnType<typeof readPaymentFilters>;
 
-interface TransactionRowProps {
-  payment: Transaction;
-  selected: boolean;
-  onOpen(id: string): void;
-}
+const ownFilters = ({ status, source, country, region }: PaymentFilters): OwnFilter[] => [
+  {
+    name: 'status',
+    chosen: status,
+    labelOf: (value: TransactionStatus) => t(`payments.status.${value}`),
+    picker: { title: t('payments.filters.status'), values: TransactionStatus.options },
+  },
+  {
+    name: 'source',
+    chosen: source,
+    labelOf: (value: TransactionSource) => t(`payments.source.${value}`),
+    picker: { title: t('payments.filters.source'), values: TransactionSource.options },
+  },
+  {
+    name: 'country',
+    chosen: country,
+    labelOf: (value) => (value === UNKNOWN_PLACE ? t('payments.filters.unknownCountry') : countryName(value)),
+  },
+  { name: 'region', chosen: region ? [region] : [], labelOf: regionName },
+];
 
-// The list draws again as each page is asked for and as it arrives, in the middle of a scroll.
-const TransactionRow = memo(function TransactionRow({ payment, selected, onOpen }: TransactionRowProps) {
-  const { t } = useTranslation();
-  return (
-    <RowCard
-      leading={<Avatar name={payment.merchantName} />}
-      title={payment.merchantName}
-      value={formatMoney(payment.amountMinor, payment.currency)}
-      meta={dotted(formatTime(payment.createdAt), t(`payments.source.${payment.source}`))}
-      badge={<TransactionPill status={payment.status} />}
-      selected={selected}
-      onPress={() => onOpen(payment.id)}
-    />
-  );
-});
-
-export function TransactionList({ filters, onChange }: FilterProps) {
-  const { t } = useTranslation();
+export function TransactionList(props: FilterProps<PaymentFilters>) {
+  const { filters, onChange } = props;
+  const { open } = useLinks();
   const { selectedId, select } = useSelection();
   const transactions = useTransactions(filters);
 
+  const actions = (
+    <>
+      <Button compact variant="text" label={t('refunds.title')} onPress={() => open('Refunds')} />
+      <ExportButton call={transactionsApi.export} input={filters} disabled={!transactions.data?.length} />
+    </>
+  );
   const toolbar = (
     <>
-      <View className="px-4 pb-1">
-        <SearchField
-          label={t('payments.search')}
-          value={filters.q}
-          onSearch={(text) => onChange({ q: text || undefined })}
-        />
-      </View>
-      <FilterPickers filters={filters} onChange={onChange} />
-      <FiltersInForce filters={filters} onChange={onChange} />
+      <PaymentSearch q={filters.q} onSearch={(q) => onChange({ q })} />
+      <FilterBar {...props} own={ownFilters(filters)} list={transactions} of="payments" />
     </>
   );
 
   return (
-    <Screen title={t('payments.title')} toolbar={toolbar}>
+    <Screen title={t('payments.title')} actions={actions} toolbar={toolbar}>
       <UnsettledRefunds pinned except={selectedId} />
       <PagedList
         list={transactions}
@@ -85,7 +65,15 @@ export function TransactionList({ filters, onChange }: FilterProps) {
         renderItem={(payment) => (
           <TransactionRow payment={payment} selected={payment.id === selectedId} onOpen={select} />
         )}
-        empty={<NoTransactions filters={filters} onChange={onChange} />}
+        empty={
+          <NoMatches
+            {...props}
+            hint={t(filters.q ? 'payments.searchHint' : 'payments.noMatchesHint')}
+            unfiltered={
+              <EmptyState icon="card-outline" title={t('payments.empty')} hint={t('payments.emptyHint')} />
+            }
+          />
+        }
       />
     </Screen>
   );
