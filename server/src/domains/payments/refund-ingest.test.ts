@@ -4,7 +4,7 @@ import { aRefund } from '../../../test/records';
 import { startRefundDesk } from '../../../test/refund-desk';
 
 const { admin, clock, platform, signIn, ingest, tryIngest, runJobs, ...desk } = await startRefundDesk();
-const { paid, refund, cancel, detail, audited, queued, answerWith, report, dispute } = desk;
+const { paid, refund, detail, queued, answerWith, report, dispute } = desk;
 
 describe('through ingest', () => {
   test('a succeeded refund that fails restores the payment and joins the action centre', async () => {

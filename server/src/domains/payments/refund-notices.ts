@@ -34,7 +34,8 @@ export async function notifyOfRefunds(
     const refund = refunds.find((row) => row.id === id);
     if (!refund) return [];
     const { status, revivedAt } = refund;
-    const [title, fate] = WORDS[status === 'failed' ? status : refund.paidTwice ? 'paidTwice' : 'revived'];
+    const lateSuccess = refund.paidTwice ? WORDS.paidTwice : WORDS.revived;
+    const [title, fate] = status === 'failed' ? WORDS.failed : lateSuccess;
     return {
       // A refund and the platform's copy of it tell of one failure once.
       key: `refund:${refund.platformId ?? id}${revivedAt ? `:${status}:${revivedAt}` : ''}`,

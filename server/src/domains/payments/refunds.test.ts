@@ -1,10 +1,9 @@
 import { describe, expect, test } from 'vitest';
 import { refusal } from '../../../test/console';
-import { aRefund } from '../../../test/records';
 import { startRefundDesk } from '../../../test/refund-desk';
 
 const { admin, clock, platform, signIn, ingest, tryIngest, runJobs, ...desk } = await startRefundDesk();
-const { paid, refund, cancel, detail, audited, queued, answerWith, report, dispute } = desk;
+const { paid, refund, cancel, detail, audited, queued, answerWith, report } = desk;
 
 describe('a refund', () => {
   test('changes the status, the timeline and the audit log, and reaches the platform signed', async () => {
