@@ -40,7 +40,7 @@ test('"about forty pounds, card ending 4242" goes from Home to a confirmed refun
   await admin.ageMfa();
   const rows = rowsOf(page, tradingName);
 
-  await page.getByRole('navigation').getByRole('link', { name: 'Payments' }).click();
+  await page.getByRole('tab', { name: 'Payments' }).click();
   for (const picker of ['Date', 'Amount', 'Merchant', 'Status', 'Source'])
     await expect(button(page, picker)).toBeInViewport({ ratio: 1 });
   await page.getByRole('searchbox').fill('4242');

@@ -10,7 +10,7 @@ import {
   test,
   watchKeys,
 } from './support/refunding';
-import { expect } from './support/test';
+import { DEMO_CODE, expect } from './support/test';
 
 test('a request held up in the network cannot follow "not made" and a fresh refund', async ({
   page,
