@@ -17,6 +17,7 @@ export * from './ExportButton';
 export * from './Fact';
 export * from './Figure';
 export * from './Hero';
+export * from './HeroFigures';
 export * from './History';
 export * from './Icon';
 export * from './IconButton';

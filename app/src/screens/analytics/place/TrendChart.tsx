@@ -1,50 +1,78 @@
 import { formatMoney, type PlaceTrend, type TrendPoint } from '@payments-admin/contract';
+import clamp from 'lodash/clamp';
 import maxBy from 'lodash/maxBy';
+import sumBy from 'lodash/sumBy';
 import moment from 'moment';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { type GestureResponderEvent, View } from 'react-native';
 import Svg, { Circle, Line, Polygon, Polyline } from 'react-native-svg';
 import { Text } from '@/components';
 import { useWidth } from '@/hooks/useWidth';
-import { formatCount } from '@/lib/numbers';
+import { formatCount, NO_VALUE } from '@/lib/numbers';
 import { useColors } from '@/theme';
 
 const HEIGHT = 112;
 const INSET = 4;
 const DASHES = '4 4';
-const STEP_FORMATS = { hour: 'HH:mm', day: 'D MMM', month: 'MMM YYYY' };
+const STEP_FORMATS = { hour: 'D MMM, HH:mm', day: 'D MMM YYYY', month: 'MMM YYYY' };
 
-function Legend({ label, color, dashes }: { label: string; color: string; dashes?: string }) {
-  return (
+interface ReadingProps {
+  label: string;
+  value: string;
+  color: string;
+  dashes?: string;
+}
+
+/** A line's legend, with its total or the point that is being read. */
+const Reading = ({ label, value, color, dashes }: ReadingProps) => (
+  <View className="grow basis-28">
     <View className="flex-row items-center gap-1.5">
       <Svg width={14} height={4}>
         <Line x1={0} x2={14} y1={2} y2={2} stroke={color} strokeWidth={2} strokeDasharray={dashes} />
       </Svg>
       <Text variant="caption">{label}</Text>
     </View>
-  );
-}
+    <Text variant="label" weight="bold" color={dashes ? 'muted' : 'ink'} tabular>
+      {value}
+    </Text>
+  </View>
+);
 
+/** A finger or pointer on it reads both periods at that step. */
 export function TrendChart({ trend, measure }: { trend: PlaceTrend; measure: 'volume' | 'failed' }) {
   const { t } = useTranslation();
   const colors = useColors();
   const [width, onLayout] = useWidth();
-  const { points, previousPoints, step, currency } = trend;
+  const [pointedAt, setPointedAt] = useState<number>();
+  const { previousPoints, step, currency } = trend;
+  // Steps that are still to come would draw as a fall to nothing.
+  const points = trend.points.filter(({ from }) => from <= trend.generatedAt);
   const isVolume = measure === 'volume';
   const color = isVolume ? colors.primary : colors.danger;
 
   const valueOf = (point?: TrendPoint): number => point?.[isVolume ? 'volumeMinor' : 'failedCount'] ?? 0;
   const amount = (value: number): string => (isVolume ? formatMoney(value, currency) : formatCount(value));
   const when = (point?: TrendPoint): string =>
-    point ? moment.utc(point.localStart).format(STEP_FORMATS[step]) : '';
+    point ? moment.utc(point.localStart).format(STEP_FORMATS[step]) : NO_VALUE;
   const [peak, previousPeak] = [maxBy(points, valueOf), maxBy(previousPoints, valueOf)];
   const top = Math.max(valueOf(peak), valueOf(previousPeak));
-  const steps = Math.max(points.length, previousPoints.length, 2) - 1;
+  const steps = Math.max(trend.points.length, previousPoints.length, 2) - 1;
   const x = (index: number): number => INSET + (index / steps) * (width - 2 * INSET);
   const y = (value: number): number => HEIGHT - INSET - (value / (top || 1)) * (HEIGHT - 2 * INSET);
   const path = (series: TrendPoint[]): string =>
     series.map((point, index) => `${x(index)},${y(valueOf(point))}`).join(' ');
-  const end = x(points.length - 1);
+  const last = points.length - 1;
+
+  const read =
+    pointedAt === undefined ? undefined : clamp(Math.round((pointedAt / (width || 1)) * steps), 0, steps);
+  function readingOf(series: TrendPoint[], name: string): { label: string; value: string } {
+    if (read === undefined) return { label: name, value: amount(sumBy(series, valueOf)) };
+    return { label: when(series[read]), value: series[read] ? amount(valueOf(series[read])) : NO_VALUE };
+  }
+  const follow = ({ nativeEvent }: GestureResponderEvent): void => setPointedAt(nativeEvent.locationX);
+  const letGo = (): void => setPointedAt(undefined);
+  const marked = read ?? last;
 
   return (
     <View
@@ -59,33 +87,53 @@ export function TrendChart({ trend, measure }: { trend: PlaceTrend; measure: 'vo
       className="gap-1"
       onLayout={onLayout}
     >
-      <View className="flex-row flex-wrap items-center gap-x-3">
-        <Text variant="caption" tabular className="grow">
-          {amount(top)}
-        </Text>
-        <View className="flex-row gap-3">
-          <Legend label={t('geography.place.current')} color={color} />
-          <Legend label={t('geography.place.previous')} color={colors.muted} dashes={DASHES} />
-        </View>
-      </View>
-      <Svg width="100%" height={HEIGHT}>
-        {[top, 0].map((level, index) => (
-          <Line key={index} x1={0} x2={width} y1={y(level)} y2={y(level)} stroke={colors.outline} />
-        ))}
-        <Polygon points={`${x(0)},${y(0)} ${path(points)} ${end},${y(0)}`} fill={color} fillOpacity={0.1} />
-        <Polyline
-          points={path(previousPoints)}
-          fill="none"
-          stroke={colors.muted}
-          strokeWidth={1.5}
-          strokeDasharray={DASHES}
+      <View className="flex-row flex-wrap gap-x-3 pb-1">
+        <Reading {...readingOf(points, t('geography.place.current'))} color={color} />
+        <Reading
+          {...readingOf(previousPoints, t('geography.place.previous'))}
+          color={colors.muted}
+          dashes={DASHES}
         />
-        <Polyline points={path(points)} fill="none" stroke={color} strokeWidth={2} strokeLinejoin="round" />
-        <Circle cx={end} cy={y(valueOf(points.at(-1)))} r={3.5} fill={color} />
-      </Svg>
+      </View>
+      <Text variant="micro" weight="medium" tabular>
+        {amount(top)}
+      </Text>
+      <View
+        pointerEvents="box-only"
+        onStartShouldSetResponder={() => true}
+        onResponderGrant={follow}
+        onResponderMove={follow}
+        onResponderRelease={letGo}
+        onResponderTerminate={letGo}
+        onPointerMove={({ nativeEvent }) => setPointedAt(nativeEvent.offsetX)}
+        onPointerLeave={letGo}
+      >
+        <Svg width="100%" height={HEIGHT}>
+          {[top, 0].map((level, index) => (
+            <Line key={index} x1={0} x2={width} y1={y(level)} y2={y(level)} stroke={colors.outline} />
+          ))}
+          {read !== undefined && (
+            <Line x1={x(read)} x2={x(read)} y1={y(top)} y2={y(0)} stroke={colors.muted} />
+          )}
+          <Polygon
+            points={`${x(0)},${y(0)} ${path(points)} ${x(last)},${y(0)}`}
+            fill={color}
+            fillOpacity={0.1}
+          />
+          <Polyline
+            points={path(previousPoints)}
+            fill="none"
+            stroke={colors.muted}
+            strokeWidth={1.5}
+            strokeDasharray={DASHES}
+          />
+          <Polyline points={path(points)} fill="none" stroke={color} strokeWidth={2} strokeLinejoin="round" />
+          {points[marked] && <Circle cx={x(marked)} cy={y(valueOf(points[marked]))} r={3.5} fill={color} />}
+        </Svg>
+      </View>
       <View className="flex-row justify-between">
-        <Text variant="caption">{when(points[0])}</Text>
-        <Text variant="caption">{when(points.at(-1))}</Text>
+        <Text variant="caption">{when(trend.points[0])}</Text>
+        <Text variant="caption">{when(trend.points.at(-1))}</Text>
       </View>
     </View>
   );
