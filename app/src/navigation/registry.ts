@@ -1,4 +1,5 @@
 import { analyticsSection } from '@/screens/analytics/section';
+import { auditSection } from '@/screens/audit/section';
 import { billingSection } from '@/screens/billing/section';
 import { commandsSection } from '@/screens/commands/section';
 import { complianceSection } from '@/screens/compliance/section';
@@ -16,6 +17,7 @@ import { notFoundSection } from '@/screens/not-found/section';
 import { paymentsSection } from '@/screens/payments/section';
 import { referralsSection } from '@/screens/growth/referrals/section';
 import { settingsSection } from '@/screens/settings/section';
+import { teamSection } from '@/screens/team/section';
 import type { Registry } from './types';
 
 /** Within a menu group, entries are listed in this order. */
@@ -35,6 +37,8 @@ export const registry: Registry = {
   ...billingSection,
   ...referralsSection,
   ...operationsSection,
+  ...auditSection,
+  ...teamSection,
   ...moreSection,
   ...settingsSection,
   ...notFoundSection,

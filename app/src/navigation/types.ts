@@ -23,6 +23,7 @@ export const MENU_GROUPS = [
   'billing',
   'referrals',
   'operations',
+  'oversight',
   'account',
 ] as const;
 

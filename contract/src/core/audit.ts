@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { PageQuery } from './lists';
+import { ReportPeriod } from './periods';
 import { RecordId, Timestamp } from './values';
 
 export const AuditEntry = z.object({
@@ -30,6 +31,7 @@ export const AuditFilters = z
     targetType: RecordId,
     adminId: RecordId,
     action: RecordId.toLowerCase(),
+    period: ReportPeriod,
     firstDay: z.iso.date(),
     lastDay: z.iso.date(),
   })

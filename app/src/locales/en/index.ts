@@ -1,6 +1,7 @@
 export { analytics } from './analytics';
 export { billing } from './billing';
 export { commands } from './commands';
+export { audit } from './audit';
 export { compliance } from './compliance';
 export { growth } from './growth';
 export { health } from './health';
@@ -23,4 +24,5 @@ export { refunds } from './refunds';
 export { search } from './search';
 export { settings } from './settings';
 export { signIn } from './sign-in';
+export { team } from './team';
 export { update } from './update';

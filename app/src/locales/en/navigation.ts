@@ -14,6 +14,7 @@ export const navigation = {
     billing: 'Plans and billing',
     referrals: 'Referrals',
     operations: 'Operations',
+    oversight: 'Oversight',
     account: 'Account',
   },
 };

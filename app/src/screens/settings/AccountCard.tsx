@@ -1,10 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Avatar, Card, StatusPill, Text } from '@/components';
+import { Avatar, Card, Text } from '@/components';
 import { useSignedIn } from '@/stores/session';
+import { PermissionPills } from '../team/PermissionPills';
 
 export function AccountCard() {
-  const { t } = useTranslation();
   const { user } = useSignedIn();
   return (
     <Card className="gap-4">
@@ -15,16 +14,7 @@ export function AccountCard() {
           <Text variant="meta">{user.email}</Text>
         </View>
       </View>
-      <View className="flex-row flex-wrap gap-1.5">
-        {user.permissions.map((permission) => (
-          <StatusPill
-            key={permission}
-            label={t(
-              `settings.permissions.${permission === 'payments.refund' ? 'payments_refund' : permission}`,
-            )}
-          />
-        ))}
-      </View>
+      <PermissionPills permissions={user.permissions} />
     </Card>
   );
 }

@@ -20,6 +20,7 @@ import { version } from '../../../package.json';
 import { UnsettledRefundsWarning } from '../payments/refund/UnsettledRefunds';
 import { AccountCard } from './AccountCard';
 import { BiometricSetting } from './BiometricSetting';
+import { PasswordSetting } from './PasswordSetting';
 
 export function SettingsScreen() {
   const { t } = useTranslation();
@@ -31,6 +32,7 @@ export function SettingsScreen() {
     <Screen title={t('settings.title')}>
       <ScrollBody>
         <AccountCard />
+        <PasswordSetting />
         <Labelled label={t('settings.appearance')}>
           <Card>
             <SegmentedControl

@@ -14,7 +14,7 @@ import { readCursor, writeCursor } from '../../core/db/paging';
 import { runPrepared } from '../../core/db/prepared';
 import type { Db } from '../../core/db/tables';
 import { notFound } from '../../core/refusal';
-import { localDay } from '../reporting/periods';
+import { isWithin } from '../reporting/date-filters';
 import { isVisibleTo, visibleKinds } from './kinds';
 import { targetName } from './target-names';
 
@@ -29,14 +29,8 @@ export const selectEntries = (db: Db, reader: AdminUser) =>
     .where(isVisibleTo(reader))
     .orderBy(newestFirst);
 
-export function passing(
-  { firstDay, lastDay, ...columns }: AuditFilters,
-  timeZone: string,
-): Expression<boolean> {
-  const from = firstDay ? localDay(firstDay, timeZone).from : '-infinity';
-  const to = lastDay ? localDay(lastDay, timeZone).to : 'infinity';
-  return sql`${matching(columns)} and at >= ${from} and at < ${to}`;
-}
+export const passing = (context: Context, { period, firstDay, lastDay, ...columns }: AuditFilters): Expression<boolean> =>
+  sql`${matching(columns)} and ${isWithin(context, 'at', { period, firstDay, lastDay })}`;
 
 /** A cursor names the last entry shown, since its place in the log would count the hidden ones. */
 const beyond = (cursor: string | undefined, reader: AdminUser): Expression<boolean> =>
@@ -48,11 +42,12 @@ const beyond = (cursor: string | undefined, reader: AdminUser): Expression<boole
       )`;
 
 export async function listEntries(
-  { db, settings }: Context,
+  context: Context,
   reader: AdminUser,
   { cursor, limit, ...filters }: AuditQuery,
 ): Promise<Page<AuditEntry>> {
-  const isWanted = sql<boolean>`${passing(filters, settings.timeZone)} and ${beyond(cursor, reader)}`;
+  const { db } = context;
+  const isWanted = sql<boolean>`${passing(context, filters)} and ${beyond(cursor, reader)}`;
   // The newest of each visible kind, merged, so that a page costs the same however many entries it passes over.
   const isOnPage = sql<boolean>`audit_entries.id = any(array(
     select id from ${visibleKinds(db, reader, filters).selectAll().as('kind')}, lateral (

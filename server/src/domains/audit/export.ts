@@ -45,7 +45,7 @@ export const exportEntries = async (
 ): Promise<Response> =>
   exportCsv<AuditEntry>(context, exporter, {
     list: 'audit',
-    scope: [filters.firstDay, filters.lastDay],
+    scope: [filters.period, filters.firstDay, filters.lastDay],
     audience: await audienceOf(context.db, exporter, filters),
     filters,
     columns: {
@@ -64,6 +64,6 @@ export const exportEntries = async (
     read: (snapshot) =>
       inBatches(
         snapshot,
-        selectEntries(snapshot, exporter).where(passing(filters, context.settings.timeZone)),
+        selectEntries(snapshot, exporter).where(passing(context, filters)),
       ),
   });
