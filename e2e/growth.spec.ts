@@ -69,7 +69,11 @@ test('plans, coupons, add-ons, renewals and agreements', async ({ page, backend,
   await open('Agreements');
   await save('Add version', { Version: name, 'Takes effect': '2099-01-01', Text: 'Be fair.' });
   await expect(row(name)).toContainText('Scheduled');
-  await save('Edit', { 'Takes effect': '2020-01-01' });
+  await button('Edit').click();
+  await fill({ 'Takes effect': '2020-01-01' });
+  await button('Save', sheet).click();
+  await sees('takes effect at once');
+  await submit('Save anyway');
   await expect(row(name)).toContainText('In effect');
   await expect(button('Edit')).toBeHidden();
 

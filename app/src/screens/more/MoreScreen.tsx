@@ -15,6 +15,7 @@ const TONES: Record<MenuEntry['group'], Tone> = {
   billing: 'info',
   referrals: 'success',
   operations: 'info',
+  oversight: 'warning',
   account: 'neutral',
 };
 
