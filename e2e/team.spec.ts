@@ -5,7 +5,11 @@ import { ACCOUNTS, DEMO_CODE, expect, TABLET, test } from './support/test';
 
 test.use({ database: 'empty', viewport: TABLET });
 
-test('a leaver loses their access from the app, and the audit log says who took it', async ({ page, backend, openApp }) => {
+test('a leaver loses their access from the app, and the audit log says who took it', async ({
+  page,
+  backend,
+  openApp,
+}) => {
   const { open, button, row, sees, sheet, fill, submit } = staffAt(page);
   const leaver = await backend.signIn(ACCOUNTS.support);
   const admin = await openApp('/admins/adm_admin');
@@ -34,14 +38,21 @@ test('a leaver loses their access from the app, and the audit log says who took 
   await expect(row('Demo Support')).toHaveCount(1);
   await row('Demo Support').click();
   await sees('Left the firm');
-  const [download] = await Promise.all([page.waitForEvent('download'), page.getByRole('button', { name: /CSV/ }).click()]);
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    page.getByRole('button', { name: /CSV/ }).click(),
+  ]);
   expect(await readFile(await download.path(), 'utf8')).toMatch(/Demo Admin,admin.disable,.*Left the firm/);
 
   await admin.ageMfa();
   const otherDevice = await backend.signIn();
   await open('Settings');
   await row('Change password').click();
-  await fill({ 'Current password': 'demo', 'New password': 'a much longer one', 'New password again': 'a much longer one' });
+  await fill({
+    'Current password': 'demo',
+    'New password': 'a much longer one',
+    'New password again': 'a much longer one',
+  });
   await button('Save', sheet).click();
   await sheet.getByLabel('6-digit code').fill(DEMO_CODE);
   await sees('Password changed');

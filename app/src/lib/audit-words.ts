@@ -88,7 +88,10 @@ export const wordsFor =
     nameValue?.(field, value) ?? formatChanged(field, value, currencyOf(entry, currency));
 
 /** Each field with its before and after. */
-export const changesOf = ({ action, changes }: AuditEntry, words: ReturnType<typeof wordsFor>): [string, string][] =>
+export const changesOf = (
+  { action, changes }: AuditEntry,
+  words: ReturnType<typeof wordsFor>,
+): [string, string][] =>
   Object.entries(changes ?? {}).map(([field, { before, after }]) => [
     field,
     t(action.endsWith('.platform_overruled') ? 'audit.overruled' : 'audit.changed', {

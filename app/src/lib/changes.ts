@@ -10,9 +10,12 @@ export function formatChanged(field: string, value: unknown, currency: string): 
   if (typeof value === 'number' && field.endsWith('Minor')) return formatMoney(value, currency);
   if (typeof value === 'number' && field.endsWith('Bps')) return `${formatBps(value)}%`;
   if (typeof value === 'string' && /(At|On|Day)$/.test(field)) return formatDate(value);
-  if (typeof value === 'string' && /(status|interval|standing|kind|cause|period)$/i.test(field)) return humanize(value);
+  if (typeof value === 'string' && /(status|interval|standing|kind|cause|period)$/i.test(field))
+    return humanize(value);
   if (Array.isArray(value))
-    return value.map((part) => (field === 'permissions' ? permissionText(part) : part)).join(', ') || t('kit.none');
+    return (
+      value.map((part) => (field === 'permissions' ? permissionText(part) : part)).join(', ') || t('kit.none')
+    );
   if (typeof value !== 'object') return String(value);
   return Object.entries(value)
     .map(([name, part]) => `${fieldLabel(name)} ${formatChanged(name, part, currency)}`)

@@ -104,7 +104,6 @@ export const profile = {
     action: 'Send subscription email',
     effect: 'Invites them to a plan, or reminds them of theirs.',
     queued: 'Email queued',
-    written: 'Subscription email requested',
     noPlans: 'There are no plans to offer yet.',
   },
   mail: {
@@ -120,7 +119,6 @@ export const profile = {
     },
     resend: 'Send again',
     resent: 'It has been sent again. The copy is listed above it.',
-    resendAsked: 'Email requested again',
     newAddress: 'A copy would go to {{email}}, the merchant’s address now.',
   },
 };

@@ -24,7 +24,12 @@ const thing = (title: string, noun: string, empty: string, about: string) => ({ 
 
 /** For each kind of record: its list's title, its name in a sentence, its empty list, and what it is for. */
 export const things = {
-  admin: thing('Team', 'admin', 'No admins yet', 'Who may use the console. The operator adds and resets admins at the command line.'),
+  admin: thing(
+    'Team',
+    'admin',
+    'No admins yet',
+    'Who may use the console. The operator adds and resets admins at the command line.',
+  ),
   lead: thing('Leads', 'lead', 'No leads yet', 'Demo requests and enquiries arrive here from the platform.'),
   plan: thing('Plans', 'plan', 'No plans yet', 'A plan is what a merchant pays each month or year.'),
   add_on: thing('Add-ons', 'add-on', 'No add-ons yet', 'An add-on is charged with the plan at each renewal.'),

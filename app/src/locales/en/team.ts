@@ -26,9 +26,21 @@ export const team = {
     admins: permission('Team', 'Changing every other admin’s access'),
   },
   actions: {
-    unlock: action('Lift the lock', 'Do this once you know that the wrong tries were their own.', 'Lock lifted'),
-    endSessions: action('End their sessions', 'They are signed out on every device, and can sign in again.', 'Sessions ended'),
-    disable: action('Disable', 'They are signed out at once and cannot sign in. Cases that they hold are let go.', 'Disabled'),
+    unlock: action(
+      'Lift the lock',
+      'Do this once you know that the wrong tries were their own.',
+      'Lock lifted',
+    ),
+    endSessions: action(
+      'End their sessions',
+      'They are signed out on every device, and can sign in again.',
+      'Sessions ended',
+    ),
+    disable: action(
+      'Disable',
+      'They are signed out at once and cannot sign in. Cases that they hold are let go.',
+      'Disabled',
+    ),
     enable: action('Enable', 'They can sign in again, with the permissions that they had.', 'Enabled'),
   },
   password: {

@@ -23,19 +23,30 @@ export function AuditFilterBar({ filters, onChange }: AuditFilterBarProps) {
   const onClose = (): void => setOpen(undefined);
   const { adminId, action, period, firstDay, lastDay, targetType, targetId } = filters;
 
-  const picker = (name: NonNullable<typeof open>) => <Chip opens label={t(`audit.${name}`)} onPress={() => setOpen(name)} />;
+  const picker = (name: NonNullable<typeof open>) => (
+    <Chip opens label={t(`audit.${name}`)} onPress={() => setOpen(name)} />
+  );
   const inForce = (label: string | undefined, ...names: (keyof AuditFilters)[]) =>
     label ? (
-      <Chip removable label={label} onPress={() => onChange(Object.fromEntries(names.map((name) => [name, undefined])))} />
+      <Chip
+        removable
+        label={label}
+        onPress={() => onChange(Object.fromEntries(names.map((name) => [name, undefined])))}
+      />
     ) : undefined;
-  const days = (firstDay ?? lastDay) && uniq([firstDay, lastDay]).map((day) => (day ? formatDate(day) : '…')).join(' – ');
+  const days =
+    (firstDay ?? lastDay) &&
+    uniq([firstDay, lastDay])
+      .map((day) => (day ? formatDate(day) : '…'))
+      .join(' – ');
 
   return (
     <View className="px-4 pb-1">
       <ChipRow wrap>
         {inForce(admins.find(({ id }) => id === adminId)?.name ?? adminId, 'adminId') ?? picker('admin')}
         {inForce(action && headlineOf(action).title, 'action') ?? picker('action')}
-        {inForce(period ? t(`kit.period.${period}`) : days, 'period', 'firstDay', 'lastDay') ?? picker('date')}
+        {inForce(period ? t(`kit.period.${period}`) : days, 'period', 'firstDay', 'lastDay') ??
+          picker('date')}
         {inForce(targetId ?? targetType, 'targetType', 'targetId')}
       </ChipRow>
       {open === 'admin' && (
@@ -49,7 +60,10 @@ export function AuditFilterBar({ filters, onChange }: AuditFilterBarProps) {
       {open === 'action' && (
         <OptionSheet
           title={t('audit.action')}
-          options={sortBy(actions.map((value) => ({ value, label: headlineOf(value).title })), 'label')}
+          options={sortBy(
+            actions.map((value) => ({ value, label: headlineOf(value).title })),
+            'label',
+          )}
           onChoose={(chosen) => onChange({ action: chosen })}
           onClose={onClose}
         />

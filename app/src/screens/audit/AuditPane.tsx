@@ -37,10 +37,18 @@ function EntryFacts({ entry, nameValue }: { entry: AuditEntry; nameValue?: NameV
 
   return (
     <>
-      <Hero label={formatDateTime(entry.at)} title={headlineOf(entry.action).title} caption={amountOf(entry, currency)} />
+      <Hero
+        label={formatDateTime(entry.at)}
+        title={headlineOf(entry.action).title}
+        caption={amountOf(entry, currency)}
+      />
       <RowGroup>
         <Fact label={t('audit.by')} value={authorOf(entry)} />
-        <Fact label={humanize(entry.targetType)} value={targetOf(entry)} onPress={entry.targetName ? openTarget : undefined} />
+        <Fact
+          label={humanize(entry.targetType)}
+          value={targetOf(entry)}
+          onPress={entry.targetName ? openTarget : undefined}
+        />
         <Fact copyable label={t('audit.id')} value={String(entry.id)} />
       </RowGroup>
       <Passage label={t('kit.reason')} text={entry.reason} />
@@ -52,7 +60,9 @@ function EntryFacts({ entry, nameValue }: { entry: AuditEntry; nameValue?: NameV
 }
 
 // Apart, since only those who may see merchants may read the names of plans.
-const MerchantEntryFacts = ({ entry }: { entry: AuditEntry }) => <EntryFacts entry={entry} nameValue={useValueNames()} />;
+const MerchantEntryFacts = ({ entry }: { entry: AuditEntry }) => (
+  <EntryFacts entry={entry} nameValue={useValueNames()} />
+);
 
 export function AuditPane({ id }: { id: string }) {
   const { t } = useTranslation();
@@ -61,7 +71,13 @@ export function AuditPane({ id }: { id: string }) {
     <Screen title={t('audit.entry')}>
       <ScrollBody>
         <QueryView query={query}>
-          {(entry) => (entry.targetType === 'merchant' ? <MerchantEntryFacts entry={entry} /> : <EntryFacts entry={entry} />)}
+          {(entry) =>
+            entry.targetType === 'merchant' ? (
+              <MerchantEntryFacts entry={entry} />
+            ) : (
+              <EntryFacts entry={entry} />
+            )
+          }
         </QueryView>
       </ScrollBody>
     </Screen>

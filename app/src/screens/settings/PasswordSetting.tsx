@@ -8,14 +8,22 @@ import { useChangeOwnPassword } from '@/hooks/useTeam';
 function PasswordSheet({ onClose }: { onClose(): void }) {
   const { t } = useTranslation();
   const form = useSchemaForm(
-    PasswordChange.extend({ repeated: z.string() }).refine(({ newPassword, repeated }) => repeated === newPassword, {
-      path: ['repeated'],
-      error: t('team.password.differs'),
-    }),
+    PasswordChange.extend({ repeated: z.string() }).refine(
+      ({ newPassword, repeated }) => repeated === newPassword,
+      {
+        path: ['repeated'],
+        error: t('team.password.differs'),
+      },
+    ),
     { currentPassword: '', newPassword: '', repeated: '' },
   );
   const change = useChangeOwnPassword();
-  const secret = { control: form.control, kind: 'password', secureTextEntry: true, autoComplete: 'new-password' } as const;
+  const secret = {
+    control: form.control,
+    kind: 'password',
+    secureTextEntry: true,
+    autoComplete: 'new-password',
+  } as const;
 
   return (
     <FormSheet
@@ -26,8 +34,18 @@ function PasswordSheet({ onClose }: { onClose(): void }) {
       onSubmit={({ currentPassword, newPassword }) => change.mutateAsync({ currentPassword, newPassword })}
       onClose={onClose}
     >
-      <TextField {...secret} name="currentPassword" autoComplete="current-password" label={t('team.password.current')} />
-      <TextField {...secret} name="newPassword" label={t('team.password.next')} hint={t('team.password.rule')} />
+      <TextField
+        {...secret}
+        name="currentPassword"
+        autoComplete="current-password"
+        label={t('team.password.current')}
+      />
+      <TextField
+        {...secret}
+        name="newPassword"
+        label={t('team.password.next')}
+        hint={t('team.password.rule')}
+      />
       <TextField {...secret} name="repeated" label={t('team.password.repeat')} />
     </FormSheet>
   );
@@ -39,7 +57,12 @@ export function PasswordSetting() {
   return (
     <>
       <RowGroup>
-        <MenuRow icon="key-outline" title={t('team.password.change')} hint={t('team.password.hint')} onPress={() => setOpen(true)} />
+        <MenuRow
+          icon="key-outline"
+          title={t('team.password.change')}
+          hint={t('team.password.hint')}
+          onPress={() => setOpen(true)}
+        />
       </RowGroup>
       {isOpen && <PasswordSheet onClose={() => setOpen(false)} />}
     </>

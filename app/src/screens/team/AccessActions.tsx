@@ -29,7 +29,12 @@ export function AccessActions({ admin }: { admin: Admin }) {
     <Labelled label={t('team.access')}>
       <RowGroup>
         {admin.lockedUntil !== null && rowFor('unlock', 'lock-open-outline')}
-        <MenuRow icon="key-outline" title={t('team.changePermissions')} disabled={disabled} onPress={() => setOpen('permissions')} />
+        <MenuRow
+          icon="key-outline"
+          title={t('team.changePermissions')}
+          disabled={disabled}
+          onPress={() => setOpen('permissions')}
+        />
         {admin.sessionCount > 0 && rowFor('endSessions', 'log-out-outline')}
         {admin.enabled ? rowFor('disable', 'ban-outline') : rowFor('enable', 'checkmark')}
       </RowGroup>

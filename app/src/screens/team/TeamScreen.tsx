@@ -19,15 +19,26 @@ function AdminFacts({ record: admin }: RecordProps<Admin>) {
   const { name, email, permissions, lastSignInAt, lockedUntil, sessionCount } = admin;
   return (
     <>
-      <Hero label={t(isSelf ? 'team.you' : 'audit.admin')} title={name} caption={email} badge={pillOf(admin)} />
-      {lockedUntil ? <Banner tone="warning" message={t('team.lockedUntil', { time: formatTime(lockedUntil) })} /> : null}
+      <Hero
+        label={t(isSelf ? 'team.you' : 'audit.admin')}
+        title={name}
+        caption={email}
+        badge={pillOf(admin)}
+      />
+      {lockedUntil ? (
+        <Banner tone="warning" message={t('team.lockedUntil', { time: formatTime(lockedUntil) })} />
+      ) : null}
       <RowGroup>
         <Fact label={t('team.lastSignIn')} value={lastSignInAt && formatDateTime(lastSignInAt)} />
         <Fact label={t('team.sessions')} value={formatCount(sessionCount)} />
       </RowGroup>
       <Labelled label={t('team.permissionsTitle')}>
         <Card>
-          {permissions.length > 0 ? <PermissionPills permissions={permissions} /> : <Text color="muted">{t('kit.none')}</Text>}
+          {permissions.length > 0 ? (
+            <PermissionPills permissions={permissions} />
+          ) : (
+            <Text color="muted">{t('kit.none')}</Text>
+          )}
         </Card>
       </Labelled>
       {isSelf ? <Banner tone="neutral" message={t('team.yourself')} /> : <AccessActions admin={admin} />}

@@ -29,7 +29,10 @@ export const selectEntries = (db: Db, reader: AdminUser) =>
     .where(isVisibleTo(reader))
     .orderBy(newestFirst);
 
-export const passing = (context: Context, { period, firstDay, lastDay, ...columns }: AuditFilters): Expression<boolean> =>
+export const passing = (
+  context: Context,
+  { period, firstDay, lastDay, ...columns }: AuditFilters,
+): Expression<boolean> =>
   sql`${matching(columns)} and ${isWithin(context, 'at', { period, firstDay, lastDay })}`;
 
 /** A cursor names the last entry shown, since its place in the log would count the hidden ones. */

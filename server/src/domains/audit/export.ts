@@ -62,8 +62,5 @@ export const exportEntries = async (
       Details: ({ details }) => details && JSON.stringify(details),
     },
     read: (snapshot) =>
-      inBatches(
-        snapshot,
-        selectEntries(snapshot, exporter).where(passing(context, filters)),
-      ),
+      inBatches(snapshot, selectEntries(snapshot, exporter).where(passing(context, filters))),
   });

@@ -3,7 +3,9 @@ import { type Expression, sql } from 'kysely';
 import type { Context } from '../../core/context';
 import { localDay, periodWindow } from './periods';
 
-type DateFilters = { period?: ReportPeriod } & Partial<Record<'firstDay' | 'lastDay' | 'from' | 'to', string>>;
+type DateFilters = { period?: ReportPeriod } & Partial<
+  Record<'firstDay' | 'lastDay' | 'from' | 'to', string>
+>;
 
 /** True where a column's time is inside every one of a list's date filters. */
 export function isWithin(

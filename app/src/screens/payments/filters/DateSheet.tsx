@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { Chip, ChipRow, DateField, FormSheet, SectionLabel, useSchemaForm } from '@/components';
 import { DAY_FORMAT, dayOf } from '@/lib/dates';
-import { Day, type FilterProps } from './filters';
+import { Day } from './filters';
 
 const NO_DATES = { period: null, firstDay: null, lastDay: null };
 
@@ -13,8 +13,14 @@ const NO_DATES = { period: null, firstDay: null, lastDay: null };
 const recentDays = (): string[] =>
   [2, 3, 4, 5, 6, 7].map((ago) => moment.utc(dayOf()).subtract(ago, 'days').format(DAY_FORMAT));
 
+interface DateSheetProps {
+  filters: { period?: ReportPeriod; firstDay?: string; lastDay?: string };
+  onChange(change: Partial<Record<'period' | 'firstDay' | 'lastDay' | 'from' | 'to', string>>): void;
+  onClose(): void;
+}
+
 /** A period or a run of days: choosing either clears the other. */
-export function DateSheet({ filters, onChange, onClose }: FilterProps & { onClose(): void }) {
+export function DateSheet({ filters, onChange, onClose }: DateSheetProps) {
   const { t } = useTranslation();
   const form = useSchemaForm(
     z

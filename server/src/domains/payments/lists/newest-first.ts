@@ -3,7 +3,7 @@ import { type Expression, type SelectQueryBuilder, sql } from 'kysely';
 import type { Context } from '../../../core/context';
 import { matching } from '../../../core/db/expressions';
 import { beyondCursor, fetchPage, type ListOrder } from '../../../core/db/paging';
-import { localDay, periodWindow } from '../../reporting/periods';
+import { isWithin } from '../../reporting/date-filters';
 
 // What the lists of payments and of refunds have in common.
 
@@ -18,24 +18,15 @@ export const newestFirst = (table: Ledger, list: string = table): ListOrder => (
 });
 
 /** Dates and amounts are those of `table`. The merchant and the currency are always the payment's. */
-export function passes(
-  { clock, settings }: Context,
-  table: Ledger,
-  filters: LedgerFilters,
-): Expression<boolean> {
-  const { merchantId, currency, minAmountMinor, maxAmountMinor, from, to } = filters;
-  const period = filters.period && periodWindow(filters.period, clock.now(), settings.timeZone);
-  const [firstDay, lastDay] = [filters.firstDay, filters.lastDay].map((day) =>
-    day ? localDay(day, settings.timeZone) : undefined,
-  );
+export function passes(context: Context, table: Ledger, filters: LedgerFilters): Expression<boolean> {
+  const { merchantId, currency, minAmountMinor, maxAmountMinor } = filters;
   const bounds = (column: string, operator: string, values: unknown[]) =>
     values.flatMap((value) =>
       value === undefined ? [] : sql`${sql.ref(`${table}.${column}`)} ${sql.raw(operator)} ${value}`,
     );
   const conditions = [
     matching({ 'transactions.merchantId': merchantId, 'transactions.currency': currency }),
-    ...bounds('createdAt', '>=', [from, period?.from, firstDay?.from]),
-    ...bounds('createdAt', '<', [to, period?.to, lastDay?.to]),
+    isWithin(context, `${table}.createdAt`, filters),
     ...bounds('amountMinor', '>=', [minAmountMinor]),
     ...bounds('amountMinor', '<=', [maxAmountMinor]),
   ];
