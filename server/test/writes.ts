@@ -130,6 +130,11 @@ export function exampleWrites({ db, ingest, addMerchant, signIn }, admin) {
     'POST /refunds/:id/dismiss': on(failedRefund, REASON),
 
     'POST /compliance/:id/decision': on(openCase, { decision: 'approve' }),
+    async 'POST /compliance/:id/acknowledge'() {
+      const decided = aCase({ merchantId: await addMerchant(), status: 'approved' });
+      await ingest('compliance-cases', decided, { ...decided, reasons: ['News'], updatedAt: minutesAgo(1) });
+      return [decided.id, {}];
+    },
 
     'PATCH /leads/:id': on(
       () => sent('leads', { source: 'demo', name: 'Jo', email: 'jo@shop.example', status: 'new' }),

@@ -68,9 +68,25 @@ export function LaterArrivals({ record: { id, later } }: { record: CaseDetail })
   );
 }
 
-export function NewsActions({ record }: { record: CaseDetail }) {
+function AcknowledgeSheet({ record, onClose }: { record: CaseDetail; onClose(): void }) {
   const acknowledge = useAcknowledgeNews(record.id);
-  const [versionSeen, setVersionSeen] = useState<number>();
+  // News that arrives behind the sheet has not been read.
+  const [version] = useState(record.version);
+  return (
+    <ReasonSheet
+      optional
+      title={t('compliance.later.question')}
+      message={t('compliance.later.effect')}
+      confirmLabel={t('compliance.review.done')}
+      savedMessage={t('compliance.later.done')}
+      onConfirm={(reason) => acknowledge.mutateAsync({ reason, version })}
+      onClose={onClose}
+    />
+  );
+}
+
+export function NewsActions({ record }: { record: CaseDetail }) {
+  const [isAsking, setAsking] = useState(false);
   return (
     <>
       {record.newsAt !== null && (
@@ -78,22 +94,12 @@ export function NewsActions({ record }: { record: CaseDetail }) {
           <Button
             writes
             label={t('compliance.later.acknowledge')}
-            onPress={() => setVersionSeen(record.version)}
+            onPress={() => setAsking(true)}
             className="flex-1"
           />
         </ActionBar>
       )}
-      {versionSeen !== undefined && (
-        <ReasonSheet
-          optional
-          title={t('compliance.later.question')}
-          message={t('compliance.later.effect')}
-          confirmLabel={t('compliance.review.done')}
-          savedMessage={t('compliance.later.done')}
-          onConfirm={(reason) => acknowledge.mutateAsync({ reason, version: versionSeen })}
-          onClose={() => setVersionSeen(undefined)}
-        />
-      )}
+      {isAsking && <AcknowledgeSheet record={record} onClose={() => setAsking(false)} />}
     </>
   );
 }

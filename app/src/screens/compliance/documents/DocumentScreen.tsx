@@ -1,5 +1,5 @@
 import { type CaseDetail, type CaseDocument, findDocument } from '@payments-admin/contract';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { BlocksSkeleton, EmptyState, QueryView, Screen, shownData, useBottomInset } from '@/components';
@@ -18,10 +18,11 @@ const PAGE_SKELETON = (
 
 function DocumentBytes({ record, document }: { record: CaseDetail; document: CaseDocument }) {
   const bytes = useDocument(record.id, document);
-  useEffect(() => markOpened(record, document), [record, document]);
   return (
     <QueryView quiet query={bytes} skeleton={PAGE_SKELETON}>
-      {({ base64 }) => <DocumentViewer document={document} base64={base64} />}
+      {({ base64 }) => (
+        <DocumentViewer document={document} base64={base64} onOpened={() => markOpened(record, document)} />
+      )}
     </QueryView>
   );
 }

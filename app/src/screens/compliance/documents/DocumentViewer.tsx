@@ -10,7 +10,14 @@ import { ViewerFrame } from './ViewerFrame';
 // A browser does not say when a frame fails to load.
 const GIVE_UP_MS = 60_000;
 
-export function DocumentViewer({ document, base64 }: { document: CaseDocument; base64: string }) {
+interface DocumentViewerProps {
+  document: CaseDocument;
+  base64: string;
+  /** The officer has the file in front of them, or the reason why it can never be. */
+  onOpened(): void;
+}
+
+export function DocumentViewer({ document, base64, onOpened }: DocumentViewerProps) {
   const { t } = useTranslation();
   const { server } = useSignedIn();
   const { name, contentType } = document;
@@ -22,6 +29,13 @@ export function DocumentViewer({ document, base64 }: { document: CaseDocument; b
     const timer = setTimeout(() => setOutcome('unavailable'), GIVE_UP_MS);
     return () => clearTimeout(timer);
   }, [outcome]);
+
+  function hear(message: unknown): void {
+    const said = ViewerOutcome.safeParse(message).data;
+    if (!said) return;
+    setOutcome(said);
+    if (said !== 'unavailable') onOpened();
+  }
 
   if (outcome && outcome !== 'shown') {
     return (
@@ -46,12 +60,7 @@ export function DocumentViewer({ document, base64 }: { document: CaseDocument; b
 
   return (
     <View className="flex-1">
-      <ViewerFrame
-        url={server + VIEWER_PATH}
-        title={name}
-        payload={payload}
-        onMessage={(message) => setOutcome((known) => ViewerOutcome.safeParse(message).data ?? known)}
-      />
+      <ViewerFrame url={server + VIEWER_PATH} title={name} payload={payload} onMessage={hear} />
       {!outcome && (
         <View pointerEvents="none" className="absolute inset-0 justify-center">
           <Spinner size="large" />
