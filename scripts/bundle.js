@@ -20,7 +20,10 @@ if (!isCheckoutInstall) {
   rmSync(join(ROOT, 'server/dist'), { recursive: true, force: true });
   await build({
     absWorkingDir: ROOT,
-    entryPoints: ['server/src/start/cli/main.ts'],
+    entryPoints: {
+      main: 'server/src/start/cli/main.ts',
+      converter: 'server/src/domains/compliance/documents/converter.ts',
+    },
     outdir: 'server/dist/cli',
     external: Object.keys(dependencies),
     bundle: true,

@@ -12,6 +12,7 @@ import {
 } from './records';
 
 const REASON = { reason: 'As agreed on the call' };
+const NOTE = { body: 'Rang the owner' };
 const NEW_MERCHANT = {
   legalName: 'Quay Ltd',
   tradingName: 'Quay',
@@ -93,6 +94,7 @@ export function exampleWrites({ db, ingest, addMerchant, signIn }, admin) {
     'POST /merchants/:id/suspend': on(addMerchant, REASON),
     'POST /merchants/:id/reinstate': on(() => addMerchant({ status: 'suspended' }), REASON),
     'POST /merchants/:id/close': on(subscriber, REASON),
+    'POST /merchants/:id/notes': on(addMerchant, NOTE),
     'PUT /merchants/:id/fees': on(
       () => merchantWith('fee-schedules', (fields) => ({ ...fields, percentBps: 300, fixedMinor: 20 })),
       { percentBps: 120, version: 1 },
@@ -129,6 +131,8 @@ export function exampleWrites({ db, ingest, addMerchant, signIn }, admin) {
     'POST /refunds/:id/retry': on(failedRefund),
     'POST /refunds/:id/dismiss': on(failedRefund, REASON),
 
+    'POST /compliance/:id/assign': on(openCase, { adminId: admin.id }),
+    'POST /compliance/:id/notes': on(openCase, NOTE),
     'POST /compliance/:id/decision': on(openCase, { decision: 'approve' }),
     async 'POST /compliance/:id/acknowledge'() {
       const decided = aCase({ merchantId: await addMerchant(), status: 'approved' });

@@ -6,6 +6,9 @@ import { request } from './client';
 
 const RETRIES = 2;
 
+/** A scan or an export of many megabytes may come over a phone's connection. */
+export const FILE_TIMEOUT_MS = 120_000;
+
 export interface ServerFile {
   name: string;
   content: ArrayBuffer;
@@ -13,8 +16,7 @@ export interface ServerFile {
 
 const AS_FILE: AxiosRequestConfig = {
   responseType: 'arraybuffer',
-  // A scan or an export of many megabytes may come over a phone's connection.
-  timeout: 120_000,
+  timeout: FILE_TIMEOUT_MS,
   transformResponse(content: ArrayBuffer, headers: AxiosResponseHeaders, status = 200): unknown {
     // A request for bytes gets its refusal as bytes too.
     if (status >= 400 && String(headers.get('content-type')).includes('json'))

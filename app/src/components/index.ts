@@ -25,6 +25,7 @@ export * from './JumpButton';
 export * from './keyboard';
 export * from './MenuRow';
 export * from './MerchantPills';
+export * from './Notes';
 export * from './PagedList';
 export * from './QueryView';
 export * from './ReportControls';

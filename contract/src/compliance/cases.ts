@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { anyOf, PageQuery } from '../core/lists';
-import { Merchant } from '../merchants/merchants';
-import { OptionalReason, Timestamp, Version } from '../core/values';
+import { MAX_SEARCH_LENGTH, Merchant } from '../merchants/merchants';
+import { OptionalReason, RecordId, soughtText, Timestamp, Version } from '../core/values';
 import { CaseDocument } from './documents';
 
 export const CaseKind = z.enum(['aml', 'kyc', 'charity', 'mid']);
@@ -27,6 +27,9 @@ export const ComplianceCase = z.object({
   decidedBy: z.string().nullable(),
   decidedByName: z.string().nullable(),
   decidedAt: Timestamp.nullable(),
+  /** The officer who holds it. Nobody holds a decided case. */
+  assigneeId: z.string().nullable(),
+  assigneeName: z.string().nullable(),
   /** Since when worse news has waited for an officer, on a case that is decided. */
   newsAt: Timestamp.nullable(),
   /** Rises with the case and, while that is open, with its merchant's names, country and standing. */
@@ -84,9 +87,14 @@ export const findDocument = (
 
 export const CaseQuery = PageQuery.extend({
   kind: anyOf(CaseKind),
-  /** Open, unless `news` is given. */
+  /** Open, unless `news` or `q` is given. */
   status: anyOf(CaseStatus),
   news: z.literal('waiting').optional(),
+  /** `me`, `none` or an admin's id. */
+  assignee: RecordId.optional(),
+  merchantId: RecordId.optional(),
+  /** Merchant search, or a case's ID. */
+  q: soughtText(MAX_SEARCH_LENGTH).optional(),
 });
 export type CaseQuery = z.infer<typeof CaseQuery>;
 

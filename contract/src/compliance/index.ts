@@ -1,3 +1,4 @@
+export * from './assignment';
 export * from './cases';
 export * from './documents';
 export * from './endpoints';

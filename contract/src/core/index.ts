@@ -6,6 +6,7 @@ export * from './endpoint';
 export * from './endpoints';
 export * from './lists';
 export * from './money';
+export * from './notes';
 export * from './pasted-text';
 export * from './periods';
 export * from './permissions';

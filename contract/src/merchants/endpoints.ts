@@ -1,5 +1,6 @@
 import { read, write } from '../core/endpoint';
 import { pageOf, PageQuery } from '../core/lists';
+import { notesAt } from '../core/notes';
 import { ACCESS } from '../core/permissions';
 import { MerchantMail } from './mail';
 import { MerchantDetail, MerchantEdit, NewMerchant, PublishRequest, StandingRequest } from './merchants';
@@ -33,6 +34,8 @@ export const profileEndpoints = {
   listTeam: read('/merchants/:id/team', { ...PROFILE, query: PageQuery, reply: pageOf(TeamMember) }),
   readBankAccount: read('/merchants/:id/bank-account', { ...PROFILE, reply: BankAccount.nullable() }),
 };
+
+export const merchantNoteEndpoints = notesAt('/merchants/:id/notes', access, 'profiles');
 
 const MAIL = { access, query: PageQuery, topics: ['mail'] } as const;
 

@@ -10,6 +10,7 @@ export const TABLE_TOPICS: Record<TableName, TableTopic> = {
   feeSchedules: 'profiles',
   featureFlags: 'profiles',
   bankAccounts: 'profiles',
+  merchantNotes: 'profiles',
 
   mails: 'mail',
   paymentLinks: 'mail',
@@ -27,6 +28,7 @@ export const TABLE_TOPICS: Record<TableName, TableTopic> = {
   disputes: 'refunds',
 
   complianceCases: 'cases',
+  caseNotes: 'cases',
   documentContents: 'cases',
 
   conversations: 'inbox',

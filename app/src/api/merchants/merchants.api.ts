@@ -1,6 +1,7 @@
 import {
   mailEndpoints,
   merchantEndpoints,
+  merchantNoteEndpoints,
   paymentLinkEndpoints,
   profileEndpoints,
   searchEndpoints,
@@ -8,6 +9,7 @@ import {
 import { callsTo } from '../calls';
 
 export const merchantsApi = callsTo(merchantEndpoints);
+export const merchantNotesApi = callsTo(merchantNoteEndpoints);
 export const searchApi = callsTo(searchEndpoints);
 export const profileApi = callsTo(profileEndpoints);
 export const mailApi = callsTo(mailEndpoints);

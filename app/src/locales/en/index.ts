@@ -14,6 +14,7 @@ export { lock } from './lock';
 export { memberships } from './memberships';
 export { merchants } from './merchants';
 export { navigation } from './navigation';
+export { notes } from './notes';
 export { notifications } from './notifications';
 export { operations } from './operations';
 export { payments } from './payments';

@@ -1,7 +1,8 @@
 import { CaseKind, type CaseQuery, type Filters } from '@payments-admin/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, PagedList, Screen, Tabs } from '@/components';
+import { View } from 'react-native';
+import { EmptyState, PagedList, Screen, SearchField, Tabs } from '@/components';
 import { useCases, useOpenCaseCounts } from '@/hooks/useCompliance';
 import { readParam } from '@/lib/link-params';
 import { useSelection } from '@/navigation/ListDetail';
@@ -11,8 +12,24 @@ import { QueueChips, QueueView } from './QueueChips';
 
 function filtersOf(kind: CaseKind, view: QueueView | undefined): Filters<CaseQuery> {
   if (view === 'news') return { news: 'waiting' };
+  if (view === 'mine') return { assignee: 'me' };
+  if (view === 'unassigned') return { kind: [kind], assignee: 'none' };
   if (view === 'decided') return { kind: [kind], status: ['approved', 'rejected'] };
   return { kind: [kind] };
+}
+
+function NoCases({ isSearch, view }: { isSearch: boolean; view: QueueView | undefined }) {
+  const { t } = useTranslation();
+  if (isSearch)
+    return <EmptyState icon="search-outline" title={t('kit.noMatches')} hint={t('compliance.searchHint')} />;
+  return (
+    <EmptyState
+      icon={view ? 'file-tray-outline' : 'checkmark-done-outline'}
+      tone={view ? 'neutral' : 'success'}
+      title={t(`compliance.views.${view ?? 'open'}.empty`)}
+      hint={t(`compliance.views.${view ?? 'open'}.emptyHint`)}
+    />
+  );
 }
 
 export function CaseQueues({ navigation, route }: ScreenProps<'Compliance'>) {
@@ -28,7 +45,8 @@ export function CaseQueues({ navigation, route }: ScreenProps<'Compliance'>) {
   const chosen = readParam(CaseKind, route.params?.kind) ?? firstWithWork;
   const kind = chosen ?? 'aml';
   const view = readParam(QueueView, route.params?.show);
-  const filters = filtersOf(kind, view);
+  const q = route.params?.q;
+  const filters = q ? { q } : filtersOf(kind, view);
   const cases = useCases(filters, chosen !== undefined);
 
   return (
@@ -36,7 +54,14 @@ export function CaseQueues({ navigation, route }: ScreenProps<'Compliance'>) {
       title={t('compliance.title')}
       toolbar={
         <>
-          <QueueChips view={view} onChange={(show) => navigation.setParams({ show })} />
+          <View className={q ? 'px-4 pb-3' : 'px-4 pb-1'}>
+            <SearchField
+              label={t('compliance.search')}
+              value={q}
+              onSearch={(text) => navigation.setParams({ q: text || undefined })}
+            />
+          </View>
+          {!q && <QueueChips view={view} onChange={(show) => navigation.setParams({ show })} />}
           {filters.kind && (
             <Tabs
               label={t('compliance.queues')}
@@ -59,19 +84,12 @@ export function CaseQueues({ navigation, route }: ScreenProps<'Compliance'>) {
           <CaseRow
             item={item}
             title={item.merchantName}
-            byStatus={item.status !== 'open'}
+            namesKind={!filters.kind}
             selected={item.id === selectedId}
             onPress={() => select(item.id)}
           />
         )}
-        empty={
-          <EmptyState
-            icon={view ? 'file-tray-outline' : 'checkmark-done-outline'}
-            tone={view ? 'neutral' : 'success'}
-            title={t(`compliance.views.${view ?? 'open'}.empty`)}
-            hint={t(`compliance.views.${view ?? 'open'}.emptyHint`)}
-          />
-        }
+        empty={<NoCases isSearch={Boolean(q)} view={view} />}
       />
     </Screen>
   );

@@ -10,6 +10,7 @@ import {
   KycPill,
   Labelled,
   MerchantStatusPill,
+  Notes,
   RowGroup,
   StatusPill,
   Text,
@@ -18,6 +19,7 @@ import { formatDate, formatDateTime } from '@/lib/dates';
 import { dotted } from '@/lib/text';
 import { useLinks } from '@/navigation/useLinks';
 import { CaseHistory } from './CaseHistory';
+import { CaseHolder } from './CaseHolder';
 import { CaseRow, CaseStatusPill, TierPill } from './CaseRow';
 import { DocumentRow } from './documents/DocumentRow';
 import { LaterArrivals } from './LaterArrivals';
@@ -151,10 +153,11 @@ export function CaseRecord({ record }: CaseProps) {
     <>
       <ChangesBanner changes={changes} />
       <CaseHero record={record} />
-      {record.status !== 'open' && <Verdict record={record} />}
+      {record.status === 'open' ? <CaseHolder record={record} /> : <Verdict record={record} />}
       <LaterArrivals record={record} />
       <Reasons record={record} changes={changes} />
       <Documents record={record} changes={changes} />
+      <Notes on="case" id={id} />
       <Labelled label={t('kit.merchant')}>
         <MerchantSummary record={record} changes={changes} />
       </Labelled>
@@ -162,7 +165,6 @@ export function CaseRecord({ record }: CaseProps) {
         {otherCases.length === 0 && <Nothing>{t('compliance.noOtherCases')}</Nothing>}
         {otherCases.map((other) => (
           <CaseRow
-            byStatus
             key={other.id}
             item={other}
             title={t(`compliance.kind.${other.kind}`)}

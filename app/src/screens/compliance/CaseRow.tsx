@@ -3,8 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { RowCard, StatusPill, Text } from '@/components';
 import { classes } from '@/lib/classes';
-import { formatDate } from '@/lib/dates';
+import { formatDate, formatDateTime } from '@/lib/dates';
+import { dotted } from '@/lib/text';
+import { useSignedIn } from '@/stores/session';
 import { type Tone, TONE_CLASSES } from '@/theme';
+import { describeHolder, describeWait } from './words';
 
 const TIER_TONES: Record<RiskTier, Tone> = { low: 'neutral', medium: 'warning', high: 'danger' };
 const STATUS_TONES: Record<CaseStatus, Tone> = { open: 'info', approved: 'success', rejected: 'danger' };
@@ -42,20 +45,36 @@ function ScoreTile({ score, riskTier }: ComplianceCase) {
 interface CaseRowProps {
   item: ComplianceCase;
   title: string;
-  /** Shows the status in place of the tier. */
-  byStatus: boolean;
+  /** For a list that mixes the queues. */
+  namesKind?: boolean;
   selected?: boolean;
   onPress(): void;
 }
 
-export function CaseRow({ item, byStatus, ...row }: CaseRowProps) {
+export function CaseRow({ item, namesKind, ...row }: CaseRowProps) {
   const { t } = useTranslation();
+  const { user } = useSignedIn();
+  const isOpen = item.status === 'open';
+  const progress = isOpen
+    ? dotted(describeWait(item), describeHolder(item, user.id))
+    : dotted(
+        item.decidedByName ?? t('compliance.platform'),
+        item.decidedAt && formatDateTime(item.decidedAt),
+      );
   return (
     <RowCard
       leading={<ScoreTile {...item} />}
-      badge={byStatus ? <CaseStatusPill status={item.status} /> : <TierPill tier={item.riskTier} />}
-      meta={t('compliance.submitted', { date: formatDate(item.submittedAt) })}
+      badge={isOpen ? <TierPill tier={item.riskTier} /> : <CaseStatusPill status={item.status} />}
+      meta={dotted(
+        namesKind && t(`compliance.tabs.${item.kind}`),
+        t('compliance.submitted', { date: formatDate(item.submittedAt) }),
+      )}
+      inFull="meta"
       {...row}
-    />
+    >
+      <Text variant="meta" color={item.assigneeId === user.id ? 'primary' : 'neutral'}>
+        {progress}
+      </Text>
+    </RowCard>
   );
 }

@@ -4,7 +4,7 @@ import { Chip, ChipRow } from '@/components';
 import { useNewsCount } from '@/hooks/useCompliance';
 
 /** What a list shows in place of every open case. */
-export const QueueView = z.enum(['decided', 'news']);
+export const QueueView = z.enum(['mine', 'unassigned', 'decided', 'news']);
 export type QueueView = z.infer<typeof QueueView>;
 
 interface QueueChipsProps {

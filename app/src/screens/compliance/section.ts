@@ -5,7 +5,7 @@ import { DocumentScreen } from './documents/DocumentScreen';
 
 declare module '@/navigation/types' {
   interface ScreenParams {
-    Compliance: { id?: string; kind?: string; show?: string } | undefined;
+    Compliance: { id?: string; kind?: string; show?: string; q?: string } | undefined;
     CaseDocument: { id: string; documentId: string; sha256?: string };
   }
 }

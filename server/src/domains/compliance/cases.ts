@@ -1,92 +1,91 @@
 import {
+  type AdminUser,
   type CaseDetail,
-  type CaseDocument,
-  CaseKind,
   type CaseQuery,
   type ComplianceCase,
-  findDocument,
-  type OpenCaseCounts,
   type Page,
+  RecordId,
 } from '@payments-admin/contract';
-import { sql } from 'kysely';
-import { countAll, countRows, matching } from '../../core/db/expressions';
+import { type Expression, sql } from 'kysely';
+import type { Context } from '../../core/context';
+import { countRows, matching } from '../../core/db/expressions';
 import { fetchPage } from '../../core/db/paging';
 import type { Db } from '../../core/db/tables';
-import { selectMerchants } from '../merchants/read';
 import { notFound } from '../../core/refusal';
+import { selectMerchants } from '../merchants/read';
+import { matchesMerchant } from '../merchants/search/matching-merchants';
 
 const OTHER_CASES_SHOWN = 50;
 
+// Names are subqueries, since joins take longer to plan than a page takes to read.
 const selectCases = (db: Db) =>
   db
     .selectFrom('complianceCases as cases')
-    .innerJoin('merchants', 'merchants.id', 'cases.merchantId')
-    .leftJoin('admins', 'admins.id', 'cases.decidedBy')
-    .selectAll('cases')
     .select([
-      'merchants.tradingName as merchantName',
-      sql<string | null>`coalesce(admins.name, decided_by)`.as('decidedByName'),
+      'id',
+      'merchantId',
+      'kind',
+      'riskTier',
+      'score',
+      'status',
+      'submittedAt',
+      'decisionReason',
+      'decidedBy',
+      'decidedAt',
+      'assigneeId',
+      'newsAt',
+      'version',
+      sql<string>`(select trading_name from merchants where id = merchant_id)`.as('merchantName'),
+      sql<string | null>`(select name from admins where id = assignee_id)`.as('assigneeName'),
+      sql<string | null>`coalesce((select name from admins where id = decided_by), decided_by)`.as(
+        'decidedByName',
+      ),
     ]);
 
-export function listCases(db: Db, query: CaseQuery): Promise<Page<ComplianceCase>> {
-  const status = query.status ?? (query.news ? undefined : 'open');
-  const found = selectCases(db)
-    .where(matching({ kind: query.kind, 'cases.status': status }))
-    .$if(query.news !== undefined, (cases) => cases.where('newsAt', 'is not', null));
-  const by = { queueRank: 'bigint', submittedAt: 'timestamptz', 'cases.id': 'text' } as const;
-  return fetchPage(found, { list: 'cases', direction: 'asc', by }, query);
+/** A case's ID finds that case, and those of a merchant with the same ID. Any other text is merchant search. */
+async function isFoundBy(context: Context, officer: AdminUser, q: string): Promise<Expression<boolean>> {
+  const id = RecordId.safeParse(q).data;
+  const hasId = sql<boolean>`lower(id) = ${id?.toLowerCase()}`;
+  const isCaseId = id && (await countRows(context.db.selectFrom('complianceCases').where(hasId))) > 0;
+  return isCaseId
+    ? sql`(${hasId} or merchant_id = ${id})`
+    : matchesMerchant(context, officer, 'cases.merchantId', q);
+}
+
+/** Open cases by tier, score and age, then decided ones, newest first. */
+export async function listCases(
+  context: Context,
+  officer: AdminUser,
+  query: CaseQuery,
+): Promise<Page<ComplianceCase>> {
+  const { kind, merchantId, news, assignee, q } = query;
+  const status = query.status ?? (news || q ? undefined : ['open']);
+
+  let found = selectCases(context.db).where(matching({ kind, merchantId, status }));
+  // Lets the index skip the open cases.
+  if (status && !status.includes('open')) found = found.where('queueRank', '>', 0);
+  if (news) found = found.where('newsAt', 'is not', null);
+  if (assignee === 'none') found = found.where('assigneeId', 'is', null);
+  else if (assignee) found = found.where('assigneeId', '=', assignee === 'me' ? officer.id : assignee);
+  if (q) found = found.where(await isFoundBy(context, officer, q));
+
+  const by = { queueRank: 'bigint', submittedAt: 'timestamptz', id: 'text' } as const;
+  return fetchPage(found, { list: 'case-queue', direction: 'asc', by }, query);
 }
 
 export async function readCase(db: Db, id: string): Promise<CaseDetail> {
-  const found = await selectCases(db).where('cases.id', '=', id).executeTakeFirst();
-  if (!found) throw notFound('case');
+  const found = await selectCases(db)
+    .select(['reasons', 'documents', 'later'])
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow(() => notFound('case'));
   const merchant = await selectMerchants(db)
     .where('merchants.id', '=', found.merchantId)
     .executeTakeFirstOrThrow();
   const otherCases = await selectCases(db)
     .where('merchantId', '=', found.merchantId)
-    .where('cases.id', '<>', id)
+    .where('id', '<>', id)
     .orderBy('submittedAt', 'desc')
     .limit(OTHER_CASES_SHOWN)
     .execute();
   return { ...found, merchant, otherCases };
 }
-
-export async function readDocument(
-  db: Db,
-  caseId: string,
-  documentId: string,
-  sha256?: string,
-): Promise<CaseDocument & { bytes: Buffer }> {
-  const found = await db
-    .selectFrom('complianceCases')
-    .select(['documents', 'later'])
-    .where('id', '=', caseId)
-    .executeTakeFirst();
-  const document = found && findDocument(found, documentId, sha256);
-  if (!document) throw notFound('document');
-  const { bytes } = await db
-    .selectFrom('documentContents')
-    .select('bytes')
-    .where('sha256', '=', document.sha256)
-    .executeTakeFirstOrThrow();
-  return { ...document, bytes };
-}
-
-const openCases = (db: Db) => db.selectFrom('complianceCases').where('status', '=', 'open');
-
-export async function countOpenByKind(db: Db): Promise<OpenCaseCounts> {
-  const rows = await openCases(db).select(['kind', countAll]).groupBy('kind').execute();
-  const counts = CaseKind.options.map((kind) => [kind, rows.find((row) => row.kind === kind)?.count ?? 0]);
-  return Object.fromEntries(counts);
-}
-
-const isHighRiskAml = sql<boolean>`(kind = 'aml' and risk_tier = 'high')`;
-
-export const countHighRiskAml = (db: Db): Promise<number> => countRows(openCases(db).where(isHighRiskAml));
-
-export const countOtherOpenCases = (db: Db): Promise<number> =>
-  countRows(openCases(db).where(isHighRiskAml, '=', false));
-
-export const countCasesWithNews = (db: Db): Promise<number> =>
-  countRows(db.selectFrom('complianceCases').where('newsAt', 'is not', null));

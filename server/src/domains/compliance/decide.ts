@@ -11,8 +11,16 @@ import { transact } from '../../core/db/transact';
 import { tellPlatform } from '../../core/platform/commands';
 import { Refusal } from '../../core/refusal';
 import { readCase } from './cases';
-import { auditCase, lockCase } from './changes';
+import { auditCase, lockCase, type LockedCase, requireOpen } from './changes';
 import { followKycCases, lockMerchants } from './kyc';
+
+/** An officer's review outlasts their own taking of the case, but not a colleague's. */
+function requireReviewed(current: LockedCase, reviewed: number, actor: Actor): void {
+  if (reviewed < current.evidenceVersion || reviewed > current.version)
+    throw new Refusal('conflict', 'The evidence changed after you opened this case. Review it, then decide.');
+  if (reviewed < current.version && current.assigneeId !== null && current.assigneeId !== actor.id)
+    throw new Refusal('conflict', `${current.assigneeName} has taken this case since you opened it`);
+}
 
 export function decideCase(
   context: Context,
@@ -23,18 +31,8 @@ export function decideCase(
   return transact(context.db, async (tx) => {
     await lockMerchants(tx, [(await readCase(tx, id)).merchantId]);
     const current = await lockCase(tx, id);
-    if (current.status !== 'open') {
-      throw new Refusal(
-        'already_decided',
-        `Already ${current.status} by ${current.decidedByName ?? 'the platform'}`,
-      );
-    }
-    if (version !== undefined && version !== current.version) {
-      throw new Refusal(
-        'conflict',
-        'The evidence changed after you opened this case. Review it, then decide.',
-      );
-    }
+    requireOpen(current);
+    if (version !== undefined) requireReviewed(current, version, actor);
     requireStepUp(actor, context.clock);
 
     await tx

@@ -1,12 +1,12 @@
 import type { Domain } from '../../core/domain';
-import { countCasesWithNews, countHighRiskAml, countOtherOpenCases } from './cases';
+import { countCasesWithNews, countHighRiskAml, countOtherOpenCases } from './counts';
 import { caseResource } from './ingest';
 import { followUndatedKyc } from './kyc';
 import { complianceRoutes } from './routes';
-import { serveDocumentViewer } from './viewer';
+import { serveDocumentViewer } from './documents/viewer';
 
 export const compliance: Domain = {
-  routes: [complianceRoutes],
+  routes: complianceRoutes,
   resources: [caseResource],
   chores: [{ name: 'undated KYC statuses', pauseMs: 3_600_000, run: followUndatedKyc }],
   queues: {

@@ -1,47 +1,22 @@
-import { createHash } from 'node:crypto';
 import {
   CaseKind,
   CaseStatus,
-  DocumentType,
   filesOf,
   OptionalReason,
   optionalText,
   Reason,
   RecordId,
-  requiredText,
   RiskTier,
   TimestampInput,
 } from '@payments-admin/contract';
-import { sql } from 'kysely';
 import { z } from 'zod';
-import type { Tx } from '../../core/db/tables';
 import { defineResource, IngestRecord, orDefault } from '../../core/ingest/resource';
 import { mergeNewer } from '../../core/ingest/upsert';
 import { type MerchantEvent, notifyOfMerchants } from '../notifications/merchant-events';
+import { DocumentRecord, storeContents } from './documents/contents';
 import { followKycCases, lockMerchants } from './kyc';
 import { newsOf } from './news';
 import { caseAfterReport } from './reports';
-
-const DocumentRecord = z
-  .object({
-    id: RecordId,
-    name: requiredText(200),
-    contentType: DocumentType,
-    // Encoders often wrap their lines.
-    contentBase64: z
-      .string()
-      .overwrite((text) => text.replace(/\s+/g, ''))
-      .refine((text) => !/[^\w+/=-]/.test(text) && text !== '', 'Must be base64'),
-  })
-  .transform(({ contentBase64, ...document }) => {
-    const bytes = Buffer.from(contentBase64, 'base64');
-    return {
-      ...document,
-      bytes,
-      sizeBytes: bytes.length,
-      sha256: createHash('sha256').update(bytes).digest('hex'),
-    };
-  });
 
 const CaseRecord = IngestRecord.extend({
   id: RecordId,
@@ -66,14 +41,6 @@ const CaseRecord = IngestRecord.extend({
 });
 
 const isKyc = ({ kind }: { kind: CaseKind }): boolean => kind === 'kyc';
-
-async function storeContents(tx: Tx, documents: { sha256: string; bytes: Buffer }[]): Promise<void> {
-  if (documents.length === 0) return;
-  await sql`
-    insert into document_contents (sha256, bytes)
-    select * from unnest(${documents.map(({ sha256 }) => sha256)}::text[], ${documents.map(({ bytes }) => bytes)}::bytea[])
-    order by 1 on conflict do nothing`.execute(tx);
-}
 
 export const caseResource = defineResource({
   name: 'compliance-cases',

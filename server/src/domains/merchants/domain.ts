@@ -1,6 +1,7 @@
 import type { Domain } from '../../core/domain';
 import { merchantResource, paymentSetupResource } from './ingest';
 import { mailRoutes } from './mail-routes';
+import { merchantNoteRoutes } from './notes';
 import { completeLink } from './payment-links/links';
 import { paymentLinkRoutes } from './payment-links/routes';
 import { bankAccountResource, featureResource, feeResource } from './profile/ingest';
@@ -12,7 +13,7 @@ import { searchUpkeep } from './search/upkeep';
 import { teamMemberResource } from './team-ingest';
 
 export const merchants: Domain = {
-  routes: [...mailRoutes, merchantRoutes, paymentLinkRoutes, profileRoutes, searchRoutes],
+  routes: [...mailRoutes, merchantRoutes, merchantNoteRoutes, paymentLinkRoutes, profileRoutes, searchRoutes],
   resources: [
     merchantResource,
     paymentSetupResource,

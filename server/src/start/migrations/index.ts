@@ -12,6 +12,8 @@ import operations from './095-operations';
 import refundsAndDisputes from './110-refunds-and-disputes';
 import cardsAndReferences from './111-cards-and-references';
 import caseEvidence from './120-case-evidence';
+import casework from './121-casework';
+import notes from './122-notes';
 import mailAndHealth from './140-mail-and-health';
 import places from './160-places';
 import writeOutcomes from './100-write-outcomes';
@@ -39,6 +41,8 @@ export const MIGRATIONS: Record<string, string | ((tx: Tx) => Promise<void>)> = 
   '110-refunds-and-disputes': refundsAndDisputes,
   '111-cards-and-references': cardsAndReferences,
   '120-case-evidence': caseEvidence,
+  '121-casework': casework,
+  '122-notes': notes,
   '140-mail-and-health': mailAndHealth,
   '160-places': places,
   '100-write-outcomes': writeOutcomes,

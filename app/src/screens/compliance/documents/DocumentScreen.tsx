@@ -1,13 +1,15 @@
-import { type CaseDetail, type CaseDocument, findDocument } from '@payments-admin/contract';
+import { type CaseDetail, type CaseDocument, findDocument, formatOf } from '@payments-admin/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { BlocksSkeleton, EmptyState, QueryView, Screen, shownData, useBottomInset } from '@/components';
-import { useCase, useDocument } from '@/hooks/useCompliance';
+import { useCase } from '@/hooks/useCompliance';
+import { useDocument } from '@/hooks/useDocument';
 import { dotted } from '@/lib/text';
 import type { ScreenProps } from '@/navigation/types';
 import { markOpened } from '../review/useReview';
 import { describeDocument } from './describe';
+import { DocumentProblem, type DocumentProps } from './DocumentProblem';
 import { DocumentViewer } from './DocumentViewer';
 
 const PAGE_SKELETON = (
@@ -16,15 +18,26 @@ const PAGE_SKELETON = (
   </View>
 );
 
-function DocumentBytes({ record, document }: { record: CaseDetail; document: CaseDocument }) {
-  const bytes = useDocument(record.id, document);
+function DocumentContent(props: DocumentProps & { caseId: string }) {
+  const query = useDocument(props.caseId, props.document);
+  if (query.isFetching) return PAGE_SKELETON;
   return (
-    <QueryView quiet query={bytes} skeleton={PAGE_SKELETON}>
-      {({ base64 }) => (
-        <DocumentViewer document={document} base64={base64} onOpened={() => markOpened(record, document)} />
-      )}
+    <QueryView quiet query={query} skeleton={PAGE_SKELETON}>
+      {(content) =>
+        content.problem ? (
+          <DocumentProblem {...props} problem={content.problem} onRetry={query.refetch} />
+        ) : (
+          <DocumentViewer {...props} content={content} />
+        )
+      }
     </QueryView>
   );
+}
+
+function FoundDocument({ record, document }: { record: CaseDetail; document: CaseDocument }) {
+  const props = { document, onOpened: () => markOpened(record, document) };
+  if (!formatOf(document.contentType)) return <DocumentProblem {...props} problem="other_type" />;
+  return <DocumentContent {...props} caseId={record.id} />;
 }
 
 export function DocumentScreen({ route: { params } }: ScreenProps<'CaseDocument'>) {
@@ -46,7 +59,7 @@ export function DocumentScreen({ route: { params } }: ScreenProps<'CaseDocument'
         <QueryView quiet query={query} skeleton={PAGE_SKELETON}>
           {(loaded) =>
             document ? (
-              <DocumentBytes record={loaded} document={document} />
+              <FoundDocument record={loaded} document={document} />
             ) : (
               <EmptyState
                 icon="help-outline"

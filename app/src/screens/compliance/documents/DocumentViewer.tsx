@@ -1,28 +1,22 @@
-import { type CaseDocument, VIEWER_PATH, ViewerOutcome } from '@payments-admin/contract';
+import { VIEWER_PATH, type ViewerContent, ViewerOutcome } from '@payments-admin/contract';
 import { useEffect, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, EmptyState, Spinner } from '@/components';
+import { Spinner } from '@/components';
 import { useSignedIn } from '@/stores/session';
-import { nameType } from './describe';
+import { DocumentProblem, type DocumentProps } from './DocumentProblem';
 import { ViewerFrame } from './ViewerFrame';
 
 // A browser does not say when a frame fails to load.
 const GIVE_UP_MS = 60_000;
 
-interface DocumentViewerProps {
-  document: CaseDocument;
-  base64: string;
-  /** The officer has the file in front of them, or the reason why it can never be. */
-  onOpened(): void;
-}
-
-export function DocumentViewer({ document, base64, onOpened }: DocumentViewerProps) {
-  const { t } = useTranslation();
+export function DocumentViewer({ content, ...props }: DocumentProps & { content: ViewerContent }) {
   const { server } = useSignedIn();
-  const { name, contentType } = document;
+  const { name, contentType } = props.document;
   const [outcome, setOutcome] = useState<ViewerOutcome>();
-  const payload = useMemo(() => JSON.stringify({ name, contentType, base64 }), [name, contentType, base64]);
+  const payload = useMemo(
+    () => JSON.stringify({ name, contentType, ...content }),
+    [name, contentType, content],
+  );
 
   useEffect(() => {
     if (outcome) return;
@@ -34,29 +28,11 @@ export function DocumentViewer({ document, base64, onOpened }: DocumentViewerPro
     const said = ViewerOutcome.safeParse(message).data;
     if (!said) return;
     setOutcome(said);
-    if (said !== 'unavailable') onOpened();
+    if (said === 'shown') props.onOpened();
   }
 
-  if (outcome && outcome !== 'shown') {
-    return (
-      <EmptyState
-        icon="document-lock-outline"
-        tone="warning"
-        title={t('compliance.documents.problem')}
-        hint={t(`compliance.documents.${outcome}`, { type: nameType(contentType) })}
-        action={
-          outcome === 'unavailable' && (
-            <Button
-              variant="tonal"
-              icon="refresh"
-              label={t('kit.retry')}
-              onPress={() => setOutcome(undefined)}
-            />
-          )
-        }
-      />
-    );
-  }
+  if (outcome && outcome !== 'shown')
+    return <DocumentProblem {...props} problem={outcome} onRetry={() => setOutcome(undefined)} />;
 
   return (
     <View className="flex-1">

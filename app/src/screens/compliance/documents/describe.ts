@@ -1,11 +1,9 @@
-import type { CaseDocument, DocumentType } from '@payments-admin/contract';
+import { type CaseDocument, formatOf } from '@payments-admin/contract';
 import { t } from 'i18next';
 import type { IconName } from '@/components';
 import { dotted } from '@/lib/text';
 
-const TYPES = { 'application/pdf': 'pdf', 'image/png': 'png', 'image/jpeg': 'jpeg' } as const;
-
-export const nameType = (type: DocumentType): string => t(`compliance.documents.types.${TYPES[type]}`);
+export const nameType = (type: string): string => formatOf(type)?.name ?? type;
 
 const formatSize = (bytes: number): string =>
   bytes < 999_000
@@ -13,7 +11,9 @@ const formatSize = (bytes: number): string =>
     : t('compliance.documents.megabytes', { size: (bytes / 1_000_000).toFixed(1) });
 
 export const describeDocument = ({ contentType, sizeBytes }: CaseDocument): string =>
-  dotted(nameType(contentType), formatSize(sizeBytes));
+  dotted(formatOf(contentType)?.name ?? t('compliance.documents.notShown'), formatSize(sizeBytes));
 
-export const iconOf = ({ contentType }: CaseDocument): IconName =>
-  contentType === 'application/pdf' ? 'document-text-outline' : 'image-outline';
+export function iconOf({ contentType }: CaseDocument): IconName {
+  if (!formatOf(contentType)) return 'eye-off-outline';
+  return contentType === 'application/pdf' ? 'document-text-outline' : 'image-outline';
+}

@@ -95,13 +95,26 @@ async function showPdf(bytes) {
   if (pages.size === 0) return 'unreadable';
 }
 
-async function show(file) {
+function bytesOf(base64) {
   // Uint8Array.from would take seconds over a large scan.
-  const binary = atob(file.base64);
+  const binary = atob(base64);
   const bytes = new Uint8Array(binary.length);
   for (let index = 0; index < bytes.length; index++) bytes[index] = binary.charCodeAt(index);
+  return bytes;
+}
+
+async function showPages({ name, pages }) {
+  for (const page of pages) await showImage({ name, contentType: 'image/jpeg' }, bytesOf(page));
+}
+
+function showFile(file) {
+  const bytes = bytesOf(file.base64);
+  return file.contentType === 'application/pdf' ? showPdf(bytes) : showImage(file, bytes);
+}
+
+async function show(file) {
   main.replaceChildren();
-  const problem = await (file.contentType === 'application/pdf' ? showPdf(bytes) : showImage(file, bytes));
+  const problem = await (file.pages ? showPages(file) : showFile(file));
   tell(problem ?? 'shown');
 }
 
