@@ -2,7 +2,7 @@ import { query } from '../server/test/databases';
 import { startPostgres } from '../server/test/postgres-cluster';
 import { startCli } from '../server/test/program';
 import { backendAt } from './support/backend';
-import { expect, test as base } from './support/test';
+import { daysAgo, expect, test as base } from './support/test';
 
 // On PostgreSQL, which can be changed from outside while the server runs, as the command line does.
 const test = base.extend({
@@ -49,4 +49,25 @@ test('each withdrawn permission closes what it opened, with nobody touching the 
       await expect(shown).toHaveCount(0);
     });
   }
+});
+
+test('each line of a merchant’s Overview follows its record’s permission', async ({
+  page,
+  backend,
+  databaseUrl,
+  openApp,
+}) => {
+  test.slow();
+  const { id: merchantId } = await backend.addMerchant();
+  await backend.addCase({ merchantId, kind: 'aml' });
+  await backend.addMessage({ merchantId });
+  await backend.ingest('devices', { merchantId, serial: 'SN1', online: false, lastSeenAt: daysAgo(1) });
+  await openApp(`/merchants/${merchantId}`);
+  const guarded = page.getByText(/AML|Chat awaits|device offline|Couldn’t check/);
+  await expect(guarded).toHaveCount(3);
+
+  await query(databaseUrl, `update admins set permissions = '{merchants}'`);
+  await expect(guarded).toHaveCount(0);
+  await expect(page.getByText('Payments aren’t set up')).toBeVisible();
+  await expect(guarded).toHaveCount(0);
 });

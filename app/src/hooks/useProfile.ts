@@ -9,7 +9,7 @@ import { itemsOf, useRead } from './useRead';
 import { useWrite } from './useWrite';
 
 export const useRecentVolume = (id: string) =>
-  useRead(itemsOf(reportsApi.listMerchantVolume), { id }, { persist: true });
+  useRead(reportsApi.listMerchantVolume, { id }, { persist: true });
 
 export const useFees = (id: string) => useRead(profileApi.readFees, { id }, { persist: true });
 

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { pageOf } from '../core/lists';
 import { PriceMinor } from '../core/money';
 import { withoutInvisibles } from '../core/pasted-text';
 import { Version } from '../core/values';
@@ -59,6 +60,13 @@ export const FeatureSwitch = FeatureFlag.pick({ enabled: true });
 /** A merchant's captured payments of the last 30 days, in one currency. */
 export const MerchantVolume = z.object({ currency: z.string(), volumeMinor: z.int(), txCount: z.int() });
 export type MerchantVolume = z.infer<typeof MerchantVolume>;
+
+/** With the failures and the success rate of all currencies together. */
+export const MerchantVolumes = pageOf(MerchantVolume).extend({
+  failedCount: z.int(),
+  successRate: z.number().nullable(),
+});
+export type MerchantVolumes = z.infer<typeof MerchantVolumes>;
 
 export const TeamMember = z.object({
   id: z.string(),

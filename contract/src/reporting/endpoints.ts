@@ -1,7 +1,7 @@
 import { read } from '../core/endpoint';
 import { pageOf } from '../core/lists';
 import { ACCESS } from '../core/permissions';
-import { MerchantVolume } from '../merchants/profile';
+import { MerchantVolumes } from '../merchants/profile';
 import { EarningsFilters, EarningsPage, EarningsQuery } from './earnings';
 import {
   GeoQuery,
@@ -51,7 +51,7 @@ export const reportEndpoints = {
   listMerchantVolume: read('/merchants/:id/volume', {
     ...OF_PAYMENTS,
     access: ACCESS.merchants,
-    reply: pageOf(MerchantVolume),
+    reply: MerchantVolumes,
   }),
 };
 

@@ -25,5 +25,6 @@ export { refunds } from './refunds';
 export { search } from './search';
 export { settings } from './settings';
 export { signIn } from './sign-in';
+export { situation } from './situation';
 export { team } from './team';
 export { update } from './update';

@@ -11,8 +11,10 @@ export const profile = {
     none: 'No payments taken',
     count_one: '{{shown}} payment',
     count_other: '{{shown}} payments',
-    transactions: 'All transactions',
+    successRate: 'Success rate',
+    failed: '{{shown}} failed',
   },
+  latest: { title: 'Latest payments', none: 'No payments yet', all: 'All transactions' },
   setup: {
     title: 'Processor',
     account: 'Account ID',

@@ -1,8 +1,6 @@
 import { type ConversationDetail, formatPhone } from '@payments-admin/contract';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Fact, MerchantStatusPill, RowGroup, Sheet, useSheet } from '@/components';
-import { useLinks } from '@/navigation/useLinks';
+import { Fact, MerchantStatusPill, RowGroup, Sheet, useSheet } from '@/components';
 
 interface CorrespondentSheetProps {
   conversation: ConversationDetail;
@@ -11,30 +9,11 @@ interface CorrespondentSheetProps {
 
 export function CorrespondentSheet({ conversation, onClose }: CorrespondentSheetProps) {
   const { t } = useTranslation();
-  const { canOpen, open } = useLinks();
   const { merchantId, merchantName, merchant } = conversation;
-  const [wantsProfile, setWantsProfile] = useState(false);
-  const sheet = useSheet(() => {
-    onClose();
-    if (wantsProfile) open('Merchants', { id: merchantId });
-  });
-
-  const openProfile = (): void => {
-    setWantsProfile(true);
-    sheet.close();
-  };
+  const sheet = useSheet(onClose);
 
   return (
-    <Sheet
-      control={sheet}
-      title={merchantName}
-      subtitle={merchant.legalName}
-      footer={
-        canOpen('Merchants') && (
-          <Button variant="tonal" label={t('inbox.merchant.open')} onPress={openProfile} />
-        )
-      }
-    >
+    <Sheet control={sheet} title={merchantName} subtitle={merchant.legalName}>
       <RowGroup>
         <Fact label={t('inbox.merchant.status')} value={<MerchantStatusPill status={merchant.status} />} />
         <Fact label={t('inbox.merchant.plan')} value={merchant.planName} />

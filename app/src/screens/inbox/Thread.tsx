@@ -5,6 +5,7 @@ import { isRefusal } from '@/api/refusal';
 import { IconButton, KeyboardAvoidingView, Screen, useBottomInset } from '@/components';
 import { useConversation, useConversations, useMessages } from '@/hooks/useInbox';
 import { dotted } from '@/lib/text';
+import { useLinks } from '@/navigation/useLinks';
 import { UndeliveredBanner } from '../commands/UndeliveredBanner';
 import { CorrespondentSheet } from './CorrespondentSheet';
 import { MessageList } from './MessageList';
@@ -18,6 +19,7 @@ export function Thread({ id }: { id: string }) {
   const listed = useConversations().data?.find((row) => row.id === id);
   const messages = useMessages(id);
   const [showsMerchant, setShowsMerchant] = useState(false);
+  const openMerchant = useLinks().linkTo(`/merchants/${id}`);
 
   return (
     <KeyboardAvoidingView
@@ -32,13 +34,18 @@ export function Thread({ id }: { id: string }) {
           conversation && dotted(conversation.merchant.planName, countryName(conversation.merchant.country))
         }
         actions={
-          conversation && (
-            <IconButton
-              icon="information-circle-outline"
-              label={t('inbox.about')}
-              onPress={() => setShowsMerchant(true)}
-            />
-          )
+          <>
+            {conversation && (
+              <IconButton
+                icon="information-circle-outline"
+                label={t('inbox.about')}
+                onPress={() => setShowsMerchant(true)}
+              />
+            )}
+            {openMerchant && (
+              <IconButton icon="storefront-outline" label={t('inbox.merchant.open')} onPress={openMerchant} />
+            )}
+          </>
         }
       >
         <UndeliveredBanner

@@ -1,5 +1,4 @@
 import { reportEndpoints } from '@payments-admin/contract';
-import { wholeList } from '../../core/db/paging';
 import { serve } from '../../core/http/serve';
 import { MERCHANT } from '../merchants/routes';
 import { exportEarnings, listEarnings } from './earnings';
@@ -20,7 +19,7 @@ export const metricRoutes = serve(
     readPlaceTrend: ({ context, query }) => readPlaceTrend(context, query),
     listPlaceMerchants: ({ context, query }) => listPlaceMerchants(context, query),
     exportPlaceMerchants: ({ context, actor, query }) => exportPlaceMerchants(context, actor, query),
-    listMerchantVolume: async ({ context, params }) => wholeList(await recentVolume(context, params.id)),
+    listMerchantVolume: ({ context, params }) => recentVolume(context, params.id),
   },
   { about: MERCHANT },
 );

@@ -7,12 +7,12 @@ import { useMerchant } from '@/hooks/useMerchant';
 import { readParam } from '@/lib/link-params';
 import { UndeliveredBanner } from '../../commands/UndeliveredBanner';
 import { EditMerchantSheet } from '../form/EditMerchantSheet';
+import { OverviewTab } from '../overview/OverviewTab';
 import { BankTab } from './BankTab';
 import { FeaturesTab } from './FeaturesTab';
 import { FeesTab } from './FeesTab';
 import { HistoryTab } from './HistoryTab';
 import { MerchantActions } from './MerchantActions';
-import { OverviewTab } from './OverviewTab';
 import { PaymentsTab } from './PaymentsTab';
 import { SubscriptionTab } from './SubscriptionTab';
 import { TeamTab } from './TeamTab';
@@ -83,7 +83,7 @@ export function MerchantProfile({ id, tab, onTabChange }: MerchantProfileProps) 
       <ScrollBody key={shownTab} onRefresh={() => queryClient.refetchQueries({ type: 'active' })}>
         <UndeliveredBanner targetType="merchant" targetId={id} />
         <QueryView quiet={hasOwnRead} query={query}>
-          {(loaded) => <Body merchant={loaded} />}
+          {(loaded) => <Body merchant={loaded} onTabChange={onTabChange} />}
         </QueryView>
       </ScrollBody>
       {merchant && <MerchantActions merchant={merchant} />}

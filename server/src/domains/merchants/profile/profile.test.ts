@@ -27,7 +27,9 @@ test('recent volume is the merchant’s captured payments of 30 days, by currenc
     aPayment({ merchantId, status: 'failed', currency: 'EUR' }),
     aPayment({ merchantId: other }),
   );
-  expect((await admin.read(`/merchants/${merchantId}/volume`)).items).toEqual([
+  const { items, ...overall } = await admin.read(`/merchants/${merchantId}/volume`);
+  expect(overall).toMatchObject({ failedCount: 1, successRate: 75 });
+  expect(items).toEqual([
     { currency: 'GBP', volumeMinor: 1250, txCount: 2 },
     { currency: 'JPY', volumeMinor: 900, txCount: 1 },
   ]);

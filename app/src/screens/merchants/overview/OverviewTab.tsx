@@ -1,4 +1,4 @@
-import { countryName, formatPhone, type MerchantDetail } from '@payments-admin/contract';
+import { countryName, formatPhone } from '@payments-admin/contract';
 import { useTranslation } from 'react-i18next';
 import {
   Card,
@@ -7,6 +7,7 @@ import {
   KycPill,
   Labelled,
   MerchantStatusPill,
+  Notes,
   RowGroup,
   StatusPill,
   Stepper,
@@ -15,9 +16,11 @@ import { call, writeTo } from '@/lib/contact';
 import { formatDate } from '@/lib/dates';
 import { describeStep, LAST_STEP, REGISTRATION_STEPS, stepReached } from '@/lib/registration';
 import { dotted } from '@/lib/text';
+import { LatestPayments } from './LatestPayments';
 import { RecentVolume } from './RecentVolume';
+import { type OverviewProps, Situation } from './Situation';
 
-export function OverviewTab({ merchant }: { merchant: MerchantDetail }) {
+export function OverviewTab({ merchant, onTabChange }: OverviewProps) {
   const { t } = useTranslation();
   const { email, phone } = merchant;
   const step = stepReached(merchant.status, merchant.registrationStep);
@@ -32,6 +35,10 @@ export function OverviewTab({ merchant }: { merchant: MerchantDetail }) {
           t('merchants.since', { date: formatDate(merchant.createdAt) }),
         )}
       />
+      <Situation merchant={merchant} onTabChange={onTabChange} />
+      <RecentVolume merchantId={merchant.id} />
+      <LatestPayments merchantId={merchant.id} />
+      <Notes on="merchant" id={merchant.id} />
       <Labelled label={t('merchants.contact')}>
         <RowGroup>
           <Fact copyable label={t('merchants.fields.email')} value={email} onPress={() => writeTo(email)} />
@@ -44,7 +51,6 @@ export function OverviewTab({ merchant }: { merchant: MerchantDetail }) {
           <Fact label={t('merchants.fields.region')} value={merchant.region} />
         </RowGroup>
       </Labelled>
-      <RecentVolume merchantId={merchant.id} />
       <Labelled label={t('profile.registration.title')}>
         <Card className="px-1 pb-3">
           <Stepper

@@ -1,0 +1,28 @@
+export const situation = {
+  title: 'Right now',
+  working: 'Can take payments',
+  workingHint: 'Published, with charges and payouts on.',
+  blocks: 'Blocks publishing',
+  standing: { suspended: 'The account is suspended', closed: 'The account is closed' },
+  kyc: {
+    not_started: 'KYC is not started',
+    submitted: 'KYC awaits review',
+    in_review: 'KYC is in review',
+    rejected: 'KYC was rejected',
+  },
+  chargesOff: 'Charges are off',
+  payoutsOff: 'Payouts are off',
+  subscription: { failed: 'Subscription payment failed', past_due: 'Subscription is past due' },
+  due: 'Due {{date}}',
+  devices_one: '{{offline}} of {{count}} device offline',
+  devices_other: '{{offline}} of {{count}} devices offline',
+  openCase: '{{kind}} is open',
+  caseNews: '{{kind}} has news',
+  chat: { merchant: 'Chat awaits a reply', admin: 'Chat answered' },
+  unchecked: {
+    subscription: 'Couldn’t check the subscription',
+    devices: 'Couldn’t check the devices',
+    chat: 'Couldn’t check the chat',
+    cases: 'Couldn’t check compliance',
+  },
+};
