@@ -202,6 +202,16 @@ test('a case cannot be approved on a replacement that the officer has not opened
   await expect.poll(async () => (await reread()).status).toBe('approved');
 });
 
+test('a replacement stays marked after the app restarts', async ({ page, backend, openCase }) => {
+  const { record, officer } = await openCase({ documents: [pdf('The first')] });
+  await page.getByRole('button', { name: 'statement.pdf' }).click();
+  await expect.poll(async () => (await officer.get(`/audit?targetId=${record.id}`)).items).toHaveLength(1);
+  await backend.ingest('compliance-cases', { ...record, documents: [pdf('The second')] });
+  await page.goto(`/compliance/${record.id}`);
+  await button(page, 'Approve').click();
+  await expect(sheet(page)).toContainText('Open statement.pdf before you decide');
+});
+
 test('news on a decided case is shown apart from its evidence, and waits for an officer', async ({
   page,
   backend,

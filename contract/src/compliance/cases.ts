@@ -55,6 +55,8 @@ export type LaterArrival = z.infer<typeof LaterArrival>;
 export const CaseDetail = ComplianceCase.extend({
   reasons: z.array(z.string()),
   documents: z.array(CaseDocument),
+  /** In a read: the ids of documents that the reader has opened, but not since they were replaced. */
+  replacedUnopened: z.array(z.string()).optional(),
   /** Oldest first. */
   later: z.array(LaterArrival),
   merchant: Merchant.pick({

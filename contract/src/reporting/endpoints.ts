@@ -1,5 +1,4 @@
 import { read } from '../core/endpoint';
-import { pageOf } from '../core/lists';
 import { ACCESS } from '../core/permissions';
 import { MerchantVolumes } from '../merchants/profile';
 import { EarningsFilters, EarningsPage, EarningsQuery } from './earnings';

@@ -5,8 +5,8 @@ import { assignCase, listOfficers } from './assignment';
 import { listCases, readCase } from './cases';
 import { countOpenByKind } from './counts';
 import { acknowledgeNews, decideCase } from './decide';
-import { openDocument } from './documents/contents';
 import { pagesOf } from './documents/pages';
+import { openDocument, replacedUnopened } from './documents/views';
 
 const CASE: Subject = { table: 'complianceCases', thing: 'case' };
 
@@ -15,7 +15,10 @@ const caseRoutes = serve(
   {
     list: ({ context, actor, query }) => listCases(context, actor, query),
     countOpen: ({ db }) => countOpenByKind(db),
-    read: ({ db, params }) => readCase(db, params.id),
+    async read({ db, actor, params }) {
+      const found = await readCase(db, params.id);
+      return { ...found, replacedUnopened: await replacedUnopened(db, actor, found) };
+    },
     async readDocument({ context, actor, params, query, reply }) {
       const { contentType, bytes } = await openDocument(context, actor, { ...params, ...query });
       const servedAs = formatOf(contentType)

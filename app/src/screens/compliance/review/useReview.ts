@@ -11,17 +11,23 @@ export interface Review {
   version: number;
 }
 
-const reviewOf = (record: CaseDetail): CaseDetail => useCaseReviews.getState().get(record.id) ?? record;
+/** A first sight of a case does not cover a document that was replaced since the officer read it, on any device. */
+const atFirstSight = (record: CaseDetail): CaseDetail => ({
+  ...record,
+  documents: record.documents.map((document) =>
+    record.replacedUnopened?.includes(document.id) ? { ...document, sha256: '' } : document,
+  ),
+});
 
 /** Holds an open case as it was first on screen, and says how it differs now. */
 export function useReview(record: CaseDetail): Review {
   const held = useCaseReviews((reviews) => reviews.get(record.id));
   const isOpen = record.status === 'open';
   useEffect(() => {
-    if (isOpen && !held) holdAsReviewed(record);
+    if (isOpen && !held) holdAsReviewed(atFirstSight(record));
   }, [isOpen, held, record]);
 
-  const reviewed = (isOpen && held) || record;
+  const reviewed = isOpen ? (held ?? atFirstSight(record)) : record;
   const changes = changesSince(reviewed, record);
   const hasChanged = changes.lines.length > 0;
   return { changes, hasChanged, version: (hasChanged ? reviewed : record).version };
@@ -29,6 +35,6 @@ export function useReview(record: CaseDetail): Review {
 
 /** Counts one document as reviewed, and nothing else that has changed. */
 export function markOpened(record: CaseDetail, document: CaseDocument): void {
-  const reviewed = reviewOf(record);
+  const reviewed = useCaseReviews.getState().get(record.id) ?? atFirstSight(record);
   holdAsReviewed({ ...reviewed, documents: unionBy([document], reviewed.documents, 'id') });
 }

@@ -1,10 +1,10 @@
 import { readFile } from 'node:fs/promises';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
-import { aDocument, startCasework } from '../../../../test/casework';
+import { aDocument, later, startCasework } from '../../../../test/casework';
 import { refusal } from '../../../../test/console';
 
-const { officer, opened, reread } = await startCasework();
+const { ingest, signIn, officer, opened, reread } = await startCasework();
 
 async function stored(content, contentType) {
   const { id } = await opened({ documents: [aDocument('file', content, contentType)] });
@@ -104,4 +104,16 @@ test('opening a document is recorded on its case once, as its bytes or its pages
       { action: 'document.view', targetType: 'case', adminId: officer.id, details: { name: 'file' } },
     ]);
   }
+});
+
+test('a case names the documents that were replaced since its reader opened them', async () => {
+  const documents = (content) => [aDocument('read', content), aDocument('unread', content)];
+  const record = await opened({ documents: documents('First') });
+  const open = () => officer.get(`/compliance/${record.id}/documents/read`);
+  const marked = async (reader) => (await reader.read(`/compliance/${record.id}`)).replacedUnopened;
+  await open();
+  await ingest('compliance-cases', later(record, { documents: documents('Second') }));
+  expect([await marked(officer), await marked(await signIn())]).toEqual([['read'], []]);
+  await open();
+  expect(await marked(officer)).toEqual([]);
 });
