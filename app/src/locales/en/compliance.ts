@@ -123,9 +123,7 @@ export const compliance = {
     me: 'Me',
     nobody: 'Nobody',
     letGo: 'Let it go back to the queue',
-    decideQuestion: 'Decide a colleague’s case?',
-    decideWarning: '{{name}} holds this case, and may be working on it.',
-    decideAnyway: 'Decide anyway',
+    decideAnyway: '{{name}} holds this case, and may be working on it. Decide it anyway?',
   },
   history: {
     title: 'History',

@@ -1,8 +1,7 @@
 import type { CaseDetail } from '@payments-admin/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionBar, Button, ConfirmSheet } from '@/components';
-import { useSignedIn } from '@/stores/session';
+import { ActionBar, Button } from '@/components';
 import { type Decision, DecisionSheet } from './DecisionSheet';
 import { NextCase } from './NextCase';
 import { ChangesSheet } from './review/ChangesSheet';
@@ -13,16 +12,8 @@ export function CaseDecision({ record }: { record: CaseDetail }) {
   const { hasChanged } = useReview(record);
   const [sheet, setSheet] = useState<Decision | 'changes'>();
   const [drafts, setDrafts] = useState({ approve: '', reject: '' });
-  const [toConfirm, setToConfirm] = useState<{ decision: Decision; holder: string }>();
   const [hasDecided, setHasDecided] = useState(false);
-  const { user } = useSignedIn();
-
-  function begin(decision: Decision): void {
-    if (hasChanged) setSheet('changes');
-    else if (record.assigneeName && record.assigneeId !== user.id)
-      setToConfirm({ decision, holder: record.assigneeName });
-    else setSheet(decision);
-  }
+  const begin = (decision: Decision): void => setSheet(hasChanged ? 'changes' : decision);
   const close = (): void => setSheet(undefined);
   // Approving an alert could be read as agreeing with it.
   const noteOf = (choice: Decision) => (record.kind === 'aml' ? t(`compliance.${choice}.aml`) : undefined);
@@ -49,17 +40,6 @@ export function CaseDecision({ record }: { record: CaseDetail }) {
         </ActionBar>
       )}
       {hasDecided && record.newsAt === null && <NextCase decided={record} />}
-      {toConfirm && (
-        <ConfirmSheet
-          local
-          title={t('compliance.holder.decideQuestion')}
-          message={t('compliance.holder.decideWarning', { name: toConfirm.holder })}
-          confirmLabel={t('compliance.holder.decideAnyway')}
-          onConfirm={() => Promise.resolve()}
-          onSaved={() => setSheet(toConfirm.decision)}
-          onClose={() => setToConfirm(undefined)}
-        />
-      )}
       {sheet === 'changes' && <ChangesSheet record={record} onClose={close} />}
       {(sheet === 'approve' || sheet === 'reject') && (
         <DecisionSheet

@@ -9,6 +9,7 @@ import { isRefusal } from '@/api/refusal';
 import { FormSheet, Text, TextField, useSchemaForm } from '@/components';
 import { useDecideCase } from '@/hooks/useCompliance';
 import { dotted } from '@/lib/text';
+import { useSignedIn } from '@/stores/session';
 import { ChangesBanner } from './review/ChangesBanner';
 import { useReview } from './review/useReview';
 
@@ -40,12 +41,13 @@ export function DecisionSheet({
   const { t } = useTranslation();
   const decide = useDecideCase(record.id);
   const { changes, version } = useReview(record);
-  // The form holds this version, whatever is reread behind it.
-  const form = useSchemaForm(DecisionRequest, { decision, reason: draft, version });
+  const form = useSchemaForm(DecisionRequest, { decision, reason: draft });
   const isRejection = decision === 'reject';
+  const { user } = useSignedIn();
+  const colleague = record.assigneeId === user.id ? null : record.assigneeName;
 
   const submit = (request: DecisionRequest) =>
-    decide.mutateAsync(request).catch((error: unknown) => {
+    decide.mutateAsync({ ...request, version }).catch((error: unknown) => {
       if (isRefusal(error, 'conflict')) {
         onOvertaken(request.reason ?? '');
         // The reason is kept for the next opening, so leaving need not ask about it.
@@ -63,6 +65,7 @@ export function DecisionSheet({
       subtitle={dotted(t(`compliance.kind.${record.kind}`), record.merchantName)}
       submitLabel={t(`compliance.${decision}.action`)}
       savedMessage={t(`compliance.${decision}.done`)}
+      warn={() => (colleague ? t('compliance.holder.decideAnyway', { name: colleague }) : undefined)}
       onSubmit={submit}
       onSaved={onDecided}
       onClose={onClose}
