@@ -28,8 +28,8 @@ test('the overview shows the step reached and recent volume, and leads to the pa
   await openApp(`/merchants/${id}`);
 
   await expect(page.getByRole('img', { name: 'Step 3 of 5: KYC' })).toBeVisible();
-  await expect(page.getByText('£12.50')).toBeVisible();
-  await expect(page.getByText('¥900')).toBeVisible();
+  await expect(page.getByRole('link', { name: '£12.50' })).toBeVisible();
+  await expect(page.getByRole('link', { name: '¥900' })).toBeVisible();
   await button(page, 'All transactions').click();
   await expect(page).toHaveURL(new RegExp(`/transactions.*merchantId=${id}`));
 });
