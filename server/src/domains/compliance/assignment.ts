@@ -1,6 +1,7 @@
 import type { AssignRequest, CaseDetail, Officer, Page } from '@payments-admin/contract';
 import { sql } from 'kysely';
 import type { Context } from '../../core/context';
+import { requireVersion } from '../../core/db/edits';
 import { wholeList } from '../../core/db/paging';
 import type { Db } from '../../core/db/tables';
 import { transact } from '../../core/db/transact';
@@ -38,15 +39,11 @@ export function assignCase(
     requireOpen(current);
     if (current.assigneeId === adminId) return current;
 
-    const colleague = current.assigneeId === actor.id ? null : current.assigneeName;
+    const isColleagues = current.assigneeId !== null && current.assigneeId !== actor.id;
+    const whoHolds = isColleagues ? `${current.assigneeName} holds this case` : undefined;
+    requireVersion(current, version, whoHolds);
     // Taking a case from a colleague needs the version, which shows that the taker knew who held it.
-    const isTakeover = adminId === actor.id && colleague !== null;
-    if (version === undefined ? isTakeover : version !== current.version) {
-      throw new Refusal(
-        'conflict',
-        colleague ? `${colleague} holds this case` : 'This case has just changed. Look again.',
-      );
-    }
+    if (whoHolds && adminId === actor.id && version === undefined) throw new Refusal('conflict', whoHolds);
 
     await tx
       .updateTable('complianceCases')

@@ -7,6 +7,7 @@ import {
 import type { z } from 'zod';
 import { type Actor, requireStepUp } from '../../core/sessions/sessions';
 import type { Context } from '../../core/context';
+import { requireVersion } from '../../core/db/edits';
 import { transact } from '../../core/db/transact';
 import { tellPlatform } from '../../core/platform/commands';
 import { Refusal } from '../../core/refusal';
@@ -17,9 +18,13 @@ import { followKycCases, lockMerchants } from './kyc';
 /** An officer's review outlasts their own taking of the case, but not a colleague's. */
 function requireReviewed(current: LockedCase, reviewed: number, actor: Actor): void {
   if (reviewed < current.evidenceVersion || reviewed > current.version)
-    throw new Refusal('conflict', 'The evidence changed after you opened this case. Review it, then decide.');
-  if (reviewed < current.version && current.assigneeId !== null && current.assigneeId !== actor.id)
-    throw new Refusal('conflict', `${current.assigneeName} has taken this case since you opened it`);
+    requireVersion(
+      current,
+      reviewed,
+      'The evidence changed after you opened this case. Review it, then decide.',
+    );
+  if (current.assigneeId !== null && current.assigneeId !== actor.id)
+    requireVersion(current, reviewed, `${current.assigneeName} has taken this case since you opened it`);
 }
 
 export function decideCase(
@@ -66,8 +71,7 @@ export function acknowledgeNews(
   return transact(context.db, async (tx) => {
     const current = await lockCase(tx, id);
     if (!current.newsAt) throw new Refusal('conflict', 'No news on this case is waiting for review');
-    if (version !== undefined && version !== current.version)
-      throw new Refusal('conflict', 'More arrived after you opened this case. Read it first.');
+    requireVersion(current, version, 'More arrived after you opened this case. Read it first.');
 
     await tx
       .updateTable('complianceCases')
