@@ -47,7 +47,7 @@ function distanceOf(typed, word) {
   if ([...withPlainVowels(typed), inLatin(typed)].some((spelling) => isOrStarts(spelling, word)))
     return RESPELT;
   if (isLetters(typed) && (nearlyStarts(typed, word) || byLatinKeys(nearlyStarts, typed, word))) return GUESS;
-  return soundKey(typed) && soundKey(typed) === soundKey(word) ? GUESS : Infinity;
+  return !isFiller(typed) && soundKey(typed) && soundKey(typed) === soundKey(word) ? GUESS : Infinity;
 }
 
 const distances = new Map();
@@ -142,5 +142,7 @@ export const STEPS = ['exact', 'word', 'prefix', 'substring', 'typo', 'respelt',
 export function searchByBruteForce(merchants, typed) {
   const judged = merchants.map((merchant) => judge(typed, merchant));
   const sure = judged.filter(({ step }) => step && step !== 'guess');
-  return { judged, matches: sure.length < 10 ? judged.filter(({ step }) => step) : sure };
+  const isAName = merchants.some(({ trading }) => spellingsOf(trading.map(foldText)).includes(bareOf(typed).join('')));
+  const guesses = sure.length > 0 ? sure.length < 10 : !isAName;
+  return { judged, matches: guesses ? judged.filter(({ step }) => step) : sure };
 }

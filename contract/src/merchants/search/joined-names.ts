@@ -1,7 +1,7 @@
 import { Postings } from './structures/postings';
 import type { RowSet, Visit } from './structures/row-map';
 import type { Vocabulary } from './vocabulary';
-import { isFiller, joinName } from './words/forms';
+import { joinName, trimFillers } from './words/forms';
 
 export const OWN_NAMES = ['tradingName', 'legalName'] as const;
 export type OwnName = (typeof OWN_NAMES)[number];
@@ -19,13 +19,8 @@ const seamKey = (seam: string): number => hash(seam) ^ 1;
 const seamKeysOf = (text: string): number[] =>
   Array.from({ length: text.length - 1 }, (_, at) => seamKey(text.slice(0, at + 2)));
 
-/** "harbourbakery" for The Harbour Bakery Ltd. */
-function bareName(words: string[]): string {
-  let [start, end] = [0, words.length];
-  while (start < end && isFiller(words[start] ?? '')) start++;
-  while (start < end && isFiller(words[end - 1] ?? '')) end--;
-  return joinName(words.slice(start, end));
-}
+/** As one text: whole, then as it is spelt, then without its "The" and "Ltd". */
+const joinedForms = (words: string[]): string[] => [joinName(words), words.join(''), trimFillers(words).join('')];
 
 /** Finds names whatever their spaces. It keeps only hashes, and checks what they find against the names' words. */
 export class JoinedNames {
@@ -41,7 +36,7 @@ export class JoinedNames {
   set(row: number, names: Record<OwnName, string[]>): void {
     const keys = new Set<number>();
     for (const words of [names.tradingName, names.legalName]) {
-      if (words.length > 0) keys.add(hash(joinName(words))).add(hash(bareName(words)));
+      for (const form of joinedForms(words)) if (form) keys.add(hash(form));
       for (let at = 1; at < words.length; at++) keys.add(seamKey(`${words[at - 1]}${words[at]?.[0]}`));
     }
     this.hashes.set(row, [...keys]);
@@ -68,7 +63,7 @@ export class JoinedNames {
         if (!keys.equals(row, last.ids)) {
           const ids = keys.get(row);
           const words = ids.map((id) => this.vocabulary.wordOf(id));
-          last = { ids, joined: part === 'bare' ? [joinName(words), bareName(words)] : [joinName(words)] };
+          last = { ids, joined: part === 'bare' ? joinedForms(words) : [joinName(words)] };
         }
         if (last.joined.includes(text)) visit(row);
       });

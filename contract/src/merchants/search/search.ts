@@ -9,6 +9,7 @@ import { matchEveryWord } from './steps/match-every-word';
 import { matchSomeWords } from './steps/match-some-words';
 import { matchTexts } from './steps/match-texts';
 import { type PageWanted, type Position, takePage } from './steps/take-page';
+import { trimFillers } from './words/forms';
 
 export interface IndexSearch extends PageWanted {
   typed: TypedSearch;
@@ -26,6 +27,14 @@ export interface IndexResults {
 /** With this many matches, guesses would only be noise below them. */
 const ENOUGH_MATCHES = 10;
 
+function isWorthGuessing({ index, typed, ranks }: Inquiry): boolean {
+  if (ranks.size > 0) return ranks.size < ENOUGH_MATCHES;
+  // "the cosmo" is more likely Cosmo, which a partial match will offer, than The Commons.
+  let isAName = false;
+  index.joinedNames.forEachNamed('tradingName', 'bare', [trimFillers(typed.words).join('')], () => !isAName, () => (isAName = true));
+  return !isAName;
+}
+
 /** The whole of a search. Filters come last, so that they only ever hide matches. */
 export function searchIndex(index: MerchantIndex, search: IndexSearch): IndexResults {
   const { typed, scope, needsEveryWord } = search;
@@ -36,7 +45,7 @@ export function searchIndex(index: MerchantIndex, search: IndexSearch): IndexRes
   matchTexts(inquiry, SURE_STAGE);
 
   const isName = !typed.isLiteral && inquiry.bestRank >= rankOf('wholeTradingName');
-  if (isName && inquiry.ranks.size < ENOUGH_MATCHES) {
+  if (isName && isWorthGuessing(inquiry)) {
     matchEveryWord(inquiry, typed.words, GUESSING_STAGE);
     matchTexts(inquiry, GUESSING_STAGE);
   }

@@ -112,7 +112,7 @@ export class Vocabulary {
   }
 
   private sound(typed: string): number[] {
-    const key = soundKey(typed);
+    const key = !isFiller(typed) && soundKey(typed);
     return key ? this.bySound.exactly(key) : [];
   }
 }

@@ -30,7 +30,7 @@ const FILLER_RARITY = 0.5;
 const POINTS = 16;
 const MOST_POINTS = 1_000_000;
 /** Merchants with less than this share of the best one's points are left out. */
-const LEAST_SHARE = 0.4;
+const LEAST_SHARE = 0.3;
 const WHOLE_NAME_BONUS = 0.6;
 const SAME_BEGINNING_BONUS = 0.3;
 

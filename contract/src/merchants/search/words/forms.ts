@@ -45,3 +45,11 @@ const FILLERS = new Set([
 
 /** Words like "the" and "ltd", which say nothing of which merchant is meant. */
 export const isFiller = (word: string): boolean => FILLERS.has(word);
+
+/** "harbour bakery" for "the harbour bakery ltd". */
+export function trimFillers(words: string[]): string[] {
+  let [start, end] = [0, words.length];
+  while (start < end && isFiller(words[start] ?? '')) start++;
+  while (start < end && isFiller(words[end - 1] ?? '')) end--;
+  return words.slice(start, end);
+}
