@@ -70,6 +70,12 @@ export class JoinedNames {
     }
   }
 
+  isTradingName(text: string): boolean {
+    let isFound = false;
+    this.forEachNamed('tradingName', 'bare', [text], () => !isFound, () => (isFound = true));
+    return isFound;
+  }
+
   /** Visits the rows where the text starts at a word of the name and runs on into the next. */
   forEachRunOn(name: OwnName, text: string, among: RowSet | undefined, visit: Visit): void {
     this.hashes.forEachRow(seamKeysOf(text), among, (row) => {

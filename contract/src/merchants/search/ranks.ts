@@ -57,8 +57,9 @@ const STARTS = likenessesUpTo('start');
 const PARTS = likenessesUpTo('inside');
 const SLIPS = likenessesUpTo('slip');
 const RESPELT = likenessesUpTo('respelt');
-const GUESSES = likenessesUpTo('guess');
-const SOUNDS = likenessesUpTo('sound');
+// Two kinds of looseness in one match would find nearly any name.
+const GUESSES: Likeness[] = ['whole', 'start', 'respelt', 'guess'];
+const SOUNDS: Likeness[] = ['whole', 'respelt', 'sound'];
 
 /** The order of results. A merchant has the first rank whose rule it meets. */
 // prettier-ignore
@@ -105,40 +106,37 @@ const RULES = {
   respeltAndNoOthers:       { kind: 'typo',      field: 'tradingName', words: ['whole', 'respelt'], shapes: ['noOtherWords'] },
   respeltInTradingName:     { kind: 'typo',      field: 'tradingName', words: RESPELT },
   respeltInEitherName:      { kind: 'typo',      field: 'legalName',   words: RESPELT },
-  respeltInTeam:            { kind: 'typo',      field: 'team',        words: RESPELT },
+  respeltInTeam:            { kind: 'typo',      field: 'team',        words: ['whole', 'respelt'] },
 
   wholeNameAndPlace:        { kind: 'word',      field: 'tradingName', words: WHOLE,   orPlace: true, shapes: ['allWordsTyped'] },
   wordsAndPlace:            { kind: 'word',      field: 'tradingName', words: WHOLE,   orPlace: true },
   startsAndPlace:           { kind: 'prefix',    field: 'tradingName', words: STARTS,  orPlace: true },
   eitherNameAndPlace:       { kind: 'prefix',    field: 'legalName',   words: STARTS,  orPlace: true },
-  closeNameAndPlace:        { kind: 'typo',      field: 'tradingName', words: RESPELT, orPlace: true },
+  closeNameAndPlace:        { kind: 'typo',      field: 'tradingName', words: ['whole', 'slip', 'respelt'], orPlace: true },
 
-  // From here on are guesses, which are tried only when the ranks above find few.
   wholeTradingNameWithSlip: { kind: 'typo',      field: 'tradingName', part: 'bare',   texts: slippedName },
   wholeLegalNameWithSlip:   { kind: 'typo',      field: 'legalName',   part: 'bare',   texts: slippedName },
-  guessesAndNoOthers:       { kind: 'typo',      field: 'tradingName', words: GUESSES, shapes: ['noOtherWords'] },
-  soundsAndNoOthers:        { kind: 'typo',      field: 'tradingName', words: ['whole', 'slip', 'respelt', 'sound'], shapes: ['noOtherWords'] },
+  guessesAndNoOthers:       { kind: 'typo',      field: 'tradingName', words: [...GUESSES, 'slip'], shapes: ['noOtherWords'] },
+  soundsAndNoOthers:        { kind: 'typo',      field: 'tradingName', words: [...SOUNDS, 'slip'], shapes: ['noOtherWords'] },
   guessesInTradingName:     { kind: 'typo',      field: 'tradingName', words: GUESSES },
+  guessesInEitherName:      { kind: 'typo',      field: 'legalName',   words: GUESSES },
   soundsInTradingName:      { kind: 'typo',      field: 'tradingName', words: SOUNDS,  orPlace: true },
   soundsInEitherName:       { kind: 'typo',      field: 'legalName',   words: SOUNDS },
-  soundsInTeam:             { kind: 'typo',      field: 'team',        words: SOUNDS },
 } satisfies Record<string, TextRule | WordRule>;
 
 /** A rank is a place in this list, so the lower the better. Partial matches come after them all. */
 export const RANKS: (TextRule | WordRule)[] = Object.values(RULES);
 
-export const rankOf = (name: keyof typeof RULES): number => RANKS.indexOf(RULES[name]);
+export type RankName = keyof typeof RULES;
+export const rankOf = (name: RankName): number => RANKS.indexOf(RULES[name]);
 
-/** A stretch of the ranks, without its `end`. */
-export interface Stage {
-  first: number;
-  end: number;
-  loosest: Likeness;
-}
+/** Ranks that are tried together, best first. */
+export type Stage = { rank: number; rule: TextRule | WordRule }[];
 
-export const SURE_STAGE: Stage = { first: 0, end: rankOf('wholeTradingNameWithSlip'), loosest: 'respelt' };
-export const REWORDED_STAGE: Stage = { ...SURE_STAGE, first: rankOf('wholeNameRespelt') };
-export const GUESSING_STAGE: Stage = { first: SURE_STAGE.end, end: RANKS.length, loosest: 'sound' };
+const EVERY_RANK: Stage = RANKS.map((rule, rank) => ({ rank, rule }));
 
-export const rulesOf = ({ first, end }: Stage) =>
-  RANKS.map((rule, rank) => ({ rule, rank })).slice(first, end);
+export const stageOf = (names: RankName[]): Stage =>
+  EVERY_RANK.filter(({ rank }) => names.some((name) => rankOf(name) === rank));
+
+export const stageBetween = (first: RankName, last: RankName): Stage =>
+  EVERY_RANK.slice(rankOf(first), rankOf(last) + 1);

@@ -1,6 +1,6 @@
 import { MerchantIndex } from './merchant-index';
 import type { TypedSearch } from './query';
-import { GUESSING_STAGE, rankOf, REWORDED_STAGE, SURE_STAGE } from './ranks';
+import { type RankName, rankOf, type Stage, stageBetween, stageOf } from './ranks';
 import type { MerchantCounts, SearchMatch } from './results';
 import type { Searchable } from './searchable';
 import { explain, type Explanation } from './steps/explain';
@@ -16,6 +16,8 @@ export interface IndexSearch extends PageWanted {
   scope: SearchScope;
   /** For a list that cannot say which words were left out. */
   needsEveryWord?: boolean;
+  /** Finds only the merchants that meet one of these ranks' rules. */
+  onlyRanks?: RankName[];
 }
 
 export interface IndexResults {
@@ -24,34 +26,42 @@ export interface IndexResults {
   counts: MerchantCounts;
 }
 
+const SURE_RANKS = stageBetween('wholeId', 'closeNameAndPlace');
+const GUESSED_RANKS = stageBetween('wholeTradingNameWithSlip', 'soundsInEitherName');
+
 /** With this many matches, guesses would only be noise below them. */
 const ENOUGH_MATCHES = 10;
+
+function tryRanks(inquiry: Inquiry, stage: Stage): void {
+  const { words, rewordings } = inquiry.typed;
+  const respeltRanks = stage.filter(({ rank }) => rank >= rankOf('wholeNameRespelt') && rank <= rankOf('closeNameAndPlace'));
+  matchEveryWord(inquiry, words, stage);
+  for (const rewording of rewordings) matchEveryWord(inquiry, rewording, respeltRanks);
+  matchTexts(inquiry, stage);
+}
+
+/** IDs, addresses and phone numbers are never matched loosely. */
+const isAboutAName = ({ typed, bestRank }: Inquiry): boolean =>
+  !typed.isLiteral && bestRank >= rankOf('wholeTradingName');
 
 function isWorthGuessing({ index, typed, ranks }: Inquiry): boolean {
   if (ranks.size > 0) return ranks.size < ENOUGH_MATCHES;
   // "the cosmo" is more likely Cosmo, which a partial match will offer, than The Commons.
-  let isAName = false;
-  index.joinedNames.forEachNamed('tradingName', 'bare', [trimFillers(typed.words).join('')], () => !isAName, () => (isAName = true));
-  return !isAName;
+  return !index.joinedNames.isTradingName(trimFillers(typed.words).join(''));
 }
 
 /** The whole of a search. Filters come last, so that they only ever hide matches. */
 export function searchIndex(index: MerchantIndex, search: IndexSearch): IndexResults {
-  const { typed, scope, needsEveryWord } = search;
+  const { typed, scope, needsEveryWord, onlyRanks } = search;
   const inquiry = new Inquiry(index, typed, scope);
 
-  matchEveryWord(inquiry, typed.words, SURE_STAGE);
-  for (const words of typed.rewordings) matchEveryWord(inquiry, words, REWORDED_STAGE);
-  matchTexts(inquiry, SURE_STAGE);
+  tryRanks(inquiry, onlyRanks ? stageOf(onlyRanks) : SURE_RANKS);
 
-  const isName = !typed.isLiteral && inquiry.bestRank >= rankOf('wholeTradingName');
-  if (isName && isWorthGuessing(inquiry)) {
-    matchEveryWord(inquiry, typed.words, GUESSING_STAGE);
-    matchTexts(inquiry, GUESSING_STAGE);
-  }
+  const mayLoosen = !onlyRanks && isAboutAName(inquiry);
+  if (mayLoosen && isWorthGuessing(inquiry)) tryRanks(inquiry, GUESSED_RANKS);
 
-  const wordsMissingFrom =
-    isName && inquiry.ranks.size === 0 && !needsEveryWord ? matchSomeWords(inquiry) : undefined;
+  const mayLeaveWordsOut = mayLoosen && inquiry.ranks.size === 0 && !needsEveryWord;
+  const wordsMissingFrom = mayLeaveWordsOut ? matchSomeWords(inquiry) : undefined;
 
   const { positions, ...page } = takePage(inquiry, search);
   const hits = positions.map((at) => ({ ...at, explain: explain(inquiry, at, wordsMissingFrom?.(at.row)) }));

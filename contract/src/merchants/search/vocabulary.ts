@@ -1,7 +1,7 @@
 import { TextIndex } from './structures/text-index';
 import { Trie } from './structures/trie';
 import { isFragment, lengthOf } from './words/folding';
-import { otherFormsOf, twinOf } from './words/forms';
+import { isFiller, otherFormsOf, twinOf } from './words/forms';
 import { inLatin, latinKey, soundKey, withPlainVowels } from './words/respelling';
 import { FORGIVEN_SLIPS, isSpellable } from './words/slips';
 

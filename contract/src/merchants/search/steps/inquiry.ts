@@ -3,7 +3,7 @@ import type { MerchantIndex } from '../merchant-index';
 import type { TypedSearch } from '../query';
 import { type Handle, type Name, NAMES } from '../searchable';
 import { RowMap, type RowSet, type Visit } from '../structures/row-map';
-import { type Likeness, likenessesUpTo } from '../vocabulary';
+import type { Likeness } from '../vocabulary';
 import { isUnspaced } from '../words/folding';
 
 /** `names` is for admins who may see only a merchant's names, place and ID. */
@@ -62,9 +62,9 @@ export class Inquiry {
     return ids;
   }
 
-  /** Everywhere that a typed word is found, closest likeness first. `counts` may rule out some of the known words. */
-  evidenceFor(word: string, loosest: Likeness, counts?: (id: number) => boolean): Evidence[] {
-    return likenessesUpTo(loosest).flatMap((likeness) => {
+  /** Everywhere that a typed word is found. `counts` may rule out some of the known words. */
+  evidenceFor(word: string, likenesses: readonly Likeness[], counts?: (id: number) => boolean): Evidence[] {
+    return likenesses.flatMap((likeness) => {
       const ids = counts ? this.alike(word, likeness).filter(counts) : this.alike(word, likeness);
       return [
         ...this.inNames(word, likeness, ids),

@@ -1,8 +1,9 @@
 // Each rule's demand of a word is one bit. A word's evidence sets the bits of the demands that it meets, and a
 // merchant keeps the bits that every word has set. So one pass over the evidence tries all the rules.
-import { RANKS, rulesOf, type Shape, type Stage, type WordRule } from '../ranks';
+import { RANKS, type Shape, type Stage, type WordRule } from '../ranks';
 import { NAMES } from '../searchable';
 import { RowMap } from '../structures/row-map';
+import { LIKENESSES, likenessesUpTo } from '../vocabulary';
 import { isFiller } from '../words/forms';
 import { estimateOf, type Evidence, type Inquiry } from './inquiry';
 
@@ -31,17 +32,18 @@ const bitsOf = (word: string, evidence: Evidence): number =>
 const workingMaps = [new RowMap(), new RowMap()] as const;
 
 /** The merchants that have every word, each with the demands that all the words meet. */
-function demandsMet(inquiry: Inquiry, words: string[], stage: Stage): RowMap | undefined {
+function demandsMet(inquiry: Inquiry, words: string[], rules: WordRule[]): RowMap | undefined {
   // One letter is the start of a name, even where it is also a word, as in "Plan B".
   const isInitial = /^\p{L}$/u.test(words.join(' '));
+  const likenesses = LIKENESSES.filter((likeness) => rules.some((rule) => rule.words.includes(likeness)));
   const evidenceFor = (word: string): Evidence[] =>
     isInitial
       ? inquiry
-          .evidenceFor(word, 'inside')
+          .evidenceFor(word, likenessesUpTo('inside'))
           .map((found) => (found.likeness === 'whole' ? { ...found, likeness: 'start' } : found))
-      : inquiry.evidenceFor(word, stage.loosest);
+      : inquiry.evidenceFor(word, likenesses);
   const rarestFirst = [...new Set(words)]
-    .map((word) => ({ word, evidence: evidenceFor(word) }))
+    .map((word) => ({ word, evidence: evidenceFor(word).filter((found) => rules.some((rule) => meets(found, rule))) }))
     .sort((a, b) => estimateOf(a.evidence) - estimateOf(b.evidence));
 
   let soFar: RowMap | undefined;
@@ -78,13 +80,13 @@ function shapeChecks(inquiry: Inquiry, words: string[]): Record<Shape, (row: num
 /** Awards the ranks that take what was typed as words, all of which a merchant must have. */
 export function matchEveryWord(inquiry: Inquiry, words: string[], stage: Stage): void {
   const checks = shapeChecks(inquiry, words);
-  const rules = rulesOf(stage).flatMap(({ rule, rank }) => {
+  const rules = stage.flatMap(({ rule, rank }) => {
     if (!('words' in rule)) return [];
     const shapes = (rule.shapes ?? []).map((shape) => checks[shape]);
-    return { rank, shapes, needed: bitOf(rule), barred: rule.orPlace ? NAMES_NOBODY : 0 };
+    return { rank, rule, shapes, needed: bitOf(rule), barred: rule.orPlace ? NAMES_NOBODY : 0 };
   });
 
-  const met = demandsMet(inquiry, words, stage);
+  const met = demandsMet(inquiry, words, rules.map(({ rule }) => rule));
   met?.forEach((row) => {
     const bits = met.get(row);
     for (const { rank, shapes, needed, barred } of rules) {

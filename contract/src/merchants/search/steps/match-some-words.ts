@@ -1,6 +1,6 @@
 import { RANKS } from '../ranks';
 import { RowMap } from '../structures/row-map';
-import type { Likeness } from '../vocabulary';
+import { type Likeness, LIKENESSES } from '../vocabulary';
 import { isUnspaced, lengthOf } from '../words/folding';
 import { isFiller } from '../words/forms';
 import type { Evidence, Inquiry } from './inquiry';
@@ -45,8 +45,8 @@ function cluesFor(inquiry: Inquiry, word: string, wordBit: number): Clue[] {
   const { vocabulary, size } = inquiry.index;
   const isTelling = !isFiller(word) && /[\p{L}\p{N}]/u.test(word);
   const found = isTelling
-    ? inquiry.evidenceFor(word, 'sound', (id) => !isFiller(vocabulary.wordOf(id)))
-    : inquiry.evidenceFor(word, 'whole');
+    ? inquiry.evidenceFor(word, LIKENESSES, (id) => !isFiller(vocabulary.wordOf(id)))
+    : inquiry.evidenceFor(word, ['whole']);
 
   // A looser likeness is never taken for rarer than a closer one.
   let holders = 1;

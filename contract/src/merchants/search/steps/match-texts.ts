@@ -1,10 +1,10 @@
-import { rulesOf, type Stage } from '../ranks';
+import type { Stage } from '../ranks';
 import type { Inquiry } from './inquiry';
 
 /** Awards the ranks that take what was typed as one text: an ID, a contact, a phone number or a whole name. */
 export function matchTexts(inquiry: Inquiry, stage: Stage): void {
   const { index, typed } = inquiry;
-  for (const { rule, rank } of rulesOf(stage)) {
+  for (const { rule, rank } of stage) {
     if (!('texts' in rule) || !inquiry.mayRead(rule.field)) continue;
     const isWanted = (row: number): boolean => inquiry.wouldImprove(row, rank);
     const award = (row: number): void => inquiry.award(row, rank);

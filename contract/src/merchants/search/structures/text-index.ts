@@ -9,15 +9,7 @@ const HASHES = [0x9e3779b1, 0x85ebca6b];
 const SPACE = 0x20;
 const AT_SIGN = 0x40;
 
-/** As UTF-8. Nearly every text is ASCII, for which a call to the encoder would cost more than all of the indexing. */
-function bytesOf(text: string): ArrayLike<number> {
-  const bytes = [];
-  for (let at = 0; at < text.length; at++) {
-    if (text.charCodeAt(at) > 0x7f) return new TextEncoder().encode(text);
-    bytes.push(text.charCodeAt(at));
-  }
-  return bytes;
-}
+const encoder = new TextEncoder();
 
 /**
  * A few texts for each row, found by any part of three bytes or more. A text also starts anew after an "@".
@@ -37,7 +29,7 @@ export class TextIndex {
 
   /** The texts may have no spaces. */
   set(row: number, texts: string[]): void {
-    const bytes = bytesOf(texts.length > 0 ? ` ${texts.join(' ')} ` : '');
+    const bytes = encoder.encode(texts.length > 0 ? ` ${texts.join(' ')} ` : '');
     if (this.texts.equals(row, bytes)) return;
     const page = (this.pages[Math.floor(row / PAGE_ROWS)] ??= new Int32Array(this.filterBits * SLICE_LENGTH));
     const column = (row % PAGE_ROWS) >> 5;
@@ -52,7 +44,7 @@ export class TextIndex {
   forEachRow(part: Part, text: string, isWanted: (row: number) => boolean, visit: Visit): void {
     const before = part === 'whole' || part === 'start' ? ' ' : '';
     const after = part === 'whole' || part === 'end' ? ' ' : '';
-    const needle = Uint8Array.from(bytesOf(before + text + after));
+    const needle = encoder.encode(before + text + after);
     const slices = Int32Array.from(new Set(this.slicesOf(needle)));
     const check: Visit = (row) => isWanted(row) && this.contains(row, needle) && visit(row);
 
@@ -67,7 +59,7 @@ export class TextIndex {
   }
 
   /** Where in a page the slices of these bytes' trigrams begin. */
-  private slicesOf(bytes: ArrayLike<number>): number[] {
+  private slicesOf(bytes: Uint8Array): number[] {
     const slices = [];
     for (let at = 0, trigram = 0; at < bytes.length; at++) {
       trigram = ((trigram << 8) | (bytes[at] === AT_SIGN ? SPACE : (bytes[at] ?? 0))) & 0xffffff;
