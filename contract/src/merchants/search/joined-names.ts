@@ -78,18 +78,19 @@ export class JoinedNames {
 
   /** Visits the rows where the text starts at a word of the name and runs on into the next. */
   forEachRunOn(name: OwnName, text: string, among: RowSet | undefined, visit: Visit): void {
+    const { keys } = this.names[name];
     this.hashes.forEachRow(seamKeysOf(text), among, (row) => {
-      for (let from = 0; from < this.names[name].keys.lengthOf(row) - 1; from++) {
-        if (this.readsOn(name, row, from, text)) return visit(row);
+      for (let from = 0; from < keys.lengthOf(row) - 1; from++) {
+        if (this.readsOn(keys, row, from, text)) return visit(row);
       }
     });
   }
 
   /** Whether the name's words, from that one on, begin with the text. */
-  readsOn(name: OwnName, row: number, from: number, text: string): boolean {
-    const { keys } = this.names[name];
-    for (let place = from, at = 0; place < keys.lengthOf(row); place++) {
-      const word = this.vocabulary.wordOf(keys.at(row, place));
+  readsOn(name: Postings['keys'], row: number, from: number, text: string): boolean {
+    const ids = name.pageOf(row);
+    for (let place = name.startOf(row) + from, at = 0; place < name.endOf(row); place++) {
+      const word = this.vocabulary.wordOf(ids[place] ?? 0);
       for (let letter = 0; letter < word.length; letter++) {
         if (word.charCodeAt(letter) !== text.charCodeAt(at)) return false;
         if (++at === text.length) return true;

@@ -12,7 +12,7 @@ export class MerchantIndex {
   /** Keyed by the vocabulary's ids. */
   readonly names = { tradingName: new Postings(), legalName: new Postings(), team: new Postings() };
   readonly joinedNames = new JoinedNames(this.vocabulary, this.names);
-  readonly handles = { id: new TextIndex(64), contact: new TextIndex(320), phone: new TextIndex(64) };
+  readonly handles = { id: new TextIndex(96), contact: new TextIndex(384), phone: new TextIndex(64) };
 
   /** Keyed by place number. Those are in turn the rows of `placeWords`. */
   readonly places = new Postings();

@@ -44,13 +44,9 @@ const numberPiece: Texts = ({ numbers, isOnlyNumber }) => atLeast(4, isOnlyNumbe
 const codePiece: Texts = (typed) => handlePiece(typed).filter((text) => /[\d_-]/.test(text));
 const wholeName: Texts = ({ joined }) => atLeast(1, [joined]);
 const rewordedName: Texts = ({ words, joined, rewordings, isLiteral }) =>
-  isLiteral
-    ? []
-    : [...[words.map(shortFormOf), ...rewordings].map(joinName), ...withPlainVowels(joined)].filter(
-        (text) => text !== joined,
-      );
-const slippedName: Texts = ({ joined }) =>
-  joined.length >= 5 && joined.length <= 60 ? withOneSlip(joined) : [];
+  isLiteral ? [] : [...new Set([words, words.map(shortFormOf), ...rewordings].map(joinName)), ...withPlainVowels(joined)];
+const slippedName: Texts = ({ words, joined }) =>
+  words.length <= 2 && joined.length >= 5 && joined.length <= 60 ? withOneSlip(joined) : [];
 
 const WHOLE = likenessesUpTo('whole');
 const STARTS = likenessesUpTo('start');

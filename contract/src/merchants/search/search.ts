@@ -27,7 +27,8 @@ export interface IndexResults {
 }
 
 const SURE_RANKS = stageBetween('wholeId', 'closeNameAndPlace');
-const GUESSED_RANKS = stageBetween('wholeTradingNameWithSlip', 'soundsInEitherName');
+const SLIPPED_NAME_RANKS = stageBetween('wholeTradingNameWithSlip', 'wholeLegalNameWithSlip');
+const GUESSED_RANKS = stageBetween('guessesAndNoOthers', 'soundsInEitherName');
 
 /** With this many matches, guesses would only be noise below them. */
 const ENOUGH_MATCHES = 10;
@@ -58,7 +59,10 @@ export function searchIndex(index: MerchantIndex, search: IndexSearch): IndexRes
   tryRanks(inquiry, onlyRanks ? stageOf(onlyRanks) : SURE_RANKS);
 
   const mayLoosen = !onlyRanks && isAboutAName(inquiry);
-  if (mayLoosen && isWorthGuessing(inquiry)) tryRanks(inquiry, GUESSED_RANKS);
+  if (mayLoosen && isWorthGuessing(inquiry)) {
+    if (inquiry.bestRank > rankOf('startsInTeam')) tryRanks(inquiry, SLIPPED_NAME_RANKS);
+    tryRanks(inquiry, GUESSED_RANKS);
+  }
 
   const mayLeaveWordsOut = mayLoosen && inquiry.ranks.size === 0 && !needsEveryWord;
   const wordsMissingFrom = mayLeaveWordsOut ? matchSomeWords(inquiry) : undefined;

@@ -81,7 +81,7 @@ export class Vocabulary {
   private inside(typed: string): number[] {
     const ids: number[] = [];
     const isNoStart = (id: number): boolean => !this.wordOf(id).startsWith(typed);
-    if (isFragment(typed)) this.byParts.forEachRow('inside', typed, isNoStart, (id) => ids.push(id));
+    if (isFragment(typed)) this.byParts.finderOf(typed)('inside', isNoStart, (id) => ids.push(id));
     return ids;
   }
 

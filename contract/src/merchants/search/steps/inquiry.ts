@@ -3,6 +3,7 @@ import type { MerchantIndex } from '../merchant-index';
 import type { TypedSearch } from '../query';
 import { type Handle, type Name, NAMES } from '../searchable';
 import { RowMap, type RowSet, type Visit } from '../structures/row-map';
+import type { TextFinder } from '../structures/text-index';
 import type { Likeness } from '../vocabulary';
 import { isUnspaced } from '../words/folding';
 
@@ -18,8 +19,15 @@ export interface Evidence {
   forEachRow(among: RowSet | undefined, visit: Visit): void;
 }
 
+const NO_RANK = 1 << 29;
 const MOST_LOOSE_WORDS = 8;
 const LOOSE_PLACE_FROM = 4;
+
+function remembered<Value>(memory: Map<string, Value>, key: string, make: () => Value): Value {
+  const value = memory.get(key) ?? make();
+  memory.set(key, value);
+  return value;
+}
 
 // A search runs without a pause, so all can share their working memory.
 const sharedRanks = new RowMap();
@@ -27,11 +35,12 @@ const sharedRanks = new RowMap();
 /** What the steps of one search share: the question, and the best rank that each merchant has earned so far. */
 export class Inquiry {
   readonly ranks = sharedRanks.clear();
-  bestRank = Infinity;
+  bestRank = NO_RANK;
   readonly index: MerchantIndex;
   readonly typed: TypedSearch;
   private readonly scope: SearchScope;
   private readonly lookedUp = new Map<string, number[]>();
+  private readonly finders = new Map<string, TextFinder>();
 
   constructor(index: MerchantIndex, typed: TypedSearch, scope: SearchScope) {
     this.index = index;
@@ -54,12 +63,13 @@ export class Inquiry {
 
   /** The ids of the known words that have this likeness to a typed one. */
   alike(word: string, likeness: Likeness): number[] {
-    const key = `${likeness} ${word}`;
     const isCostly = likeness === 'slip' || likeness === 'guess';
     if (isCostly && this.typed.words.length > MOST_LOOSE_WORDS) return [];
-    const ids = this.lookedUp.get(key) ?? this.index.vocabulary.alike(word, likeness);
-    this.lookedUp.set(key, ids);
-    return ids;
+    return remembered(this.lookedUp, `${likeness} ${word}`, () => this.index.vocabulary.alike(word, likeness));
+  }
+
+  finderOf(handle: Handle, text: string): TextFinder {
+    return remembered(this.finders, `${handle} ${text}`, () => this.index.handles[handle].finderOf(text));
   }
 
   /** Everywhere that a typed word is found. `counts` may rule out some of the known words. */

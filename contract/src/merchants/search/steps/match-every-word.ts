@@ -1,21 +1,20 @@
-// Each rule's demand of a word is one bit. A word's evidence sets the bits of the demands that it meets, and a
-// merchant keeps the bits that every word has set. So one pass over the evidence tries all the rules.
-import { RANKS, type Shape, type Stage, type WordRule } from '../ranks';
+// Each rule of a stage is one bit. A word's evidence sets the bits of the rules that it meets, and a merchant keeps the
+// bits that every word has set. So one pass over the evidence tries all the rules.
+import type { Shape, Stage, WordRule } from '../ranks';
 import { NAMES } from '../searchable';
 import { RowMap } from '../structures/row-map';
 import { LIKENESSES, likenessesUpTo } from '../vocabulary';
 import { isFiller } from '../words/forms';
 import { estimateOf, type Evidence, type Inquiry } from './inquiry';
 
-const demandOf = ({ field, words, orPlace }: WordRule): string => `${field} ${words} ${orPlace}`;
-const WORD_RULES = RANKS.filter((rule) => 'words' in rule);
-const DEMANDS = [...new Set(WORD_RULES.map(demandOf))];
-if (DEMANDS.length > 30) throw new Error('The ranks make more demands than an integer has bits');
-const BITS = new Map(WORD_RULES.map((rule) => [rule, 2 << DEMANDS.indexOf(demandOf(rule))]));
-const bitOf = (rule: WordRule): number => BITS.get(rule) ?? 0;
-
+const MOST_RULES = 29;
 /** Set by a place or a filler. Where every word sets it, no name was typed. */
-const NAMES_NOBODY = 1;
+const NAMES_NOBODY = 1 << MOST_RULES;
+
+const bitsWhere = (rules: WordRule[], holds: (rule: WordRule) => unknown): number =>
+  rules.reduce((bits, rule, at) => (holds(rule) ? bits | (1 << at) : bits), 0);
+
+const lowestBitOf = (bits: number): number => 31 - Math.clz32(bits & -bits);
 
 function meets({ field, likeness }: Evidence, rule: WordRule): boolean {
   const isInReach =
@@ -23,27 +22,23 @@ function meets({ field, likeness }: Evidence, rule: WordRule): boolean {
   return isInReach && rule.words.includes(likeness);
 }
 
-const bitsOf = (word: string, evidence: Evidence): number =>
-  WORD_RULES.reduce(
-    (bits, rule) => (meets(evidence, rule) ? bits | bitOf(rule) : bits),
-    evidence.field === 'place' || isFiller(word) ? NAMES_NOBODY : 0,
-  );
+function evidenceFor(inquiry: Inquiry, word: string, rules: WordRule[]): Evidence[] {
+  // One letter alone is the start of a name, even where it is also a word, as in "Plan B".
+  if (inquiry.typed.words.length === 1 && /^\p{L}$/u.test(word)) {
+    return inquiry
+      .evidenceFor(word, likenessesUpTo('inside'))
+      .map((found) => (found.likeness === 'whole' ? { ...found, likeness: 'start' } : found));
+  }
+  const likenesses = LIKENESSES.filter((likeness) => rules.some((rule) => rule.words.includes(likeness)));
+  return inquiry.evidenceFor(word, likenesses).filter((found) => rules.some((rule) => meets(found, rule)));
+}
 
 const workingMaps = [new RowMap(), new RowMap()] as const;
 
-/** The merchants that have every word, each with the demands that all the words meet. */
-function demandsMet(inquiry: Inquiry, words: string[], rules: WordRule[]): RowMap | undefined {
-  // One letter is the start of a name, even where it is also a word, as in "Plan B".
-  const isInitial = /^\p{L}$/u.test(words.join(' '));
-  const likenesses = LIKENESSES.filter((likeness) => rules.some((rule) => rule.words.includes(likeness)));
-  const evidenceFor = (word: string): Evidence[] =>
-    isInitial
-      ? inquiry
-          .evidenceFor(word, likenessesUpTo('inside'))
-          .map((found) => (found.likeness === 'whole' ? { ...found, likeness: 'start' } : found))
-      : inquiry.evidenceFor(word, likenesses);
+/** The merchants that have every word, each with the rules that all the words meet. */
+function rulesMet(inquiry: Inquiry, words: string[], rules: WordRule[]): RowMap | undefined {
   const rarestFirst = [...new Set(words)]
-    .map((word) => ({ word, evidence: evidenceFor(word).filter((found) => rules.some((rule) => meets(found, rule))) }))
+    .map((word) => ({ word, evidence: evidenceFor(inquiry, word, rules) }))
     .sort((a, b) => estimateOf(a.evidence) - estimateOf(b.evidence));
 
   let soFar: RowMap | undefined;
@@ -51,10 +46,9 @@ function demandsMet(inquiry: Inquiry, words: string[], rules: WordRule[]): RowMa
     const before = soFar;
     const met = workingMaps[before === workingMaps[0] ? 1 : 0].clear();
     for (const found of evidence) {
-      const bits = bitsOf(word, found);
-      found.forEachRow(before, (row) =>
-        met.set(row, met.get(row) | (before ? before.get(row) & bits : bits)),
-      );
+      const namesNobody = found.field === 'place' || isFiller(word);
+      const bits = bitsWhere(rules, (rule) => meets(found, rule)) | (namesNobody ? NAMES_NOBODY : 0);
+      found.forEachRow(before, (row) => met.addBits(row, before ? before.get(row) & bits : bits));
     }
     if (met.size === 0) return undefined;
     soFar = met;
@@ -72,26 +66,38 @@ function shapeChecks(inquiry: Inquiry, words: string[]): Record<Shape, (row: num
     noOtherWords: (row) => name.lengthOf(row) === words.length,
     allWordsTyped: (row) => name.lengthOf(row) <= words.length && countUntyped(row) === 0,
     oneWordDiffers: (row) => countUntyped(row) <= 1,
-    beginsWithFirstWord: (row) => joinedNames.readsOn('tradingName', row, 0, first),
-    beginsWithAllWords: (row) => joinedNames.readsOn('tradingName', row, 0, joined),
+    beginsWithFirstWord: (row) => joinedNames.readsOn(name, row, 0, first),
+    beginsWithAllWords: (row) => joinedNames.readsOn(name, row, 0, joined),
   };
 }
 
 /** Awards the ranks that take what was typed as words, all of which a merchant must have. */
 export function matchEveryWord(inquiry: Inquiry, words: string[], stage: Stage): void {
-  const checks = shapeChecks(inquiry, words);
-  const rules = stage.flatMap(({ rule, rank }) => {
-    if (!('words' in rule)) return [];
-    const shapes = (rule.shapes ?? []).map((shape) => checks[shape]);
-    return { rank, rule, shapes, needed: bitOf(rule), barred: rule.orPlace ? NAMES_NOBODY : 0 };
-  });
+  const rules = stage.flatMap(({ rule, rank }) => ('words' in rule ? { ...rule, rank } : []));
+  if (rules.length > MOST_RULES) throw new Error('A stage has more word rules than an integer has bits');
+  const met = rulesMet(inquiry, words, rules);
+  if (!met) return;
 
-  const met = demandsMet(inquiry, words, rules.map(({ rule }) => rule));
-  met?.forEach((row) => {
-    const bits = met.get(row);
-    for (const { rank, shapes, needed, barred } of rules) {
-      if ((bits & (needed | barred)) === needed && shapes.every((fits) => fits(row)))
-        return inquiry.award(row, rank);
+  const checks = shapeChecks(inquiry, words);
+  const placeRules = bitsWhere(rules, ({ orPlace }) => orPlace);
+  const ranks = rules.map(({ rank }) => rank);
+  const shapesByRule = rules.map(({ shapes = [] }) =>
+    shapes.map((shape) => ({ fits: checks[shape], askedBy: bitsWhere(rules, (rule) => rule.shapes?.includes(shape)) })),
+  );
+  /** The rules that ask for the first shape of this rule's that the merchant lacks. */
+  const ruledOut = (row: number, rule: number): number => {
+    for (const { fits, askedBy } of shapesByRule[rule] ?? []) if (!fits(row)) return askedBy;
+    return 0;
+  };
+
+  met.forEach((row) => {
+    let open = met.get(row);
+    if (open & NAMES_NOBODY) open &= ~(NAMES_NOBODY | placeRules);
+    while (open !== 0) {
+      const best = lowestBitOf(open);
+      const lost = ruledOut(row, best);
+      if (lost === 0) return inquiry.award(row, ranks[best] ?? 0);
+      open &= ~lost;
     }
   });
 }

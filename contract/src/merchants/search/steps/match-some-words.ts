@@ -99,7 +99,7 @@ export function matchSomeWords(inquiry: Inquiry): (row: number) => string[] {
       1,
       wordsInTradingName.get(row) / (index.names.tradingName.keys.lengthOf(row) || 1),
     );
-    const beginsAlike = beginnings.some((text) => index.joinedNames.readsOn('tradingName', row, 0, text));
+    const beginsAlike = beginnings.some((text) => index.joinedNames.readsOn(index.names.tradingName.keys, row, 0, text));
     const bonus = WHOLE_NAME_BONUS * typedShare + (beginsAlike ? SAME_BEGINNING_BONUS : 0);
     inquiry.award(row, RANKS.length + MOST_POINTS - Math.round(points.get(row) * (1 + bonus)));
   });

@@ -15,7 +15,7 @@ export function matchTexts(inquiry: Inquiry, stage: Stage): void {
         break;
       default:
         for (const text of rule.texts(typed))
-          index.handles[rule.field].forEachRow(rule.part, text, isWanted, award);
+          inquiry.finderOf(rule.field, text)(rule.part, isWanted, award);
     }
   }
 }

@@ -52,6 +52,12 @@ export class PackedLists<Values extends Int32Array | Uint8Array> {
     return false;
   }
 
+  includesAny(row: number, values: Set<number>): boolean {
+    const page = this.pageOf(row);
+    for (let at = this.startOf(row); at < this.endOf(row); at++) if (values.has(page[at] ?? 0)) return true;
+    return false;
+  }
+
   equals(row: number, values: ArrayLike<number>): boolean {
     if (values.length !== this.lengthOf(row)) return false;
     const page = this.pageOf(row);

@@ -1,6 +1,9 @@
 import { PackedLists } from './packed-lists';
 import { RowSet, type Visit } from './row-map';
 
+/** Reading one row's keys takes as long as passing over this many of a key's rows. */
+const READ_ROW_COST = 24;
+
 /**
  * Each row's keys, and the rows that have each key. The second is sorted out of the first in one go, and rows that
  * are edited after that are listed apart until there are enough of them to sort again.
@@ -37,10 +40,15 @@ export class Postings {
 
   /** Visits the rows that have any of the keys, some of them more than once. */
   forEachRow(keys: number[], among: RowSet | undefined, visit: Visit): void {
+    if (among && among.size * READ_ROW_COST < this.estimate(keys)) {
+      const wanted = new Set(keys);
+      return among.forEach((row) => this.keys.includesAny(row, wanted) && visit(row));
+    }
     this.settle();
     const { starts, rows, sharesBuckets } = this.sorted;
     for (const key of keys) {
-      this.editedByKey?.get(key)?.forEach((row) => (!among || among.has(row)) && visit(row));
+      const editedRows = this.editedByKey?.get(key);
+      if (editedRows) for (const row of editedRows) if (!among || among.has(row)) visit(row);
       const bucket = sharesBuckets ? key % (starts.length - 1) : key;
       for (let at = starts[bucket] ?? 0, end = starts[bucket + 1] ?? 0; at < end; at++) {
         const row = rows[at] ?? 0;

@@ -13,7 +13,7 @@ export class RowSet {
 
   add(row: number): void {
     if (this.has(row)) return;
-    this.bits = withRoom(this.bits, (row >> 5) + 1);
+    if (row >> 5 >= this.bits.length) this.bits = withRoom(this.bits, (row >> 5) + 1);
     this.bits[row >> 5] = (this.bits[row >> 5] ?? 0) | (1 << row);
     this.size++;
   }
@@ -49,7 +49,12 @@ export class RowMap extends RowSet {
 
   set(row: number, value: number): void {
     this.add(row);
-    this.values = withRoom(this.values, row + 1);
+    if (row >= this.values.length) this.values = withRoom(this.values, row + 1);
     this.values[row] = value;
+  }
+
+  addBits(row: number, bits: number): void {
+    if (this.has(row)) this.values[row] = (this.values[row] ?? 0) | bits;
+    else this.set(row, bits);
   }
 }

@@ -1,13 +1,21 @@
 import { withRoom } from './growing';
 
-// A node is four numbers in a row. Node 0 is the root, and so also stands for "none".
+// A node is five numbers in a row. Node 0 is the root, and so also stands for "none".
 const LETTER = 0;
 const FIRST_CHILD = 1;
 const NEXT_SIBLING = 2;
 const LAST_ID = 3;
-const NODE_SIZE = 4;
+/** A bit for each child's letter, which spares most walks along the siblings. */
+const CHILD_LETTERS = 4;
+const NODE_SIZE = 5;
 
-const lettersOf = (key: string): number[] => [...key].map((letter) => letter.codePointAt(0) ?? 0);
+const FIRST_EAST_ASIAN = 0x3000;
+
+/** A key's letters, after a number for its script, so that a Latin word is never tried against thousands of kanji. */
+function pathOf(key: string): number[] {
+  const letters = [...key].map((letter) => letter.codePointAt(0) ?? 0);
+  return [Math.min(letters[0] ?? 0, FIRST_EAST_ASIAN) >> 8, ...letters];
+}
 
 /** Finds positive ids by their keys. An id has one key; a key may have many ids. */
 export class Trie {
@@ -18,7 +26,7 @@ export class Trie {
 
   add(key: string, id: number): void {
     let node = 0;
-    for (const letter of lettersOf(key)) node = this.child(node, letter) || this.addChild(node, letter);
+    for (const letter of pathOf(key)) node = this.child(node, letter) || this.addChild(node, letter);
     this.earlierIds = withRoom(this.earlierIds, id + 1);
     this.earlierIds[id] = this.read(node, LAST_ID);
     this.nodes[node + LAST_ID] = id;
@@ -44,7 +52,7 @@ export class Trie {
   }
 
   private nodesNear(key: string, mostSlips: number, minLength = 0): number[] {
-    const letters = lettersOf(key);
+    const letters = pathOf(key);
     const found = new Set<number>();
 
     const walk = (node: number, depth: number, at: number, slips: number): void => {
@@ -66,7 +74,8 @@ export class Trie {
         if (swapped) walk(swapped, depth + 2, at + 2, slips - 1);
       }
     };
-    walk(0, 0, 0, mostSlips);
+    const script = this.child(0, letters[0]);
+    if (script) walk(script, 0, 1, mostSlips);
     return [...found];
   }
 
@@ -82,7 +91,8 @@ export class Trie {
     return this.nodes[node + field] ?? 0;
   }
 
-  private child(node: number, letter: number | undefined): number {
+  private child(node: number, letter = 0): number {
+    if (!(this.read(node, CHILD_LETTERS) & (1 << letter))) return 0;
     let child = this.read(node, FIRST_CHILD);
     while (child && this.read(child, LETTER) !== letter) child = this.read(child, NEXT_SIBLING);
     return child;
@@ -94,6 +104,7 @@ export class Trie {
     this.nodes[child + LETTER] = letter;
     this.nodes[child + NEXT_SIBLING] = this.read(node, FIRST_CHILD);
     this.nodes[node + FIRST_CHILD] = child;
+    this.nodes[node + CHILD_LETTERS] = this.read(node, CHILD_LETTERS) | (1 << letter);
     return child;
   }
 }

@@ -54,6 +54,7 @@ test('check finds writes that went around the triggers, and rebuild mends them u
   expect(progress.at(-1)).toEqual([2, 2]);
   expect(await searchUpkeep.check(db, () => {})).toEqual([]);
   expect([await idsFor('sloe'), await idsFor('damson')]).toEqual([['lost'], ['renamed']]);
+  expect((await search({ q: 'sloe' })).total).toBe(1);
 });
 
 test('answers from the database, and says so, until its index is loaded', async () => {

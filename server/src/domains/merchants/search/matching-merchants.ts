@@ -31,5 +31,5 @@ export async function matchesMerchant(
 /** In no order. */
 export async function matchingMerchantIds(context: Context, admin: Searcher, q: string): Promise<string[]> {
   const entries = await selectMerchantIds(context.db, await matchingRows(context, admin, q)).execute();
-  return entries.map(({ merchantId }) => merchantId);
+  return entries.flatMap(({ merchantId }) => merchantId ?? []);
 }

@@ -6,7 +6,8 @@ declare module '../../../core/db/tables' {
     searchEntries: {
       /** The merchant's row in the index. It rises with each new merchant and never changes. */
       seq: Generated<number>;
-      merchantId: string;
+      /** Null in a row that was lost, and is kept only to say that it is empty. */
+      merchantId: string | null;
       /** Null once the merchant is deleted. */
       document: string | null;
       /** The transaction that last wrote the entry. */
