@@ -56,3 +56,15 @@ test('recents and an opened merchant outlast a restart offline, and not the sess
   await endSession('expired');
   expect(await stored()).not.toContain(word);
 });
+
+test('a partial match says which words it left out, offline too', async () => {
+  await backend.addMerchant({ tradingName: 'Zanzibar Imports' });
+  await openApp('/merchants?q=the%20zanzibar%20qqqq');
+  await screen.findAllByText('Without “the”, “qqqq”');
+  expect(screen.getByText(/with some of the words/)).toBeVisible();
+
+  network.isOffline = true;
+  type('zanzibar imports zzzz');
+  await screen.findByText(/Searched only the .*saved on this device/);
+  await screen.findAllByText('Without “zzzz”');
+});

@@ -35,43 +35,42 @@ const nearlyStarts = (key, word) => key.length >= 5 && Math.min(...slipsToStarts
 const byLatinKeys = (compare, typed, word) =>
   inLatin(word) !== word && compare(latinKey(typed), latinKey(word));
 
-const [WHOLE, START, INSIDE, SLIP, RESPELT, GUESS] = [1, 2, 3, 4, 5, 6];
+const LIKENESSES = {
+  whole: (typed, word) => word === typed,
+  start: (typed, word) => word.startsWith(typed),
+  inside: (typed, word) => typed.length >= 3 && word.includes(typed),
+  slip(typed, word) {
+    const forgiven = [4, 9].filter((from) => Math.max(typed.length, word.length) >= from).length;
+    return isLetters(typed) && isLetters(word) && slipsBetween(typed, word) <= forgiven;
+  },
+  respelt: (typed, word) =>
+    otherFormsOf(typed).includes(word) ||
+    byLatinKeys(isOrStarts, typed, word) ||
+    [...withPlainVowels(typed), inLatin(typed)].some((other) => other !== typed && isOrStarts(other, word)),
+  guess: (typed, word) => isLetters(typed) && (nearlyStarts(typed, word) || byLatinKeys(nearlyStarts, typed, word)),
+  sound: (typed, word) => !isFiller(typed) && soundKey(typed) && soundKey(typed) === soundKey(word),
+};
 
-function distanceOf(typed, word) {
-  if (word === typed) return WHOLE;
-  if (word.startsWith(typed)) return START;
-  if (typed.length >= 3 && word.includes(typed)) return INSIDE;
-  const forgiven = [4, 9].filter((from) => Math.max(typed.length, word.length) >= from).length;
-  if (isLetters(typed) && isLetters(word) && slipsBetween(typed, word) <= forgiven) return SLIP;
-  if (otherFormsOf(typed).includes(word) || byLatinKeys(isOrStarts, typed, word)) return RESPELT;
-  if ([...withPlainVowels(typed), inLatin(typed)].some((spelling) => isOrStarts(spelling, word)))
-    return RESPELT;
-  if (isLetters(typed) && (nearlyStarts(typed, word) || byLatinKeys(nearlyStarts, typed, word))) return GUESS;
-  return !isFiller(typed) && soundKey(typed) && soundKey(typed) === soundKey(word) ? GUESS : Infinity;
-}
-
-const distances = new Map();
-function distanceTo(typed, word) {
+const known = new Map();
+function likenessesOf(typed, word) {
   const pair = `${typed} ${word}`;
-  if (!distances.has(pair)) distances.set(pair, distanceOf(typed, word));
-  return distances.get(pair);
+  if (!known.has(pair)) known.set(pair, Object.keys(LIKENESSES).filter((name) => LIKENESSES[name](typed, word)));
+  return known.get(pair);
 }
 
 const runsOn = (typed, words) =>
   words.some((word, from) => typed.length > word.length && words.slice(from).join('').startsWith(typed));
 
-const distanceToName = (typed, words) =>
-  Math.min(runsOn(typed, words) ? START : Infinity, ...words.map((word) => distanceTo(typed, word)));
+const likenessesToName = (typed, words) =>
+  words.flatMap((word) => likenessesOf(typed, word)).concat(runsOn(typed, words) ? 'start' : []);
+
+const likenessesToPlace = (typed, words) =>
+  words
+    .flatMap((word) => likenessesOf(typed, word))
+    .filter((likeness) => likeness === 'whole' || (typed.length >= 4 && /start|slip|respelt/.test(likeness)));
 
 const hasTelling = (typed, words) =>
-  runsOn(typed, words) || words.some((word) => !isFiller(word) && distanceTo(typed, word) <= GUESS);
-
-function distanceToPlace(typed, words) {
-  if (words.includes(typed)) return WHOLE;
-  if (typed.length < 4) return Infinity;
-  if (words.some((word) => word.startsWith(typed))) return START;
-  return words.some((word) => slipsBetween(typed, word) <= 1) ? SLIP : Infinity;
-}
+  runsOn(typed, words) || words.some((word) => !isFiller(word) && likenessesOf(typed, word).length > 0);
 
 const bareOf = (words) =>
   words.slice(
@@ -87,62 +86,66 @@ function judge(typed, merchant) {
   const [trading, legal] = [merchant.trading.map(foldText), merchant.legal.map(foldText)];
   const each = typed.map((word) => ({
     word,
-    trading: distanceToName(word, trading),
-    legal: distanceToName(word, legal),
-    place: typed.length > 1 ? distanceToPlace(word, merchant.place) : Infinity,
+    trading: likenessesToName(word, trading),
+    legal: likenessesToName(word, legal),
+    place: typed.length > 1 ? likenessesToPlace(word, merchant.place) : [],
   }));
-  const worstIn = (...fields) =>
-    Math.max(...each.map((found) => Math.min(...fields.map((field) => found[field]))));
-  const isNamed = each.some(({ word, place }) => !isFiller(word) && place === Infinity);
+  const has = (found, fields, likenesses) =>
+    fields.split(' ').some((field) => found[field].some((likeness) => likenesses.includes(likeness)));
+  const hasAll = (fields, likenesses) => each.every((found) => has(found, fields, likenesses));
+  const isNamed = each.some(({ word, place }) => !isFiller(word) && place.length === 0);
   const isInitial = /^\p{L}$/u.test(typed.join(' '));
-  const inNames = worstIn('trading', 'legal');
-  const withPlace = isNamed ? worstIn('trading', 'place') : Infinity;
   const joined = typed.join('');
-  const rewordings = [typed.map(shortFormOf).join(''), ...withPlainVowels(joined)].filter(
-    (text) => text !== joined,
-  );
+  const rewordings = [joined, typed.map(shortFormOf).join(''), ...withPlainVowels(joined)];
+  const isOneLetterOut = (name) =>
+    slipsBetween(joined, name) <= 1 && name.replace(/\D/g, '') === joined.replace(/\D/g, '');
 
   const steps = {
-    exact: [trading, legal].some((name) => name.join('') === joined),
-    word: inNames === WHOLE && !isInitial,
-    prefix: inNames <= START,
-    substring: inNames === INSIDE,
-    typo: inNames === SLIP,
-    respelt:
-      (inNames === RESPELT && !isInitial) || spellingsOf(trading).some((name) => rewordings.includes(name)),
-    place: withPlace <= RESPELT || (isNamed && worstIn('trading', 'legal', 'place') <= START),
-    guess:
-      Math.min(inNames, withPlace) === GUESS ||
-      (joined.length >= 5 &&
-        [trading, legal]
-          .flatMap(spellingsOf)
-          .some(
-            (name) =>
-              slipsBetween(joined, name) === 1 && name.replace(/\D/g, '') === joined.replace(/\D/g, ''),
-          )),
+    exact: () => [trading, legal].some((name) => name.join('') === joined),
+    word: () => hasAll('trading legal', 'whole') && !isInitial,
+    prefix: () => hasAll('trading legal', 'start'),
+    substring: () => hasAll('trading legal', 'start inside'),
+    typo: () => hasAll('trading legal', 'start inside slip'),
+    respelt: () =>
+      (hasAll('trading legal', 'start inside slip respelt') && !isInitial) ||
+      spellingsOf(trading).some((name) => rewordings.includes(name)),
+    place: () => isNamed && (hasAll('trading legal place', 'start') || hasAll('trading place', 'whole slip respelt')),
+    slippedName: () =>
+      typed.length <= 2 && joined.length >= 5 && [trading, legal].flatMap(spellingsOf).some(isOneLetterOut),
+    guess: () =>
+      hasAll('trading legal', 'start respelt guess') ||
+      hasAll('trading legal', 'whole respelt sound') ||
+      (isNamed && hasAll('trading place', 'whole respelt sound')) ||
+      (trading.length === typed.length &&
+        (hasAll('trading', 'start slip respelt guess') || hasAll('trading', 'whole slip respelt sound'))),
   };
   const missing = each.filter(({ word, ...found }) =>
     isFiller(word)
-      ? !Object.values(found).includes(WHOLE)
-      : found.place === Infinity && !hasTelling(word, trading) && !hasTelling(word, legal),
+      ? !has(found, 'trading legal place', 'whole')
+      : found.place.length === 0 && !hasTelling(word, trading) && !hasTelling(word, legal),
   );
   return {
     ...merchant,
-    step: Object.keys(steps).find((step) => steps[step]),
+    step: Object.keys(steps).find((step) => steps[step]()),
+    isGuessed: steps.guess,
     missing: [...new Set(missing.map(({ word }) => word))],
-    hasWholeWord: each.some(
-      ({ word, trading, legal }) => !isFiller(word) && Math.min(trading, legal) === WHOLE,
-    ),
+    hasWholeWord: each.some((found) => !isFiller(found.word) && has(found, 'trading legal', 'whole')),
   };
 }
 
-export const STEPS = ['exact', 'word', 'prefix', 'substring', 'typo', 'respelt', 'place', 'guess'];
+export const STEPS = ['exact', 'word', 'prefix', 'substring', 'typo', 'respelt', 'place', 'slippedName', 'guess'];
 
 /** Every merchant with the typed words that it lacks, and those that match with the `step` at which they do. */
 export function searchByBruteForce(merchants, typed) {
   const judged = merchants.map((merchant) => judge(typed, merchant));
-  const sure = judged.filter(({ step }) => step && step !== 'guess');
+  const sure = judged.filter(({ step }) => step && STEPS.indexOf(step) <= STEPS.indexOf('place'));
   const isAName = merchants.some(({ trading }) => spellingsOf(trading.map(foldText)).includes(bareOf(typed).join('')));
-  const guesses = sure.length > 0 ? sure.length < 10 : !isAName;
-  return { judged, matches: guesses ? judged.filter(({ step }) => step) : sure };
+  if (sure.length >= 10 || (sure.length === 0 && isAName)) return { judged, matches: sure };
+
+  const isSpeltRight = sure.some(({ step }) => STEPS.indexOf(step) <= STEPS.indexOf('prefix'));
+  const matches = judged.flatMap((merchant) => {
+    if (merchant.step !== 'slippedName' || !isSpeltRight) return merchant.step ? merchant : [];
+    return merchant.isGuessed() ? { ...merchant, step: 'guess' } : [];
+  });
+  return { judged, matches };
 }

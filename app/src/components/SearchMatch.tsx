@@ -2,6 +2,7 @@ import { formatPhone, highlightRanges, type SearchMatch, type TypedSearch } from
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text as NativeText } from 'react-native';
+import type { SearchResults } from '@/hooks/useMerchantSearch';
 import { formatCount } from '@/lib/numbers';
 import { Banner } from './Banner';
 import { StatusPill } from './StatusPill';
@@ -34,7 +35,7 @@ interface MatchReasonProps {
 export function MatchReason({ match, typed }: MatchReasonProps) {
   const { t } = useTranslation();
   if (!match) return null;
-  const { field, kind, text = '' } = match;
+  const { field, kind, text = '', missing } = match;
   return (
     <>
       {field !== 'tradingName' && field !== 'legalName' && (
@@ -45,14 +46,23 @@ export function MatchReason({ match, typed }: MatchReasonProps) {
         </Text>
       )}
       {kind === 'typo' && <StatusPill label={t('search.closeMatch')} />}
+      {missing && (
+        <Text variant="meta" color="warning">
+          {t('search.without', { words: missing.map((word) => t('search.quoted', { word })).join(', ') })}
+        </Text>
+      )}
     </>
   );
 }
 
-/** Says that only `count` cached merchants were searched. Without one it draws nothing. */
-export function OfflineSearchNote({ count }: { count: number | undefined }) {
+/** Says what a search could not look at, if anything. */
+export function SearchLimitNote({ searchedOffline: count, indexing }: SearchResults<unknown>) {
   const { t } = useTranslation();
-  if (count === undefined) return null;
-  const message = t('search.savedOnly', { count, amount: formatCount(count) });
-  return <Banner tone="neutral" icon="phone-portrait-outline" message={message} />;
+  if (count !== undefined) {
+    const message = t('search.savedOnly', { count, amount: formatCount(count) });
+    return <Banner tone="neutral" icon="phone-portrait-outline" message={message} />;
+  }
+  if (!indexing) return null;
+  const title = t('search.indexing', { done: formatCount(indexing.done), total: formatCount(indexing.total) });
+  return <Banner icon="hourglass-outline" title={title} message={t('search.indexingHint')} />;
 }

@@ -12,7 +12,7 @@ export function useMerchantOptionSearch(q: string): SearchResults<FoundMerchantO
   const list = useMerchantOptions(q);
   const typed = useTypedSearch(list.firstPage?.query.q);
   const cached = useCachedMatches(q, list);
-  if (!cached) return { list, typed };
+  if (!cached) return { list, typed, indexing: list.firstPage?.indexing };
 
   const data = cached.list.data?.map(({ id, tradingName: name, country, match }) => ({
     id,

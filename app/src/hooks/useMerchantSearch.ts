@@ -1,6 +1,7 @@
 import {
   facetValuesOf,
   type FoundMerchant,
+  type IndexingProgress,
   type KycStatus,
   type MerchantFacets,
   type MerchantPage,
@@ -38,6 +39,8 @@ export interface SearchResults<Item> {
   typed: TypedSearch | undefined;
   /** Offline, the number of cached merchants that were searched in place of the server's. */
   searchedOffline?: number;
+  /** Set while the server reads its merchants in, and may miss close matches. */
+  indexing?: IndexingProgress;
 }
 
 export interface MerchantSearch extends SearchResults<FoundMerchant> {
@@ -108,6 +111,7 @@ export function useMerchantSearch(q: string, filters: MerchantFilters): Merchant
   return {
     list,
     typed,
+    indexing: page.indexing,
     total: totalOf(page, page.query.status),
     hidden: { value: hiddenByFilters, isCapped },
     facets: facets && { counts: facets, isCapped },

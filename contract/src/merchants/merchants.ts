@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { CountryCode } from '../core/countries';
 import { anyOf, PageQuery } from '../core/lists';
-import { readPhone } from '../core/phones';
+import { phoneProblem } from '../core/phones';
 import {
   Email,
   OptionalReason,
@@ -67,9 +67,19 @@ export const MerchantQuery = MerchantOptionQuery.extend({
 });
 export type MerchantQuery = z.infer<typeof MerchantQuery>;
 
+/** `country` is the one that a national `phone` is read in. */
+export const SimilarQuery = z
+  .object({ tradingName: SearchText, legalName: SearchText, email: Email, phone: SearchText, country: CountryCode })
+  .partial();
+export type SimilarQuery = z.infer<typeof SimilarQuery>;
+
 export const MerchantName = requiredText(200);
 
-export const PHONE_PROBLEM = 'Enter a phone number of that country, or start with + and its code';
+/** For a form's `superRefine`. */
+export function checkPhone({ phone, country }: { phone: string; country: string }, form: z.RefinementCtx): void {
+  const message = phoneProblem(phone, country);
+  if (message) form.addIssue({ code: 'custom', path: ['phone'], message });
+}
 
 const MerchantFields = z.object({
   legalName: MerchantName,
@@ -80,10 +90,7 @@ const MerchantFields = z.object({
   planId: RecordId.nullish(),
 });
 
-export const NewMerchant = MerchantFields.refine(({ phone, country }) => readPhone(phone, country), {
-  path: ['phone'],
-  error: PHONE_PROBLEM,
-});
+export const NewMerchant = MerchantFields.superRefine(checkPhone);
 export type NewMerchant = z.infer<typeof NewMerchant>;
 
 /** Holds only what changed. A phone number is checked against the country that results. */

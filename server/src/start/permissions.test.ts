@@ -21,6 +21,7 @@ const WHO_GETS_IN = [
   [/ \/(mails|payment-links)\//, ['merchants']],
   [/^GET \/failed-memberships$/, ['merchants']],
   [/^GET \/health$/, ['dashboard']],
+  [/^GET \/similar-merchants$/, ['merchants']],
   [/^GET \/merchant-options$/, ['merchants', 'payments.refund', 'growth', 'operations']],
   [/^GET \/(plans|add-ons|coupons)/, ['merchants', 'growth']],
   [/ \/(plans|add-ons|coupons|renewals|subscriber-counts|agreements|leads|royalties)/, ['growth']],

@@ -10,7 +10,7 @@ import { EmptyState } from '../EmptyState';
 import { PagedList } from '../PagedList';
 import { RowCard } from '../RowCard';
 import { SearchField } from '../SearchField';
-import { Highlighted, MatchReason, OfflineSearchNote } from '../SearchMatch';
+import { Highlighted, MatchReason, SearchLimitNote } from '../SearchMatch';
 import { Text } from '../Text';
 import { Sheet, useSheet } from './Sheet';
 
@@ -23,7 +23,8 @@ export function MerchantPickerSheet({ onChoose, onClose }: MerchantPickerSheetPr
   const { t } = useTranslation();
   const sheet = useSheet(onClose);
   const [q, setQ] = useState('');
-  const { list, typed, searchedOffline } = useMerchantOptionSearch(q);
+  const search = useMerchantOptionSearch(q);
+  const { list, typed, searchedOffline, indexing } = search;
 
   const choose = ({ id, name, country }: MerchantOption): void => {
     onChoose({ id, name, country });
@@ -43,7 +44,7 @@ export function MerchantPickerSheet({ onChoose, onClose }: MerchantPickerSheetPr
       <PagedList
         ref={listRef}
         list={list}
-        header={searchedOffline !== undefined && <OfflineSearchNote count={searchedOffline} />}
+        header={(searchedOffline ?? indexing) !== undefined && <SearchLimitNote {...search} />}
         empty={<EmptyState icon="search-outline" title={t('kit.noMatches')} hint={t('kit.noMatchesHint')} />}
         renderItem={(merchant) => (
           <RowCard

@@ -7,7 +7,7 @@ import { EmptyState } from '../EmptyState';
 import { Icon } from '../Icon';
 import { RecyclingList } from '../RecyclingList';
 import { SearchField } from '../SearchField';
-import { Text } from '../Text';
+import { SectionLabel, Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { Sheet, useSheet } from './Sheet';
 
@@ -22,6 +22,8 @@ export interface Option<Value> {
   symbol?: string;
   /** Other words that a search should find it by. */
   keywords?: string;
+  /** In a long list, the heading that it and its neighbours stand under. */
+  group?: string;
 }
 
 function OptionRow({
@@ -90,17 +92,25 @@ export function OptionSheet<Value>({ title, options, value, onChoose, onClose }:
     );
   }
 
+  const shown = options.filter(({ label, hint = '', keywords = '' }) =>
+    containsLoosely(`${label} ${hint} ${keywords}`, search),
+  );
   return (
     <Sheet tall control={sheet} title={title}>
       <View className="px-5 pb-2">
         <SearchField label={t('kit.search')} value={search} onSearch={setSearch} delayMs={0} />
       </View>
       <RecyclingList
-        data={options.filter(({ label, hint = '', keywords = '' }) =>
-          containsLoosely(`${label} ${hint} ${keywords}`, search),
-        )}
+        data={shown}
         keyExtractor={(option) => String(option.value)}
-        renderItem={({ item }) => renderOption(item)}
+        renderItem={({ item, index }) => (
+          <>
+            {item.group !== shown[index - 1]?.group && (
+              <SectionLabel className="px-5 pb-1 pt-3">{item.group}</SectionLabel>
+            )}
+            {renderOption(item)}
+          </>
+        )}
         ListEmptyComponent={
           <EmptyState icon="search-outline" title={t('kit.noMatches')} hint={t('kit.noMatchesHint')} />
         }

@@ -1,5 +1,5 @@
 import noop from 'lodash/noop';
-import { createContext, type ReactNode, useContext, useState } from 'react';
+import { createContext, type ReactNode, useContext, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Platform, useWindowDimensions, View } from 'react-native';
 import Modal from 'react-native-modal';
@@ -64,16 +64,20 @@ export const ButtonRow = ({ children }: { children: ReactNode }) => (
   <View className="flex-row gap-3">{children}</View>
 );
 
-const DismissContext = createContext<() => void>(noop);
+type Leave = (goOn?: () => void) => void;
+const LeaveContext = createContext<Leave>(noop);
 
-/** For a sheet's footer. Like the close button, it asks before typed text is lost. */
+/** For a sheet's footer. It asks before typed text is lost, and calls `goOn` once the sheet has gone. */
+export const useLeaveSheet = (): Leave => useContext(LeaveContext);
+
 export function CancelButton() {
   const { t } = useTranslation();
+  const leave = useLeaveSheet();
   return (
     <Button
       variant="outlined"
       label={t('kit.cancel')}
-      onPress={useContext(DismissContext)}
+      onPress={() => leave()}
       className="flex-1"
     />
   );
@@ -109,13 +113,25 @@ export function Sheet({ control, title, subtitle, children, footer, dirty, busy,
   const isLocked = useIsLocked();
   const [isAsking, setAsking] = useState(false);
 
-  const dismiss = (): void => {
+  const afterLeaving = useRef<() => void>(undefined);
+
+  const leave: Leave = (goOn) => {
     if (busy || isLocked) return;
+    afterLeaving.current = goOn;
     if (dirty) setAsking(true);
     else control.close();
   };
+  const dismiss = (): void => leave();
+  const stay = (): void => {
+    afterLeaving.current = undefined;
+    setAsking(false);
+  };
+  const onGone = (): void => {
+    control.onClosed();
+    afterLeaving.current?.();
+  };
   const shownFooter = isAsking ? (
-    <DiscardQuestion onKeep={() => setAsking(false)} onDiscard={control.close} />
+    <DiscardQuestion onKeep={stay} onDiscard={control.close} />
   ) : (
     footer
   );
@@ -123,7 +139,7 @@ export function Sheet({ control, title, subtitle, children, footer, dirty, busy,
   return (
     <Modal
       isVisible={control.isOpen}
-      {...{ [GONE_EVENT]: control.onClosed }}
+      {...{ [GONE_EVENT]: onGone }}
       onBackdropPress={dismiss}
       onBackButtonPress={dismiss}
       animationIn={isTablet ? 'fadeIn' : 'slideInUp'}
@@ -180,7 +196,7 @@ export function Sheet({ control, title, subtitle, children, footer, dirty, busy,
             {tall ? <View className="flex-1">{children}</View> : <SheetBody>{children}</SheetBody>}
             {shownFooter && (
               <View className="gap-3 border-t border-line px-5 py-3">
-                <DismissContext value={dismiss}>{shownFooter}</DismissContext>
+                <LeaveContext value={leave}>{shownFooter}</LeaveContext>
               </View>
             )}
           </View>

@@ -1,5 +1,7 @@
 export const search = {
   closeMatch: 'Close match',
+  without: 'Without {{words}}',
+  quoted: '“{{word}}”',
   matchedBy: {
     id: 'Merchant ID',
     email: 'Email',
@@ -19,6 +21,10 @@ export const search = {
   atLeast: '{{amount}}+',
   total_one: '{{amount}} merchant',
   total_other: '{{amount}} merchants',
+  partialTotal_one: '{{amount}} with some of the words',
+  partialTotal_other: '{{amount}} with some of the words',
+  indexing: 'Preparing search: {{done}} of {{total}}',
+  indexingHint: 'Until it’s ready, only exact spellings are sure to be found.',
   searching: 'Searching…',
   hidden: '{{amount}} hidden by filters',
   savedOnly_one: 'Searched only the merchant saved on this device.',
@@ -40,5 +46,15 @@ export const search = {
     anyCountry: 'Choose a country',
     otherCountry: 'Another country',
   },
+  countries: { inUse: 'In use', others: 'Other countries' },
+  similar: {
+    has: '{{name}} already has {{details}}.',
+    email: 'this email',
+    phone: 'this phone number',
+    name: 'a name like this',
+    and: ' and ',
+    open: 'Open {{name}}',
+  },
+  phone: { readAs: 'Will be saved as {{number}}', keep: 'Keep {{number}}' },
   recent: { merchants: 'Recently opened', searches: 'Recent searches', clear: 'Clear' },
 };

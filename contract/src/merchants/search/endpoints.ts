@@ -1,7 +1,8 @@
 import { read } from '../../core/endpoint';
+import { pageOf } from '../../core/lists';
 import { ACCESS } from '../../core/permissions';
-import { MerchantOptionQuery, MerchantQuery } from '../merchants';
-import { MerchantOptionPage, MerchantPage } from './results';
+import { MerchantOptionQuery, MerchantQuery, SimilarQuery } from '../merchants';
+import { MerchantOptionPage, MerchantPage, SimilarMerchant } from './results';
 
 export const searchEndpoints = {
   listMerchants: read('/merchants', {
@@ -14,6 +15,12 @@ export const searchEndpoints = {
     access: ACCESS.pickMerchant,
     query: MerchantOptionQuery,
     reply: MerchantOptionPage,
+    topics: ['merchants'],
+  }),
+  listSimilar: read('/similar-merchants', {
+    access: ACCESS.merchants,
+    query: SimilarQuery,
+    reply: pageOf(SimilarMerchant),
     topics: ['merchants'],
   }),
 };

@@ -66,3 +66,10 @@ export type FoundMerchantOption = z.infer<typeof FoundMerchantOption>;
 
 export const MerchantOptionPage = pageOf(FoundMerchantOption).extend({ indexing });
 export type MerchantOptionPage = z.infer<typeof MerchantOptionPage>;
+
+export const SharedDetail = z.enum(['email', 'phone', 'name']);
+export type SharedDetail = z.infer<typeof SharedDetail>;
+
+/** A merchant that one about to be added may duplicate. A name need only be near. */
+export const SimilarMerchant = Merchant.extend({ shares: z.array(SharedDetail) });
+export type SimilarMerchant = z.infer<typeof SimilarMerchant>;

@@ -1,6 +1,7 @@
 import type { Audience, ServerFrame } from '@payments-admin/contract';
 import { sql } from 'kysely';
 import type { Db, Tx } from '../db/tables';
+import type { TopicChange } from './topic-triggers';
 
 export const EVENTS_CHANNEL = 'events';
 
@@ -17,7 +18,7 @@ export type EventLoader = (
 ) => Promise<{ id: string; audience: Audience; frame: ServerFrame }[]>;
 
 /** Tells every instance, in this order, once the transaction commits. */
-export async function announce(tx: Tx, announcements: Announcement[]): Promise<void> {
+export async function announce(tx: Tx, announcements: (Announcement | TopicChange)[]): Promise<void> {
   if (announcements.length === 0) return;
   const payloads = announcements.map((announcement) => JSON.stringify(announcement));
   await sql`select pg_notify(${EVENTS_CHANNEL}, payload) from unnest(${payloads}::text[]) as payload`.execute(

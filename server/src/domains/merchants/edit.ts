@@ -2,7 +2,7 @@ import {
   type MerchantDetail,
   type MerchantEdit,
   type NewMerchant,
-  PHONE_PROBLEM,
+  phoneProblem,
   readPhone,
 } from '@payments-admin/contract';
 import type { Context } from '../../core/context';
@@ -16,9 +16,9 @@ import { requireActivePlan } from './plan';
 import { lockMerchant, readMerchant } from './read';
 
 function toE164(phone: string, country: string): string {
-  const number = readPhone(phone, country);
-  if (!number) throw invalidField('phone', PHONE_PROBLEM);
-  return number;
+  const problem = phoneProblem(phone, country);
+  if (problem) throw invalidField('phone', problem);
+  return readPhone(phone, country) ?? phone;
 }
 
 export function createMerchant(

@@ -72,6 +72,7 @@ describe('creating', () => {
     ['tradingName', 'x'.repeat(201)],
     ['email', 'jo@fern'],
     ['phone', '12'],
+    ['phone', '020 7946 0958 ext. 12'],
     ['country', 'XX'],
     ['planId', 'missing'],
   ])('refuses %s %j at its field, and stores nothing', async (field, value) => {

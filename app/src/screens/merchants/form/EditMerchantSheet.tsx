@@ -1,10 +1,9 @@
 import {
   anyText,
+  checkPhone,
   formatPhone,
   type Merchant,
   NewMerchant,
-  PHONE_PROBLEM,
-  readPhone,
 } from '@payments-admin/contract';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -27,9 +26,8 @@ const toValues = ({ legalName, tradingName, email, phone, country, planId }: Mer
 const editSchema = (before: NewMerchant) =>
   z
     .object({ ...NewMerchant.shape, phone: anyText(40) })
-    .refine(({ phone, country }) => phone === before.phone || readPhone(phone, country), {
-      path: ['phone'],
-      error: PHONE_PROBLEM,
+    .superRefine((values, form) => {
+      if (values.phone !== before.phone) checkPhone(values, form);
     });
 
 export function EditMerchantSheet({ merchant, onClose }: { merchant: Merchant; onClose(): void }) {
@@ -55,7 +53,7 @@ export function EditMerchantSheet({ merchant, onClose }: { merchant: Merchant; o
       onSubmit={save}
       onClose={onClose}
     >
-      <MerchantFields form={form} currentPlanId={before.planId} />
+      <MerchantFields form={form} stored={seen.record} />
       {!planId && <SubscriptionEndsBanner merchantId={merchant.id} />}
     </FormSheet>
   );

@@ -1,25 +1,13 @@
-import type { NewMerchant } from '@payments-admin/contract';
-import { useEffect } from 'react';
-import { useWatch } from 'react-hook-form';
+import type { Merchant, NewMerchant } from '@payments-admin/contract';
 import { useTranslation } from 'react-i18next';
 import { CountryField, type Form, SelectField, TextField } from '@/components';
 import { usePlanOptions } from '@/hooks/usePlanOptions';
+import { PhoneField } from './PhoneField';
 
-export function MerchantFields({
-  form,
-  currentPlanId,
-}: {
-  form: Form<NewMerchant>;
-  currentPlanId?: string | null;
-}) {
+export function MerchantFields({ form, stored }: { form: Form<NewMerchant>; stored?: Merchant }) {
   const { t } = useTranslation();
   const { control } = form;
-  const { plans, planOptions } = usePlanOptions(currentPlanId);
-  const country = useWatch({ control, name: 'country' });
-
-  useEffect(() => {
-    if (form.getValues('phone')) void form.trigger('phone');
-  }, [form, country]);
+  const { plans, planOptions } = usePlanOptions(stored?.planId);
 
   const thenFocus = (next: keyof NewMerchant) =>
     ({
@@ -47,7 +35,7 @@ export function MerchantFields({
       <TextField control={control} name="email" kind="email" label={t('merchants.fields.email')} />
       {/* Before the phone number, which is read in this country. */}
       <CountryField control={control} name="country" label={t('merchants.fields.country')} />
-      <TextField control={control} name="phone" kind="phone" label={t('merchants.fields.phone')} />
+      <PhoneField form={form} stored={stored} />
       {(planOptions.length > 0 || plans.isError) && (
         <SelectField
           optional

@@ -9,13 +9,13 @@ import {
   ButtonRow,
   Chip,
   ChipRow,
-  COUNTRY_OPTIONS,
   OptionSheet,
   SectionLabel,
   Sheet,
   useSheet,
 } from '@/components';
 import { useAllPlans } from '@/hooks/useAllPlans';
+import { useCountryOptions } from '@/hooks/useCountryOptions';
 import { FacetChip, type FilterProps, StatusChips } from './FacetChips';
 import { countChosen, type Facet, NO_FILTERS, toggled, wordingOf } from './filters';
 
@@ -36,6 +36,7 @@ function CountryChips(props: FilterProps) {
   const { t } = useTranslation();
   const { filters, search, onChange } = props;
   const [isPicking, setPicking] = useState(false);
+  const options = useCountryOptions();
 
   // Chips are only ever added, so that the sheet holds still while the counts change.
   const [offered, setOffered] = useState<string[]>([]);
@@ -58,7 +59,7 @@ function CountryChips(props: FilterProps) {
       {isPicking && (
         <OptionSheet
           title={t('search.filters.country')}
-          options={COUNTRY_OPTIONS.filter(({ value }) => !filters.country.includes(value))}
+          options={options.filter(({ value }) => !filters.country.includes(value))}
           onChoose={(country) => onChange(toggled(filters, 'country', country))}
           onClose={() => setPicking(false)}
         />

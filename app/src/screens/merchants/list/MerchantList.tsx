@@ -7,10 +7,10 @@ import {
   Button,
   EmptyState,
   IconButton,
-  OfflineSearchNote,
   PagedList,
   Screen,
   SearchField,
+  SearchLimitNote,
 } from '@/components';
 import { useMerchantSearch } from '@/hooks/useMerchantSearch';
 import { useRecents } from '@/hooks/useRecents';
@@ -103,7 +103,7 @@ export function MerchantList({ navigation, route: { params } }: ScreenProps<'Mer
         list={search.list}
         header={
           <>
-            <OfflineSearchNote count={search.searchedOffline} />
+            <SearchLimitNote {...search} />
             <RecentChips recents={recents} onOpen={select} onSearch={searchFor} />
             <Tally q={q} {...filtering} />
           </>
@@ -122,7 +122,7 @@ export function MerchantList({ navigation, route: { params } }: ScreenProps<'Mer
       {q === '' && Boolean(search.list.data?.length) && (
         <AddButton label={t('merchants.add')} onPress={() => setOpenSheet('add')} />
       )}
-      {openSheet === 'add' && <AddMerchantSheet onClose={closeSheet} onAdded={select} />}
+      {openSheet === 'add' && <AddMerchantSheet onClose={closeSheet} onOpen={select} />}
       {openSheet === 'filters' && <FilterSheet q={q} onClose={closeSheet} {...filtering} />}
     </Screen>
   );

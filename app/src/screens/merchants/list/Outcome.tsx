@@ -8,6 +8,7 @@ import { countChosen, NO_FILTERS, wordingOf } from './filters';
 export function Tally({ q, search: { list, total, hidden }, onChange }: FilterProps & { q: string }) {
   const { t } = useTranslation();
   if (!total || !list.data?.length) return null;
+  const isPartial = list.data[0]?.match?.kind === 'partial';
   const clear = (
     <Button compact variant="text" label={t('search.filters.clear')} onPress={() => onChange(NO_FILTERS)} />
   );
@@ -23,7 +24,7 @@ export function Tally({ q, search: { list, total, hidden }, onChange }: FilterPr
         />
       )}
       <SectionLabel role="status" aria-live="polite" className="pl-1">
-        {list.isPlaceholderData ? t('search.searching') : t('search.total', wordingOf(total))}
+        {list.isPlaceholderData ? t('search.searching') : t(isPartial ? 'search.partialTotal' : 'search.total', wordingOf(total))}
       </SectionLabel>
     </View>
   );

@@ -81,27 +81,37 @@ function addUp(clues: Clue[]): void {
   }
 }
 
+/** Favours a trading name that was mostly typed, and one that begins as the typed words do. */
+function bonusFor({ index }: Inquiry, words: string[]): (row: number) => number {
+  const name = index.names.tradingName.keys;
+  const lead = words.slice(0, words.findIndex((word) => !isFiller(word)) + 1);
+  const beginnings = lead.map((_, at) => lead.slice(at).join(''));
+  return (row) => {
+    const typedShare = Math.min(1, wordsInTradingName.get(row) / (name.lengthOf(row) || 1));
+    const beginsAlike = beginnings.some((text) => index.joinedNames.readsOn(name, row, 0, text));
+    return WHOLE_NAME_BONUS * typedShare + (beginsAlike ? SAME_BEGINNING_BONUS : 0);
+  };
+}
+
 /** Ranks merchants by the typed words that they have, rarer ones counting for more. Gives the words that each lacks. */
 export function matchSomeWords(inquiry: Inquiry): (row: number) => string[] {
-  const { index, typed } = inquiry;
-  const words = [...new Set(typed.words)];
+  const words = [...new Set(inquiry.typed.words)];
   if (words.length < 2 || words.length > MOST_WORDS) return () => [];
   addUp(words.flatMap((word, at) => cluesFor(inquiry, word, 1 << at)));
 
-  let best = 0;
-  points.forEach((row) => (best = Math.max(best, points.get(row))));
-  const beginnings = words
-    .slice(0, words.findIndex((word) => !isFiller(word)) + 1)
-    .map((_, at, lead) => lead.slice(at).join(''));
+  const leastPoints = points.get(points.rowOfHighest()) * LEAST_SHARE;
+  const bonus = bonusFor(inquiry, words);
   points.forEach((row) => {
-    if (points.get(row) < best * LEAST_SHARE) return;
-    const typedShare = Math.min(
-      1,
-      wordsInTradingName.get(row) / (index.names.tradingName.keys.lengthOf(row) || 1),
-    );
-    const beginsAlike = beginnings.some((text) => index.joinedNames.readsOn(index.names.tradingName.keys, row, 0, text));
-    const bonus = WHOLE_NAME_BONUS * typedShare + (beginsAlike ? SAME_BEGINNING_BONUS : 0);
-    inquiry.award(row, RANKS.length + MOST_POINTS - Math.round(points.get(row) * (1 + bonus)));
+    const earned = points.get(row);
+    points.set(row, earned < leastPoints ? 0 : Math.round(earned * (1 + bonus(row))));
+  });
+
+  // A merchant may have every word, in a mix of likenesses too loose for any rank. Such ones are offered alone, if at all.
+  const hasEveryWord = (row: number): boolean => wordsFound.get(row) === (1 << words.length) - 1;
+  const bestHasEveryWord = hasEveryWord(points.rowOfHighest());
+  points.forEach((row) => {
+    if (points.get(row) > 0 && hasEveryWord(row) === bestHasEveryWord)
+      inquiry.award(row, RANKS.length + MOST_POINTS - points.get(row));
   });
   return (row) => words.filter((_, at) => !(wordsFound.get(row) & (1 << at)));
 }

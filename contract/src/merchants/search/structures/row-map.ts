@@ -57,4 +57,10 @@ export class RowMap extends RowSet {
     if (this.has(row)) this.values[row] = (this.values[row] ?? 0) | bits;
     else this.set(row, bits);
   }
+
+  rowOfHighest(): number {
+    let best = 0;
+    this.forEach((row) => this.get(row) > this.get(best) && (best = row));
+    return best;
+  }
 }

@@ -87,6 +87,7 @@ describe.each([
   test.each([
     ['harbour bakery scotland', 'hb_1'],
     ['ireland harbour', 'hb_2'],
+    ['harbor bakrey scotland', 'hb_1'],
     ['the harbour bakery in scotland', 'hb_1'],
   ])('%j puts the one in that place first', async (q, id) => {
     expect((await search(q))[0].id).toBe(id);
@@ -119,4 +120,12 @@ test('a filter that hides the match brings no partial ones in its place', async 
 test('another list’s search leaves out only fillers', async () => {
   expect(await matchingMerchantIds(context, { permissions: [] }, 'the harbour bakery')).toHaveLength(3);
   expect(await matchingMerchantIds(context, { permissions: [] }, 'harbour bakery shop')).toEqual([]);
+});
+
+test('a team member whose name only sounds like the words hides no merchant', async () => {
+  await ingest('team-members', { id: 'usr', merchantId: 'hb_1', name: 'Sansibar Kitchin', email: 'a@y.test', role: 'Owner', updatedAt: minutesAgo(1) });
+  expect((await itemsAt('/merchants', 'zanzibar kitchen', admin))[0]).toMatchObject({
+    tradingName: 'Zanzibar Imports',
+    match: { missing: ['kitchen'] },
+  });
 });

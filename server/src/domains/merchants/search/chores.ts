@@ -1,4 +1,6 @@
+import { transact } from '../../../core/db/transact';
 import type { Chore } from '../../../core/domain';
+import { announce } from '../../../core/events/announce';
 import { followerOf } from './follower';
 
 /** A server that is closing waits for the run that is under way. */
@@ -10,11 +12,14 @@ const followMerchants: Chore = {
   pauseMs: 200,
   async run(context) {
     const follower = followerOf(context);
+    const { isFarBehind } = follower;
     const until = performance.now() + RUN_MS;
-    while (await follower.step()) {
-      if (performance.now() > until)
-        return context.log.info(follower.progress, 'indexing merchants for search');
-    }
+    while ((await follower.step()) && performance.now() < until);
+    if (!isFarBehind) return;
+
+    // The screens that show the progress search again.
+    context.log.info(follower.progress, 'indexing merchants for search');
+    await transact(context.db, (tx) => announce(tx, [{ type: 'changed', topic: 'merchants', only: null }]));
   },
 };
 

@@ -17,7 +17,7 @@ export class Follower<Index extends Indexing> {
   /** It may be behind, or have only some of the merchants. */
   index: Index;
   /** A request waits for this many entries to be read, which takes a few seconds. */
-  mostAwaited = 100_000;
+  mostAwaited = 30_000;
   private snapshot: string | undefined;
   /** The rows that are known to have changed, of which `done` have been read again. */
   private backlog: number[] = [];

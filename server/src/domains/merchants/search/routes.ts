@@ -3,6 +3,7 @@ import { serve } from '../../../core/http/serve';
 import { CountryInput } from '../../places/countries';
 import { browseMerchants } from './browse';
 import { scopeOf, searchMerchants } from './search';
+import { findSimilar } from './similar';
 
 // Only the server carries the data to read a country by its name.
 const listMerchants = {
@@ -19,7 +20,7 @@ export const searchRoutes = serve(
     },
     async listOptions({ context, actor, query: { q, ...page } }) {
       const { items, nextCursor, indexing } = await (q?.trim()
-        ? searchMerchants(context, { q, filters: {}, scope: scopeOf(actor), ...page })
+        ? searchMerchants(context, { q, scope: scopeOf(actor), ...page })
         : browseMerchants(context, {}, page));
       const options = items.map(({ id, tradingName, country, match }) => ({
         id,
@@ -29,5 +30,6 @@ export const searchRoutes = serve(
       }));
       return { items: options, nextCursor, indexing };
     },
+    listSimilar: ({ context, query }) => findSimilar(context, query),
   },
 );

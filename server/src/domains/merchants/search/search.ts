@@ -1,7 +1,6 @@
 import {
   ACCESS,
   type AdminUser,
-  type FacetFilters,
   type FoundMerchant,
   type IndexingProgress,
   type IndexResults,
@@ -24,10 +23,8 @@ import { readDocument } from './entries';
 import { followerOf } from './follower';
 import { searchWhileIndexing } from './while-indexing';
 
-interface SearchRequest extends PageQuery {
+interface SearchRequest extends PageQuery, Pick<IndexSearch, 'filters' | 'scope' | 'onlyRanks'> {
   q: string;
-  filters: FacetFilters;
-  scope: SearchScope;
 }
 
 const LIST = 'merchant-matches';
