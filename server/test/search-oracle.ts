@@ -133,19 +133,29 @@ function judge(typed, merchant) {
   };
 }
 
-export const STEPS = ['exact', 'word', 'prefix', 'substring', 'typo', 'respelt', 'place', 'slippedName', 'guess'];
+export const STEPS = ['exact', 'word', 'prefix', 'substring', 'typo', 'respelt', 'place', 'slippedName', 'guess', 'bareName'];
+
+const reaches = (judged, wanted) => judged.some(({ step }) => step && STEPS.indexOf(step) <= STEPS.indexOf(wanted));
+
+function withGuesses(judged) {
+  const isSpeltRight = reaches(judged, 'prefix');
+  return judged.flatMap((merchant) => {
+    if (merchant.step !== 'slippedName' || !isSpeltRight) return merchant.step ? merchant : [];
+    return merchant.isGuessed() ? { ...merchant, step: 'guess' } : [];
+  });
+}
 
 /** Every merchant with the typed words that it lacks, and those that match with the `step` at which they do. */
 export function searchByBruteForce(merchants, typed) {
   const judged = merchants.map((merchant) => judge(typed, merchant));
   const sure = judged.filter(({ step }) => step && STEPS.indexOf(step) <= STEPS.indexOf('place'));
-  const isAName = merchants.some(({ trading }) => spellingsOf(trading.map(foldText)).includes(bareOf(typed).join('')));
-  if (sure.length >= 10 || (sure.length === 0 && isAName)) return { judged, matches: sure };
+  const bareName = bareOf(typed).join('');
+  const isAName = merchants.some(({ trading }) => spellingsOf(trading.map(foldText)).includes(bareName));
+  const isWorthGuessing = sure.length > 0 ? sure.length < 10 : !isAName;
+  const matches = isWorthGuessing ? withGuesses(judged) : sure;
+  const hasLeftOverFiller = typed.some((word) => !bareOf(typed).includes(word));
+  if (matches.length === 0 || reaches(judged, 'word') || !hasLeftOverFiller) return { judged, matches };
 
-  const isSpeltRight = sure.some(({ step }) => STEPS.indexOf(step) <= STEPS.indexOf('prefix'));
-  const matches = judged.flatMap((merchant) => {
-    if (merchant.step !== 'slippedName' || !isSpeltRight) return merchant.step ? merchant : [];
-    return merchant.isGuessed() ? { ...merchant, step: 'guess' } : [];
-  });
-  return { judged, matches };
+  const named = judged.filter(({ id, trading }) => foldText(trading.join('')) === bareName && !matches.some((match) => match.id === id));
+  return { judged, matches: [...matches, ...named.map((merchant) => ({ ...merchant, step: 'bareName' }))] };
 }

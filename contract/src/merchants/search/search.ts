@@ -4,7 +4,8 @@ import { type RankName, rankOf, type Stage, stageBetween, stageOf } from './rank
 import type { MerchantCounts, SearchMatch } from './results';
 import type { Searchable } from './searchable';
 import { explain, type Explanation } from './steps/explain';
-import { Inquiry, type SearchScope } from './steps/inquiry';
+import { Inquiry, type SearchScope, type WordsMissing } from './steps/inquiry';
+import { matchBareName } from './steps/match-bare-name';
 import { matchEveryWord } from './steps/match-every-word';
 import { matchSomeWords } from './steps/match-some-words';
 import { matchTexts } from './steps/match-texts';
@@ -51,21 +52,27 @@ function isWorthGuessing({ index, typed, ranks }: Inquiry): boolean {
   return !index.joinedNames.isTradingName(trimFillers(typed.words).join(''));
 }
 
+function guess(inquiry: Inquiry): void {
+  if (!isWorthGuessing(inquiry)) return;
+  const isSpeltRight = inquiry.bestRank <= rankOf('startsInTeam');
+  if (!isSpeltRight) tryRanks(inquiry, SLIPPED_NAME_RANKS);
+  tryRanks(inquiry, GUESSED_RANKS);
+}
+
+function leaveWordsOut(inquiry: Inquiry): WordsMissing | undefined {
+  if (inquiry.ranks.size === 0) return matchSomeWords(inquiry);
+  return inquiry.bestRank > rankOf('wordsOfEitherName') ? matchBareName(inquiry) : undefined;
+}
+
 /** The whole of a search. Filters come last, so that they only ever hide matches. */
 export function searchIndex(index: MerchantIndex, search: IndexSearch): IndexResults {
   const { typed, scope, needsEveryWord, onlyRanks } = search;
   const inquiry = new Inquiry(index, typed, scope);
 
   tryRanks(inquiry, onlyRanks ? stageOf(onlyRanks) : SURE_RANKS);
-
   const mayLoosen = !onlyRanks && isAboutAName(inquiry);
-  if (mayLoosen && isWorthGuessing(inquiry)) {
-    if (inquiry.bestRank > rankOf('startsInTeam')) tryRanks(inquiry, SLIPPED_NAME_RANKS);
-    tryRanks(inquiry, GUESSED_RANKS);
-  }
-
-  const mayLeaveWordsOut = mayLoosen && inquiry.ranks.size === 0 && !needsEveryWord;
-  const wordsMissingFrom = mayLeaveWordsOut ? matchSomeWords(inquiry) : undefined;
+  if (mayLoosen) guess(inquiry);
+  const wordsMissingFrom = mayLoosen && !needsEveryWord ? leaveWordsOut(inquiry) : undefined;
 
   const { positions, ...page } = takePage(inquiry, search);
   const hits = positions.map((at) => ({ ...at, explain: explain(inquiry, at, wordsMissingFrom?.(at.row)) }));

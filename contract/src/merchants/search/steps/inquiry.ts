@@ -19,6 +19,9 @@ export interface Evidence {
   forEachRow(among: RowSet | undefined, visit: Visit): void;
 }
 
+/** The typed words that a merchant was found without. */
+export type WordsMissing = (row: number) => string[];
+
 const NO_RANK = 1 << 29;
 const MOST_LOOSE_WORDS = 8;
 const LOOSE_PLACE_FROM = 4;

@@ -3,7 +3,7 @@ import { RowMap } from '../structures/row-map';
 import { type Likeness, LIKENESSES } from '../vocabulary';
 import { isUnspaced, lengthOf } from '../words/folding';
 import { isFiller } from '../words/forms';
-import type { Evidence, Inquiry } from './inquiry';
+import type { Evidence, Inquiry, WordsMissing } from './inquiry';
 
 /** A word has a bit of an integer. */
 const MOST_WORDS = 24;
@@ -93,8 +93,8 @@ function bonusFor({ index }: Inquiry, words: string[]): (row: number) => number 
   };
 }
 
-/** Ranks merchants by the typed words that they have, rarer ones counting for more. Gives the words that each lacks. */
-export function matchSomeWords(inquiry: Inquiry): (row: number) => string[] {
+/** Ranks merchants by the typed words that they have, rarer ones counting for more. */
+export function matchSomeWords(inquiry: Inquiry): WordsMissing {
   const words = [...new Set(inquiry.typed.words)];
   if (words.length < 2 || words.length > MOST_WORDS) return () => [];
   addUp(words.flatMap((word, at) => cluesFor(inquiry, word, 1 << at)));

@@ -14,7 +14,7 @@ const NAMES = ['North Shore Cycles', 'Patisserie Lune', '4 Seasons', 'Seven Star
   'Salt & Stone', 'ПЕКАРНЯ', 'Хлебный Дом', 'Φούρνος Βενέτης', 'Kwik Kleen', 'Nite Fone', 'Øl og Brød', 'Blåbær Gården',
   'Moeller Oel', 'Zanzibar Imports', 'Corner Coffee Shop', 'Village Coffee Shop', 'Station Coffee Shop', 'Garden Coffee Shop',
   'Market Coffee Shop', 'Castle Coffee Shop', 'Bridge Coffee Shop', 'Tower Coffee Shop', 'Abbey Coffee Shop', 'Mill Coffee Shop',
-  'The Trading Post', 'Mount Royal', 'Mounty Royale', 'Mount Loyal', 'Mt Royal'];
+  'The Trading Post', 'Mount Royal', 'Mounty Royale', 'Mount Loyal', 'Mt Royal', 'Era', 'Physiotherapy'];
 const BAKERIES = [
   { id: 'hb_1', region: 'Scotland' },
   { id: 'hb_2', country: 'IE' },
@@ -104,6 +104,11 @@ describe.each([
     'harbour.test',
     'harbour@y.test',
   ])('%j finds nothing', async (q) => expect(await names(q)).toEqual([]));
+
+  test('a chance match does not hide the name that a filler was put before', async () => {
+    expect(await names('the era')).toEqual(['Physiotherapy', 'Era']);
+    expect((await search('the era'))[1].match).toMatchObject({ kind: 'partial', missing: ['the'] });
+  });
 
   test('a looser match comes after every closer one, though it is newer', async () => {
     expect(await names('mount royal')).toEqual(['Mount Royal', 'Mounty Royale', 'Mount Loyal', 'Mt Royal']);
