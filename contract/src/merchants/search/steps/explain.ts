@@ -10,7 +10,7 @@ import type { Position } from './take-page';
 
 /** The index holds no text as it was written, so a match is worded once its merchant has been read. */
 export type Explanation = (merchant: Searchable) => SearchMatch;
-type Reason = (merchant: Searchable) => Pick<SearchMatch, 'field' | 'text'>;
+type Reason = Pick<SearchMatch, 'field' | 'text'>;
 
 function wordsMatched(inquiry: Inquiry, row: number, field: Name, likenesses: readonly Likeness[]): string[] {
   const { index, typed } = inquiry;
@@ -22,20 +22,15 @@ function wordsMatched(inquiry: Inquiry, row: number, field: Name, likenesses: re
     .map((id) => index.vocabulary.wordOf(id));
 }
 
-function byName(inquiry: Inquiry, row: number, field: Name, likenesses: readonly Likeness[]): Reason {
-  if (field !== 'team') return () => ({ field });
-  const matched = wordsMatched(inquiry, row, field, likenesses);
-  return ({ team }) => {
-    const members = (team ?? []).map(({ name }) => ({
-      name,
-      count: wordsOf(name).filter((word) => matched.includes(word)).length,
-    }));
-    return { field: 'teamMemberName', text: members.sort((a, b) => b.count - a.count)[0]?.name };
-  };
+function byTeamMember(matched: string[], { team }: Searchable): Reason {
+  const members = (team ?? []).map(({ name }) => ({
+    name,
+    count: wordsOf(name).filter((word) => matched.includes(word)).length,
+  }));
+  return { field: 'teamMemberName', text: members.sort((a, b) => b.count - a.count)[0]?.name };
 }
 
-function byContact({ typed }: Inquiry, { part, texts }: TextRule): Reason {
-  const sought = texts(typed);
+function byContact(sought: string[], part: TextRule['part'], merchant: Searchable): Reason {
   const fits = (contact: string): boolean =>
     sought.some((text) => {
       if (part === 'whole') return contact === text;
@@ -43,37 +38,40 @@ function byContact({ typed }: Inquiry, { part, texts }: TextRule): Reason {
     });
   const fitsOrDomainFits = (contact: string): boolean =>
     fits(contact) || fits(contact.slice(contact.indexOf('@') + 1));
-  return (merchant) =>
-    contactsOf(merchant).find(({ text }) => fitsOrDomainFits(foldHandle(text))) ?? {
-      field: 'email',
-      text: merchant.email,
-    };
+  const contact = contactsOf(merchant).find(({ text }) => fitsOrDomainFits(foldHandle(text)));
+  return contact ?? { field: 'email', text: merchant.email };
 }
 
-function reasonFor(inquiry: Inquiry, { rank, row }: Position): Reason {
-  const rule = RANKS[rank];
-  if (!rule) {
-    const isTelling = (field: Name): boolean =>
-      inquiry.mayRead(field) && !wordsMatched(inquiry, row, field, LIKENESSES).every(isFiller);
-    return byName(inquiry, row, NAMES.find(isTelling) ?? 'tradingName', LIKENESSES);
+/** A partial match has no rule, and is put down to the first name that has one of its telling words. */
+function standInRule(inquiry: Inquiry, row: number): { field: Name; words: readonly Likeness[] } {
+  const isTelling = (field: Name): boolean =>
+    inquiry.mayRead(field) && !wordsMatched(inquiry, row, field, LIKENESSES).every(isFiller);
+  return { field: NAMES.find(isTelling) ?? 'tradingName', words: LIKENESSES };
+}
+
+function reasonFor(inquiry: Inquiry, { rank, row }: Position, merchant: Searchable): Reason {
+  const rule = RANKS[rank] ?? standInRule(inquiry, row);
+  switch (rule.field) {
+    case 'team':
+      return byTeamMember(wordsMatched(inquiry, row, 'team', rule.words), merchant);
+    case 'contact':
+      return byContact(rule.texts(inquiry.typed), rule.part, merchant);
+    case 'id':
+    case 'phone':
+      return { field: rule.field, text: merchant[rule.field] ?? '' };
+    default:
+      return { field: rule.field };
   }
-  if ('words' in rule) return byName(inquiry, row, rule.field, rule.words);
-  const { field } = rule;
-  if (field === 'contact') return byContact(inquiry, rule);
-  return (merchant) =>
-    field === 'id' || field === 'phone' ? { field, text: merchant[field] ?? '' } : { field };
 }
 
 /** A folded word as it stands in the search box. */
 const asTyped = (q: string, word: string): string =>
   q.split(/[\s,;]+/).find((piece) => wordsOf(piece).join(' ') === word) ?? word;
 
-export function explain(inquiry: Inquiry, position: Position, missingWords: string[] = []): Explanation {
-  const reason = reasonFor(inquiry, position);
-  const missing = missingWords.map((word) => asTyped(inquiry.typed.q, word));
-  const kind = RANKS[position.rank]?.kind ?? 'typo';
-  return (merchant) => ({
-    ...reason(merchant),
-    ...(missing.length > 0 ? { kind: 'partial', missing } : { kind }),
-  });
-}
+export const explain =
+  (inquiry: Inquiry, position: Position, missingWords: string[] = []): Explanation =>
+  (merchant) => {
+    const reason = reasonFor(inquiry, position, merchant);
+    if (missingWords.length === 0) return { ...reason, kind: RANKS[position.rank]?.kind ?? 'typo' };
+    return { ...reason, kind: 'partial', missing: missingWords.map((word) => asTyped(inquiry.typed.q, word)) };
+  };

@@ -36,13 +36,9 @@ export class PackedLists<Values extends Int32Array | Uint8Array> {
     return this.endOf(row) - this.startOf(row);
   }
 
-  at(row: number, place: number): number {
-    return this.pageOf(row)[this.startOf(row) + place] ?? 0;
-  }
-
   get(row: number): number[] {
     const values = [];
-    for (let place = 0; place < this.lengthOf(row); place++) values.push(this.at(row, place));
+    for (let at = this.startOf(row); at < this.endOf(row); at++) values.push(this.pageOf(row)[at] ?? 0);
     return values;
   }
 
