@@ -24,6 +24,8 @@ export interface FormSheetProps<Values extends FieldValues, Output> {
   seen?: Seen;
   /** What the admin should know before these values are saved. They are then asked to tap again. */
   warn?(values: Output): Promise<string | undefined> | string | undefined;
+  /** Shown under the warning. */
+  warningActions?: ReactNode;
   /** Resolving closes the sheet. A refusal is shown at its field or above the buttons, and the values stay. */
   onSubmit(values: Output): Promise<unknown>;
   onClose(): void;
@@ -47,6 +49,7 @@ export function FormSheet<Values extends FieldValues, Output>({
   children,
   seen,
   warn,
+  warningActions,
   onSubmit,
   onClose,
   onSaved,
@@ -114,6 +117,7 @@ export function FormSheet<Values extends FieldValues, Output>({
         <ChangedMeanwhile {...seen.target} before={overtaken} after={seen.record} />
       )}
       {warning && <Banner tone="warning" message={warning} />}
+      {warning && warningActions}
       {problem && !isExplained && <Banner tone="danger" message={problem} />}
       {!local && <OfflineNote />}
       <ButtonRow>

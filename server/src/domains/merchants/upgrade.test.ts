@@ -57,6 +57,12 @@ describe.skipIf(!POSTGRES_URL)('what release 0.1.0 stored', async () => {
   const itemsAt = async (path) => (await admin.read(path)).items;
   const rowsOf = async (query) => (await query.execute(server.db)).rows;
 
+  test('is searched by the new rules', async () => {
+    expect(await itemsAt('/merchants?q=the+kreperie+noel+shop')).toMatchObject([
+      { id: 'kept', match: { kind: 'partial', missing: ['the', 'shop'] } },
+    ]);
+  });
+
   test('holds no card number in any table, and the audit log is append-only again', async () => {
     const tables = await rowsOf(
       sql`select schemaname, tablename from pg_tables where schemaname in ('public', 'pgboss')`,

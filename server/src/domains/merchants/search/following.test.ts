@@ -4,10 +4,12 @@ import { describe, expect, onTestFinished, test } from 'vitest';
 import { startConsole } from '../../../../test/console';
 import { POSTGRES_URL } from '../../../../test/databases';
 import { aMerchant, minutesAgo } from '../../../../test/records';
+import { connectAs } from '../../../../test/sockets';
+import { searchChores } from './chores';
 import { followerOf } from './follower';
 import { searchUpkeep } from './upkeep';
 
-const { addMerchant, context, databaseUrl, db, ingest, signIn } = await startConsole();
+const { addMerchant, app, context, databaseUrl, db, ingest, signIn } = await startConsole();
 const admin = await signIn();
 
 const search = (query, as = admin) => as.read(`/merchants?${new URLSearchParams(query)}`);
@@ -85,7 +87,9 @@ test('answers from the database, and says so, until its index is loaded', async 
   expect([...first.items, ...second.items].map(({ id }) => id)).toEqual(figs.map(({ id }) => id).reverse());
   expect((await search({})).facets).toEqual(facets);
 
-  while (await follower.step());
+  const socket = await connectAs(app, admin);
+  await searchChores[0].run(context);
+  await expect.poll(() => socket.ofType('changed')).toMatchObject([{ topics: ['merchants'] }]);
   expect(await search({ q: 'strase' })).toMatchObject({ items: [{ id }], facetsCapped: false });
 });
 
