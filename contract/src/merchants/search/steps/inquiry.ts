@@ -15,7 +15,7 @@ export interface Evidence {
   field: Name | 'place';
   likeness: Likeness;
   /** About how many they are. */
-  estimate: number;
+  estimate(): number;
   forEachRow(among: RowSet | undefined, visit: Visit): void;
 }
 
@@ -60,7 +60,7 @@ export class Inquiry {
   }
 
   award(row: number, rank: number): void {
-    if (this.wouldImprove(row, rank)) this.ranks.set(row, rank);
+    this.ranks.keepLowest(row, rank);
     if (rank < this.bestRank) this.bestRank = rank;
   }
 
@@ -95,7 +95,7 @@ export class Inquiry {
       .map((field) => ({
         field,
         likeness,
-        estimate: this.index.names[field].estimate(ids),
+        estimate: () => this.index.names[field].estimate(ids),
         forEachRow: (among, visit) => this.index.names[field].forEachRow(ids, among, visit),
       }));
   }
@@ -104,7 +104,7 @@ export class Inquiry {
     return OWN_NAMES.map((field) => ({
       field,
       likeness: 'start',
-      estimate: 0,
+      estimate: () => 0,
       forEachRow: (among, visit) => this.index.joinedNames.forEachRunOn(field, word, among, visit),
     }));
   }
@@ -118,9 +118,6 @@ export class Inquiry {
     const found: number[] = [];
     placeWords.forEachRow(ids, undefined, (place) => found.push(place));
     const forEachRow: Evidence['forEachRow'] = (among, visit) => places.forEachRow(found, among, visit);
-    return [{ field: 'place', likeness, estimate: places.estimate(found), forEachRow }];
+    return [{ field: 'place', likeness, estimate: () => places.estimate(found), forEachRow }];
   }
 }
-
-export const estimateOf = (evidence: Evidence[]): number =>
-  evidence.reduce((sum, { estimate }) => sum + estimate, 0);

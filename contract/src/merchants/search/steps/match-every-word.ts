@@ -5,7 +5,7 @@ import { NAMES } from '../searchable';
 import { RowMap } from '../structures/row-map';
 import { LIKENESSES, likenessesUpTo } from '../vocabulary';
 import { isFiller } from '../words/forms';
-import { estimateOf, type Evidence, type Inquiry } from './inquiry';
+import type { Evidence, Inquiry } from './inquiry';
 
 const MOST_RULES = 29;
 /** Set by a place or a filler. Where every word sets it, no name was typed. */
@@ -38,8 +38,12 @@ const workingMaps = [new RowMap(), new RowMap()] as const;
 /** The merchants that have every word, each with the rules that all the words meet. */
 function rulesMet(inquiry: Inquiry, words: string[], rules: WordRule[]): RowMap | undefined {
   const rarestFirst = [...new Set(words)]
-    .map((word) => ({ word, evidence: evidenceFor(inquiry, word, rules) }))
-    .sort((a, b) => estimateOf(a.evidence) - estimateOf(b.evidence));
+    .map((word) => {
+      const evidence = evidenceFor(inquiry, word, rules);
+      const holders = words.length > 1 ? evidence.reduce((sum, found) => sum + found.estimate(), 0) : 0;
+      return { word, evidence, holders };
+    })
+    .sort((a, b) => a.holders - b.holders);
 
   let soFar: RowMap | undefined;
   for (const { word, evidence } of rarestFirst) {
@@ -90,9 +94,8 @@ export function matchEveryWord(inquiry: Inquiry, words: string[], stage: Stage):
     return 0;
   };
 
-  met.forEach((row) => {
-    let open = met.get(row);
-    if (open & NAMES_NOBODY) open &= ~(NAMES_NOBODY | placeRules);
+  met.forEachEntry((row, bits) => {
+    let open = bits & NAMES_NOBODY ? bits & ~(NAMES_NOBODY | placeRules) : bits;
     while (open !== 0) {
       const best = lowestBitOf(open);
       const lost = ruledOut(row, best);

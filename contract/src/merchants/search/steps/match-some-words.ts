@@ -51,7 +51,7 @@ function cluesFor(inquiry: Inquiry, word: string, wordBit: number): Clue[] {
   // A looser likeness is never taken for rarer than a closer one.
   let holders = 1;
   return found.map((evidence) => {
-    holders = Math.max(holders, evidence.estimate);
+    holders = Math.max(holders, evidence.estimate());
     const rarity = isTelling ? Math.log2(1 + size / holders) : FILLER_RARITY;
     const { share, enoughFrom } = LIKENESS_WORTH[evidence.likeness];
     const isLongEnough = lengthOf(word) >= (isUnspaced(word) ? Math.min(2, enoughFrom) : enoughFrom);
@@ -101,17 +101,16 @@ export function matchSomeWords(inquiry: Inquiry): WordsMissing {
 
   const leastPoints = points.get(points.rowOfHighest()) * LEAST_SHARE;
   const bonus = bonusFor(inquiry, words);
-  points.forEach((row) => {
-    const earned = points.get(row);
+  points.forEachEntry((row, earned) => {
     points.set(row, earned < leastPoints ? 0 : Math.round(earned * (1 + bonus(row))));
   });
 
   // A merchant may have every word, in a mix of likenesses too loose for any rank. Such ones are offered alone, if at all.
   const hasEveryWord = (row: number): boolean => wordsFound.get(row) === (1 << words.length) - 1;
   const bestHasEveryWord = hasEveryWord(points.rowOfHighest());
-  points.forEach((row) => {
-    if (points.get(row) > 0 && hasEveryWord(row) === bestHasEveryWord)
-      inquiry.award(row, RANKS.length + MOST_POINTS - points.get(row));
+  points.forEachEntry((row, earned) => {
+    if (earned > 0 && hasEveryWord(row) === bestHasEveryWord)
+      inquiry.award(row, RANKS.length + MOST_POINTS - earned);
   });
   return (row) => words.filter((_, at) => !(wordsFound.get(row) & (1 << at)));
 }

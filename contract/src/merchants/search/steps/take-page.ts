@@ -26,10 +26,7 @@ export function takePage(
   { index, ranks }: Inquiry,
   { filters = {}, after, limit = Infinity }: PageWanted,
 ): RankedPage {
-  const counted = new Int32Array(index.tallies.length);
-  ranks.forEach((row) => (counted[index.tallyNumberAt(row)] = (counted[index.tallyNumberAt(row)] ?? 0) + 1));
-  const tallies = index.tallies.map(({ values }, number) => ({ values, count: counted[number] ?? 0 }));
-  const passes = tallies.map(({ values, count }) => count > 0 && passesFilters(values, filters));
+  const tallies = index.tallies.map(({ values }) => ({ values, count: 0, passes: false }));
 
   const afterRow = after?.row ?? 0;
   let afterRank = after?.rank ?? -1;
@@ -43,9 +40,10 @@ export function takePage(
     best = best.sort((a, b) => a.rank - b.rank || b.row - a.row).slice(0, limit + 1);
     rankToBeat = best[limit]?.rank ?? Infinity;
   };
-  ranks.forEach((row) => {
-    const rank = ranks.get(row);
-    if (rank >= rankToBeat || !passes[index.tallyNumberAt(row)]) return;
+  ranks.forEachEntry((row, rank) => {
+    const tally = tallies[index.tallyNumberAt(row)];
+    if (tally && tally.count++ === 0) tally.passes = passesFilters(tally.values, filters);
+    if (rank >= rankToBeat || !tally?.passes) return;
     const isLater = rank > afterRank || (rank === afterRank && row < afterRow);
     if (isLater && best.push({ rank, row }) > 2 * limit) keepBest();
   });

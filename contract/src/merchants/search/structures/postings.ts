@@ -40,7 +40,7 @@ export class Postings {
 
   /** Visits the rows that have any of the keys, some of them more than once. */
   forEachRow(keys: number[], among: RowSet | undefined, visit: Visit): void {
-    if (among && among.size * READ_ROW_COST < this.estimate(keys)) {
+    if (among && among.size * READ_ROW_COST + this.keys.rowCount / 32 < this.estimate(keys)) {
       const wanted = new Set(keys);
       return among.forEach((row) => this.keys.includesAny(row, wanted) && visit(row));
     }

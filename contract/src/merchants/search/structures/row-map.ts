@@ -2,20 +2,29 @@ import { withRoom } from './growing';
 
 export type Visit = (row: number) => void;
 
+const highestBitOf = (bits: number): number => 31 - Math.clz32(bits);
+
+export function visitBits(bits: number, firstRow: number, visit: Visit): void {
+  for (; bits !== 0; bits ^= 1 << highestBitOf(bits)) visit(firstRow + highestBitOf(bits));
+}
+
 /** A set of row numbers, at a bit each. */
 export class RowSet {
-  private bits: Int32Array = new Int32Array(0);
+  protected bits: Int32Array = new Int32Array(0);
   size = 0;
 
   has(row: number): boolean {
     return row >> 5 < this.bits.length && ((this.bits[row >> 5] ?? 0) & (1 << row)) !== 0;
   }
 
-  add(row: number): void {
-    if (this.has(row)) return;
+  /** Says whether the row is new. */
+  add(row: number): boolean {
     if (row >> 5 >= this.bits.length) this.bits = withRoom(this.bits, (row >> 5) + 1);
-    this.bits[row >> 5] = (this.bits[row >> 5] ?? 0) | (1 << row);
+    const before = this.bits[row >> 5] ?? 0;
+    if (before & (1 << row)) return false;
+    this.bits[row >> 5] = before | (1 << row);
     this.size++;
+    return true;
   }
 
   clear(): this {
@@ -24,21 +33,12 @@ export class RowSet {
     return this;
   }
 
-  /** From the highest row down. */
   forEach(visit: Visit): void {
-    for (let at = this.bits.length - 1; at >= 0; at--) visitBits(this.bits[at] ?? 0, at * 32, visit);
+    for (let at = 0; at < this.bits.length; at++) visitBits(this.bits[at] ?? 0, at * 32, visit);
   }
 }
 
-export function visitBits(bits: number, firstRow: number, visit: Visit): void {
-  while (bits !== 0) {
-    const highest = 31 - Math.clz32(bits);
-    bits ^= 1 << highest;
-    visit(firstRow + highest);
-  }
-}
-
-/** An integer for each row of a set. Unlike a `Map`, it takes half a million rows in a millisecond or two. */
+/** An integer for each row of a set. Unlike a `Map`, it takes half a million rows in a few milliseconds. */
 export class RowMap extends RowSet {
   private values: Int32Array = new Int32Array(0);
 
@@ -48,19 +48,38 @@ export class RowMap extends RowSet {
   }
 
   set(row: number, value: number): void {
-    this.add(row);
-    if (row >= this.values.length) this.values = withRoom(this.values, row + 1);
+    this.open(row);
     this.values[row] = value;
   }
 
   addBits(row: number, bits: number): void {
-    if (this.has(row)) this.values[row] = (this.values[row] ?? 0) | bits;
-    else this.set(row, bits);
+    const held = this.open(row) ? 0 : (this.values[row] ?? 0);
+    this.values[row] = held | bits;
+  }
+
+  keepLowest(row: number, value: number): void {
+    if (this.open(row) || value < (this.values[row] ?? 0)) this.values[row] = value;
+  }
+
+  /** From the highest row down. */
+  forEachEntry(visit: (row: number, value: number) => void): void {
+    for (let at = this.bits.length - 1; at >= 0; at--) {
+      for (let bits = this.bits[at] ?? 0; bits !== 0; bits ^= 1 << highestBitOf(bits)) {
+        const row = at * 32 + highestBitOf(bits);
+        visit(row, this.values[row] ?? 0);
+      }
+    }
   }
 
   rowOfHighest(): number {
-    let best = 0;
-    this.forEach((row) => this.get(row) > this.get(best) && (best = row));
-    return best;
+    let best = { row: 0, value: 0 };
+    this.forEachEntry((row, value) => value > best.value && (best = { row, value }));
+    return best.row;
+  }
+
+  /** Says whether the row is new, and its value therefore left over from another use. */
+  private open(row: number): boolean {
+    if (row >= this.values.length) this.values = withRoom(this.values, row + 1);
+    return this.add(row);
   }
 }
