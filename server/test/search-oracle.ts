@@ -47,14 +47,19 @@ const LIKENESSES = {
     otherFormsOf(typed).includes(word) ||
     byLatinKeys(isOrStarts, typed, word) ||
     [...withPlainVowels(typed), inLatin(typed)].some((other) => other !== typed && isOrStarts(other, word)),
-  guess: (typed, word) => isLetters(typed) && (nearlyStarts(typed, word) || byLatinKeys(nearlyStarts, typed, word)),
+  guess: (typed, word) =>
+    isLetters(typed) && (nearlyStarts(typed, word) || byLatinKeys(nearlyStarts, typed, word)),
   sound: (typed, word) => !isFiller(typed) && soundKey(typed) && soundKey(typed) === soundKey(word),
 };
 
 const known = new Map();
 function likenessesOf(typed, word) {
   const pair = `${typed} ${word}`;
-  if (!known.has(pair)) known.set(pair, Object.keys(LIKENESSES).filter((name) => LIKENESSES[name](typed, word)));
+  if (!known.has(pair))
+    known.set(
+      pair,
+      Object.keys(LIKENESSES).filter((name) => LIKENESSES[name](typed, word)),
+    );
   return known.get(pair);
 }
 
@@ -109,7 +114,8 @@ function judge(typed, merchant) {
     respelt: () =>
       (hasAll('trading legal', 'start inside slip respelt') && !isInitial) ||
       spellingsOf(trading).some((name) => rewordings.includes(name)),
-    place: () => isNamed && (hasAll('trading legal place', 'start') || hasAll('trading place', 'whole slip respelt')),
+    place: () =>
+      isNamed && (hasAll('trading legal place', 'start') || hasAll('trading place', 'whole slip respelt')),
     slippedName: () =>
       typed.length <= 2 && joined.length >= 5 && [trading, legal].flatMap(spellingsOf).some(isOneLetterOut),
     guess: () =>
@@ -133,9 +139,21 @@ function judge(typed, merchant) {
   };
 }
 
-export const STEPS = ['exact', 'word', 'prefix', 'substring', 'typo', 'respelt', 'place', 'slippedName', 'guess', 'bareName'];
+export const STEPS = [
+  'exact',
+  'word',
+  'prefix',
+  'substring',
+  'typo',
+  'respelt',
+  'place',
+  'slippedName',
+  'guess',
+  'bareName',
+];
 
-const reaches = (judged, wanted) => judged.some(({ step }) => step && STEPS.indexOf(step) <= STEPS.indexOf(wanted));
+const reaches = (judged, wanted) =>
+  judged.some(({ step }) => step && STEPS.indexOf(step) <= STEPS.indexOf(wanted));
 
 function withGuesses(judged) {
   const isSpeltRight = reaches(judged, 'prefix');
@@ -156,6 +174,8 @@ export function searchByBruteForce(merchants, typed) {
   const hasLeftOverFiller = typed.some((word) => !bareOf(typed).includes(word));
   if (matches.length === 0 || reaches(judged, 'word') || !hasLeftOverFiller) return { judged, matches };
 
-  const named = judged.filter(({ id, trading }) => foldText(trading.join('')) === bareName && !matches.some((match) => match.id === id));
+  const named = judged.filter(
+    ({ id, trading }) => foldText(trading.join('')) === bareName && !matches.some((match) => match.id === id),
+  );
   return { judged, matches: [...matches, ...named.map((merchant) => ({ ...merchant, step: 'bareName' }))] };
 }

@@ -63,6 +63,9 @@ export function SearchLimitNote({ searchedOffline: count, indexing }: SearchResu
     return <Banner tone="neutral" icon="phone-portrait-outline" message={message} />;
   }
   if (!indexing) return null;
-  const title = t('search.indexing', { done: formatCount(indexing.done), total: formatCount(indexing.total) });
+  const title = t('search.indexing', {
+    done: formatCount(indexing.done),
+    total: formatCount(indexing.total),
+  });
   return <Banner icon="hourglass-outline" title={title} message={t('search.indexingHint')} />;
 }

@@ -21,7 +21,8 @@ const EVERY_COUNTRY: Option<string>[] = sortBy(
 /** Those with merchants come first, from the commonest. */
 export function useCountryOptions(): Option<string>[] {
   const { t } = useTranslation();
-  const counts = useMerchantSearch('', { status: [], plan: [], kyc: [], country: [] }).facets?.counts.country ?? {};
+  const counts =
+    useMerchantSearch('', { status: [], plan: [], kyc: [], country: [] }).facets?.counts.country ?? {};
   if (Object.keys(counts).length === 0) return EVERY_COUNTRY;
   return sortBy(EVERY_COUNTRY, ({ value }) => -(counts[value] ?? 0)).map((country) => ({
     ...country,

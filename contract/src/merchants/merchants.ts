@@ -69,15 +69,25 @@ export type MerchantQuery = z.infer<typeof MerchantQuery>;
 
 /** `country` is the one that a national `phone` is read in. */
 export const SimilarQuery = z
-  .object({ tradingName: SearchText, legalName: SearchText, email: Email, phone: SearchText, country: CountryCode })
+  .object({
+    tradingName: SearchText,
+    legalName: SearchText,
+    email: Email,
+    phone: SearchText,
+    country: CountryCode,
+  })
   .partial();
 export type SimilarQuery = z.infer<typeof SimilarQuery>;
 
 export const MerchantName = requiredText(200);
 
 /** For a form's `superRefine`. */
-export function checkPhone({ phone, country }: { phone: string; country: string }, form: z.RefinementCtx): void {
-  const message = phoneProblem(phone, country);
+export function checkPhone(
+  { phone, country }: { phone: string; country: string },
+  form: z.RefinementCtx,
+): void {
+  // Until a country is chosen, that is the problem.
+  const message = country && phoneProblem(phone, country);
   if (message) form.addIssue({ code: 'custom', path: ['phone'], message });
 }
 

@@ -73,14 +73,7 @@ export const useLeaveSheet = (): Leave => useContext(LeaveContext);
 export function CancelButton() {
   const { t } = useTranslation();
   const leave = useLeaveSheet();
-  return (
-    <Button
-      variant="outlined"
-      label={t('kit.cancel')}
-      onPress={() => leave()}
-      className="flex-1"
-    />
-  );
+  return <Button variant="outlined" label={t('kit.cancel')} onPress={() => leave()} className="flex-1" />;
 }
 
 function DiscardQuestion({ onKeep, onDiscard }: { onKeep(): void; onDiscard(): void }) {
@@ -130,11 +123,7 @@ export function Sheet({ control, title, subtitle, children, footer, dirty, busy,
     control.onClosed();
     afterLeaving.current?.();
   };
-  const shownFooter = isAsking ? (
-    <DiscardQuestion onKeep={stay} onDiscard={control.close} />
-  ) : (
-    footer
-  );
+  const shownFooter = isAsking ? <DiscardQuestion onKeep={stay} onDiscard={control.close} /> : footer;
 
   return (
     <Modal

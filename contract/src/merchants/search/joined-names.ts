@@ -20,7 +20,11 @@ const seamKeysOf = (text: string): number[] =>
   Array.from({ length: text.length - 1 }, (_, at) => seamKey(text.slice(0, at + 2)));
 
 /** As one text: whole, then as it is spelt, then without its "The" and "Ltd". */
-const joinedForms = (words: string[]): string[] => [joinName(words), words.join(''), trimFillers(words).join('')];
+const joinedForms = (words: string[]): string[] => [
+  joinName(words),
+  words.join(''),
+  trimFillers(words).join(''),
+];
 
 /** Finds names whatever their spaces. It keeps only hashes, and checks what they find against the names' words. */
 export class JoinedNames {
@@ -72,7 +76,13 @@ export class JoinedNames {
 
   isTradingName(text: string): boolean {
     let isFound = false;
-    this.forEachNamed('tradingName', 'bare', [text], () => !isFound, () => (isFound = true));
+    this.forEachNamed(
+      'tradingName',
+      'bare',
+      [text],
+      () => !isFound,
+      () => (isFound = true),
+    );
     return isFound;
   }
 

@@ -44,7 +44,9 @@ const numberPiece: Texts = ({ numbers, isOnlyNumber }) => atLeast(4, isOnlyNumbe
 const codePiece: Texts = (typed) => handlePiece(typed).filter((text) => /[\d_-]/.test(text));
 const wholeName: Texts = ({ joined }) => atLeast(1, [joined]);
 const rewordedName: Texts = ({ words, joined, rewordings, isLiteral }) =>
-  isLiteral ? [] : [...new Set([words, words.map(shortFormOf), ...rewordings].map(joinName)), ...withPlainVowels(joined)];
+  isLiteral
+    ? []
+    : [...new Set([words, words.map(shortFormOf), ...rewordings].map(joinName)), ...withPlainVowels(joined)];
 const slippedName: Texts = ({ words, joined }) =>
   words.length <= 2 && joined.length >= 5 && joined.length <= 60 ? withOneSlip(joined) : [];
 

@@ -36,7 +36,9 @@ const ENOUGH_MATCHES = 10;
 
 function tryRanks(inquiry: Inquiry, stage: Stage): void {
   const { words, rewordings } = inquiry.typed;
-  const respeltRanks = stage.filter(({ rank }) => rank >= rankOf('wholeNameRespelt') && rank <= rankOf('closeNameAndPlace'));
+  const respeltRanks = stage.filter(
+    ({ rank }) => rank >= rankOf('wholeNameRespelt') && rank <= rankOf('closeNameAndPlace'),
+  );
   matchEveryWord(inquiry, words, stage);
   for (const rewording of rewordings) matchEveryWord(inquiry, rewording, respeltRanks);
   matchTexts(inquiry, stage);

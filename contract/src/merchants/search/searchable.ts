@@ -48,7 +48,7 @@ export type Handle = (typeof HANDLES)[number];
 
 export const textsOfHandles = (merchant: Searchable): Record<Handle, string[]> => ({
   id: [foldHandle(merchant.id)],
-  contact: contactsOf(merchant).map(({ text }) => foldHandle(text)),
+  contact: [...new Set(contactsOf(merchant).map(({ text }) => foldHandle(text)))],
   phone: merchant.phone
     ? [...new Set([foldText(merchant.phone), ...nationalForms(merchant.phone)].map(digitsOf))]
     : [],

@@ -80,9 +80,13 @@ export class Vocabulary {
 
   private inside(typed: string): number[] {
     const ids: number[] = [];
-    const isNoStart = (id: number): boolean => !this.wordOf(id).startsWith(typed);
-    if (isFragment(typed)) this.byParts.finderOf(typed)('inside', isNoStart, (id) => ids.push(id));
-    return ids;
+    if (isFragment(typed))
+      this.byParts.finderOf(typed)(
+        'inside',
+        () => true,
+        (id) => ids.push(id),
+      );
+    return ids.filter((id) => !this.wordOf(id).startsWith(typed));
   }
 
   private slip(typed: string): number[] {

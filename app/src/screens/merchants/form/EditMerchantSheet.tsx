@@ -1,10 +1,4 @@
-import {
-  anyText,
-  checkPhone,
-  formatPhone,
-  type Merchant,
-  NewMerchant,
-} from '@payments-admin/contract';
+import { anyText, checkPhone, formatPhone, type Merchant, NewMerchant } from '@payments-admin/contract';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -24,11 +18,9 @@ const toValues = ({ legalName, tradingName, email, phone, country, planId }: Mer
 
 // The platform may have sent no phone number, or an unreadable one. That must not block other edits.
 const editSchema = (before: NewMerchant) =>
-  z
-    .object({ ...NewMerchant.shape, phone: anyText(40) })
-    .superRefine((values, form) => {
-      if (values.phone !== before.phone) checkPhone(values, form);
-    });
+  z.object({ ...NewMerchant.shape, phone: anyText(40) }).superRefine((values, form) => {
+    if (values.phone !== before.phone) checkPhone(values, form);
+  });
 
 export function EditMerchantSheet({ merchant, onClose }: { merchant: Merchant; onClose(): void }) {
   const { t } = useTranslation();

@@ -1,4 +1,11 @@
-import { asNationalIn, formatPhone, type Merchant, nationalForms, type NewMerchant, readPhone } from '@payments-admin/contract';
+import {
+  asNationalIn,
+  formatPhone,
+  type Merchant,
+  nationalForms,
+  type NewMerchant,
+  readPhone,
+} from '@payments-admin/contract';
 import { useEffect, useEffectEvent } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -13,7 +20,8 @@ export function PhoneField({ form, stored }: { form: Form<NewMerchant>; stored?:
   const asStored = formatPhone(storedNumber);
   // Nothing says whether a stored number was typed without its country's code, so the admin may keep it.
   const asNational = stored && asNationalIn(storedNumber, stored.country, country);
-  const show = (text: string): void => form.setValue('phone', text, { shouldDirty: true, shouldValidate: true });
+  const show = (text: string): void =>
+    form.setValue('phone', text, { shouldDirty: true, shouldValidate: true });
 
   const readAgain = useEffectEvent(() => {
     const isUntouched = stored && [asStored, nationalForms(storedNumber)[0]].includes(phone);

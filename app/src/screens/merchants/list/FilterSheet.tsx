@@ -4,16 +4,7 @@ import union from 'lodash/union';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import {
-  Button,
-  ButtonRow,
-  Chip,
-  ChipRow,
-  OptionSheet,
-  SectionLabel,
-  Sheet,
-  useSheet,
-} from '@/components';
+import { Button, ButtonRow, Chip, ChipRow, OptionSheet, SectionLabel, Sheet, useSheet } from '@/components';
 import { useAllPlans } from '@/hooks/useAllPlans';
 import { useCountryOptions } from '@/hooks/useCountryOptions';
 import { FacetChip, type FilterProps, StatusChips } from './FacetChips';

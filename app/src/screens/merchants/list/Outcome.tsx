@@ -24,7 +24,9 @@ export function Tally({ q, search: { list, total, hidden }, onChange }: FilterPr
         />
       )}
       <SectionLabel role="status" aria-live="polite" className="pl-1">
-        {list.isPlaceholderData ? t('search.searching') : t(isPartial ? 'search.partialTotal' : 'search.total', wordingOf(total))}
+        {list.isPlaceholderData
+          ? t('search.searching')
+          : t(isPartial ? 'search.partialTotal' : 'search.total', wordingOf(total))}
       </SectionLabel>
     </View>
   );

@@ -73,5 +73,9 @@ export const explain =
   (merchant) => {
     const reason = reasonFor(inquiry, position, merchant);
     if (missingWords.length === 0) return { ...reason, kind: RANKS[position.rank]?.kind ?? 'typo' };
-    return { ...reason, kind: 'partial', missing: missingWords.map((word) => asTyped(inquiry.typed.q, word)) };
+    return {
+      ...reason,
+      kind: 'partial',
+      missing: missingWords.map((word) => asTyped(inquiry.typed.q, word)),
+    };
   };

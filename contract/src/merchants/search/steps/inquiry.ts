@@ -34,6 +34,7 @@ function remembered<Value>(memory: Map<string, Value>, key: string, make: () => 
 
 // A search runs without a pause, so all can share their working memory.
 const sharedRanks = new RowMap();
+export const workingMaps = [new RowMap(), new RowMap(), new RowMap()] as const;
 
 /** What the steps of one search share: the question, and the best rank that each merchant has earned so far. */
 export class Inquiry {
@@ -68,7 +69,9 @@ export class Inquiry {
   alike(word: string, likeness: Likeness): number[] {
     const isCostly = likeness === 'slip' || likeness === 'guess';
     if (isCostly && this.typed.words.length > MOST_LOOSE_WORDS) return [];
-    return remembered(this.lookedUp, `${likeness} ${word}`, () => this.index.vocabulary.alike(word, likeness));
+    return remembered(this.lookedUp, `${likeness} ${word}`, () =>
+      this.index.vocabulary.alike(word, likeness),
+    );
   }
 
   finderOf(handle: Handle, text: string): TextFinder {

@@ -9,6 +9,8 @@ export function matchBareName(inquiry: Inquiry): WordsMissing {
   const fillers = [...new Set(typed.words)].filter((word) => !bare.includes(word));
   const isWanted = (row: number): boolean => !ranks.has(row);
   if (fillers.length > 0)
-    index.joinedNames.forEachNamed('tradingName', 'whole', [bare.join('')], isWanted, (row) => inquiry.award(row, RANKS.length));
+    index.joinedNames.forEachNamed('tradingName', 'whole', [bare.join('')], isWanted, (row) =>
+      inquiry.award(row, RANKS.length),
+    );
   return (row) => (ranks.get(row) === RANKS.length ? fillers : []);
 }

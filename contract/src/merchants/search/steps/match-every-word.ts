@@ -2,10 +2,10 @@
 // bits that every word has set. So one pass over the evidence tries all the rules.
 import type { Shape, Stage, WordRule } from '../ranks';
 import { NAMES } from '../searchable';
-import { RowMap } from '../structures/row-map';
+import type { RowMap } from '../structures/row-map';
 import { LIKENESSES, likenessesUpTo } from '../vocabulary';
 import { isFiller } from '../words/forms';
-import type { Evidence, Inquiry } from './inquiry';
+import { type Evidence, type Inquiry, workingMaps } from './inquiry';
 
 const MOST_RULES = 29;
 /** Set by a place or a filler. Where every word sets it, no name was typed. */
@@ -32,8 +32,6 @@ function evidenceFor(inquiry: Inquiry, word: string, rules: WordRule[]): Evidenc
   const likenesses = LIKENESSES.filter((likeness) => rules.some((rule) => rule.words.includes(likeness)));
   return inquiry.evidenceFor(word, likenesses).filter((found) => rules.some((rule) => meets(found, rule)));
 }
-
-const workingMaps = [new RowMap(), new RowMap()] as const;
 
 /** The merchants that have every word, each with the rules that all the words meet. */
 function rulesMet(inquiry: Inquiry, words: string[], rules: WordRule[]): RowMap | undefined {
@@ -86,7 +84,10 @@ export function matchEveryWord(inquiry: Inquiry, words: string[], stage: Stage):
   const placeRules = bitsWhere(rules, ({ orPlace }) => orPlace);
   const ranks = rules.map(({ rank }) => rank);
   const shapesByRule = rules.map(({ shapes = [] }) =>
-    shapes.map((shape) => ({ fits: checks[shape], askedBy: bitsWhere(rules, (rule) => rule.shapes?.includes(shape)) })),
+    shapes.map((shape) => ({
+      fits: checks[shape],
+      askedBy: bitsWhere(rules, (rule) => rule.shapes?.includes(shape)),
+    })),
   );
   /** The rules that ask for the first shape of this rule's that the merchant lacks. */
   const ruledOut = (row: number, rule: number): number => {

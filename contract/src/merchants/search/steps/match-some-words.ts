@@ -1,9 +1,8 @@
 import { RANKS } from '../ranks';
-import { RowMap } from '../structures/row-map';
 import { type Likeness, LIKENESSES } from '../vocabulary';
 import { isUnspaced, lengthOf } from '../words/folding';
 import { isFiller } from '../words/forms';
-import type { Evidence, Inquiry, WordsMissing } from './inquiry';
+import { type Evidence, type Inquiry, type WordsMissing, workingMaps } from './inquiry';
 
 /** A word has a bit of an integer. */
 const MOST_WORDS = 24;
@@ -64,7 +63,7 @@ function cluesFor(inquiry: Inquiry, word: string, wordBit: number): Clue[] {
   });
 }
 
-const [points, wordsFound, wordsInTradingName] = [new RowMap(), new RowMap(), new RowMap()];
+const [points, wordsFound, wordsInTradingName] = workingMaps;
 
 /** Each word counts once for a merchant, by its best clue. */
 function addUp(clues: Clue[]): void {

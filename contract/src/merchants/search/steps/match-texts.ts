@@ -14,8 +14,7 @@ export function matchTexts(inquiry: Inquiry, stage: Stage): void {
         index.joinedNames.forEachNamed(rule.field, rule.part, rule.texts(typed), isWanted, award);
         break;
       default:
-        for (const text of rule.texts(typed))
-          inquiry.finderOf(rule.field, text)(rule.part, isWanted, award);
+        for (const text of rule.texts(typed)) inquiry.finderOf(rule.field, text)(rule.part, isWanted, award);
     }
   }
 }

@@ -48,7 +48,8 @@ export class TextIndex {
   set(row: number, texts: string[]): void {
     const bytes = encoder.encode(texts.length > 0 ? ` ${texts.join(' ')} ` : '');
     if (this.texts.equals(row, bytes)) return;
-    for (const text of texts) this.shortest = Math.min(this.shortest, text.length - text.lastIndexOf('@') - 1);
+    for (const text of texts)
+      this.shortest = Math.min(this.shortest, text.length - text.lastIndexOf('@') - 1);
 
     const firstRow = row - (row % PAGE_ROWS);
     const page = this.pages.get(firstRow) ?? new Int32Array(this.filterBits * SLICE_LENGTH);

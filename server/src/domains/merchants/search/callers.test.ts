@@ -128,7 +128,14 @@ test('another list’s search leaves out only fillers', async () => {
 });
 
 test('a team member whose name only sounds like the words hides no merchant', async () => {
-  await ingest('team-members', { id: 'usr', merchantId: 'hb_1', name: 'Sansibar Kitchin', email: 'a@y.test', role: 'Owner', updatedAt: minutesAgo(1) });
+  await ingest('team-members', {
+    id: 'usr',
+    merchantId: 'hb_1',
+    name: 'Sansibar Kitchin',
+    email: 'a@y.test',
+    role: 'Owner',
+    updatedAt: minutesAgo(1),
+  });
   expect((await itemsAt('/merchants', 'zanzibar kitchen', admin))[0]).toMatchObject({
     tradingName: 'Zanzibar Imports',
     match: { missing: ['kitchen'] },

@@ -10,8 +10,12 @@ await ingest(
   [
     { tradingName: 'The Old Harbour Bakery', email: 'jo@harbour.example', phone: '07400 123456' },
     { tradingName: 'Blue Fern', legalName: 'BF Holdings Ltd' },
-    ...['Kwik Kleen', 'St Anne Flowers', 'Crêperie Noël', 'Unit_7', ...Array(5).fill('Costa')].map((tradingName) => ({ tradingName })),
-  ].map((fields) => aMerchant({ legalName: `${fields.tradingName} Ltd`, email: 'x@y.test', phone: null, ...fields })),
+    ...['Kwik Kleen', 'St Anne Flowers', 'Crêperie Noël', 'Unit_7', ...Array(5).fill('Costa')].map(
+      (tradingName) => ({ tradingName }),
+    ),
+  ].map((fields) =>
+    aMerchant({ legalName: `${fields.tradingName} Ltd`, email: 'x@y.test', phone: null, ...fields }),
+  ),
 );
 
 const similarTo = async (form) =>
@@ -21,7 +25,9 @@ const similarTo = async (form) =>
 
 test.each([
   ['old harbour bakery', 'The Old Harbour Bakery'],
-  ...['BLUE FERN', 'The Blue Fern Limited', 'Bleu Fern', 'Bluefern', 'Fern Blue', 'Blue Fern Florists'].map((name) => [name, 'Blue Fern']),
+  ...['BLUE FERN', 'The Blue Fern Limited', 'Bleu Fern', 'Bluefern', 'Fern Blue', 'Blue Fern Florists'].map(
+    (name) => [name, 'Blue Fern'],
+  ),
   ['BF Holdings Limited', 'Blue Fern'],
   ['Quick Clean', 'Kwik Kleen'],
   ['Saint Anne Flowers', 'St Anne Flowers'],
@@ -42,6 +48,15 @@ test.each([
 ])('%j is like nobody', async (form) => expect(await similarTo(form)).toEqual([]));
 
 test('offers three at most, from the one with most in common, however the details are spelt', async () => {
-  const form = { tradingName: 'Costa', email: ' JO@Harbour.example', phone: '(07400) 123-456', country: 'gb' };
-  expect(await similarTo(form)).toEqual(['The Old Harbour Bakery: email,phone', 'Costa: name', 'Costa: name']);
+  const form = {
+    tradingName: 'Costa',
+    email: ' JO@Harbour.example',
+    phone: '(07400) 123-456',
+    country: 'gb',
+  };
+  expect(await similarTo(form)).toEqual([
+    'The Old Harbour Bakery: email,phone',
+    'Costa: name',
+    'Costa: name',
+  ]);
 });

@@ -32,7 +32,11 @@ interface Comparison {
 
 function nameComparisons(name = ''): Comparison[] {
   const words = trimFillers(wordsOf(name));
-  const by = (sought: string[], onlyRanks: RankName[]): Comparison => ({ detail: 'name', q: sought.join(' '), onlyRanks });
+  const by = (sought: string[], onlyRanks: RankName[]): Comparison => ({
+    detail: 'name',
+    q: sought.join(' '),
+    onlyRanks,
+  });
   const withoutLast = trimFillers(words.slice(0, -1));
   return [
     by(wordsOf(name), SAME_NAME),
