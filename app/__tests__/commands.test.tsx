@@ -13,11 +13,13 @@ afterEach(async () => {
 });
 
 test('a merchant says that its change was refused, and that the two differ once it is given up', async () => {
-  const { id } = await backend.addMerchant();
+  const merchant = await backend.addMerchant();
+  const { id } = merchant;
   const admin = await openApp(`/merchants/${id}`);
   await admin.patch(`/merchants/${id}`, { legalName: 'Quay #refuse', version: 1 });
   await sees('Refused by the platform');
   await sees(REASON);
+  await backend.ingest('merchants', merchant);
 
   await press(/^View what has not/);
   await sees(/Ltd → Quay #refuse/);
@@ -29,6 +31,9 @@ test('a merchant says that its change was refused, and that the two differ once 
   await sees('Given up');
   await press('Back');
   await sees('The console and the platform differ');
+  await press('History', 'tab');
+  await sees(/^Gave up/);
+  await sees(/sent .* Ltd, kept Quay #refuse/);
 });
 
 test('a back-office record says that its change is waiting', async () => {
