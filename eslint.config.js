@@ -27,6 +27,7 @@ const DOMAINS = [
   'payments',
   'compliance',
   'commands',
+  'alerts',
   'health',
   'team',
   'audit',

@@ -1,3 +1,4 @@
+import { alertsSection } from '@/screens/alerts/section';
 import { analyticsSection } from '@/screens/analytics/section';
 import { auditSection } from '@/screens/audit/section';
 import { billingSection } from '@/screens/billing/section';
@@ -32,6 +33,7 @@ export const registry: Registry = {
   ...notificationsSection,
   ...commandsSection,
   ...membershipsSection,
+  ...alertsSection,
   ...healthSection,
   ...growthSection,
   ...billingSection,

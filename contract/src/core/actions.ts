@@ -4,6 +4,7 @@ import { ACCESS, type Audience } from './permissions';
 /** In the order that the action centre lists them. */
 export const ActionQueue = z.enum([
   'aml_high_risk',
+  'alerts',
   'failed_refunds',
   'platform_commands',
   'case_news',
@@ -21,6 +22,7 @@ export const ACTION_QUEUES: Record<
   { priority: number; audience: Audience; targetRoute: string }
 > = {
   aml_high_risk: { priority: 1, audience: ACCESS.compliance, targetRoute: '/compliance?kind=aml' },
+  alerts: { priority: 1, audience: ACCESS.dashboard, targetRoute: '/alerts' },
   failed_refunds: { priority: 2, audience: ACCESS.refund, targetRoute: '/failed-refunds' },
   platform_commands: { priority: 2, audience: ACCESS.commands, targetRoute: '/commands' },
   case_news: { priority: 3, audience: ACCESS.compliance, targetRoute: '/compliance?show=news' },

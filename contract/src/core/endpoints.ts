@@ -42,6 +42,7 @@ export const actionEndpoints = {
     access: 'admin',
     reply: pageOf(ActionItem),
     topics: [
+      'alerts',
       'cases',
       'refunds',
       'inbox',

@@ -15,6 +15,7 @@ export const TOPICS = {
   growth: ACCESS.growth,
   operations: ACCESS.operations,
   devices: ['operations', 'dashboard'],
+  alerts: ACCESS.dashboard,
   notifications: EVERY_ADMIN,
   history: EVERY_ADMIN,
   commands: EVERY_ADMIN,

@@ -32,6 +32,8 @@ export const MetricSnapshot = PaymentFigures.extend({
   mrrMinor: z.int(),
   mrrCurrency: z.string(),
   devicesOnline: z.int(),
+  /** When the newest payment was made, in any currency and whatever the period. */
+  lastPaymentAt: Timestamp.nullable(),
   generatedAt: Timestamp,
 });
 export type MetricSnapshot = z.infer<typeof MetricSnapshot>;

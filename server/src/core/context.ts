@@ -7,6 +7,7 @@ import type { Hooks } from './hooks';
 import type { JobQueue } from './jobs/queue';
 import type { Mailer } from './mail/mailer';
 import type { Platform } from './platform/platform';
+import type { Receiver } from './platform/receiver';
 
 export interface Clock {
   now(): Date;
@@ -38,6 +39,8 @@ export interface Context {
   platform: Platform;
   /** Null where no mail server is set up. */
   mailer: Mailer | null;
+  /** The operator's pager or chat, if alerts are to go to one. */
+  pager?: Receiver;
   jobs: JobQueue;
   /** Those of every domain. */
   hooks: Hooks[];

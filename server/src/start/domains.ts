@@ -5,6 +5,7 @@ import { deliverCommand } from '../core/platform/delivery';
 import { forgetExpired } from '../core/sessions/housekeeping';
 import { sessionRoutes, signInRoutes } from '../core/sessions/routes';
 import { audit } from '../domains/audit/domain';
+import { alerts } from '../domains/alerts/domain';
 import { billing } from '../domains/billing/domain';
 import { commands } from '../domains/commands/domain';
 import { compliance } from '../domains/compliance/domain';
@@ -33,6 +34,7 @@ const core: Domain = {
 export const DOMAINS: Domain[] = [
   core,
   audit,
+  alerts,
   billing,
   commands,
   compliance,

@@ -20,7 +20,7 @@ const WHO_GETS_IN = [
   [/ \/merchants(\/|$)/, ['merchants']],
   [/ \/(mails|payment-links)\//, ['merchants']],
   [/^GET \/failed-memberships$/, ['merchants']],
-  [/^GET \/health$/, ['dashboard']],
+  [/^GET \/(health$|alerts)/, ['dashboard']],
   [/^GET \/similar-merchants$/, ['merchants']],
   [/^GET \/merchant-options$/, ['merchants', 'payments.refund', 'growth', 'operations']],
   [/^GET \/(plans|add-ons|coupons)/, ['merchants', 'growth']],

@@ -51,6 +51,8 @@ export const TABLE_TOPICS: Record<TableName, TableTopic> = {
 
   devices: 'devices',
 
+  alerts: 'alerts',
+
   auditEntries: { topic: 'history', only: 'audience' },
   commands: { topic: 'commands', only: 'audience' },
   notifications: { topic: 'notifications', only: 'audience' },
@@ -74,6 +76,7 @@ export const TABLE_TOPICS: Record<TableName, TableTopic> = {
 
   // No screen shows these.
   admins: null,
+  alertWatch: null,
   challenges: null,
   sessions: null,
   sessionReads: null,

@@ -12,6 +12,10 @@ export const home = {
   activeMerchants: 'Active merchants',
   mrr: 'Monthly recurring revenue',
   devicesOnline: 'Devices online',
+  refundsExceed: 'Refunds exceeded volume',
+  lastPayment: 'Last payment',
+  noPayment: 'None yet',
+  trend: { volume: 'Volume trend', success: 'Success trend' },
   previous: 'vs {{value}}',
   comparedWith: {
     today: 'vs {{amount}} by this time yesterday',
@@ -30,6 +34,7 @@ export const home = {
   queueHint: 'Priority {{priority}} · {{hint}}',
   queues: {
     aml_high_risk: { title: 'High-risk AML', hint: 'Review first' },
+    alerts: { title: 'Open alerts', hint: 'Look into them now' },
     failed_refunds: { title: 'Failed refunds', hint: 'Retry or dismiss' },
     platform_commands: { title: 'Platform commands', hint: 'Changes refused or still waiting' },
     case_news: { title: 'News on decided cases', hint: 'To review' },

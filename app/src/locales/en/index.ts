@@ -1,3 +1,4 @@
+export { alerts } from './alerts';
 export { analytics } from './analytics';
 export { billing } from './billing';
 export { commands } from './commands';

@@ -13,6 +13,7 @@ import {
   Text,
   useIsStale,
 } from '@/components';
+import { useNewestOpenAlert } from '@/hooks/useAlerts';
 import type { ReadState } from '@/hooks/usePagedList';
 import { formatCount } from '@/lib/numbers';
 import { useLinks } from '@/navigation/useLinks';
@@ -22,6 +23,7 @@ const MOST_URGENT = 3;
 
 const LOOKS: Record<ActionQueue, { icon: IconName; tone: Tone }> = {
   aml_high_risk: { icon: 'alert-circle-outline', tone: 'danger' },
+  alerts: { icon: 'pulse-outline', tone: 'danger' },
   failed_refunds: { icon: 'arrow-undo-outline', tone: 'danger' },
   platform_commands: { icon: 'cloud-upload-outline', tone: 'danger' },
   case_news: { icon: 'warning-outline', tone: 'danger' },
@@ -37,11 +39,13 @@ function QueueRow({ item: { queue, count, priority, targetRoute } }: { item: Act
   const { t } = useTranslation();
   const { linkTo } = useLinks();
   const title = t(`home.queues.${queue}.title`);
+  const alert = useNewestOpenAlert(queue === 'alerts');
+  const hint = queue === 'alerts' && alert ? alert.title : t(`home.queues.${queue}.hint`);
   return (
     <MenuRow
       {...LOOKS[queue]}
       title={title}
-      hint={t('home.queueHint', { priority, hint: t(`home.queues.${queue}.hint`) })}
+      hint={t('home.queueHint', { priority, hint })}
       aria-label={t('home.queueLabel', { queue: title, waiting: formatCount(count), priority })}
       trailing={
         <Text variant="heading" color={LOOKS[queue].tone === 'danger' ? 'danger' : 'ink'} tabular>

@@ -13,6 +13,7 @@ import {
   StaleBanner,
   useIsStale,
 } from '@/components';
+import { usePlaceTrend } from '@/hooks/useGeography';
 import { useLayout } from '@/hooks/useLayout';
 import { useActionItems, useMetrics } from '@/hooks/useMetrics';
 import { useReportChoice } from '@/hooks/useReportChoice';
@@ -25,6 +26,7 @@ import { UnsettledRefunds } from '../payments/refund/UnsettledRefunds';
 import { ActionCentre } from './ActionCentre';
 import { InsightLinks } from './InsightLinks';
 import { MetricTiles } from './MetricTiles';
+import { Trends } from './Trends';
 
 export function HomeScreen() {
   const { t } = useTranslation();
@@ -34,6 +36,7 @@ export function HomeScreen() {
   const { dates, currency, choose } = useReportChoice();
   const period = Period.parse(dates.period);
   const metrics = useMetrics({ period, currency });
+  const trend = usePlaceTrend({ period, currency });
   const areMetricsStale = useIsStale(metrics);
   const actions = useActionItems();
 
@@ -56,7 +59,7 @@ export function HomeScreen() {
         )
       }
     >
-      <ScrollBody wide onRefresh={() => Promise.all([metrics.refetch(), actions.refetch()])}>
+      <ScrollBody wide onRefresh={() => Promise.all([metrics.refetch(), trend.refetch(), actions.refetch()])}>
         <UnsettledRefunds />
         <StaleBanner query={metrics} />
         <View className={classes('gap-4', isWide && 'flex-row-reverse items-start')}>
@@ -77,7 +80,7 @@ export function HomeScreen() {
               <PeriodControl value={period} onChange={(chosen) => choose({ dates: { period: chosen } })} />
             </Labelled>
             <QueryView quiet query={metrics} skeleton={<BlocksSkeleton heights={[196, 102, 78, 78]} />}>
-              {(snapshot) => <MetricTiles snapshot={snapshot} isReloading={metrics.isPlaceholderData} />}
+              {(snapshot) => (<><MetricTiles snapshot={snapshot} isReloading={metrics.isPlaceholderData} />{snapshot.lastPaymentAt && <Trends trend={trend} />}</>)}
             </QueryView>
             <InsightLinks />
           </View>

@@ -1,46 +1,14 @@
-import { formatMoney, type MetricSnapshot, percentChange, Period } from '@payments-admin/contract';
+import { CAPTURED_STATUSES, formatMoney, type MetricSnapshot, percentChange, Period } from '@payments-admin/contract';
 import round from 'lodash/round';
-import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Card, ChangePill, Hero, type IconName, IconTile, Text } from '@/components';
+import { ChangePill, Hero, Text, Touchable } from '@/components';
 import { classes } from '@/lib/classes';
+import { formatDay, formatTime } from '@/lib/dates';
 import { formatCount, formatPercent } from '@/lib/numbers';
 import { dotted } from '@/lib/text';
-import type { Tone } from '@/theme';
-
-interface TileProps {
-  icon: IconName;
-  tone?: Tone;
-  label: string;
-  value: string;
-  /** How it compares with the previous period, where there is one. */
-  change?: ReactNode;
-  previous?: string;
-}
-
-function Tile({ icon, tone, label, value, change, previous }: TileProps) {
-  const { t } = useTranslation();
-  return (
-    <Card flush accessible role="group" className="min-w-[140px] grow basis-[40%] gap-1 p-3">
-      <View className="flex-row items-center gap-1.5">
-        <IconTile name={icon} tone={tone} size="tiny" />
-        <Text variant="meta" className="shrink">
-          {label}
-        </Text>
-      </View>
-      <Text variant="title" tabular>
-        {value}
-      </Text>
-      {previous !== undefined && (
-        <View className="flex-row flex-wrap items-center gap-x-1.5">
-          {change}
-          <Text variant="caption">{t('home.previous', { value: previous })}</Text>
-        </View>
-      )}
-    </Card>
-  );
-}
+import { useLinks } from '@/navigation/useLinks';
+import { Tile } from './Tile';
 
 const RevenuePart = ({ label, value }: { label: string; value: string }) => (
   <View accessible className="grow">
@@ -56,8 +24,12 @@ const RevenuePart = ({ label, value }: { label: string; value: string }) => (
 /** While another period loads, the last one stays, dimmed and under its own name. */
 export function MetricTiles({ snapshot, isReloading }: { snapshot: MetricSnapshot; isReloading: boolean }) {
   const { t } = useTranslation();
-  const { currency, previous, successRate } = snapshot;
+  const { linkTo } = useLinks();
+  const { currency, previous, successRate, lastPaymentAt } = snapshot;
   const period = Period.parse(snapshot.period);
+  const scope = `period=${period}&currency=${currency}`;
+  const openEarnings = linkTo(`/earnings?${scope}`);
+  const isLoss = snapshot.revenueMinor < 0;
   const money = (minor: number): string => formatMoney(minor, currency);
   const rateChange =
     successRate === null || previous.successRate === null
@@ -66,17 +38,17 @@ export function MetricTiles({ snapshot, isReloading }: { snapshot: MetricSnapsho
 
   return (
     <View aria-busy={isReloading} className={classes('gap-3', isReloading ? 'opacity-50' : 'opacity-100')}>
-      <Hero
+      <Touchable onPress={openEarnings} className="rounded-3xl"><Hero
         label={dotted(t('home.revenue'), t(`kit.period.${period}`))}
         figure={money(snapshot.revenueMinor)}
-        caption={t(`home.comparedWith.${period}`, { amount: money(previous.revenueMinor) })}
-        badge={<ChangePill change={percentChange(snapshot.revenueMinor, previous.revenueMinor)} />}
+        caption={dotted(isLoss && t('home.refundsExceed'), t(`home.comparedWith.${period}`, { amount: money(previous.revenueMinor) }))}
+        badge={!isLoss && <ChangePill change={percentChange(snapshot.revenueMinor, previous.revenueMinor)} />}
       >
         <View className="flex-row flex-wrap gap-3 border-t border-on-hero/20 pt-3">
           <RevenuePart label={t('home.volume')} value={money(snapshot.volumeMinor)} />
           <RevenuePart label={t('home.refunded')} value={money(snapshot.refundedMinor)} />
         </View>
-      </Hero>
+      </Hero></Touchable>
       <View className="flex-row flex-wrap gap-2">
         <Tile
           icon="card-outline"
@@ -84,6 +56,7 @@ export function MetricTiles({ snapshot, isReloading }: { snapshot: MetricSnapsho
           value={formatCount(snapshot.txCount)}
           previous={formatCount(previous.txCount)}
           change={<ChangePill change={percentChange(snapshot.txCount, previous.txCount)} />}
+ onPress={linkTo(`/transactions?${scope}&status=${CAPTURED_STATUSES.join()}`) ?? linkTo(`/analytics?${scope}`)}
         />
         <Tile
           icon="checkmark-circle-outline"
@@ -92,24 +65,28 @@ export function MetricTiles({ snapshot, isReloading }: { snapshot: MetricSnapsho
           value={formatPercent(successRate)}
           previous={previous.successRate === null ? undefined : formatPercent(previous.successRate)}
           change={<ChangePill unit="points" change={rateChange} />}
+ onPress={linkTo(`/transactions?${scope}&status=failed`) ?? linkTo(`/analytics?${scope}&country=all&rank=failed`)}
         />
         <Tile
           icon="storefront-outline"
           tone="warning"
           label={t('home.activeMerchants')}
           value={formatCount(snapshot.activeMerchants)}
+ onPress={openEarnings}
         />
         <Tile
           icon="wifi-outline"
           label={t('home.devicesOnline')}
           value={formatCount(snapshot.devicesOnline)}
+ onPress={linkTo('/devices?online=true')}
         />
         <Tile
           icon="repeat-outline"
           tone="success"
           label={t('home.mrr')}
           value={formatMoney(snapshot.mrrMinor, snapshot.mrrCurrency)}
-        />
+ onPress={linkTo('/renewals') ?? linkTo('/analytics?tab=merchants')} />
+<Tile icon="time-outline" tone="neutral" label={t('home.lastPayment')} value={lastPaymentAt ? `${formatDay(lastPaymentAt)} ${formatTime(lastPaymentAt)}` : t('home.noPayment')} onPress={linkTo('/transactions')} />
       </View>
     </View>
   );

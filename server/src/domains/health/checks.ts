@@ -1,25 +1,15 @@
-import { ACCESS, type HealthCheck, HealthComponent, HealthStatus } from '@payments-admin/contract';
+import { type HealthCheck, HealthComponent, HealthStatus } from '@payments-admin/contract';
 import type { Context } from '../../core/context';
 import type { Row } from '../../core/db/tables';
-import { transact } from '../../core/db/transact';
 import { within } from '../../core/deadline';
-import { newId } from '../../core/ids';
-import { notify } from '../notifications/notify';
 import { secondsBefore } from '../../core/time';
+import { followComponent } from '../alerts/components';
 import { type Finding, probe, PROBE_SECONDS } from './probes';
 
 const FRESH_SECONDS = 10;
 export const LISTENING_CHECK_SECONDS = 5;
 // An instance that hears nothing says so again within this time.
 const DEAF_SECONDS = LISTENING_CHECK_SECONDS + 2 * PROBE_SECONDS;
-
-const DOWN_TITLES: Record<HealthComponent, string> = {
-  api: 'The API is down',
-  payments: 'Payments are down',
-  email: 'Email is down',
-  realtime: 'Realtime is down',
-  jobs: 'Background jobs are down',
-};
 
 const severity = (status: HealthStatus): number => HealthStatus.options.indexOf(status);
 
@@ -76,26 +66,7 @@ async function recentCheck(
   );
 }
 
-/** Only the instance whose update flips the flag notifies, so an outage is told once. */
-const notifyOfOutage = (
-  context: Context,
-  { component, status, note, checkedAt }: HealthCheck,
-): Promise<void> =>
-  transact(context.db, async (tx) => {
-    const isDown = status === 'down';
-    const flipped = await tx
-      .updateTable('healthChecks')
-      .set({ downNotified: isDown })
-      .where('component', '=', component)
-      .where('downNotified', '<>', isDown)
-      .returning('component')
-      .executeTakeFirst();
-    if (!flipped || !isDown) return;
-    const event = { key: newId('outage'), title: DOWN_TITLES[component], body: note, at: checkedAt };
-    await notify(context, tx, [{ ...event, targetRoute: '/health', audience: ACCESS.dashboard }]);
-  });
-
-/** How each component stands now. Admins are notified of one that has gone down. */
+/** How each component stands now. One that is down has an alert. */
 export async function checkHealth(
   context: Context,
   components: HealthComponent[] = HealthComponent.options,
@@ -108,8 +79,7 @@ export async function checkHealth(
       const isThis = (row: { component: HealthComponent }): boolean => row.component === component;
       const last = stored.find(isThis);
       const check = withReport(await recentCheck(context, component, last), reports.find(isThis));
-      if ((check.status === 'down') !== Boolean(last?.downNotified))
-        await notifyOfOutage(context, check).catch(unkept(context));
+      await followComponent(context, check).catch(unkept(context));
       return check;
     }),
   );

@@ -110,6 +110,8 @@ test('email is down while the mail server is, and each outage is notified once a
 
     await mailServer.start();
     expect(await healthOf('email')).toMatchObject({ status: 'up' });
+    clock.advance(MINUTE);
+    await checkHealth(context);
   }
 });
 

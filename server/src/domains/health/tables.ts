@@ -9,7 +9,7 @@ export type Blame = 'call' | 'service' | 'either';
 
 declare module '../../core/db/tables' {
   interface Tables {
-    healthChecks: HealthCheck & { downNotified: Generated<boolean> };
+    healthChecks: HealthCheck;
     /** The platform's own last word on a component. */
     healthReports: Ingested & { component: HealthComponent; status: HealthStatus; note: string | null };
     /** One row for all the attempts at a command or mail, from any instance. */

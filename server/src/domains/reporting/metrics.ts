@@ -39,10 +39,11 @@ export async function readMetrics(context: Context, query: ComparedQuery): Promi
   const now = clock.now();
   const window = reportWindow(query, now, settings.timeZone);
 
-  const [[ever, byMerchant, ...periods], mrrMinor, devicesOnline] = await Promise.all([
+  const [[ever, byMerchant, ...periods], mrrMinor, devicesOnline, lastPayment] = await Promise.all([
     readRollups(db, now, [PLACES_EVER, { series: 'merchants', window }, ...placesInBoth(window, currency)]),
     monthlyRecurringMinor(db),
     countRows(db.selectFrom('devices').where(isOnline(now))),
+    db.selectFrom('transactions').select('createdAt').orderBy('createdAt', 'desc').limit(1).executeTakeFirst(),
   ]);
   const [{ activity } = {}] = compareActivity(periods, (cell) =>
     cell.currency === currency ? currency : undefined,
@@ -57,6 +58,7 @@ export async function readMetrics(context: Context, query: ComparedQuery): Promi
     mrrMinor,
     mrrCurrency: settings.currency,
     devicesOnline,
+    lastPaymentAt: lastPayment?.createdAt ?? null,
     generatedAt: now.toISOString(),
   };
 }

@@ -1,6 +1,7 @@
 import { Currency, Email } from '@payments-admin/contract';
 import { IANAZone } from 'luxon';
 import { z } from 'zod';
+import { type Receiver, receiverAt } from '../../core/platform/receiver';
 import { SetupError } from '../../core/refusal';
 import { DAY, HOUR } from '../../core/time';
 
@@ -22,6 +23,10 @@ const signingSecret = required.refine((value) => {
   return key.success && Buffer.byteLength(key.data, 'base64') >= SIGNING_SECRET_BYTES;
 }, `must be whsec_ followed by at least ${SIGNING_SECRET_BYTES} bytes in base64`);
 
+const receiverUrl = required
+  .pipe(z.url({ protocol: /^https?$/, error: 'must be an http or https URL' }))
+  .refine((url) => !/^\w+:\/\/[^/?#]*@/.test(url), 'must not hold a user name or password: requests are signed');
+
 const Networks = z.array(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]));
 
 // Intl also takes abbreviations, and not as people mean them: BST is Dhaka, and EST has no summer time.
@@ -34,6 +39,8 @@ const Shared = z.object({
     .default('Europe/London'),
   REPORTING_CURRENCY: Currency.default('GBP'),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info']).default('warn'),
+  ALERT_URL: receiverUrl.optional(),
+  ALERT_SECRET: signingSecret.optional(),
   METRICS_KEY: z.string().optional(),
   TRUST_PROXY: z
     .string()
@@ -43,6 +50,9 @@ const Shared = z.object({
       'must list addresses or ranges, like 127.0.0.1,10.0.0.0/8',
     )
     .optional(),
+}).refine(({ ALERT_URL, ALERT_SECRET }) => !ALERT_URL || ALERT_SECRET, {
+  path: ['ALERT_SECRET'],
+  error: 'is required with ALERT_URL',
 });
 
 export const DemoEnvironment = Shared.extend({
@@ -58,12 +68,7 @@ export const AdminEnvironment = z.object({
 export const LiveEnvironment = Shared.extend({
   ...AdminEnvironment.shape,
   INGEST_KEY: secret,
-  PLATFORM_URL: required
-    .pipe(z.url({ protocol: /^https?$/, error: 'must be an http or https URL' }))
-    .refine(
-      (url) => !/^\w+:\/\/[^/?#]*@/.test(url),
-      'must not hold a user name or password: commands are signed',
-    ),
+  PLATFORM_URL: receiverUrl,
   PLATFORM_SECRET: signingSecret,
   SESSION_TTL_SECONDS: seconds.default(8 * HOUR),
   SMTP_URL: z.url({ protocol: /^smtps?$/, hostname: /./, error: 'must be an smtp or smtps URL' }).optional(),
@@ -99,3 +104,6 @@ export const settingsFrom = (environment: z.infer<typeof DemoEnvironment>) => ({
   metricsKey: environment.METRICS_KEY,
   trustedProxies: environment.TRUST_PROXY,
 });
+
+export const pagerFrom = ({ ALERT_URL, ALERT_SECRET }: z.infer<typeof Shared>): Receiver | undefined =>
+  ALERT_URL && ALERT_SECRET ? receiverAt(ALERT_URL, ALERT_SECRET) : undefined;

@@ -9,7 +9,7 @@ import { createLog } from '../../core/log';
 import { smtpMailer } from '../../core/mail/smtp';
 import { signedHttpPlatform } from '../../core/platform/signed-http';
 import { assembleServer } from '../server';
-import { LiveEnvironment, readEnvironment, settingsFrom } from './environment';
+import { LiveEnvironment, pagerFrom, readEnvironment, settingsFrom } from './environment';
 import { type Address, listenUntilStopped } from './listen';
 
 export async function openLiveDatabase(
@@ -38,6 +38,7 @@ export async function serve(address: Address): Promise<void> {
     credentials: liveCredentials(environment.SECRET_KEY),
     platform: signedHttpPlatform(environment.PLATFORM_URL, environment.PLATFORM_SECRET),
     mailer: SMTP_URL && MAIL_FROM ? smtpMailer(SMTP_URL, MAIL_FROM) : null,
+    pager: pagerFrom(environment),
     log,
   });
   server.every('reading the time', 10_000, clock.sync);

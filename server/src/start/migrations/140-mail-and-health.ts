@@ -25,5 +25,4 @@ create table accepted_calls (
   after_sequence bigint not null
 );
 
-alter table health_checks rename down_announced to down_notified;
 `;

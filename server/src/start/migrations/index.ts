@@ -15,6 +15,7 @@ import caseEvidence from './120-case-evidence';
 import casework from './121-casework';
 import notes from './122-notes';
 import mailAndHealth from './140-mail-and-health';
+import alerts from './141-alerts';
 import places from './160-places';
 import writeOutcomes from './100-write-outcomes';
 import auditAndTeam from './101-audit-and-team';
@@ -44,6 +45,7 @@ export const MIGRATIONS: Record<string, string | ((tx: Tx) => Promise<void>)> = 
   '121-casework': casework,
   '122-notes': notes,
   '140-mail-and-health': mailAndHealth,
+  '141-alerts': alerts,
   '160-places': places,
   '100-write-outcomes': writeOutcomes,
   '101-audit-and-team': auditAndTeam,

@@ -1,0 +1,4 @@
+import { alertEndpoints } from '@payments-admin/contract';
+import { callsTo } from '../calls';
+
+export const alertsApi = callsTo(alertEndpoints);

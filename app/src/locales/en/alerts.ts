@@ -1,0 +1,22 @@
+export const alerts = {
+  title: 'Alerts',
+  one: 'Alert',
+  empty: 'No alerts yet',
+  emptyHint: 'One is raised when payments start failing or stop arriving, or a part of the platform is down.',
+  choose: 'Choose an alert',
+  chooseHint: 'Its course and evidence open here.',
+  groups: { open: 'Open', resolved: 'Past' },
+  status: { open: 'Open', resolved: 'Resolved' },
+  kinds: {
+    success_rate: { name: 'Payments failing', open: 'Open the failed payments' },
+    feed_silent: { name: 'No payments arriving', open: 'Open the latest payments' },
+    component_down: { name: 'Component down', open: 'Open Platform health' },
+  },
+  since: 'Since {{start}}',
+  span: '{{start}} to {{end}}',
+  course: 'Timeline',
+  steps: { since: 'Began', raisedAt: 'Alert raised', calmSince: 'Back to usual', resolvedAt: 'Resolved' },
+  resolvesSoon: 'It resolves by itself if this lasts.',
+  declines: 'Why they failed',
+  noCode: 'No decline code',
+};

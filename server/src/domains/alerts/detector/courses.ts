@@ -1,0 +1,68 @@
+import type { PaymentSlice } from '@payments-admin/contract';
+import { sliceKey, slicesOf } from './slices';
+import { type Stream, type Tally, total } from './traffic';
+
+export interface RatedStream extends Omit<Stream, 'sameHours'> {
+  /** The share of its payments that usually succeed at this hour. */
+  usual: number;
+}
+
+/** A success rate that stays near `guess` until the tally outweighs so many payments. */
+const rateOf = ({ attempts, failed }: Tally, guess: number, weight: number): number =>
+  (attempts - failed + guess * weight) / (attempts + weight);
+
+export function rateStreams(streams: Stream[]): RatedStream[] {
+  const ofPlatform = rateOf(total(streams.map(({ history }) => history)), 0.5, 2);
+  return streams.map(({ slice, recent, history, sameHours }) => {
+    const allDay = rateOf(history, ofPlatform, 2);
+    // A nightly run of retries is usual. The worst day is left out, so that one outage is not.
+    const otherDays = sameHours.toSorted((a, b) => b.failed - a.failed).slice(1);
+    return { slice, recent, history, usual: Math.min(allDay, rateOf(total(otherDays), allDay, 20)) };
+  });
+}
+
+export interface Outcome {
+  attempts: number;
+  succeeded: number;
+  /** Summed stream by stream, so that more traffic from one that always declines much is no fall. */
+  expected: number;
+}
+
+/** How a slice has fared lately. */
+export interface Course {
+  slice: PaymentSlice;
+  streams: RatedStream[];
+  /** From the start of each step that had a payment up to now, shortest first. */
+  stretches: Stretch[];
+}
+
+export type Stretch = Outcome & { since: number };
+
+function add(outcome: Outcome | undefined, attempts: number, succeeded: number, expected: number): void {
+  if (!outcome) return;
+  outcome.attempts += attempts;
+  outcome.succeeded += succeeded;
+  outcome.expected += expected;
+}
+
+export function courseOf(slice: PaymentSlice, streams: RatedStream[], steps: number[]): Course {
+  const byStep = steps.map((since): Stretch => ({ since, attempts: 0, succeeded: 0, expected: 0 }));
+  for (const { recent, usual } of streams) {
+    for (const { step, attempts, failed } of recent) add(byStep[step], attempts, attempts - failed, attempts * usual);
+  }
+  const stretches = byStep.filter(({ attempts }) => attempts > 0);
+  stretches.forEach(({ attempts, succeeded, expected }, index) => add(stretches[index + 1], attempts, succeeded, expected));
+  return { slice, streams, stretches };
+}
+
+/** Where two slices have the same streams, the broader comes first. */
+export function allCourses(streams: RatedStream[], steps: number[]): Course[] {
+  const slices = new Map<string, [PaymentSlice, RatedStream[]]>();
+  for (const stream of streams) {
+    for (const slice of slicesOf(stream.slice)) {
+      const key = sliceKey(slice);
+      if (!slices.get(key)?.[1].push(stream)) slices.set(key, [slice, [stream]]);
+    }
+  }
+  return [...slices.values()].map(([slice, own]) => courseOf(slice, own, steps));
+}

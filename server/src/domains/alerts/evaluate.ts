@@ -1,0 +1,24 @@
+import type { Context } from '../../core/context';
+import { transact } from '../../core/db/transact';
+import { secondsBefore } from '../../core/time';
+import { followFeed } from './feed';
+import { followSuccess } from './success';
+
+export const EVALUATION_SECONDS = 10;
+
+/** Looks at the payments, unless another instance is doing so or just has. */
+export const evaluatePayments = (context: Context): Promise<void> =>
+  transact(context.db, async (tx) => {
+    const now = context.clock.now();
+    const watch = await tx
+      .selectFrom('alertWatch')
+      .select('feed')
+      .where('evaluatedAt', '<=', secondsBefore(now, EVALUATION_SECONDS).toISOString())
+      .forUpdate()
+      .skipLocked()
+      .executeTakeFirst();
+    if (!watch) return;
+    await followSuccess(context, tx, now);
+    const feed = await followFeed(context, tx, now, watch.feed);
+    await tx.updateTable('alertWatch').set({ evaluatedAt: now, feed: JSON.stringify(feed) }).execute();
+  });
