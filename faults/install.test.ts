@@ -22,12 +22,22 @@ function emptyFolder() {
   return folder;
 }
 
+/** A repository of the files as they are now, whatever the checkout's own state. */
+function committedCopy() {
+  const repository = emptyFolder();
+  run(repository, ['git', 'init', '--bare']);
+  const git = (...args) => run(ROOT, ['git', '--git-dir', repository, '--work-tree', ROOT, ...args]);
+  git('add', '--all');
+  git('-c', 'user.name=Test', '-c', 'user.email=test@example.com', 'commit', '--quiet', '--message', 'Copy');
+  return repository;
+}
+
 test.each([
   [
     'a tarball',
     (folder) => `./${run(ROOT, ['npm', 'pack', '--silent', '--pack-destination', folder]).trim()}`,
   ],
-  ['a git URL', () => `git+file://${ROOT}`],
+  ['a git URL', () => `git+file://${committedCopy()}`],
 ])('installed from %s, it runs the demo, serve and admin with no build tools', async (_, source) => {
   const folder = emptyFolder();
   writeFileSync(join(folder, 'package.json'), '{}');
