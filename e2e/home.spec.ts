@@ -57,6 +57,21 @@ test.describe('on a database of its own', () => {
     await page.getByRole('radio', { name: 'JPY' }).click();
     await expect(page.getByText('¥700').first()).toBeVisible();
     await expect(page).toHaveURL(/period=30d&currency=JPY/);
+    await expect(page.getByRole('img', { name: /^Volume trend. Highest: .*¥700/ })).toBeVisible();
+    await expect(page.getByRole('img', { name: /^Success trend. Lowest: 100.0%/ })).toBeVisible();
+
+    for (const [label, address] of [
+      ['Transactions', /transactions\?.*status=succeeded/],
+      ['Success rate', /transactions\?period=30d&currency=JPY&status=failed/],
+      ['Active merchants', /earnings\?period=30d&currency=JPY/],
+      ['Devices online', /devices\?online=true/],
+      ['Monthly recurring revenue', /renewals$/],
+      ['Last payment', /transactions$/],
+    ]) {
+      await tile(page, label).click();
+      await expect(page).toHaveURL(address);
+      await page.goBack();
+    }
   });
 });
 

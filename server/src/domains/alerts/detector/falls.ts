@@ -7,13 +7,13 @@ const NOTICEABLE = 0.9;
 const WELL_BELOW = 0.8;
 
 /** More than a few customers who keep trying a bad card. */
-const EXTRA_FAILURES = 15;
+const EXTRA_FAILURES = 17;
 
 // Evidence is the logarithm of a likelihood ratio: pure chance gives 9 about once in 100,000.
 const SOME_EVIDENCE = 5;
 const CLEAR_EVIDENCE = 9;
-/** Evidence times the share of successes lost. A halving needs 14, and a shallow fall, which may be a bad hour, far more. */
-const TO_RAISE = 7;
+/** Evidence times the share of successes lost. A halving needs 20, and a shallow fall, which may be a bad hour, far more. */
+const TO_RAISE = 10;
 
 /** However good its history, a slice is allowed this share of failures. */
 const ALWAYS_FAILING = 0.03;
@@ -23,6 +23,8 @@ const LATELY_MS = 30 * MINUTE_MS;
 export interface Fall extends Stretch {
   course: Course;
   evidence: number;
+  /** Enough for an alert, in this stretch or another. */
+  isSevere: boolean;
 }
 
 const shareOfUsual = ({ succeeded, expected }: Outcome): number => succeeded / expected;
@@ -41,16 +43,17 @@ function evidenceBelow(other: number, outcome: Outcome): number {
 }
 
 export function fallOf(course: Course): Fall | undefined {
-  let surest: Fall | undefined;
+  let surest: Stretch | undefined;
+  let most = CLEAR_EVIDENCE;
+  let isSevere = false;
   for (const stretch of course.stretches) {
-    const evidence = shareOfUsual(stretch) <= NOTICEABLE ? evidenceBelow(usualRate(stretch), stretch) : 0;
-    if (evidence > (surest?.evidence ?? CLEAR_EVIDENCE)) surest = { ...stretch, course, evidence };
+    const share = shareOfUsual(stretch);
+    const evidence = share <= NOTICEABLE ? evidenceBelow(usualRate(stretch), stretch) : 0;
+    if (evidence > most) [surest, most] = [stretch, evidence];
+    isSevere ||= share <= WELL_BELOW && extraFailures(stretch) >= EXTRA_FAILURES && evidence * (1 - share) >= TO_RAISE;
   }
-  return surest;
+  return surest && { ...surest, course, evidence: most, isSevere };
 }
-
-export const isSevere = (fall: Fall): boolean =>
-  fall.evidence * (1 - shareOfUsual(fall)) >= TO_RAISE && extraFailures(fall) >= EXTRA_FAILURES && shareOfUsual(fall) <= WELL_BELOW;
 
 /** Whether the payments after `since` show that a fall has ended, or no longer show the fall at all. */
 export function hasRecovered({ stretches }: Course, since: number, fallen: Outcome, now: number): boolean {

@@ -1,7 +1,7 @@
 import type { PaymentSlice } from '@payments-admin/contract';
 import { afterCheck, type Standing, TROUBLED } from './calm';
 import { allCourses, type Course, courseOf, type Outcome, type RatedStream, rateStreams } from './courses';
-import { explanationOf, type Fall, fallOf, hasRecovered, historyOf, isSevere, isUnderWay } from './falls';
+import { explanationOf, type Fall, fallOf, hasRecovered, historyOf, isUnderWay } from './falls';
 import { contains } from './slices';
 import { MINUTE_MS, type Stream, type Traffic } from './traffic';
 
@@ -70,7 +70,7 @@ function findNew(streams: RatedStream[], traffic: Traffic): Incident[] {
   const found: Incident[] = [];
   for (let left = streams; ; ) {
     const falls = fallsIn(left, steps);
-    const [worst] = falls.filter((fall) => isSevere(fall) && isUnderWay(fall, now)).sort((a, b) => b.evidence - a.evidence);
+    const [worst] = falls.filter((fall) => fall.isSevere && isUnderWay(fall, now)).sort((a, b) => b.evidence - a.evidence);
     if (!worst) return found;
 
     const cause = explanationOf(worst, falls, steps);
