@@ -49,9 +49,8 @@ export const AlertQuery = PageQuery.extend({ status: anyOf(AlertStatus) });
 export type AlertQuery = z.infer<typeof AlertQuery>;
 
 /** What is posted to `ALERT_URL`. */
-export const AlertPost = z.object({
-  type: z.enum(['alert.raised', 'alert.resolved']),
-  text: z.string(),
-  data: Alert,
-});
-export type AlertPost = z.infer<typeof AlertPost>;
+export interface AlertPost {
+  type: 'alert.raised' | 'alert.resolved';
+  text: string;
+  data: Alert;
+}

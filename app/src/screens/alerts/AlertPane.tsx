@@ -1,4 +1,4 @@
-import type { AlertDetail } from '@payments-admin/contract';
+import { type AlertDetail, countryName } from '@payments-admin/contract';
 import { useTranslation } from 'react-i18next';
 import {
   ActionBar,
@@ -30,14 +30,16 @@ const STEPS = [
 
 function AlertRecord({ alert }: { alert: AlertDetail }) {
   const { t } = useTranslation();
-  const { kind, status, title, declines } = alert;
+  const { kind, status, title, country, region, declines } = alert;
   const details: Record<string, string | false> = {
     raisedAt: alert.detail,
     calmSince: status === 'open' && t('alerts.resolvesSoon'),
   };
   const steps = STEPS.flatMap((step) => {
     const at = alert[step.key];
-    return at ? { ...step, title: t(`alerts.steps.${step.key}`), meta: formatDateTime(at), detail: details[step.key] } : [];
+    return at
+      ? { ...step, title: t(`alerts.steps.${step.key}`), meta: formatDateTime(at), detail: details[step.key] }
+      : [];
   });
 
   return (
@@ -45,13 +47,20 @@ function AlertRecord({ alert }: { alert: AlertDetail }) {
       <Hero
         label={t(`alerts.kinds.${kind}.name`)}
         title={title}
-        badge={<StatusPill tone={status === 'open' ? 'danger' : 'success'} label={t(`alerts.status.${status}`)} />}
+        caption={country && region ? `${region}, ${countryName(country)}` : undefined}
+        badge={
+          <StatusPill tone={status === 'open' ? 'danger' : 'success'} label={t(`alerts.status.${status}`)} />
+        }
       />
       {declines.length > 0 && (
         <Labelled label={t('alerts.declines')}>
           <RowGroup>
             {declines.map(({ code, count }) => (
-              <Fact key={code ?? ''} label={code ? declineWords(code) : t('alerts.noCode')} value={formatCount(count)} />
+              <Fact
+                key={code ?? ''}
+                label={code ? declineWords(code) : t('alerts.noCode')}
+                value={formatCount(count)}
+              />
             ))}
           </RowGroup>
         </Labelled>
@@ -80,7 +89,11 @@ export function AlertPane({ id }: { id: string }) {
       </ScrollBody>
       {alert.data && openEvidence && (
         <ActionBar>
-          <Button label={t(`alerts.kinds.${alert.data.kind}.open`)} onPress={openEvidence} className="flex-1" />
+          <Button
+            label={t(`alerts.kinds.${alert.data.kind}.open`)}
+            onPress={openEvidence}
+            className="flex-1"
+          />
         </ActionBar>
       )}
     </Screen>

@@ -80,7 +80,12 @@ export function HomeScreen() {
               <PeriodControl value={period} onChange={(chosen) => choose({ dates: { period: chosen } })} />
             </Labelled>
             <QueryView quiet query={metrics} skeleton={<BlocksSkeleton heights={[196, 102, 78, 78]} />}>
-              {(snapshot) => (<><MetricTiles snapshot={snapshot} isReloading={metrics.isPlaceholderData} />{snapshot.lastPaymentAt && <Trends trend={trend} />}</>)}
+              {(snapshot) => (
+                <>
+                  <MetricTiles snapshot={snapshot} isReloading={metrics.isPlaceholderData} />
+                  {snapshot.lastPaymentAt && <Trends trend={trend} />}
+                </>
+              )}
             </QueryView>
             <InsightLinks />
           </View>

@@ -1,4 +1,10 @@
-import { CAPTURED_STATUSES, formatMoney, type MetricSnapshot, percentChange, Period } from '@payments-admin/contract';
+import {
+  CAPTURED_STATUSES,
+  formatMoney,
+  type MetricSnapshot,
+  percentChange,
+  Period,
+} from '@payments-admin/contract';
 import round from 'lodash/round';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -38,17 +44,24 @@ export function MetricTiles({ snapshot, isReloading }: { snapshot: MetricSnapsho
 
   return (
     <View aria-busy={isReloading} className={classes('gap-3', isReloading ? 'opacity-50' : 'opacity-100')}>
-      <Touchable onPress={openEarnings} className="rounded-3xl"><Hero
-        label={dotted(t('home.revenue'), t(`kit.period.${period}`))}
-        figure={money(snapshot.revenueMinor)}
-        caption={dotted(isLoss && t('home.refundsExceed'), t(`home.comparedWith.${period}`, { amount: money(previous.revenueMinor) }))}
-        badge={!isLoss && <ChangePill change={percentChange(snapshot.revenueMinor, previous.revenueMinor)} />}
-      >
-        <View className="flex-row flex-wrap gap-3 border-t border-on-hero/20 pt-3">
-          <RevenuePart label={t('home.volume')} value={money(snapshot.volumeMinor)} />
-          <RevenuePart label={t('home.refunded')} value={money(snapshot.refundedMinor)} />
-        </View>
-      </Hero></Touchable>
+      <Touchable onPress={openEarnings} className="rounded-3xl">
+        <Hero
+          label={dotted(t('home.revenue'), t(`kit.period.${period}`))}
+          figure={money(snapshot.revenueMinor)}
+          caption={dotted(
+            isLoss && t('home.refundsExceed'),
+            t(`home.comparedWith.${period}`, { amount: money(previous.revenueMinor) }),
+          )}
+          badge={
+            !isLoss && <ChangePill change={percentChange(snapshot.revenueMinor, previous.revenueMinor)} />
+          }
+        >
+          <View className="flex-row flex-wrap gap-3 border-t border-on-hero/20 pt-3">
+            <RevenuePart label={t('home.volume')} value={money(snapshot.volumeMinor)} />
+            <RevenuePart label={t('home.refunded')} value={money(snapshot.refundedMinor)} />
+          </View>
+        </Hero>
+      </Touchable>
       <View className="flex-row flex-wrap gap-2">
         <Tile
           icon="card-outline"
@@ -56,7 +69,10 @@ export function MetricTiles({ snapshot, isReloading }: { snapshot: MetricSnapsho
           value={formatCount(snapshot.txCount)}
           previous={formatCount(previous.txCount)}
           change={<ChangePill change={percentChange(snapshot.txCount, previous.txCount)} />}
- onPress={linkTo(`/transactions?${scope}&status=${CAPTURED_STATUSES.join()}`) ?? linkTo(`/analytics?${scope}`)}
+          onPress={
+            linkTo(`/transactions?${scope}&status=${CAPTURED_STATUSES.join()}`) ??
+            linkTo(`/analytics?${scope}`)
+          }
         />
         <Tile
           icon="checkmark-circle-outline"
@@ -65,28 +81,40 @@ export function MetricTiles({ snapshot, isReloading }: { snapshot: MetricSnapsho
           value={formatPercent(successRate)}
           previous={previous.successRate === null ? undefined : formatPercent(previous.successRate)}
           change={<ChangePill unit="points" change={rateChange} />}
- onPress={linkTo(`/transactions?${scope}&status=failed`) ?? linkTo(`/analytics?${scope}&country=all&rank=failed`)}
+          onPress={
+            linkTo(`/transactions?${scope}&status=failed`) ??
+            linkTo(`/analytics?${scope}&country=all&rank=failed`)
+          }
         />
         <Tile
           icon="storefront-outline"
           tone="warning"
           label={t('home.activeMerchants')}
           value={formatCount(snapshot.activeMerchants)}
- onPress={openEarnings}
+          onPress={openEarnings}
         />
         <Tile
           icon="wifi-outline"
           label={t('home.devicesOnline')}
           value={formatCount(snapshot.devicesOnline)}
- onPress={linkTo('/devices?online=true')}
+          onPress={linkTo('/devices?online=true')}
         />
         <Tile
           icon="repeat-outline"
           tone="success"
           label={t('home.mrr')}
           value={formatMoney(snapshot.mrrMinor, snapshot.mrrCurrency)}
- onPress={linkTo('/renewals') ?? linkTo('/analytics?tab=merchants')} />
-<Tile icon="time-outline" tone="neutral" label={t('home.lastPayment')} value={lastPaymentAt ? `${formatDay(lastPaymentAt)} ${formatTime(lastPaymentAt)}` : t('home.noPayment')} onPress={linkTo('/transactions')} />
+          onPress={linkTo('/renewals') ?? linkTo('/analytics?tab=merchants')}
+        />
+        <Tile
+          icon="time-outline"
+          tone="neutral"
+          label={t('home.lastPayment')}
+          value={
+            lastPaymentAt ? `${formatDay(lastPaymentAt)} ${formatTime(lastPaymentAt)}` : t('home.noPayment')
+          }
+          onPress={linkTo('/transactions')}
+        />
       </View>
     </View>
   );

@@ -12,7 +12,9 @@ import { evaluatePayments } from './evaluate';
 const chat = await startTestPlatform();
 afterAll(chat.close);
 const pager = receiverAt(chat.url, chat.secret);
-const { context, db, clock, databaseUrl, signIn, ingest, addMerchant, runJobs } = await startConsole({ pager });
+const { context, db, clock, databaseUrl, signIn, ingest, addMerchant, runJobs } = await startConsole({
+  pager,
+});
 const other = POSTGRES_URL ? (await startConsole({ pager, clock, databaseUrl })).context : context;
 const admin = await signIn();
 
@@ -77,11 +79,21 @@ test('an outage is one alert, on however many instances, from its evidence to it
   const open = await openAfter(1);
   const title = 'Online payments in Wales: 12% succeed, usually 96%';
   expect(open).toMatchObject([
-    { kind: 'success_rate', country: 'GB', ...WALES_ONLINE, merchantId: null, title, since, resolvedAt: null },
+    {
+      kind: 'success_rate',
+      country: 'GB',
+      ...WALES_ONLINE,
+      merchantId: null,
+      title,
+      since,
+      resolvedAt: null,
+    },
   ]);
   const [{ id, targetRoute }] = open;
   expect(await openAfter(1)).toEqual(open);
-  expect((await admin.read('/actions')).items).toEqual([{ queue: 'alerts', count: 1, priority: 1, targetRoute: '/alerts' }]);
+  expect((await admin.read('/actions')).items).toEqual([
+    { queue: 'alerts', count: 1, priority: 1, targetRoute: '/alerts' },
+  ]);
   expect((await admin.read('/notifications')).items).toMatchObject([
     { title, body: '44 of the last 50 failed', targetRoute: `/alerts/${id}` },
   ]);
@@ -94,7 +106,9 @@ test('an outage is one alert, on however many instances, from its evidence to it
   await recover(WALES_ONLINE);
   const resolvedAt = clock.now().toISOString();
   expect(await openAfter(1)).toEqual([]);
-  expect((await admin.read('/alerts')).items).toMatchObject([{ id, status: 'resolved', title, since, resolvedAt }]);
+  expect((await admin.read('/alerts')).items).toMatchObject([
+    { id, status: 'resolved', title, since, resolvedAt },
+  ]);
   expect((await admin.read('/actions')).items).toEqual([]);
 });
 
@@ -107,12 +121,18 @@ test('a large merchant is named, and the pager hears of the start and then the e
   await recover({ merchantId: large });
   chat.answer = () => ({ status: 429, headers: { 'retry-after': '900' } });
   await runJobs();
-  const { rows } = await sql`select from pgboss.job where start_after > now() + interval '10 minutes'`.execute(db);
+  const { rows } =
+    await sql`select from pgboss.job where start_after > now() + interval '10 minutes'`.execute(db);
   expect(rows).toHaveLength(1);
 
   await deliverAll();
   const text = 'Payments at Big ＜!channel＞ Tickets: 0% succeed, usually 96%';
-  const raised = { type: 'alert.raised', text: `${text}. 30 of the last 30 failed`, data: alert, webhookId: `${alert.id}_open` };
+  const raised = {
+    type: 'alert.raised',
+    text: `${text}. 30 of the last 30 failed`,
+    data: alert,
+    webhookId: `${alert.id}_open`,
+  };
   expect(chat.commands).toMatchObject([
     ...Array(3).fill(raised),
     { type: 'alert.resolved', text: `Resolved: ${text}`, data: { id: alert.id, status: 'resolved' } },

@@ -16,7 +16,10 @@ const TITLES: Record<HealthComponent, string> = {
 };
 
 /** Raises, keeps or ends the alert of the component that was checked. */
-export async function followComponent(context: Context, { component, status, note, checkedAt }: HealthCheck): Promise<void> {
+export async function followComponent(
+  context: Context,
+  { component, status, note, checkedAt }: HealthCheck,
+): Promise<void> {
   const { db, clock } = context;
   const isDown = status === 'down';
   const open = await db

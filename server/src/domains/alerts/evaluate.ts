@@ -20,5 +20,8 @@ export const evaluatePayments = (context: Context): Promise<void> =>
     if (!watch) return;
     await followSuccess(context, tx, now);
     const feed = await followFeed(context, tx, now, watch.feed);
-    await tx.updateTable('alertWatch').set({ evaluatedAt: now, feed: JSON.stringify(feed) }).execute();
+    await tx
+      .updateTable('alertWatch')
+      .set({ evaluatedAt: now, feed: JSON.stringify(feed) })
+      .execute();
   });

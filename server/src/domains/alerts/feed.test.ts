@@ -35,7 +35,11 @@ test('nor are the hours that are always quiet', async () => {
 });
 
 test('busy hours without a payment are, until one arrives', async () => {
-  const silent = { kind: 'feed_silent', title: 'No payments since 14:59 on 15 Jul', since: '2026-07-15T13:59:00.000Z' };
+  const silent = {
+    kind: 'feed_silent',
+    title: 'No payments since 14:59 on 15 Jul',
+    since: '2026-07-15T13:59:00.000Z',
+  };
   for (const time of ['16T12:30', '16T12:31'])
     expect(await alertsAt(time)).toMatchObject([{ ...silent, status: 'open' }]);
   expect(await admin.read('/metrics')).toMatchObject({ lastPaymentAt: silent.since });

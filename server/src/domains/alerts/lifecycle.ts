@@ -16,14 +16,21 @@ const timeOf = (ms: number | null): Date | null => (ms ? new Date(ms) : null);
 export async function raiseAlert(context: Context, tx: Tx, trouble: Trouble): Promise<void> {
   const alert = await tx
     .insertInto('alerts')
-    .values({ ...trouble, id: newId('alr'), raisedAt: context.clock.now(), isBeingPosted: Boolean(context.pager) })
+    .values({
+      ...trouble,
+      id: newId('alr'),
+      raisedAt: context.clock.now(),
+      isBeingPosted: Boolean(context.pager),
+    })
     .onConflict((conflict) => conflict.doNothing())
     .returningAll()
     .executeTakeFirst();
   if (!alert) return;
   const { id, title, detail: body, raisedAt: at } = alert;
   const targetRoute = alert.component ? '/health' : `/alerts/${id}`;
-  await notify(context, tx, [{ key: `alert:${id}`, title, body, at, targetRoute, audience: ACCESS.dashboard }]);
+  await notify(context, tx, [
+    { key: `alert:${id}`, title, body, at, targetRoute, audience: ACCESS.dashboard },
+  ]);
   await tellPager(context, tx, alert);
 }
 

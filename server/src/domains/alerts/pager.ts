@@ -10,7 +10,11 @@ export const deliverAlert: Job<AlertPost> = {
   name: 'deliver-alert',
   async run({ db, pager, log }, post) {
     const { type, data } = post;
-    const alert = await db.selectFrom('alerts').select('isBeingPosted').where('id', '=', data.id).executeTakeFirst();
+    const alert = await db
+      .selectFrom('alerts')
+      .select('isBeingPosted')
+      .where('id', '=', data.id)
+      .executeTakeFirst();
     // A pager that heard of the end first would be left ringing.
     if (type === 'alert.resolved' && alert?.isBeingPosted) return 'again';
     try {

@@ -4,7 +4,14 @@ import { sizeOf } from '../reporting/rollups/block';
 import { cellKey } from '../reporting/rollups/cells';
 import type { Keys } from '../reporting/rollups/keys';
 import { readRollups, type Slice } from '../reporting/rollups/read';
-import { type Span, spansUpTo, type Stream, SUSPECT_FAILURES, type Tally, type Traffic } from './detector/traffic';
+import {
+  type Span,
+  spansUpTo,
+  type Stream,
+  SUSPECT_FAILURES,
+  type Tally,
+  type Traffic,
+} from './detector/traffic';
 
 const MOST_SUSPECTS = 200;
 
@@ -12,7 +19,16 @@ export const windowOf = ({ from, to }: Span) => ({ from: new Date(from), to: new
 
 interface Latest {
   suspects: string[];
-  minutes: [age: number, merchantId: string | null, cell: string, attempts: number, failed: number][] | null;
+  minutes:
+    | [
+        age: number,
+        merchantId: string | null,
+        cell: string,
+        attempts: number,
+        failed: number,
+        pending: number,
+      ][]
+    | null;
 }
 
 /** The merchants to keep apart, and the minutes that are finer than any rollup. A payment dated ahead counts as now. */
@@ -26,13 +42,14 @@ async function readLatest(db: Db, steps: number[], minutes: number, watched: str
         order by count(*) filter (where created_at >= ${turn}) desc limit ${MOST_SUSPECTS}
       ) as ids
     ), minutes as (
-      select greatest(0, ceil(date_part('epoch', ${newest} - at) / 60)) as age,
+      select greatest(0, ceil(date_part('epoch', ${newest} - created_at) / 60)) as age,
         case when merchant_id in (select unnest(ids) from suspects) then merchant_id end as merchant_id,
-        ${cellKey} as cell, count(*) as attempts, sum(failed_count) as failed
-      from payment_facts where at >= ${turn} group by 1, 2, source, currency, country, region
+        ${cellKey} as cell, count(*) as made,
+        count(*) filter (where status = 'failed') as failed, count(*) filter (where status = 'pending') as pending
+      from transactions where created_at >= ${turn} group by 1, 2, source, currency, country, region
     )
     select ids as suspects,
-      (select json_agg(json_build_array(age, merchant_id, cell, attempts, failed)) from minutes) as minutes
+      (select json_agg(json_build_array(age, merchant_id, cell, made - pending, failed, pending)) from minutes) as minutes
     from suspects`.execute(db);
   return rows[0] as Latest;
 }
@@ -58,7 +75,10 @@ class Streams {
     if (!stream) {
       const { country, region, source } = this.keys.cells.at(cell);
       const slice = { country, region, source, merchantId: this.suspects[rank - 1] ?? null };
-      this.found.set(key, (stream = { slice, recent: [], history: { attempts: 0, failed: 0 }, sameHours: [] }));
+      this.found.set(
+        key,
+        (stream = { slice, recent: [], history: { attempts: 0, failed: 0 }, sameHours: [] }),
+      );
     }
     return stream;
   }
@@ -71,7 +91,9 @@ class Streams {
       const { merchant, cell, txCount, failedCount } = block;
       for (let row = 0; row < sizeOf(block); row++) {
         const key = (cell[row] ?? 0) * ranks + (this.rankOfMerchant[merchant[row] ?? 0] ?? 0);
-        const tally = tallies[(positions[key] ||= tallies.push({ key, attempts: 0, failed: 0 })) - 1] as Tally;
+        const tally = tallies[
+          (positions[key] ||= tallies.push({ key, attempts: 0, failed: 0 })) - 1
+        ] as Tally;
         const failed = sign * (failedCount[row] ?? 0);
         tally.attempts += sign * (txCount[row] ?? 0) + failed;
         tally.failed += failed;
@@ -88,12 +110,13 @@ export async function readTraffic(db: Db, now: Date, watched: string[]): Promise
   const latest = await readLatest(db, steps, minutes.length, watched);
   const suspects = [...new Set(latest.suspects)];
 
-  const ask = (span: Span) => ({ series: suspects.length > 0 ? 'merchants' : 'places', window: windowOf(span) }) as const;
+  const ask = (span: Span) =>
+    ({ series: suspects.length > 0 ? 'merchants' : 'places', window: windowOf(span) }) as const;
   const [past, ...others] = await readRollups(db, now, [ask(history), ...[...hours, ...sameHours].map(ask)]);
   const streams = new Streams(past.keys, suspects);
-  for (const [step, merchantId, cell, attempts, failed] of latest.minutes ?? []) {
+  for (const [step, merchantId, cell, attempts, failed, pending] of latest.minutes ?? []) {
     const rank = suspects.indexOf(merchantId ?? '') + 1;
-    streams.at(rank, past.keys.cells.numberOf(cell)).recent.push({ step, attempts, failed });
+    streams.at(rank, past.keys.cells.numberOf(cell)).recent.push({ step, attempts, failed, pending });
   }
   for (const [stream, tally] of streams.talliesIn(past)) stream.history = tally;
   others.forEach((slice, index) => {

@@ -1,4 +1,10 @@
-import { Alert, type AlertDetail, type AlertKind, type AlertQuery, type Page } from '@payments-admin/contract';
+import {
+  Alert,
+  type AlertDetail,
+  type AlertKind,
+  type AlertQuery,
+  type Page,
+} from '@payments-admin/contract';
 import { sql } from 'kysely';
 import type { Context } from '../../core/context';
 import { countAll, countRows, matching } from '../../core/db/expressions';
@@ -11,7 +17,9 @@ type Stored = Row<'alerts'>;
 const DECLINES_SHOWN = 8;
 
 const filtersOf = ({ country, region, source, merchantId }: Stored): [string, string][] =>
-  Object.entries({ country, region, source, merchantId }).filter((part): part is [string, string] => part[1] !== null);
+  Object.entries({ country, region, source, merchantId }).filter(
+    (part): part is [string, string] => part[1] !== null,
+  );
 
 const TARGETS: Record<AlertKind, (alert: Stored) => string> = {
   success_rate(alert) {
@@ -24,11 +32,18 @@ const TARGETS: Record<AlertKind, (alert: Stored) => string> = {
 };
 
 export const showAlert = (alert: Stored): Alert =>
-  Alert.parse({ ...alert, status: alert.resolvedAt ? 'resolved' : 'open', targetRoute: TARGETS[alert.kind](alert) });
+  Alert.parse({
+    ...alert,
+    status: alert.resolvedAt ? 'resolved' : 'open',
+    targetRoute: TARGETS[alert.kind](alert),
+  });
 
 export async function listAlerts(db: Db, { status, ...page }: AlertQuery): Promise<Page<Alert>> {
   const { items, nextCursor } = await fetchPage(
-    db.selectFrom('alerts').selectAll().where(matching({ urgency: status?.map((one) => Number(one === 'open')) })),
+    db
+      .selectFrom('alerts')
+      .selectAll()
+      .where(matching({ urgency: status?.map((one) => Number(one === 'open')) })),
     { list: 'alerts', direction: 'desc', by: { urgency: 'bigint', sequence: 'bigint' } },
     page,
   );
@@ -49,7 +64,11 @@ const countDeclines = (db: Db, alert: Stored): Promise<AlertDetail['declines']> 
     .execute();
 
 export async function readAlert(db: Db, id: string): Promise<AlertDetail> {
-  const alert = await db.selectFrom('alerts').selectAll().where('id', '=', id).executeTakeFirstOrThrow(() => notFound('alert'));
+  const alert = await db
+    .selectFrom('alerts')
+    .selectAll()
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow(() => notFound('alert'));
   const declines = alert.kind === 'success_rate' ? await countDeclines(db, alert) : [];
   return { ...showAlert(alert), calmSince: alert.calmSince, declines };
 }

@@ -39,6 +39,11 @@ export async function followSuccess(context: Context, tx: Tx, now: Date): Promis
   }
   for (const incident of raised) {
     const words = await describeIncident(tx, incident);
-    await raiseAlert(context, tx, { kind: 'success_rate', ...columnsOf(incident), ...words, since: new Date(incident.since) });
+    await raiseAlert(context, tx, {
+      kind: 'success_rate',
+      ...columnsOf(incident),
+      ...words,
+      since: new Date(incident.since),
+    });
   }
 }

@@ -16,7 +16,11 @@ const FULL_WIDTH = 0xfee0;
 
 async function nameOf(db: Db, { country, region, source, merchantId }: PaymentSlice): Promise<string> {
   if (merchantId) {
-    const merchant = await db.selectFrom('merchants').select('tradingName').where('id', '=', merchantId).executeTakeFirst();
+    const merchant = await db
+      .selectFrom('merchants')
+      .select('tradingName')
+      .where('id', '=', merchantId)
+      .executeTakeFirst();
     return `Payments at ${merchant?.tradingName ?? merchantId}`;
   }
   if (!country) return source ? PAYMENTS[source] : 'All payments';

@@ -5,6 +5,7 @@ import { type Stream, type Tally, total } from './traffic';
 export interface RatedStream extends Omit<Stream, 'sameHours'> {
   /** The share of its payments that usually succeed at this hour. */
   usual: number;
+  recentFailures: number;
 }
 
 /** A success rate that stays near `guess` until the tally outweighs so many payments. */
@@ -17,7 +18,8 @@ export function rateStreams(streams: Stream[]): RatedStream[] {
     const allDay = rateOf(history, ofPlatform, 2);
     // A nightly run of retries is usual. The worst day is left out, so that one outage is not.
     const otherDays = sameHours.toSorted((a, b) => b.failed - a.failed).slice(1);
-    return { slice, recent, history, usual: Math.min(allDay, rateOf(total(otherDays), allDay, 20)) };
+    const usual = Math.min(allDay, rateOf(total(otherDays), allDay, 20));
+    return { slice, recent, history, usual, recentFailures: total(recent).failed };
   });
 }
 
@@ -36,26 +38,39 @@ export interface Course {
   stretches: Stretch[];
 }
 
-export type Stretch = Outcome & { since: number };
-
-function add(outcome: Outcome | undefined, attempts: number, succeeded: number, expected: number): void {
-  if (!outcome) return;
-  outcome.attempts += attempts;
-  outcome.succeeded += succeeded;
-  outcome.expected += expected;
-}
+export type Stretch = Outcome & { since: number; pending: number };
 
 export function courseOf(slice: PaymentSlice, streams: RatedStream[], steps: number[]): Course {
-  const byStep = steps.map((since): Stretch => ({ since, attempts: 0, succeeded: 0, expected: 0 }));
+  const byStep = steps.map((since): Stretch => ({
+    since,
+    attempts: 0,
+    succeeded: 0,
+    expected: 0,
+    pending: 0,
+  }));
   for (const { recent, usual } of streams) {
-    for (const { step, attempts, failed } of recent) add(byStep[step], attempts, attempts - failed, attempts * usual);
+    for (const { step, attempts, failed, pending = 0 } of recent) {
+      const sum = byStep[step] as Stretch;
+      sum.attempts += attempts;
+      sum.succeeded += attempts - failed;
+      sum.expected += attempts * usual;
+      sum.pending += pending;
+    }
   }
   const stretches = byStep.filter(({ attempts }) => attempts > 0);
-  stretches.forEach(({ attempts, succeeded, expected }, index) => add(stretches[index + 1], attempts, succeeded, expected));
+  byStep.reduce((newer, sum) => {
+    sum.attempts += newer.attempts;
+    sum.succeeded += newer.succeeded;
+    sum.expected += newer.expected;
+    sum.pending += newer.pending;
+    return sum;
+  });
   return { slice, streams, stretches };
 }
 
-/** Where two slices have the same streams, the broader comes first. */
+const FEWEST_FAILURES = 3;
+
+/** Of every slice with enough failures to show a fall. Where two have the same streams, the broader comes first. */
 export function allCourses(streams: RatedStream[], steps: number[]): Course[] {
   const slices = new Map<string, [PaymentSlice, RatedStream[]]>();
   for (const stream of streams) {
@@ -64,5 +79,7 @@ export function allCourses(streams: RatedStream[], steps: number[]): Course[] {
       if (!slices.get(key)?.[1].push(stream)) slices.set(key, [slice, [stream]]);
     }
   }
-  return [...slices.values()].map(([slice, own]) => courseOf(slice, own, steps));
+  return [...slices.values()]
+    .filter(([, own]) => own.reduce((sum, { recentFailures }) => sum + recentFailures, 0) >= FEWEST_FAILURES)
+    .map(([slice, own]) => courseOf(slice, own, steps));
 }

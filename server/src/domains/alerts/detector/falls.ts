@@ -29,12 +29,16 @@ export interface Fall extends Stretch {
 
 const shareOfUsual = ({ succeeded, expected }: Outcome): number => succeeded / expected;
 const extraFailures = ({ succeeded, expected }: Outcome): number => expected - succeeded;
-const usualRate = ({ attempts, expected }: Outcome): number => Math.min(expected / attempts, 1 - ALWAYS_FAILING);
+const usualRate = ({ attempts, expected }: Outcome): number =>
+  Math.min(expected / attempts, 1 - ALWAYS_FAILING);
 
 /** How much better one success rate accounts for an outcome than another does. */
 function evidenceFor(rate: number, other: number, { attempts, succeeded }: Outcome): number {
   const failed = attempts - succeeded;
-  return (succeeded && succeeded * Math.log(rate / other)) + (failed && failed * Math.log((1 - rate) / (1 - other)));
+  return (
+    (succeeded && succeeded * Math.log(rate / other)) +
+    (failed && failed * Math.log((1 - rate) / (1 - other)))
+  );
 }
 
 function evidenceBelow(other: number, outcome: Outcome): number {
@@ -42,17 +46,29 @@ function evidenceBelow(other: number, outcome: Outcome): number {
   return rate < other ? evidenceFor(rate, other, outcome) : 0;
 }
 
+function isSevere({ attempts, succeeded, expected, pending }: Stretch): boolean {
+  // Where declines are reported at once and captures later, the last minutes always look bad.
+  const atBest = {
+    attempts: attempts + pending,
+    succeeded: succeeded + pending,
+    expected: expected * (1 + pending / attempts),
+  };
+  const share = shareOfUsual(atBest);
+  return (
+    share <= WELL_BELOW &&
+    extraFailures(atBest) >= EXTRA_FAILURES &&
+    evidenceBelow(usualRate(atBest), atBest) * (1 - share) >= TO_RAISE
+  );
+}
+
 export function fallOf(course: Course): Fall | undefined {
   let surest: Stretch | undefined;
   let most = CLEAR_EVIDENCE;
-  let isSevere = false;
   for (const stretch of course.stretches) {
-    const share = shareOfUsual(stretch);
-    const evidence = share <= NOTICEABLE ? evidenceBelow(usualRate(stretch), stretch) : 0;
+    const evidence = shareOfUsual(stretch) <= NOTICEABLE ? evidenceBelow(usualRate(stretch), stretch) : 0;
     if (evidence > most) [surest, most] = [stretch, evidence];
-    isSevere ||= share <= WELL_BELOW && extraFailures(stretch) >= EXTRA_FAILURES && evidence * (1 - share) >= TO_RAISE;
   }
-  return surest && { ...surest, course, evidence: most, isSevere };
+  return surest && { ...surest, course, evidence: most, isSevere: course.stretches.some(isSevere) };
 }
 
 /** Whether the payments after `since` show that a fall has ended, or no longer show the fall at all. */
@@ -62,7 +78,10 @@ export function hasRecovered({ stretches }: Course, since: number, fallen: Outco
     const usual = usualRate(stretch);
     const isLongClean = now - stretch.since >= LATELY_MS && stretch.succeeded === stretch.attempts;
     if (isLongClean && stretch.attempts >= 3) return true;
-    return shareOfUsual(stretch) > NOTICEABLE && evidenceFor(usual, Math.max(rate, usual / 2), stretch) >= CLEAR_EVIDENCE;
+    return (
+      shareOfUsual(stretch) > NOTICEABLE &&
+      evidenceFor(usual, Math.max(rate, usual / 2), stretch) >= CLEAR_EVIDENCE
+    );
   };
   return (
     stretches.some((stretch) => stretch.since >= since && isWell(stretch)) ||
@@ -74,7 +93,8 @@ export const isUnderWay = (fall: Fall, now: number): boolean =>
   fall.course.stretches.some((stretch) => now - stretch.since <= LATELY_MS && extraFailures(stretch) > 0) &&
   !hasRecovered(fall.course, fall.since, fall, now);
 
-export const historyOf = ({ streams }: Course): number => total(streams.map(({ history }) => history)).attempts;
+export const historyOf = ({ streams }: Course): number =>
+  total(streams.map(({ history }) => history)).attempts;
 
 function explains(other: Fall, fall: Fall, steps: number[]): boolean {
   const { slice, streams } = fall.course;

@@ -51,6 +51,9 @@ const lowMedian = (values: number[]): number =>
 export function isUnusuallySilent(earlier: { daysAgo: number; payments: number }[]): boolean {
   const usualOn = (isCompared: (daysAgo: number) => boolean): number =>
     lowMedian(earlier.flatMap(({ daysAgo, payments }) => (isCompared(daysAgo) ? payments : [])));
-  const usual = Math.min(usualOn((days) => days <= 7), usualOn((days) => days % 7 === 0));
+  const usual = Math.min(
+    usualOn((days) => days <= 7),
+    usualOn((days) => days % 7 === 0),
+  );
   return earlier.length >= 2 && usual >= MISSED_PAYMENTS;
 }

@@ -21,9 +21,14 @@ export interface Incident extends Standing {
   outcome: Outcome;
 }
 
-const outcomeOf = ({ attempts, succeeded, expected }: Outcome): Outcome => ({ attempts, succeeded, expected });
+const outcomeOf = ({ attempts, succeeded, expected }: Outcome): Outcome => ({
+  attempts,
+  succeeded,
+  expected,
+});
 
-const beganWith = ({ raisedAt }: Incident, { since }: { since: number }): boolean => since <= raisedAt + SPREADING_MS;
+const beganWith = ({ raisedAt }: Incident, { since }: { since: number }): boolean =>
+  since <= raisedAt + SPREADING_MS;
 
 const isWatched = (course: Course): boolean =>
   historyOf(course) >= (course.slice.merchantId ? LARGE_MERCHANT : KNOWN_PLACE);
@@ -39,7 +44,9 @@ function withoutEnded({ streams, steps }: Traffic, incidents: Incident[]): Strea
   return streams.map((stream) => {
     const ends = incidents.map(({ slice, resolvedAt }) => (contains(slice, stream) && resolvedAt) || 0);
     const end = Math.max(0, ...ends);
-    return end ? { ...stream, recent: stream.recent.filter(({ step }) => (steps[step] ?? 0) > end - CALM_MS) } : stream;
+    return end
+      ? { ...stream, recent: stream.recent.filter(({ step }) => (steps[step] ?? 0) > end - CALM_MS) }
+      : stream;
   });
 }
 
@@ -61,16 +68,20 @@ function follow<Open extends Incident>(
   );
   const cause = explanationOf(fall, rivals, steps);
   // Old steps are whole hours, which reach back before the incident and would flatter its rate.
-  const during = cause.course.stretches.findLast(({ since }) => since >= Math.max(incident.since, cause.since));
+  const during = cause.course.stretches.findLast(
+    ({ since }) => since >= Math.max(incident.since, cause.since),
+  );
   return { ...checked, slice: cause.course.slice, outcome: outcomeOf(during ?? cause) };
 }
 
 function findNew(streams: RatedStream[], traffic: Traffic): Incident[] {
   const { now, steps } = traffic;
   const found: Incident[] = [];
-  for (let left = streams; ; ) {
+  for (let left = streams; ;) {
     const falls = fallsIn(left, steps);
-    const [worst] = falls.filter((fall) => fall.isSevere && isUnderWay(fall, now)).sort((a, b) => b.evidence - a.evidence);
+    const [worst] = falls
+      .filter((fall) => fall.isSevere && isUnderWay(fall, now))
+      .sort((a, b) => b.evidence - a.evidence);
     if (!worst) return found;
 
     const cause = explanationOf(worst, falls, steps);
@@ -78,7 +89,8 @@ function findNew(streams: RatedStream[], traffic: Traffic): Incident[] {
       const { course, since } = cause;
       found.push({ slice: course.slice, since, outcome: outcomeOf(cause), raisedAt: now, ...TROUBLED });
       left = outside(found, left);
-    } else left = left.filter((stream) => ![worst, cause].every(({ course }) => contains(course.slice, stream)));
+    } else
+      left = left.filter((stream) => ![worst, cause].every(({ course }) => contains(course.slice, stream)));
   }
 }
 
@@ -93,13 +105,17 @@ export function reviewSuccess<Known extends Incident>(
   const streams = rateStreams(withoutEnded(traffic, known));
   const followed = known.filter(({ resolvedAt }) => resolvedAt === null);
   followed.forEach((incident, index) => {
-    const own = outside(followed.slice(0, index), streams).filter((stream) => contains(incident.slice, stream));
+    const own = outside(followed.slice(0, index), streams).filter((stream) =>
+      contains(incident.slice, stream),
+    );
     followed[index] = follow(incident, own, outside(followed.toSpliced(index, 1), streams), traffic);
   });
 
   const raised: Incident[] = [];
   for (const found of findNew(outside(followed, streams), traffic)) {
-    const origin = followed.find((open) => !open.resolvedAt && beganWith(open, found) && contains(found.slice, open));
+    const origin = followed.find(
+      (open) => !open.resolvedAt && beganWith(open, found) && contains(found.slice, open),
+    );
     if (origin) Object.assign(origin, { slice: found.slice, outcome: found.outcome }, TROUBLED);
     else raised.push(found);
   }

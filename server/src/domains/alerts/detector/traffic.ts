@@ -21,8 +21,8 @@ export interface Tally {
 /** The payments of one source in one place: those of one merchant or, with no `merchantId`, of all the others. */
 export interface Stream {
   slice: PaymentSlice;
-  /** By position in `Traffic.steps`. */
-  recent: (Tally & { step: number })[];
+  /** By position in `Traffic.steps`. A pending payment is not yet an attempt. */
+  recent: (Tally & { step: number; pending?: number })[];
   /** The `HISTORY_DAYS` before the oldest step. */
   history: Tally;
   /** The hours that the one-minute steps lie in, on each of the last `SAME_HOURS_DAYS`. */
