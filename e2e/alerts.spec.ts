@@ -2,7 +2,11 @@ import { daysAgo, expect, TABLET, test, uniqueId } from './support/test';
 
 test.use({ database: 'empty', viewport: TABLET });
 
-test('an outage reaches Home by itself, and leads to the failed payments and why they failed', async ({ page, backend, openApp }) => {
+test('an outage reaches Home by itself, and leads to the failed payments and why they failed', async ({
+  page,
+  backend,
+  openApp,
+}) => {
   const { id: merchantId } = await backend.addMerchant();
   const send = (count, fields) =>
     backend.ingest(

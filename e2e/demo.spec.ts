@@ -17,7 +17,9 @@ test('an outage can be staged and ended', async ({ page, request, openApp }) => 
   test.slow();
   await openApp('/alerts');
   await request.put('/demo/outage');
-  await page.getByRole('button', { name: /^Online payments in Wales: 1\d% succeed/ }).click({ timeout: 60_000 });
+  await page
+    .getByRole('button', { name: /^Online payments in Wales: 1\d% succeed/ })
+    .click({ timeout: 60_000 });
   await request.delete('/demo/outage');
   await expect(page.getByText('Back to usual')).toBeVisible({ timeout: 100_000 });
 });

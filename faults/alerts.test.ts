@@ -12,7 +12,8 @@ const { addMerchant } = await errandsOn(deployment);
 
 test('two instances raise an alert once, and it and its post outlast their deaths', async () => {
   const merchantId = await addMerchant();
-  const payments = (count, fields) => Array.from({ length: count }, () => aPayment({ merchantId, ...justNow(), ...fields }));
+  const payments = (count, fields) =>
+    Array.from({ length: count }, () => aPayment({ merchantId, ...justNow(), ...fields }));
   const posts = () => pager.commands.filter(({ data }) => data.kind === 'success_rate');
   const lastEvaluation = () => sql('select evaluated_at from alert_watch');
 

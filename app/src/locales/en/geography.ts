@@ -57,10 +57,11 @@ export const geography = {
     small: 'Small sample.',
   },
   place: {
-    measures: { volume: 'Volume trend', failed: 'Failed payments trend' },
+    measures: { volume: 'Volume trend', failed: 'Failed payments trend', success: 'Success trend' },
     current: 'This period',
     previous: 'Previous',
     chart: '{{measure}}. Highest: {{peak}}, {{when}}. Previous period’s highest: {{before}}.',
+    rateChart: '{{measure}}. Lowest: {{peak}}, {{when}}. Previous period’s lowest: {{before}}.',
     bySource: 'By source',
     sourceHint: 'Success {{success}}',
     merchants: 'Merchants',

@@ -15,7 +15,6 @@ export const home = {
   refundsExceed: 'Refunds exceeded volume',
   lastPayment: 'Last payment',
   noPayment: 'None yet',
-  trend: { volume: 'Volume trend', success: 'Success trend' },
   previous: 'vs {{value}}',
   comparedWith: {
     today: 'vs {{amount}} by this time yesterday',

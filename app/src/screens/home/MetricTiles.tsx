@@ -8,24 +8,13 @@ import {
 import round from 'lodash/round';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { ChangePill, Hero, Text, Touchable } from '@/components';
+import { ChangePill, Hero, HeroFigures, Touchable } from '@/components';
 import { classes } from '@/lib/classes';
 import { formatDay, formatTime } from '@/lib/dates';
 import { formatCount, formatPercent } from '@/lib/numbers';
 import { dotted } from '@/lib/text';
 import { useLinks } from '@/navigation/useLinks';
 import { Tile } from './Tile';
-
-const RevenuePart = ({ label, value }: { label: string; value: string }) => (
-  <View accessible className="grow">
-    <Text variant="caption" color="on-hero-muted">
-      {label}
-    </Text>
-    <Text variant="strong" weight="bold" color="on-hero" tabular>
-      {value}
-    </Text>
-  </View>
-);
 
 /** While another period loads, the last one stays, dimmed and under its own name. */
 export function MetricTiles({ snapshot, isReloading }: { snapshot: MetricSnapshot; isReloading: boolean }) {
@@ -56,10 +45,12 @@ export function MetricTiles({ snapshot, isReloading }: { snapshot: MetricSnapsho
             !isLoss && <ChangePill change={percentChange(snapshot.revenueMinor, previous.revenueMinor)} />
           }
         >
-          <View className="flex-row flex-wrap gap-3 border-t border-on-hero/20 pt-3">
-            <RevenuePart label={t('home.volume')} value={money(snapshot.volumeMinor)} />
-            <RevenuePart label={t('home.refunded')} value={money(snapshot.refundedMinor)} />
-          </View>
+          <HeroFigures
+            figures={[
+              { label: t('home.volume'), value: money(snapshot.volumeMinor) },
+              { label: t('home.refunded'), value: money(snapshot.refundedMinor) },
+            ]}
+          />
         </Hero>
       </Touchable>
       <View className="flex-row flex-wrap gap-2">

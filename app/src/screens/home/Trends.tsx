@@ -16,7 +16,7 @@ export function Trends({ trend }: { trend: ReadState<PlaceTrend> }) {
         <Card className="flex-row flex-wrap gap-x-6 gap-y-4">
           {MEASURES.map((measure) => (
             <View key={measure} className="grow basis-56 gap-2">
-              <SectionLabel>{t(`home.trend.${measure}`)}</SectionLabel>
+              <SectionLabel>{t(`geography.place.measures.${measure}`)}</SectionLabel>
               <TrendChart trend={shown} measure={measure} height={CHART_HEIGHT} />
             </View>
           ))}

@@ -43,7 +43,12 @@ export async function readMetrics(context: Context, query: ComparedQuery): Promi
     readRollups(db, now, [PLACES_EVER, { series: 'merchants', window }, ...placesInBoth(window, currency)]),
     monthlyRecurringMinor(db),
     countRows(db.selectFrom('devices').where(isOnline(now))),
-    db.selectFrom('transactions').select('createdAt').orderBy('createdAt', 'desc').limit(1).executeTakeFirst(),
+    db
+      .selectFrom('transactions')
+      .select('createdAt')
+      .orderBy('createdAt', 'desc')
+      .limit(1)
+      .executeTakeFirst(),
   ]);
   const [{ activity } = {}] = compareActivity(periods, (cell) =>
     cell.currency === currency ? currency : undefined,

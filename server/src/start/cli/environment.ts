@@ -25,35 +25,40 @@ const signingSecret = required.refine((value) => {
 
 const receiverUrl = required
   .pipe(z.url({ protocol: /^https?$/, error: 'must be an http or https URL' }))
-  .refine((url) => !/^\w+:\/\/[^/?#]*@/.test(url), 'must not hold a user name or password: requests are signed');
+  .refine(
+    (url) => !/^\w+:\/\/[^/?#]*@/.test(url),
+    'must not hold a user name or password: requests are signed',
+  );
 
 const Networks = z.array(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]));
 
 // Intl also takes abbreviations, and not as people mean them: BST is Dhaka, and EST has no summer time.
 const isPlainZone = (zone: string): boolean => /^UTC$|\//i.test(zone) && IANAZone.isValidZone(zone);
 
-const Shared = z.object({
-  REPORTING_TIME_ZONE: z
-    .string()
-    .refine(isPlainZone, 'must be an IANA time zone in the form Area/City, like Europe/London, or UTC')
-    .default('Europe/London'),
-  REPORTING_CURRENCY: Currency.default('GBP'),
-  LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info']).default('warn'),
-  ALERT_URL: receiverUrl.optional(),
-  ALERT_SECRET: signingSecret.optional(),
-  METRICS_KEY: z.string().optional(),
-  TRUST_PROXY: z
-    .string()
-    .transform((list) => list.split(/[\s,]+/))
-    .refine(
-      (list) => Networks.safeParse(list).success,
-      'must list addresses or ranges, like 127.0.0.1,10.0.0.0/8',
-    )
-    .optional(),
-}).refine(({ ALERT_URL, ALERT_SECRET }) => !ALERT_URL || ALERT_SECRET, {
-  path: ['ALERT_SECRET'],
-  error: 'is required with ALERT_URL',
-});
+const Shared = z
+  .object({
+    REPORTING_TIME_ZONE: z
+      .string()
+      .refine(isPlainZone, 'must be an IANA time zone in the form Area/City, like Europe/London, or UTC')
+      .default('Europe/London'),
+    REPORTING_CURRENCY: Currency.default('GBP'),
+    LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info']).default('warn'),
+    ALERT_URL: receiverUrl.optional(),
+    ALERT_SECRET: signingSecret.optional(),
+    METRICS_KEY: z.string().optional(),
+    TRUST_PROXY: z
+      .string()
+      .transform((list) => list.split(/[\s,]+/))
+      .refine(
+        (list) => Networks.safeParse(list).success,
+        'must list addresses or ranges, like 127.0.0.1,10.0.0.0/8',
+      )
+      .optional(),
+  })
+  .refine(({ ALERT_URL, ALERT_SECRET }) => !ALERT_URL || ALERT_SECRET, {
+    path: ['ALERT_SECRET'],
+    error: 'is required with ALERT_URL',
+  });
 
 export const DemoEnvironment = Shared.extend({
   INGEST_KEY: z.string().default('demo-ingest-key'),

@@ -1,7 +1,7 @@
-import { formatMoney, type PlaceTrend, type TrendPoint } from '@payments-admin/contract';
+import type { PlaceTrend, TrendPoint } from '@payments-admin/contract';
 import clamp from 'lodash/clamp';
 import maxBy from 'lodash/maxBy';
-import sumBy from 'lodash/sumBy';
+import minBy from 'lodash/minBy';
 import moment from 'moment';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,8 +11,8 @@ import { Text } from '@/components';
 import { useWidth } from '@/hooks/useWidth';
 import { formatCount, NO_VALUE } from '@/lib/numbers';
 import { useColors } from '@/theme';
+import { type MeasureName, MEASURES } from './measures';
 
-const HEIGHT = 112;
 const INSET = 4;
 const DASHES = '4 4';
 const STEP_FORMATS = { hour: 'D MMM, HH:mm', day: 'D MMM YYYY', month: 'MMM YYYY' };
@@ -39,8 +39,14 @@ const Reading = ({ label, value, color, dashes }: ReadingProps) => (
   </View>
 );
 
+interface TrendChartProps {
+  trend: PlaceTrend;
+  measure: MeasureName;
+  height?: number;
+}
+
 /** A finger or pointer on it reads both periods at that step. */
-export function TrendChart({ trend, measure }: { trend: PlaceTrend; measure: 'volume' | 'failed' }) {
+export function TrendChart({ trend, measure, height = 112 }: TrendChartProps) {
   const { t } = useTranslation();
   const colors = useColors();
   const [width, onLayout] = useWidth();
@@ -48,41 +54,50 @@ export function TrendChart({ trend, measure }: { trend: PlaceTrend; measure: 'vo
   const { previousPoints, step, currency } = trend;
   // Steps that are still to come would draw as a fall to nothing.
   const points = trend.points.filter(({ from }) => from <= trend.generatedAt);
-  const isVolume = measure === 'volume';
-  const color = isVolume ? colors.primary : colors.danger;
+  const { over, format, isRate } = MEASURES[measure];
+  const color = colors[MEASURES[measure].color];
 
-  const valueOf = (point?: TrendPoint): number => point?.[isVolume ? 'volumeMinor' : 'failedCount'] ?? 0;
-  const amount = (value: number): string => (isVolume ? formatMoney(value, currency) : formatCount(value));
+  const plot = (series: TrendPoint[]) =>
+    series.flatMap((point, index) => {
+      const value = over([point]);
+      return value === null ? [] : { point, index, value };
+    });
+  const [line, previousLine] = [plot(points), plot(previousPoints)];
+  const amount = (value: number | null = null): string =>
+    value === null ? NO_VALUE : format(value, currency);
   const when = (point?: TrendPoint): string =>
     point ? moment.utc(point.localStart).format(STEP_FORMATS[step]) : NO_VALUE;
-  const [peak, previousPeak] = [maxBy(points, valueOf), maxBy(previousPoints, valueOf)];
-  const top = Math.max(valueOf(peak), valueOf(previousPeak));
+  const [peak, previousPeak] = [line, previousLine].map((dots) => (isRate ? minBy : maxBy)(dots, 'value'));
+  const peaks = [peak, previousPeak].flatMap((dot) => dot?.value ?? []);
+  const [bottom, top] = isRate
+    ? [Math.floor(Math.min(90, ...peaks) / 10) * 10, 100]
+    : [0, Math.max(0, ...peaks)];
   const steps = Math.max(trend.points.length, previousPoints.length, 2) - 1;
   const x = (index: number): number => INSET + (index / steps) * (width - 2 * INSET);
-  const y = (value: number): number => HEIGHT - INSET - (value / (top || 1)) * (HEIGHT - 2 * INSET);
-  const path = (series: TrendPoint[]): string =>
-    series.map((point, index) => `${x(index)},${y(valueOf(point))}`).join(' ');
-  const last = points.length - 1;
+  const y = (value: number): number =>
+    height - INSET - ((value - bottom) / (top - bottom || 1)) * (height - 2 * INSET);
+  const path = (dots: typeof line): string =>
+    dots.map(({ index, value }) => `${x(index)},${y(value)}`).join(' ');
 
   const read =
     pointedAt === undefined ? undefined : clamp(Math.round((pointedAt / (width || 1)) * steps), 0, steps);
   function readingOf(series: TrendPoint[], name: string): { label: string; value: string } {
-    if (read === undefined) return { label: name, value: amount(sumBy(series, valueOf)) };
-    return { label: when(series[read]), value: series[read] ? amount(valueOf(series[read])) : NO_VALUE };
+    if (read === undefined) return { label: name, value: amount(over(series)) };
+    return { label: when(series[read]), value: series[read] ? amount(over([series[read]])) : NO_VALUE };
   }
   const follow = ({ nativeEvent }: GestureResponderEvent): void => setPointedAt(nativeEvent.locationX);
   const letGo = (): void => setPointedAt(undefined);
-  const marked = read ?? last;
+  const marked = read === undefined ? line.at(-1) : line.find(({ index }) => index === read);
 
   return (
     <View
       accessible
       role="img"
-      aria-label={t('geography.place.chart', {
+      aria-label={t(isRate ? 'geography.place.rateChart' : 'geography.place.chart', {
         measure: t(`geography.place.measures.${measure}`),
-        peak: amount(valueOf(peak)),
-        when: when(peak),
-        before: amount(valueOf(previousPeak)),
+        peak: amount(peak?.value),
+        when: when(peak?.point),
+        before: amount(previousPeak?.value),
       })}
       className="gap-1"
       onLayout={onLayout}
@@ -96,7 +111,7 @@ export function TrendChart({ trend, measure }: { trend: PlaceTrend; measure: 'vo
         />
       </View>
       <Text variant="micro" weight="medium" tabular>
-        {amount(top)}
+        {isRate ? `${bottom}–${top}%` : amount(top)}
       </Text>
       <View
         pointerEvents="box-only"
@@ -108,27 +123,29 @@ export function TrendChart({ trend, measure }: { trend: PlaceTrend; measure: 'vo
         onPointerMove={({ nativeEvent }) => setPointedAt(nativeEvent.offsetX)}
         onPointerLeave={letGo}
       >
-        <Svg width="100%" height={HEIGHT}>
-          {[top, 0].map((level, index) => (
+        <Svg width="100%" height={height}>
+          {[top, bottom].map((level, index) => (
             <Line key={index} x1={0} x2={width} y1={y(level)} y2={y(level)} stroke={colors.outline} />
           ))}
           {read !== undefined && (
-            <Line x1={x(read)} x2={x(read)} y1={y(top)} y2={y(0)} stroke={colors.muted} />
+            <Line x1={x(read)} x2={x(read)} y1={y(top)} y2={y(bottom)} stroke={colors.muted} />
           )}
-          <Polygon
-            points={`${x(0)},${y(0)} ${path(points)} ${x(last)},${y(0)}`}
-            fill={color}
-            fillOpacity={0.1}
-          />
+          {!isRate && (
+            <Polygon
+              points={`${x(0)},${y(bottom)} ${path(line)} ${x(points.length - 1)},${y(bottom)}`}
+              fill={color}
+              fillOpacity={0.1}
+            />
+          )}
           <Polyline
-            points={path(previousPoints)}
+            points={path(previousLine)}
             fill="none"
             stroke={colors.muted}
             strokeWidth={1.5}
             strokeDasharray={DASHES}
           />
-          <Polyline points={path(points)} fill="none" stroke={color} strokeWidth={2} strokeLinejoin="round" />
-          {points[marked] && <Circle cx={x(marked)} cy={y(valueOf(points[marked]))} r={3.5} fill={color} />}
+          <Polyline points={path(line)} fill="none" stroke={color} strokeWidth={2} strokeLinejoin="round" />
+          {marked && <Circle cx={x(marked.index)} cy={y(marked.value)} r={3.5} fill={color} />}
         </Svg>
       </View>
       <View className="flex-row justify-between">
