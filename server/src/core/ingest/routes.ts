@@ -1,3 +1,4 @@
+import { setImmediate as giveWay } from 'node:timers/promises';
 import { z } from 'zod';
 import type { Context } from '../context';
 import type { Routes } from '../http/routing';
@@ -15,6 +16,8 @@ import {
 } from './resource';
 
 const MAX_PROBLEMS = 10_000;
+// A refund needs dozens of turns of the event loop, and waits this long for each.
+const TURN_MS = 2;
 
 const Batch = z.object({ records: z.array(z.unknown()) });
 
@@ -25,7 +28,9 @@ async function readBatch(context: Context, resource: Resource, body: unknown): P
 
   const records: (IngestRecord | undefined)[] = [];
   const problems: RecordProblem[] = [];
+  let turnBegan = 0;
   for (const [index, sent] of batch.data.records.entries()) {
+    if (performance.now() - turnBegan > TURN_MS) turnBegan = await giveWay().then(() => performance.now());
     const { data, error } = resource.record.safeParse(sent);
     records.push(data);
     for (const { path, message } of error?.issues ?? []) problems.push([index, path.join('.'), message]);

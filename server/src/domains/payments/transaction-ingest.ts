@@ -76,12 +76,18 @@ async function toRows(tx: Tx, records: TransactionRecord[]) {
   }));
 }
 
+// Staff's requests wait while a statement is written out.
+const EVENTS_AT_ONCE = 5000;
+
 /** Events only accumulate, from late records too, so the platform may send all each time or only the new ones. */
 async function addEvents(tx: Tx, records: TransactionRecord[]): Promise<void> {
   const events = records.flatMap(({ id, events }) =>
     (events ?? []).map((event) => ({ transactionId: id, ...event })),
   );
-  if (events.length > 0) await sql`${insertAll('timelineEvents', events)} on conflict do nothing`.execute(tx);
+  for (let start = 0; start < events.length; start += EVENTS_AT_ONCE) {
+    const some = events.slice(start, start + EVENTS_AT_ONCE);
+    await sql`${insertAll('timelineEvents', some)} on conflict do nothing`.execute(tx);
+  }
 }
 
 /** Refunds and disputes are in their payment's currency and out of its merchant's money, so they fix both. */
