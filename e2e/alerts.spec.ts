@@ -33,10 +33,10 @@ test('an outage reaches Home by itself, and leads to the failed payments and why
   await page.getByRole('button', { name: /^Open alerts, 1 waiting/ }).click({ timeout: 60_000 });
   const row = page.getByRole('button', { name: /^Online payments in Wales: 0% succeed, usually 99%/ });
   await row.click();
-  await expect(page.getByText('Insufficient funds20')).toBeVisible();
+  await expect(page.getByText('Insufficient funds in the account20')).toBeVisible();
   await expect(row).toBeVisible();
 
   await page.getByRole('button', { name: 'Open the failed payments' }).click();
   await expect(page.getByRole('button', { name: /Insufficient funds/ }).first()).toBeVisible();
-  await expect(page.getByText(/^20 (payments|transactions)/)).toBeVisible();
+  await expect(page.getByText(/^20 payments/)).toBeVisible();
 });

@@ -14,7 +14,7 @@ test.describe('on a database of its own', () => {
     await backend.addCase({ merchantId, kind: 'aml', riskTier: 'high', score: 91 });
     await openApp('/home');
     await expect(page.getByText('High-risk AML')).toBeVisible();
-    await expect.poll(() => page.evaluate(() => Object.values(localStorage).join())).toContain('["actions"');
+    await expect.poll(() => page.evaluate(() => Object.values(localStorage).join())).toContain('["/actions"');
 
     await page.route('**/api/**', (route) => route.abort());
     await page.reload();

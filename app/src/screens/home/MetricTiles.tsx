@@ -91,6 +91,7 @@ export function MetricTiles({ snapshot, isReloading }: { snapshot: MetricSnapsho
           onPress={linkTo('/devices?online=true')}
         />
         <Tile
+          wide
           icon="repeat-outline"
           tone="success"
           label={t('home.mrr')}
@@ -98,11 +99,12 @@ export function MetricTiles({ snapshot, isReloading }: { snapshot: MetricSnapsho
           onPress={linkTo('/renewals') ?? linkTo('/analytics?tab=merchants')}
         />
         <Tile
+          wide
           icon="time-outline"
           tone="neutral"
           label={t('home.lastPayment')}
           value={
-            lastPaymentAt ? `${formatDay(lastPaymentAt)} ${formatTime(lastPaymentAt)}` : t('home.noPayment')
+            lastPaymentAt ? `${formatDay(lastPaymentAt)}, ${formatTime(lastPaymentAt)}` : t('home.noPayment')
           }
           onPress={linkTo('/transactions')}
         />

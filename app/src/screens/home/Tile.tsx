@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card, Icon, type IconName, IconTile, Text, Touchable } from '@/components';
+import { classes } from '@/lib/classes';
 import type { Tone } from '@/theme';
 
 interface TileProps {
@@ -12,13 +13,15 @@ interface TileProps {
   /** How it compares with the previous period, where there is one. */
   change?: ReactNode;
   previous?: string;
+  /** Takes a whole row of a phone, for a long value. */
+  wide?: boolean;
   /** Opens what is behind the figure, if this admin may see that. */
   onPress: (() => void) | undefined;
 }
 
 const BOX = 'grow gap-1 p-3';
 
-export function Tile({ icon, tone, label, value, change, previous, onPress }: TileProps) {
+export function Tile({ icon, tone, label, value, change, previous, wide, onPress }: TileProps) {
   const { t } = useTranslation();
   const content = (
     <>
@@ -43,7 +46,11 @@ export function Tile({ icon, tone, label, value, change, previous, onPress }: Ti
     </>
   );
   return (
-    <Card flush role="group" className="min-w-[140px] grow basis-[40%]">
+    <Card
+      flush
+      role="group"
+      className={classes('grow basis-[40%]', wide ? 'min-w-[220px]' : 'min-w-[140px]')}
+    >
       {onPress ? (
         <Touchable onPress={onPress} className={BOX}>
           {content}

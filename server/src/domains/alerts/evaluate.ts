@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import type { Context } from '../../core/context';
 import { transact } from '../../core/db/transact';
 import { secondsBefore } from '../../core/time';
@@ -18,6 +19,8 @@ export const evaluatePayments = (context: Context): Promise<void> =>
       .skipLocked()
       .executeTakeFirst();
     if (!watch) return;
+    // What a crash loses is found again, and a post waits for its job's claim, which does reach the disk.
+    await sql`set local synchronous_commit = off`.execute(tx);
     await followSuccess(context, tx, now);
     const feed = await followFeed(context, tx, now, watch.feed);
     await tx

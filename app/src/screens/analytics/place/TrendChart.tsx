@@ -9,7 +9,7 @@ import { type GestureResponderEvent, View } from 'react-native';
 import Svg, { Circle, Line, Polygon, Polyline } from 'react-native-svg';
 import { Text } from '@/components';
 import { useWidth } from '@/hooks/useWidth';
-import { formatCount, NO_VALUE } from '@/lib/numbers';
+import { NO_VALUE } from '@/lib/numbers';
 import { useColors } from '@/theme';
 import { type MeasureName, MEASURES } from './measures';
 

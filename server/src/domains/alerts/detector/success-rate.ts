@@ -30,6 +30,10 @@ const outcomeOf = ({ attempts, succeeded, expected }: Outcome): Outcome => ({
 const beganWith = ({ raisedAt }: Incident, { since }: { since: number }): boolean =>
   since <= raisedAt + SPREADING_MS;
 
+// A fault that leaves its country is worth telling again.
+const hasSpreadTo = (found: Incident, open: Incident): boolean =>
+  found.slice.country !== null && contains(found.slice, open) && !open.resolvedAt && beganWith(open, found);
+
 const isWatched = (course: Course): boolean =>
   historyOf(course) >= (course.slice.merchantId ? LARGE_MERCHANT : KNOWN_PLACE);
 
@@ -113,9 +117,7 @@ export function reviewSuccess<Known extends Incident>(
 
   const raised: Incident[] = [];
   for (const found of findNew(outside(followed, streams), traffic)) {
-    const origin = followed.find(
-      (open) => !open.resolvedAt && beganWith(open, found) && contains(found.slice, open),
-    );
+    const origin = followed.find((open) => hasSpreadTo(found, open));
     if (origin) Object.assign(origin, { slice: found.slice, outcome: found.outcome }, TROUBLED);
     else raised.push(found);
   }
