@@ -1,12 +1,12 @@
 import type { Domain } from '../../core/domain';
 import { insightRoutes } from './insights/routes';
-import { geographyRoutes, metricRoutes } from './metric-routes';
+import { geographyRoutes, reportRoutes } from './routes';
 import { foldChanges } from './rollups/fold';
 import { checkRollups, rebuildRollups } from './rollups/repair';
 import { warmUp } from './warm-up';
 
 export const reporting: Domain = {
-  routes: [geographyRoutes, metricRoutes, insightRoutes],
+  routes: [geographyRoutes, reportRoutes, insightRoutes],
   chores: [
     { name: 'rollups', pauseMs: 500, run: ({ db }) => foldChanges(db) },
     { name: 'reports', pauseMs: 3_600_000, run: warmUp },

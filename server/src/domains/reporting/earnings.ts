@@ -28,8 +28,11 @@ async function earningsScope(
 }
 
 function totalsOf({ merchants: { sums }, rows }: Ranking): EarningsFigures {
-  const total = (column: Float64Array): number =>
-    rows.reduce((sum, row) => addExactly(sum, column[row] ?? 0), 0);
+  function total(column: Float64Array): number {
+    let sum = 0;
+    for (const row of rows) sum = addExactly(sum, column[row] ?? 0);
+    return sum;
+  }
   return {
     volumeMinor: total(sums.volumeMinor),
     txCount: total(sums.txCount),

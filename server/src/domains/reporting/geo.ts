@@ -16,15 +16,16 @@ import { foldedTest } from './other-regions';
 import { comparedDates, reportWindow, stepsOf, trendStep } from './periods';
 import {
   ACTIVITY,
+  activityAt,
   compareActivity,
   currenciesInUse,
-  NO_ACTIVITY,
   PLACES_EVER,
   placesInBoth,
 } from './place-activity';
 import { type Order, rankedPage } from './ranking';
 import { readRollups, type Slice } from './rollups/read';
-import { addExactly, sumByCell } from './rollups/sums';
+import { sumByCell } from './rollups/by-cell';
+import { addExactly } from './rollups/sums';
 
 /** A row for each place and currency, none of them folded. */
 async function readPlaces({ db, clock, settings }: Context, query: PlaceQuery) {
@@ -35,12 +36,8 @@ async function readPlaces({ db, clock, settings }: Context, query: PlaceQuery) {
   ]);
   const isWanted = cellTest(query, ever);
   const rows = compareActivity(periods, (cell) => (isWanted(cell) ? cell.placeKey : undefined)).map(
-    ({ cell: { country, region, currency }, activity }): GeoRow => ({
-      country,
-      region,
-      currency,
-      ...activity,
-    }),
+    ({ cell: { country, region, currency }, activity }): GeoRow =>
+      Object.assign({ country, region, currency }, activity),
   );
   return { dates: comparedDates(window), rows, ever };
 }
@@ -104,12 +101,12 @@ export async function readPlaceTrend(
     ...steps.map((window) => ({ series: 'places' as const, window, currency })),
   ]);
   const isWanted = cellTest({ ...query, currency }, ever);
-  const [place] = sumByCell(byStep, ACTIVITY, (cell) => (isWanted(cell) ? currency : undefined));
+  const { sums } = sumByCell(byStep, ACTIVITY, (cell) => (isWanted(cell) ? currency : undefined));
   const points = steps.map(({ from, to, localStart }, index) => ({
     from: from.toISOString(),
     to: to.toISOString(),
     localStart,
-    ...(place?.sums[index] ?? NO_ACTIVITY),
+    ...activityAt(sums[index], 1),
   }));
   const sources = compareActivity([current, previous], (cell) => (isWanted(cell) ? cell.source : undefined));
   return {

@@ -16,7 +16,8 @@ import { type PeriodWindow, reportDates, reportWindow } from './periods';
 import { PLACES_EVER } from './place-activity';
 import { type Order, ranked, rankedPage } from './ranking';
 import { readRollups, type Slice } from './rollups/read';
-import { figuresAt, type MerchantSums, sumByMerchant } from './rollups/sums';
+import { type MerchantSums, sumByMerchant } from './rollups/by-merchant';
+import { figuresAt } from './rollups/sums';
 
 /** Which merchants a list holds, and in what order. */
 export interface MerchantScope {

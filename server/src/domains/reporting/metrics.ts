@@ -12,7 +12,7 @@ import { isOnline } from '../operations/devices/online';
 import { reportWindow } from './periods';
 import { compareActivity, currenciesInUse, NO_ACTIVITY, PLACES_EVER, placesInBoth } from './place-activity';
 import { readRollups } from './rollups/read';
-import { countByMerchant } from './rollups/sums';
+import { countByMerchant } from './rollups/by-merchant';
 
 const tilesOf = ({
   volumeMinor,

@@ -3,10 +3,19 @@ import type { Settings } from '../../core/context';
 import type { PeriodWindow } from './periods';
 import type { Cell } from './rollups/cells';
 import type { Slice } from './rollups/read';
-import { sumByCell } from './rollups/sums';
+import { sumByCell } from './rollups/by-cell';
+import type { Sums } from './rollups/sums';
 
-export const NO_ACTIVITY: Activity = { volumeMinor: 0, txCount: 0, failedCount: 0, refundedMinor: 0 };
-export const ACTIVITY = Object.keys(NO_ACTIVITY) as (keyof Activity)[];
+export const ACTIVITY = ['volumeMinor', 'txCount', 'failedCount', 'refundedMinor'] as const;
+
+export const activityAt = (sums: Sums<keyof Activity> | undefined, row: number): Activity => ({
+  volumeMinor: sums?.volumeMinor[row] ?? 0,
+  txCount: sums?.txCount[row] ?? 0,
+  failedCount: sums?.failedCount[row] ?? 0,
+  refundedMinor: sums?.refundedMinor[row] ?? 0,
+});
+
+export const NO_ACTIVITY = activityAt(undefined, 0);
 
 const hasActivity = ({ txCount, failedCount, refundedMinor }: Activity): boolean =>
   txCount + failedCount + refundedMinor > 0;
@@ -24,20 +33,30 @@ export function compareActivity(
   periods: [current: Slice, previous: Slice],
   keyOf: (cell: Cell) => string | undefined,
 ): { cell: Cell; activity: ComparedActivity }[] {
-  return sumByCell(periods, ACTIVITY, keyOf)
-    .filter(({ sums }) => sums.some(hasActivity))
-    .map(({ key, cell, sums: [current = NO_ACTIVITY, previous = NO_ACTIVITY] }) => {
-      const { volumeMinor, txCount, failedCount, refundedMinor } = current;
-      return { key, cell, activity: { volumeMinor, txCount, failedCount, refundedMinor, previous } };
-    })
+  const { groups, sums } = sumByCell(periods, ACTIVITY, keyOf);
+  return groups
+    .map(({ key, cell, row }) => ({
+      key,
+      cell,
+      activity: Object.assign(activityAt(sums[0], row), { previous: activityAt(sums[1], row) }),
+    }))
+    .filter(({ activity }) => hasActivity(activity) || hasActivity(activity.previous))
     .sort((a, b) => b.activity.volumeMinor - a.activity.volumeMinor || (a.key < b.key ? -1 : 1));
 }
 
 /** The groups of cells that have had a captured or failed payment. It sums no money, which over all time may be too much. */
-export const countAttempts = (slice: Slice, keyOf: (cell: Cell) => string | undefined) =>
-  sumByCell([slice], ['txCount', 'failedCount'], keyOf)
-    .map(({ cell, sums: [sum] }) => ({ cell, attempts: sum ? sum.txCount + sum.failedCount : 0 }))
+export function countAttempts(
+  slice: Slice,
+  keyOf: (cell: Cell) => string | undefined,
+): { cell: Cell; attempts: number }[] {
+  const { groups, sums } = sumByCell([slice], ['txCount', 'failedCount'], keyOf);
+  return groups
+    .map(({ cell, row }) => ({
+      cell,
+      attempts: (sums[0]?.txCount[row] ?? 0) + (sums[0]?.failedCount[row] ?? 0),
+    }))
     .filter(({ attempts }) => attempts > 0);
+}
 
 /** The reporting currency, then every other that has had a captured or failed payment. */
 export function currenciesInUse(ever: Slice, settings: Settings): string[] {

@@ -5,7 +5,7 @@ import { runPrepared } from '../../../core/db/prepared';
 import { isUnpaid } from '../../billing/subscriptions/failed-memberships';
 import { periodWindow } from '../periods';
 import { readRollups } from '../rollups/read';
-import { countByMerchant } from '../rollups/sums';
+import { countByMerchant } from '../rollups/by-merchant';
 import type { Standings } from './standings';
 
 const MIN_ATTEMPTS = 20;

@@ -9,7 +9,7 @@ import { exportPlaceMerchants, listPlaceMerchants } from './place-merchants';
 
 const { readGeography, ...others } = reportEndpoints;
 
-export const metricRoutes = serve(
+export const reportRoutes = serve(
   others,
   {
     readMetrics: ({ context, query }) => readMetrics(context, query),

@@ -1,0 +1,76 @@
+import { type Column, type Figure, FIGURES } from './block';
+import type { Cell } from './cells';
+import type { Part, Slice } from './read';
+import { addUp, NOWHERE, type Routed, type Sums } from './sums';
+
+/** The merchants that have been met so far, each of which has a row of the sums. */
+interface Met {
+  count: number;
+  rowOfMerchant: Int32Array;
+  merchantAt: Int32Array;
+}
+
+function routeByMerchant({ block, sign }: Part, wantedCells: Uint8Array, met: Met): Routed {
+  const { merchant, cell } = block;
+  const { rowOfMerchant, merchantAt } = met;
+  const [rows, targets] = [new Int32Array(cell.length), new Int32Array(cell.length)];
+  let count = 0;
+  for (let row = 0; row < cell.length; row++) {
+    if (wantedCells[cell[row] ?? 0] === 0) continue;
+    const number = merchant[row] ?? 0;
+    let target = rowOfMerchant[number] ?? NOWHERE;
+    if (target === NOWHERE) {
+      target = rowOfMerchant[number] = ++met.count;
+      merchantAt[target] = number;
+    }
+    rows[count] = row;
+    targets[count++] = target;
+  }
+  return { block, sign, rows: rows.subarray(0, count), targets };
+}
+
+/** Columns with a row for each merchant. A row may be all zeros, as row 0 always is. */
+export interface MerchantSums {
+  sums: Sums<Figure>;
+  rowsWhere(holds: (row: number) => unknown): number[];
+  idAt(row: number): string;
+  rowOf(id: string): number;
+}
+
+/** Sums a slice of `merchants` over the wanted cells. */
+export function sumByMerchant(
+  { parts, keys: { merchants, cells } }: Slice,
+  isWanted: (cell: Cell) => boolean,
+): MerchantSums {
+  const wanted = new Uint8Array(cells.count).map((_, cell) => Number(isWanted(cells.at(cell))));
+  const [rowOfMerchant, merchantAt] = [new Int32Array(merchants.count), new Int32Array(merchants.count + 1)];
+  const met = { count: 0, rowOfMerchant, merchantAt };
+  const routed = parts.map((part) => routeByMerchant(part, wanted, met));
+
+  return {
+    sums: addUp(routed, met.count, FIGURES),
+    rowsWhere(holds) {
+      const rows = [];
+      for (let row = 1; row <= met.count; row++) if (holds(row)) rows.push(row);
+      return rows;
+    },
+    idAt: (row) => merchants.at(merchantAt[row] ?? 0),
+    rowOf: (id) => rowOfMerchant[merchants.find(id)] ?? NOWHERE,
+  };
+}
+
+function addCounts(counts: Int32Array, merchant: Column, column: Column, sign: number): void {
+  for (let row = 0; row < column.length; row++) {
+    const count = column[row] ?? 0;
+    if (count === 0) continue;
+    const number = merchant[row] ?? 0;
+    counts[number] = (counts[number] ?? 0) + sign * count;
+  }
+}
+
+/** Counts payments in a slice of `merchants` over all its cells, by the merchant's number. */
+export function countByMerchant({ parts, keys }: Slice, figure: 'txCount' | 'failedCount'): Int32Array {
+  const counts = new Int32Array(keys.merchants.count);
+  for (const { block, sign } of parts) addCounts(counts, block.merchant, block[figure], sign);
+  return counts;
+}
