@@ -69,6 +69,11 @@ describe('success', () => {
     ).toEqual([[WALES, 10, 35]]);
   });
 
+  test('so does one that returns after a rush of retries', () => {
+    const rush = [WALES, 12, 13, { attempts: 5000, failed: 0 }];
+    expect(anHourOf([rush, [WALES, 10, 20]])).toEqual([[WALES, 10, 25]]);
+  });
+
   test('another place’s, a later one and a much wider one are incidents of their own', () => {
     const munster = slice({ country: 'IE', region: 'Munster', source: 'pos' });
     expect(

@@ -54,6 +54,13 @@ function withoutEnded({ streams, steps }: Traffic, incidents: Incident[]): Strea
   });
 }
 
+/** A rush of retries after an outage would otherwise outweigh its return. */
+function hasRelapsed(course: Course, { calmSince }: Incident, now: number): boolean {
+  const stretches = course.stretches.filter(({ since }) => calmSince && since >= calmSince);
+  const fall = fallOf({ ...course, stretches });
+  return fall !== undefined && isUnderWay(fall, now);
+}
+
 /** As evidence grows, another slice may explain an incident better. It is then renamed, and stays the same alert. */
 function follow<Open extends Incident>(
   incident: Open,
@@ -62,7 +69,8 @@ function follow<Open extends Incident>(
   { now, steps }: Traffic,
 ): Open {
   const course = courseOf(incident.slice, own, steps);
-  const isWell = hasRecovered(course, incident.since, incident.outcome, now);
+  const isWell =
+    hasRecovered(course, incident.since, incident.outcome, now) && !hasRelapsed(course, incident, now);
   const checked = { ...incident, ...afterCheck(incident, isWell, now, CALM_MS) };
   const fall = !isWell && fallOf(course);
   if (!fall) return checked;
