@@ -26,6 +26,7 @@ export * from './keyboard';
 export * from './MenuRow';
 export * from './MerchantPills';
 export * from './Notes';
+export * from './OptionChip';
 export * from './PagedList';
 export * from './QueryView';
 export * from './ReportControls';

@@ -1,6 +1,6 @@
-import type { ReportQuery } from '@payments-admin/contract';
+import type { EarningsFilters } from '@payments-admin/contract';
 import { reportsApi } from '@/api/reporting/reporting.api';
 import { usePagedList } from './usePagedList';
 
-export const useEarnings = (report: ReportQuery) =>
-  usePagedList(reportsApi.listEarnings, report, { persist: true });
+export const useEarnings = (filters: EarningsFilters) =>
+  usePagedList(reportsApi.listEarnings, filters, { persist: !filters.q });

@@ -58,9 +58,10 @@ export function useReportChoice(): ReportChooser {
   const [carried] = useState(() => recall(isHome));
   const shown = { ...usual, ...carried, ...linked };
 
-  const rememberLink = useEffectEvent(() =>
-    rememberChoices(unlike(isHome ? { ...linked, dates: shown.dates } : linked, recall(isHome))),
-  );
+  const rememberLink = useEffectEvent(() => {
+    if (isHome && !rememberedChoices().dates) rememberChoices({ dates: shown.dates });
+    rememberChoices(unlike(linked, recall(isHome)));
+  });
   const link = JSON.stringify(linked);
   useEffect(() => rememberLink(), [link]);
 

@@ -24,6 +24,12 @@ export function useSelection(): Selection {
   return selection;
 }
 
+/** A row's `selected` and `onPress`. It has neither in a list shown alone, to an admin who may not see the detail. */
+export function useSelectable(id: string): { selected: boolean; onPress(): void } | null {
+  const selection = useContext(SelectionContext);
+  return selection && { selected: selection.selectedId === id, onPress: () => selection.select(id) };
+}
+
 interface ListDetailProps {
   list: ReactNode;
   detail(id: string): ReactNode;

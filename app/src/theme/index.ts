@@ -5,6 +5,7 @@ import { Platform, useColorScheme } from 'react-native';
 import { useSettings } from '@/stores/settings';
 import { type Palette, PALETTES } from './tokens';
 
+export * from './series';
 export * from './tokens';
 
 type Scheme = keyof typeof PALETTES;

@@ -11,6 +11,9 @@ export const percentOf = (part: number, whole: number): number | null =>
 export const successRate = (captured: number, failed: number): number | null =>
   percentOf(captured, captured + failed);
 
+/** Under this, a merchant is at risk and a place is marked. */
+export const MIN_SUCCESS_PERCENT = 80;
+
 /** The change as a percentage of the previous value, or null when that was not above zero. */
 export const percentChange = (current: number, previous: number): number | null =>
   previous > 0 ? percentOf(current - previous, previous) : null;

@@ -1,22 +1,36 @@
-import { formatDecimal, type ReportDates } from '@payments-admin/contract';
+import { type ComparedDates, formatDecimal, type TransactionSource } from '@payments-admin/contract';
 import { t } from 'i18next';
+import deburr from 'lodash/deburr';
 import Papa from 'papaparse';
+import { daysOf } from '../report-dates';
 import type { Figures } from './figures';
 import type { Country } from './places';
+import { sourcesText } from './wording';
 
 // Without it Excel reads the file in the system's legacy encoding.
 const BYTE_ORDER_MARK = '\ufeff';
 // What a spreadsheet would run as a formula, sparing negative numbers.
-const FORMULA = /^(?!-\d+\.\d+$)[=+\-@\t\r]/;
+const FORMULA = /^(?!-\d+(\.\d+)?$)[=+\-@\t\r]/;
+const LONGEST_SUBJECT = 40;
 
 interface CsvScope {
   currency: string;
-  sourceName: string;
-  dates: ReportDates;
+  source: TransactionSource[];
+  dates: ComparedDates;
+}
+
+/** `subject` says which places the file holds. */
+export function geographyFileName(subject: string, { currency, source, dates }: CsvScope): string {
+  const { firstDay, lastDay } = daysOf(dates);
+  const words =
+    deburr(subject)
+      .slice(0, LONGEST_SUBJECT)
+      .match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
+  return `${['geography', ...words, ...source, currency, firstDay, 'to', lastDay].join('-')}.csv`;
 }
 
 /** One line per region, in the order given. There are no subtotals, so a column sums to the total. */
-export function geographyCsv(countries: Country[], { currency, sourceName, dates }: CsvScope): string {
+export function geographyCsv(countries: Country[], { currency, source, dates }: CsvScope): string {
   const money = (minor: number | null) => (minor === null ? '' : formatDecimal(minor, currency));
   const percent = (value: number | null) => value?.toFixed(1) ?? '';
   const clock = (local: string) => local.replace('T', ' ');
@@ -37,10 +51,13 @@ export function geographyCsv(countries: Country[], { currency, sourceName, dates
     change: figures.isNew ? t('geography.new') : percent(figures.volumeChange),
     successChange: percent(figures.successChange),
     smallSample: t(figures.isSmallSample ? 'kit.yes' : 'kit.no'),
-    source: sourceName,
+    source: sourcesText(source),
     from: clock(dates.localFrom),
     to: clock(dates.localTo),
     timeZone: dates.timeZone,
+    revenue: money(figures.revenueMinor),
+    previousFrom: clock(dates.previous.localFrom),
+    previousTo: clock(dates.previous.localTo),
   });
 
   const headings = t('geography.csv', { returnObjects: true });

@@ -14,6 +14,8 @@ export const MIN_SAMPLE = 20;
 
 /** Rates and changes are null where there is nothing to divide by. */
 export interface Figures extends ComparedActivity {
+  /** Volume less refunds, so it can be negative. */
+  revenueMinor: number;
   share: number | null;
   averageMinor: number | null;
   successRate: number | null;
@@ -47,6 +49,7 @@ export function figuresOf(parts: readonly ComparedActivity[], wholeMinor?: numbe
   return {
     ...current,
     previous,
+    revenueMinor: volumeMinor - refundedMinor,
     share: percentOf(volumeMinor, wholeMinor ?? volumeMinor),
     averageMinor: txCount === 0 ? null : divideRounded(volumeMinor, txCount),
     successRate: rate,

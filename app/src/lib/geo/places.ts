@@ -1,9 +1,9 @@
 import { countryName, type GeoRow, OTHER_REGIONS, UNKNOWN_PLACE } from '@payments-admin/contract';
 import { t } from 'i18next';
 import deburr from 'lodash/deburr';
+import groupBy from 'lodash/groupBy';
 import orderBy from 'lodash/orderBy';
-import uniq from 'lodash/uniq';
-import { containsLoosely } from '../text';
+import { formatCount } from '../numbers';
 import { type Figures, figuresOf } from './figures';
 
 /** As the API filters by it: without a region the whole country, and without a country everywhere. */
@@ -14,6 +14,8 @@ export interface PlaceRef {
 
 export interface Place extends PlaceRef {
   name: string;
+  /** What the row holds, where its name does not say. */
+  note?: string;
   figures: Figures;
 }
 
@@ -47,53 +49,52 @@ export const fullPlaceName = ({ country, region }: PlaceRef): string =>
     ? placeName({ country })
     : `${placeName({ country, region })}, ${placeName({ country })}`;
 
-const countryOf = (row: GeoRow): string => row.country ?? UNKNOWN_PLACE;
+export const refOf = ({ country, region }: GeoRow): Required<PlaceRef> => ({
+  country: country ?? UNKNOWN_PLACE,
+  region: region ?? UNKNOWN_PLACE,
+});
 
-/** Groups the rows of one currency by country. Rows of any other are left out, never added in. */
-export function breakDown(allRows: readonly GeoRow[], currency: string): Breakdown {
+export const regionsText = (count: number): string =>
+  t('geography.regions', { count, amount: formatCount(count) });
+
+/**
+ * Groups the rows of one currency by country. Rows of any other are left out, never added in. Shares are of
+ * `wholeMinor`, or else of these rows.
+ */
+export function breakDown(allRows: readonly GeoRow[], currency: string, wholeMinor?: number): Breakdown {
   const rows = allRows.filter((row) => row.currency === currency);
-  const total = figuresOf(rows);
+  const total = figuresOf(rows, wholeMinor);
   const placeOf = (ref: PlaceRef, parts: GeoRow[]): Place => ({
     ...ref,
     name: placeName(ref),
-    figures: figuresOf(parts, total.volumeMinor),
+    figures: figuresOf(parts, wholeMinor ?? total.volumeMinor),
   });
 
-  const countries = uniq(rows.map(countryOf)).map((country) => {
-    const parts = rows.filter((row) => countryOf(row) === country);
-    const regions = parts.map((row) => placeOf({ country, region: row.region ?? UNKNOWN_PLACE }, [row]));
+  const countries = Object.entries(groupBy(rows, (row) => refOf(row).country)).map(([country, parts]) => {
+    const regions = parts.map((row) => ({
+      ...placeOf(refOf(row), [row]),
+      note: row.foldedRegions ? regionsText(row.foldedRegions) : undefined,
+    }));
     return { ...placeOf({ country }, parts), country, regions };
   });
-  return { total: { name: placeName({}), figures: total }, countries };
+  return { total: { name: t('geography.total'), figures: total }, countries };
 }
 
 /** A lone unknown region would only repeat its country's row. */
 export const hasRegions = ({ regions }: Country): boolean =>
   regions.some(({ region }) => region !== UNKNOWN_PLACE);
 
-const spaced = (text: string): string => text.replace(/[\s-]+/g, ' ');
-const matches = (name: string, typed: string): boolean => containsLoosely(spaced(name), spaced(typed));
-
-const isNamed = ({ country, name }: Country, typed: string): boolean =>
-  matches(name, typed) || country === typed.trim().toUpperCase().replace(/^UK$/, 'GB');
-
-/** A country found by its name or code keeps all its regions; any other keeps those that match. */
-export const searchCountries = (countries: Country[], typed: string): Country[] =>
-  countries.flatMap((country) => {
-    if (isNamed(country, typed)) return country;
-    const regions = country.regions.filter(({ name }) => matches(name, typed));
-    return regions.length > 0 ? { ...country, regions } : [];
-  });
-
 const SORT_VALUES = {
   place: ({ name }) => deburr(name).toLowerCase(),
   volume: ({ figures }) => figures.volumeMinor,
+  change: ({ figures }) => (figures.isNew ? Infinity : figures.volumeChange),
   share: ({ figures }) => figures.volumeMinor,
   payments: ({ figures }) => figures.txCount,
   average: ({ figures }) => figures.averageMinor,
   success: ({ figures }) => figures.successRate,
+  refunded: ({ figures }) => figures.refundedMinor,
   refunds: ({ figures }) => figures.refundRate,
-  change: ({ figures }) => (figures.isNew ? Infinity : figures.volumeChange),
+  revenue: ({ figures }) => figures.revenueMinor,
 } satisfies Record<string, (place: Place) => string | number | null>;
 
 export type Column = keyof typeof SORT_VALUES;

@@ -1,13 +1,7 @@
-import {
-  type ComparedDates,
-  type DateSpan,
-  formatMoney,
-  type TransactionSource,
-} from '@payments-admin/contract';
+import { formatMoney, type TransactionSource } from '@payments-admin/contract';
 import { t } from 'i18next';
-import moment from 'moment';
 import { formatCount, formatPercent, NO_VALUE } from '../numbers';
-import { type Change, volumeMoveOf } from './changes';
+import { type Change, isSuccessLow, volumeMoveOf } from './changes';
 import type { Figures } from './figures';
 import type { Column } from './places';
 
@@ -25,7 +19,9 @@ export const cellTexts = (figures: Figures, currency: string): Record<FigureColu
   payments: formatCount(figures.txCount),
   average: figures.averageMinor === null ? NO_VALUE : formatMoney(figures.averageMinor, currency),
   success: formatPercent(figures.successRate),
+  refunded: formatMoney(figures.refundedMinor, currency),
   refunds: formatPercent(figures.refundRate),
+  revenue: formatMoney(figures.revenueMinor, currency),
   change: changeText(figures),
 });
 
@@ -45,8 +41,10 @@ export function rowSentence(name: string, figures: Figures, currency: string): s
       ? t('geography.spoken.volume', { ...cells, name, count })
       : t('geography.spoken.none', { name }),
     spokenChange(figures),
-    figures.successRate !== null && t('geography.spoken.success', cells),
+    figures.successRate !== null &&
+      t(isSuccessLow(figures) ? 'geography.spoken.low' : 'geography.spoken.success', cells),
     count > 0 && t('geography.spoken.averages', cells),
+    figures.refundedMinor > 0 && t('geography.spoken.revenue', cells),
     figures.isSmallSample && t('geography.spoken.small'),
   ]
     .filter(Boolean)
@@ -55,6 +53,8 @@ export function rowSentence(name: string, figures: Figures, currency: string): s
 
 export function changeSentence({ kind, place: { figures } }: Change, currency: string): string {
   const { success, volume } = cellTexts(figures, currency);
+  if (kind === 'low')
+    return t('geography.changes.low', { success, failed: formatCount(figures.failedCount) });
   if (kind === 'success')
     return t('geography.changes.success', {
       success,
@@ -68,21 +68,6 @@ export function changeSentence({ kind, place: { figures } }: Change, currency: s
   const percent = formatPercent(Math.abs(figures.volumeChange ?? 0));
   return t(move > 0 ? 'geography.changes.up' : 'geography.changes.down', { amount, percent });
 }
-
-/** "2 Jul 2026, 00:00–14:00" or "26 Jun – 2 Jul 2026, 14:00". */
-export function spanText({ localFrom, localTo }: DateSpan): string {
-  const [from, to] = [moment.utc(localFrom), moment.utc(localTo)];
-  if (from.isSame(to, 'day')) return `${from.format('D MMM YYYY, HH:mm')}–${to.format('HH:mm')}`;
-  const first = from.format(from.isSame(to, 'year') ? 'D MMM' : 'D MMM YYYY');
-  return `${first} – ${to.format('D MMM YYYY, HH:mm')}`;
-}
-
-export const comparisonText = (dates: ComparedDates): string =>
-  t('geography.compared', {
-    current: spanText(dates),
-    previous: spanText(dates.previous),
-    zone: dates.timeZone,
-  });
 
 export const sourcesText = (sources: readonly TransactionSource[]): string =>
   sources.map((source) => t(`payments.source.${source}`)).join(', ') || t('geography.allSources');

@@ -23,6 +23,7 @@ export { profile } from './profile';
 export { records, things } from './records';
 export { referrals } from './referrals';
 export { refunds } from './refunds';
+export { reports } from './reports';
 export { search } from './search';
 export { settings } from './settings';
 export { signIn } from './sign-in';

@@ -7,7 +7,7 @@ import type { AnalyticsParams } from './view';
 declare module '@/navigation/types' {
   interface ScreenParams {
     Analytics: AnalyticsParams | undefined;
-    Segment: { stage?: string; plan?: string; health?: string } | undefined;
+    Segment: { id?: string; stage?: string; plan?: string; health?: string } | undefined;
   }
 }
 
@@ -19,7 +19,7 @@ export const analyticsSection = {
     menu: { label: 'analytics.title', icon: 'stats-chart', group: 'insights' },
   },
   Segment: {
-    path: 'analytics/merchants',
+    path: 'analytics/merchants/:id?',
     getComponent: () => SegmentScreen,
     audience: ACCESS.dashboard,
     parent: 'Analytics',

@@ -1,21 +1,26 @@
-import {
-  Currency,
-  Period,
-  PlaceMerchantOrder,
-  requiredText,
-  TransactionSource,
-} from '@payments-admin/contract';
+import { OTHER_REGIONS, PlaceMerchantOrder, requiredText, TransactionSource } from '@payments-admin/contract';
 import { useNavigation, useRoute } from '@react-navigation/native';
+import { createContext, useContext } from 'react';
 import { z } from 'zod';
-import { useLayout } from '@/hooks/useLayout';
+import { InPaneContext, useLayout } from '@/hooks/useLayout';
+import { type ReportParams, useReportChoice } from '@/hooks/useReportChoice';
 import { COLUMNS, firstOrderOf, type PlaceRef, type Sort } from '@/lib/geo/places';
 import { readListParam, readParam } from '@/lib/link-params';
 import type { ScreenProps } from '@/navigation/types';
-import { useSignedIn } from '@/stores/session';
 
-type ParamName =
-  'tab' | 'period' | 'source' | 'currency' | 'q' | 'sort' | 'order' | 'open' | 'country' | 'region' | 'rank';
-export type AnalyticsParams = { [Name in ParamName]?: string };
+type TableParam = 'tab' | 'source' | 'q' | 'sort' | 'order' | 'open';
+/** `list` and `find` are the tab and search of a country's other regions, and `via` the way back to them. */
+type PlaceParam = 'country' | 'region' | 'rank' | 'list' | 'find' | 'via';
+export type AnalyticsParams = ReportParams & { [Name in TableParam | PlaceParam]?: string };
+
+const NO_PLACE: Record<PlaceParam, undefined> = {
+  country: undefined,
+  region: undefined,
+  rank: undefined,
+  list: undefined,
+  find: undefined,
+  via: undefined,
+};
 
 /** As a link's `country`, it opens the total. */
 const EVERYWHERE = 'all';
@@ -33,35 +38,48 @@ function readSort({ sort, order }: AnalyticsParams): Sort {
 }
 
 /** Everything that the geography shows is chosen in its link. */
-export function useGeographyView() {
+export function useLinkedView() {
   const navigation = useNavigation<ScreenProps<'Analytics'>['navigation']>();
   const { key, params = {} } = useRoute<ScreenProps<'Analytics'>['route']>();
-  const { info } = useSignedIn();
   const { isSplit } = useLayout();
+  const opensInPlace = useContext(InPaneContext) || isSplit;
+  const { dates, currency, compare, choose } = useReportChoice();
   const change = (changed: AnalyticsParams): void => navigation.setParams(changed);
 
   return {
-    scope: {
-      period: readParam(Period, params.period) ?? '30d',
-      currency: readParam(Currency, params.currency) ?? info.currency,
-      source: readListParam(TransactionSource, params.source),
-    },
+    dates,
+    scope: { ...dates, currency, compare, source: readListParam(TransactionSource, params.source) },
     search: params.q ?? '',
     sort: readSort(params),
-    expanded: readListParam(Name, params.open),
+    /** The countries that were unfolded or, during a search, folded. */
+    toggled: params.open ? readListParam(Name, params.open) : undefined,
     place: readPlace(params),
     rank: readParam(PlaceMerchantOrder, params.rank) ?? 'volume',
+    listsRegions: params.region === OTHER_REGIONS && params.list !== 'merchants',
+    regionSearch: params.find,
+    choose,
     change,
-    openPlace({ country = EVERYWHERE, region }: PlaceRef, rank?: PlaceMerchantOrder): void {
-      if (isSplit) change({ country, region, rank });
+    openPlace({ country = EVERYWHERE, region }: PlaceRef, others?: AnalyticsParams): void {
+      const opened = { ...NO_PLACE, country, region, ...others };
+      if (opensInPlace) change(opened);
       // The second tap of a double tap finds the place already on top.
       else if (navigation.getState().routes.at(-1)?.key === key)
-        navigation.push('Analytics', { ...params, country, region, rank });
+        navigation.push('Analytics', { ...params, ...opened });
     },
     closePlace(): void {
       const beneath = navigation.getState().routes.at(-2);
-      if (!isSplit && beneath?.name === 'Analytics') navigation.goBack();
-      else change({ country: undefined, region: undefined, rank: undefined });
+      if (!opensInPlace && beneath?.name === 'Analytics') navigation.goBack();
+      else change(params.via ? { region: params.via, via: undefined } : NO_PLACE);
     },
   };
+}
+
+export type GeographyView = ReturnType<typeof useLinkedView>;
+
+export const ViewContext = createContext<GeographyView | null>(null);
+
+export function useGeographyView(): GeographyView {
+  const view = useContext(ViewContext);
+  if (!view) throw new Error('Used outside Analytics');
+  return view;
 }

@@ -1,16 +1,17 @@
 import { ACCESS } from '@payments-admin/contract';
+import type { ReportParams } from '@/hooks/useReportChoice';
 import type { Section } from '@/navigation/types';
 import { EarningsScreen } from './EarningsScreen';
 
 declare module '@/navigation/types' {
   interface ScreenParams {
-    Earnings: { period?: string; currency?: string } | undefined;
+    Earnings: (ReportParams & { id?: string; q?: string }) | undefined;
   }
 }
 
 export const earningsSection = {
   Earnings: {
-    path: 'earnings',
+    path: 'earnings/:id?',
     getComponent: () => EarningsScreen,
     audience: ACCESS.dashboard,
     menu: { label: 'earnings.title', icon: 'cash', group: 'insights' },

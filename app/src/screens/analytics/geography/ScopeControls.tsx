@@ -1,42 +1,40 @@
-import { TransactionSource } from '@payments-admin/contract';
-import { useState } from 'react';
+import { Comparison, TransactionSource } from '@payments-admin/contract';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Chip, CurrencyControl, OptionSheet, PeriodControl } from '@/components';
+import { ChipRow, CurrencyControl, DatesControl, OptionChip } from '@/components';
 import { sourcesText } from '@/lib/geo/wording';
 import { useGeographyView } from '../view';
+import type { PlaceTable } from './usePlaceTable';
 
-export function ScopeControls({ currencies }: { currencies: readonly string[] }) {
+export function ScopeControls({ table, children }: { table: PlaceTable; children?: ReactNode }) {
   const { t } = useTranslation();
-  const { scope, change } = useGeographyView();
-  const [isChoosing, setChoosing] = useState(false);
+  const { dates, scope, choose, change } = useGeographyView();
   const sources = TransactionSource.options.map((value) => ({ value, label: sourcesText([value]) }));
 
   return (
-    <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
-      <View className="shrink grow basis-72">
-        <PeriodControl value={scope.period} onChange={(period) => change({ period })} />
-      </View>
-      <Chip
-        opens
-        label={sourcesText(scope.source)}
-        selected={scope.source.length > 0}
-        onPress={() => setChoosing(true)}
+    <ChipRow>
+      <DatesControl value={dates} shown={table.report} onChange={(chosen) => choose({ dates: chosen })} />
+      <OptionChip
+        label={t(`reports.versus.${scope.compare}`)}
+        title={t('reports.compareWith')}
+        options={Comparison.options.map((value) => ({ value, label: t(`reports.comparisons.${value}`) }))}
+        value={scope.compare}
+        onChoose={(compare) => choose({ compare })}
       />
       <CurrencyControl
-        currencies={currencies}
+        currencies={table.query.data?.currencies ?? []}
         value={scope.currency}
-        onChange={(currency) => change({ currency })}
+        onChange={(currency) => choose({ currency })}
       />
-      {isChoosing && (
-        <OptionSheet
-          title={t('geography.source')}
-          options={[{ value: '', label: sourcesText([]) }, ...sources]}
-          value={scope.source.join()}
-          onChoose={(source) => change({ source: source || undefined })}
-          onClose={() => setChoosing(false)}
-        />
-      )}
-    </View>
+      <OptionChip
+        label={scope.source.length > 0 ? sourcesText(scope.source) : t('geography.source')}
+        selected={scope.source.length > 0}
+        title={t('geography.source')}
+        options={[{ value: '', label: sourcesText([]) }, ...sources]}
+        value={scope.source.join()}
+        onChoose={(source) => change({ source: source || undefined })}
+      />
+      {children}
+    </ChipRow>
   );
 }

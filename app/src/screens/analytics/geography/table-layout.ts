@@ -1,4 +1,4 @@
-import { formatMoney } from '@payments-admin/contract';
+import mapValues from 'lodash/mapValues';
 import { useMemo } from 'react';
 import { useWindowDimensions, type ViewStyle } from 'react-native';
 import { useLayout } from '@/hooks/useLayout';
@@ -7,47 +7,39 @@ import type { Breakdown, Column } from '@/lib/geo/places';
 import type { FigureColumn } from '@/lib/geo/wording';
 import { useGeographyView } from '../view';
 
-const LARGE_TEXT = 1.3;
-const NARROW_PHONE = 360;
-const LONG_AMOUNT = '£999,999.99'.length;
-const NAME_WIDTH = 240;
-// A row on one line is set a size larger than a stacked one.
-const ONE_LINE_SCALE = 14 / 13;
-// The screen's and the card's, on both sides.
-const PADDING = 58;
+// In points, at the usual size of text.
+const NAME_WIDTH = 150;
+const NARROWEST_NAME = 64;
+// The flag's column, and the gutter opposite.
+const MARGINS = 70;
+const LARGEST_TEXT = 2;
 
 export interface TableLayout {
   columns: FigureColumn[];
-  /** The name has a line to itself, above the figures. */
+  widths: ColumnWidths;
+  /** A row is one low line, as on a tablet. */
+  isDense: boolean;
+  /** The name has a line to itself, above the figures, as very large text needs. */
   isStacked: boolean;
-  /** On a tablet, where every row shares them. */
-  widths?: ColumnWidths;
 }
 
-/** `paneWidth` is that of the part of the screen that holds the table. */
+/** `paneWidth` is that of the part of the screen that holds the table, or 0 until it is measured. */
 export function useTableLayout(breakdown: Breakdown, paneWidth: number): TableLayout {
   const { isTablet } = useLayout();
   const { width, fontScale } = useWindowDimensions();
   const { scope, sort } = useGeographyView();
-  const widths = useMemo(
-    () => (isTablet ? columnWidths(breakdown, scope.currency, sort.column) : undefined),
-    [isTablet, breakdown, scope.currency, sort.column],
-  );
+  const room = (paneWidth || width) - MARGINS;
 
-  if (widths) {
-    const room = (paneWidth - PADDING) / fontScale;
-    const columns = columnsThatFit(widths, room);
-    return { columns, widths, isStacked: (widthOf(columns, widths) + NAME_WIDTH) * ONE_LINE_SCALE > room };
-  }
-  const hasLongAmount = formatMoney(breakdown.total.figures.volumeMinor, scope.currency).length > LONG_AMOUNT;
-  const isStacked = fontScale >= LARGE_TEXT || (width < NARROW_PHONE && hasLongAmount);
-  return { columns: ['volume', 'success'], isStacked };
+  return useMemo(() => {
+    const scale = Math.min(fontScale, LARGEST_TEXT);
+    const widths = mapValues(columnWidths(breakdown, scope.currency, sort.column), (usual) => usual * scale);
+    const columns = columnsThatFit(widths, room - NAME_WIDTH * scale, sort.column);
+    const isStacked = widthOf(columns, widths) + NARROWEST_NAME * scale > room;
+    return { columns, widths, isStacked, isDense: isTablet && !isStacked };
+  }, [breakdown, scope.currency, sort.column, room, fontScale, isTablet]);
 }
 
 export function cellStyle(column: Column, { isStacked, widths }: TableLayout): ViewStyle {
-  if (column === 'place') return isStacked ? { width: '100%' } : { flex: widths ? NAME_WIDTH : 1 };
-  if (widths) return { flex: widths[column] };
-  if (isStacked) return { flex: column === 'volume' ? 2 : 1 };
-  // On a phone the amount takes the width that it needs, and the name has the rest.
-  return column === 'volume' ? {} : { width: 64 };
+  if (column === 'place') return isStacked ? { width: '100%' } : { flex: 1 };
+  return { minWidth: widths[column], flexGrow: isStacked ? 1 : 0 };
 }

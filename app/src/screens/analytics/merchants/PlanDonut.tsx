@@ -6,18 +6,18 @@ import Svg, { Circle } from 'react-native-svg';
 import { Card, Text, Touchable } from '@/components';
 import { formatCount, formatPercent } from '@/lib/numbers';
 import { useLinks } from '@/navigation/useLinks';
-import { type ColorName, useColors } from '@/theme';
+import { seriesColor, useColors, useScheme } from '@/theme';
 import { spokenCount } from './counts';
 
 const SIZE = 124;
 const RING = { cx: SIZE / 2, cy: SIZE / 2, r: 52, strokeWidth: 18, fill: 'none' };
 const AROUND = 2 * Math.PI * RING.r;
 const GAP = 2;
-const SLICE_COLORS: ColorName[] = ['primary', 'success', 'warning', 'ink', 'danger'];
 
 export function PlanDonut({ plans }: Pick<MerchantOverview, 'plans'>) {
   const { t } = useTranslation();
   const colors = useColors();
+  const scheme = useScheme();
   const { open } = useLinks();
   const total = sumBy(plans, 'count');
   const slices = plans.map(({ planId, name, count }, index) => ({
@@ -25,7 +25,7 @@ export function PlanDonut({ plans }: Pick<MerchantOverview, 'plans'>) {
     label: name ?? t('analytics.noPlan'),
     count,
     share: formatPercent(percentOf(count, total)),
-    color: colors[(planId && SLICE_COLORS[index]) || 'muted'],
+    color: planId === null ? colors.muted : seriesColor(index, scheme),
     start: (sumBy(plans.slice(0, index), 'count') / total) * AROUND,
     length: Math.max((count / total) * AROUND - GAP, 1),
   }));

@@ -13,13 +13,14 @@ import { formatDate } from '@/lib/dates';
 import { readParam } from '@/lib/link-params';
 import { formatCount, formatPercent } from '@/lib/numbers';
 import { dotted } from '@/lib/text';
+import { LinkedPane } from '@/navigation/LinkedPane';
+import { ListDetail, useSelectable } from '@/navigation/ListDetail';
 import type { ScreenProps } from '@/navigation/types';
 import { useLinks } from '@/navigation/useLinks';
 import { HEALTH_LOOKS } from './counts';
 
 function SegmentRow({ merchant }: { merchant: SegmentMerchant }) {
   const { t } = useTranslation();
-  const { canOpen, open } = useLinks();
   const { id, name, health, reason, lastPaymentAt, txCount, failedCount } = merchant;
   return (
     <RowCard
@@ -29,7 +30,7 @@ function SegmentRow({ merchant }: { merchant: SegmentMerchant }) {
       badge={
         health && <StatusPill tone={HEALTH_LOOKS[health].tone} label={t(`analytics.states.${health}`)} />
       }
-      onPress={canOpen('Merchants') ? () => open('Merchants', { id }) : undefined}
+      {...useSelectable(id)}
     >
       {reason && (
         <Text variant="meta" color="ink">
@@ -57,9 +58,18 @@ export function SegmentScreen({ route: { params } }: ScreenProps<'Segment'>) {
     health && t(`analytics.states.${health}`),
     planName,
   );
+  const count = merchants.firstPage?.total;
+  const { canOpen } = useLinks();
 
-  return (
-    <Screen title={title || t('analytics.merchants')} subtitle={t('analytics.title')}>
+  const list = (
+    <Screen
+      title={title || t('analytics.merchants')}
+      subtitle={
+        count === undefined
+          ? t('analytics.title')
+          : t('reports.merchants', { count, amount: formatCount(count) })
+      }
+    >
       <PagedList
         list={merchants}
         renderItem={(merchant) => <SegmentRow merchant={merchant} />}
@@ -72,5 +82,17 @@ export function SegmentScreen({ route: { params } }: ScreenProps<'Segment'>) {
         }
       />
     </Screen>
+  );
+  if (!canOpen('Merchants')) return list;
+  return (
+    <ListDetail
+      list={list}
+      detail={(id) => <LinkedPane to={{ name: 'Merchants', params: { id } }} />}
+      placeholder={{
+        icon: 'storefront-outline',
+        title: t('merchants.choose'),
+        hint: t('merchants.chooseHint'),
+      }}
+    />
   );
 }

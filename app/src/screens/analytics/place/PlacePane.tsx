@@ -1,115 +1,81 @@
-import { formatMoney, PlaceMerchantOrder } from '@payments-admin/contract';
+import { OTHER_REGIONS, UNKNOWN_PLACE } from '@payments-admin/contract';
+import mapValues from 'lodash/mapValues';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import {
-  Avatar,
-  BlocksSkeleton,
-  Button,
-  EmptyState,
-  Labelled,
-  PagedList,
-  QueryView,
-  RowCard,
-  Screen,
-  SegmentedControl,
-} from '@/components';
-import { useGeography, usePlaceMerchants, usePlaceTrend } from '@/hooks/useGeography';
+import { Banner, BlocksSkeleton, QueryView, Screen, Tabs } from '@/components';
+import { usePlaceReadings, usePlaceTrend } from '@/hooks/useGeography';
 import { useLayout } from '@/hooks/useLayout';
-import { breakDown, placeName, type PlaceRef } from '@/lib/geo/places';
+import { isSamePlace, placeName, type PlaceRef } from '@/lib/geo/places';
 import { sourcesText } from '@/lib/geo/wording';
-import { toListParam } from '@/lib/link-params';
-import { formatCount } from '@/lib/numbers';
-import { dotted } from '@/lib/text';
-import { useLinks } from '@/navigation/useLinks';
+import { datesText } from '@/lib/report-dates';
+import { containsLoosely, dotted } from '@/lib/text';
 import { ScopeControls } from '../geography/ScopeControls';
+import type { PlaceTable } from '../geography/usePlaceTable';
 import { useGeographyView } from '../view';
+import { OtherRegions } from './OtherRegions';
+import { PlaceMerchants } from './PlaceMerchants';
+import { PlaceShareButton } from './PlaceShareButton';
 import { PlaceSummary } from './PlaceSummary';
 
-export function PlacePane({ place }: { place: PlaceRef }) {
+const LISTS = ['regions', 'merchants'] as const;
+
+/** A link may name Kent or Bayern, and the figures are then England's or Bavaria's. */
+function useCountedPlace(linked: PlaceRef, { whole }: PlaceTable): PlaceRef {
+  const isInTable = whole.countries.some((country) =>
+    [country, ...country.regions].some((row) => isSamePlace(row, linked)),
+  );
+  const needsReading = linked.country !== undefined && linked.region !== OTHER_REGIONS && !isInTable;
+  const reading = usePlaceReadings(linked, needsReading).data?.[0];
+  return needsReading && reading ? mapValues(reading, (name) => name ?? UNKNOWN_PLACE) : linked;
+}
+
+export function PlacePane({ linked, table }: { linked: PlaceRef; table: PlaceTable }) {
   const { t } = useTranslation();
   const { isSplit } = useLayout();
-  const { canOpen, open } = useLinks();
-  const { scope, rank, change, closePlace } = useGeographyView();
-  const { period, currency, source } = scope;
-  const report = useGeography(scope);
+  const { dates, scope, listsRegions, change, closePlace } = useGeographyView();
+  const place = useCountedPlace(linked, table);
+  const name = placeName(place);
   const trend = usePlaceTrend({ ...scope, ...place });
-  const merchants = usePlaceMerchants({ ...scope, ...place, sort: rank });
-  const whole =
-    report.data && !report.isPlaceholderData ? breakDown(report.data.rows, currency).total : undefined;
 
-  const openPayments = (narrowed: { merchantId?: string; status?: string }): void =>
-    open('Transactions', { ...place, period, currency, source: toListParam(source), ...narrowed });
-  const status = rank === 'failed' ? 'failed' : undefined;
-
-  const header = (
+  const toolbar = (
     <>
-      {!isSplit && (
-        <View className="-mb-3">
-          <ScopeControls currencies={report.data?.currencies ?? []} />
-        </View>
-      )}
-      <QueryView quiet query={trend} skeleton={<BlocksSkeleton heights={[170, 110, 190]} />}>
-        {(data) => <PlaceSummary trend={data} wholeMinor={whole?.figures.volumeMinor} />}
-      </QueryView>
-      <Labelled
-        label={t('geography.place.merchants')}
-        action={
-          canOpen('Transactions') && (
-            <Button
-              compact
-              variant="text"
-              label={t(status ? 'geography.place.failedPayments' : 'geography.place.allPayments')}
-              onPress={() => openPayments({ status })}
-            />
-          )
-        }
-      >
-        <SegmentedControl
-          label={t('geography.sortBy')}
-          options={PlaceMerchantOrder.options.map((value) => ({
-            value,
-            label: t(`geography.place.orders.${value}`),
-          }))}
-          value={rank}
-          onChange={(chosen) => change({ rank: chosen })}
+      {!isSplit && <ScopeControls table={table} />}
+      {place.region === OTHER_REGIONS && (
+        <Tabs
+          label={name}
+          options={LISTS.map((value) => ({ value, label: t(`geography.place.lists.${value}`) }))}
+          value={listsRegions ? 'regions' : 'merchants'}
+          onChange={(list) => change({ list })}
         />
-      </Labelled>
+      )}
     </>
   );
 
   return (
     <Screen
-      title={placeName(place)}
+      title={name}
       subtitle={dotted(
         place.region && placeName({ country: place.country }),
-        sourcesText(source),
-        t(`kit.period.${period}`),
+        datesText(dates),
+        scope.source.length > 0 && sourcesText(scope.source),
       )}
+      actions={<PlaceShareButton place={place} table={table} trend={trend.data} />}
+      toolbar={toolbar}
       onBack={closePlace}
     >
-      <PagedList
-        list={{ ...merchants, refetch: () => Promise.all([merchants.refetch(), trend.refetch()]) }}
-        keepsScroll
-        header={header}
-        keyOf={(merchant) => merchant.merchantId}
-        renderItem={({ merchantId, merchantName, volumeMinor, txCount, failedCount }) => (
-          <RowCard
-            leading={<Avatar name={merchantName} size={36} />}
-            title={merchantName}
-            value={formatMoney(volumeMinor, merchants.firstPage?.currency ?? currency)}
-            meta={dotted(
-              t('geography.place.payments', { count: txCount, amount: formatCount(txCount) }),
-              failedCount > 0 && t('geography.place.failed', { amount: formatCount(failedCount) }),
+      {listsRegions && place.country ? (
+        <OtherRegions country={place.country} />
+      ) : (
+        <PlaceMerchants place={place} onRefresh={trend.refetch}>
+          {linked.region !== undefined && !containsLoosely(place.region ?? '', linked.region) && (
+            <Banner message={t('geography.place.countsIn', { linked: linked.region, name })} />
+          )}
+          <QueryView quiet query={trend} skeleton={<BlocksSkeleton heights={[230, 110, 190]} />}>
+            {(data) => (
+              <PlaceSummary trend={data} wholeMinor={table.report && table.whole.total.figures.volumeMinor} />
             )}
-            onPress={
-              canOpen('Transactions')
-                ? () => openPayments({ merchantId, status: failedCount > 0 ? status : undefined })
-                : undefined
-            }
-          />
-        )}
-        empty={<EmptyState icon="storefront-outline" title={t('geography.place.noMerchants')} />}
-      />
+          </QueryView>
+        </PlaceMerchants>
+      )}
     </Screen>
   );
 }

@@ -4,11 +4,11 @@ import { View } from 'react-native';
 import { Card, ChangePill, Labelled, RowGroup, ShareBar, StatusPill, Text, Touchable } from '@/components';
 import { type Figures, figuresOf } from '@/lib/geo/figures';
 import { cellTexts, rowSentence, sourcesText } from '@/lib/geo/wording';
-import { FigureGrid } from '../geography/FigureGrid';
-import { colorOf } from '../geography/PlaceRow';
-import { VolumeHero } from '../geography/VolumeHero';
+import { FigureCell } from '../geography/FigureCell';
 import { useGeographyView } from '../view';
+import { FigureGrid } from './FigureGrid';
 import { TrendChart } from './TrendChart';
+import { VolumeHero } from './VolumeHero';
 
 interface SourceRowProps {
   name: string;
@@ -26,12 +26,13 @@ function SourceRow({ name, figures, currency, onPress }: SourceRowProps) {
       onPress={onPress}
       className="min-h-12 gap-1.5 px-4 py-3"
     >
-      <View className="flex-row flex-wrap items-baseline gap-x-2">
+      <View className="flex-row flex-wrap items-center gap-x-2">
         <Text variant="label">{name}</Text>
-        <Text variant="caption" color={colorOf('success', figures)} className="grow">
-          {t('geography.place.sourceHint', cells)}
-          {figures.isSmallSample && '*'}
-        </Text>
+        <View className="grow">
+          <FigureCell column="success" figures={figures} variant="caption">
+            {t('geography.place.sourceHint', cells)}
+          </FigureCell>
+        </View>
         <Text variant="label" weight="bold" tabular>
           {cells.volume}
         </Text>
@@ -61,9 +62,9 @@ export function PlaceSummary({ trend, wholeMinor = 0 }: { trend: PlaceTrend; who
           ) : (
             <ChangePill unit="points" change={figures.successChange} />
           )}
-          <Text variant="heading" color={colorOf('success', figures)} tabular>
+          <FigureCell column="success" figures={figures} variant="heading">
             {cellTexts(figures, currency).success}
-          </Text>
+          </FigureCell>
         </View>
         <FigureGrid
           columns={['share', 'payments', 'average', 'refunds']}

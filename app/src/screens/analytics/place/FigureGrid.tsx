@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Text } from '@/components';
 import type { Figures } from '@/lib/geo/figures';
 import { cellTexts, type FigureColumn } from '@/lib/geo/wording';
-import { colorOf } from './PlaceRow';
+import { FigureCell } from '../geography/FigureCell';
 
 interface FigureGridProps {
   columns: FigureColumn[];
@@ -19,9 +19,9 @@ export function FigureGrid({ columns, figures, currency }: FigureGridProps) {
       {columns.map((column) => (
         <View accessible key={column} className="grow">
           <Text variant="caption">{t(`geography.columns.${column}`)}</Text>
-          <Text variant="label" weight="bold" color={colorOf(column, figures)} tabular>
+          <FigureCell column={column} figures={figures} variant="label" weight="bold">
             {cells[column]}
-          </Text>
+          </FigureCell>
         </View>
       ))}
     </View>

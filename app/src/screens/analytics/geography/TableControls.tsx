@@ -1,13 +1,26 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Chip, Icon, OptionSheet, Text, Touchable } from '@/components';
+import { Icon, OptionChip, SearchField, Text, Touchable } from '@/components';
 import { classes } from '@/lib/classes';
 import { type Column, COLUMNS, nextSort } from '@/lib/geo/places';
 import { useGeographyView } from '../view';
 import { cellStyle, type TableLayout } from './table-layout';
 
 const ARROWS = { asc: 'arrow-up', desc: 'arrow-down' } as const;
+export const LONGEST_PLACE_NAME = 100;
+
+export function PlaceSearchField() {
+  const { t } = useTranslation();
+  const { search, change } = useGeographyView();
+  return (
+    <SearchField
+      label={t('geography.find')}
+      value={search}
+      maxLength={LONGEST_PLACE_NAME}
+      onSearch={(text) => change({ q: text || undefined, open: undefined })}
+    />
+  );
+}
 
 function useSorting() {
   const { sort, change } = useGeographyView();
@@ -26,7 +39,7 @@ export function ColumnHeadings({ layout }: { layout: TableLayout }) {
   const columns: Column[] = layout.isStacked ? layout.columns : ['place', ...layout.columns];
 
   return (
-    <View className="flex-row px-3">
+    <View className="flex-row border-y border-outline bg-card px-4">
       {columns.map((column) => {
         const label = t(`geography.columns.${column}`);
         const isSorted = column === sorted;
@@ -35,10 +48,7 @@ export function ColumnHeadings({ layout }: { layout: TableLayout }) {
             key={column}
             aria-label={t(isSorted ? `geography.sorted.${order}` : 'geography.sortLabel', { column: label })}
             onPress={() => sortBy(column)}
-            className={classes(
-              'min-h-12 flex-row items-center gap-0.5',
-              column !== 'place' && 'justify-end pl-1',
-            )}
+            className={classes('min-h-11 flex-row items-center gap-0.5', column !== 'place' && 'justify-end')}
             style={cellStyle(column, layout)}
           >
             {isSorted && <Icon name={ARROWS[order]} size={12} color="primary" />}
@@ -52,34 +62,23 @@ export function ColumnHeadings({ layout }: { layout: TableLayout }) {
   );
 }
 
-/** Reaches the columns that the layout has no heading for. */
+/** Reaches the columns that the layout has no room for, and so brings one into view. */
 export function SortChip() {
   const { t } = useTranslation();
   const { column, order, sortBy } = useSorting();
-  const [isOpen, setOpen] = useState(false);
   const options = COLUMNS.map((value) => ({
     value,
     label: t(`geography.columns.${value}`),
     hint: value === column ? t('geography.sortAgain') : undefined,
   }));
-
   return (
-    <>
-      <Chip
-        opens
-        icon={ARROWS[order]}
-        label={t('geography.sortLabel', { column: t(`geography.columns.${column}`) })}
-        onPress={() => setOpen(true)}
-      />
-      {isOpen && (
-        <OptionSheet
-          title={t('geography.sortBy')}
-          options={options}
-          value={column}
-          onChoose={sortBy}
-          onClose={() => setOpen(false)}
-        />
-      )}
-    </>
+    <OptionChip
+      icon={ARROWS[order]}
+      label={t('geography.sort')}
+      title={t('geography.sortBy')}
+      options={options}
+      value={column}
+      onChoose={sortBy}
+    />
   );
 }

@@ -1,0 +1,4 @@
+import { placeEndpoints } from '@payments-admin/contract';
+import { callsTo } from '../calls';
+
+export const placesApi = callsTo(placeEndpoints);

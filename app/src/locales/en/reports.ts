@@ -1,0 +1,17 @@
+export const reports = {
+  range: 'Choose dates',
+  rangeHint: 'Whole days in {{zone}} time, for up to three years',
+  firstDay: 'First day',
+  lastDay: 'Last day',
+  apply: 'Show',
+  compareWith: 'Compare with',
+  comparisons: { previous: 'The period before', year: 'The year before' },
+  versus: { previous: 'vs previous', year: 'vs year before' },
+  compared: '{{current}}, compared with {{previous}} ({{zone}})',
+  merchants_one: '{{amount}} merchant',
+  merchants_other: '{{amount}} merchants',
+  payments_one: '{{amount}} payment',
+  payments_other: '{{amount}} payments',
+  refunded: '{{amount}} refunded',
+  overRefunded: 'Refunds count on the day they are made, and here they exceed the volume.',
+};
