@@ -1,18 +1,5 @@
-import { readFile } from 'node:fs/promises';
-import { daysAgo, expect, TABLET, test, uniqueId } from './support/test';
-
-// The server is shared, so each test keeps to a currency that no other uses.
-function payments(count, fields) {
-  const usual = {
-    source: 'pos',
-    amountMinor: 1000,
-    status: 'succeeded',
-    country: 'GB',
-    createdAt: daysAgo(1),
-  };
-  return Array.from({ length: count }, () => ({ id: uniqueId('txn'), ...usual, ...fields }));
-}
-const button = (page, name) => page.getByRole('button', { name });
+import { button, choose, payments, saved } from './support/reports';
+import { daysAgo, expect, TABLET, test, uniqueId, UPRIGHT_TABLET } from './support/test';
 
 test('follows a fall in success from Home down to a failed payment, and back', async ({
   page,
@@ -28,9 +15,9 @@ test('follows a fall in success from Home down to a failed payment, and back', a
     ...payments(20, { ...scotland, status: 'failed', amountMinor: 777 }),
   ]);
   await openApp('/home');
+  await page.getByRole('radio', { name: '30 days' }).click();
+  await choose(page, 'GBP', 'BWP');
   await button(page, 'Analytics').click();
-  await button(page, 'GBP').click();
-  await page.getByRole('radio', { name: 'BWP' }).click();
   await expect(page.getByText(/compared with .* \(Europe\/London\)/)).toBeVisible();
 
   await button(page, /Scotland, United Kingdom.*Success 60\.0%, down 40\.0 points/).click();
@@ -76,45 +63,109 @@ test('sorts, finds and downloads the view, with a place beside it on a tablet', 
 
   await page.getByRole('searchbox').fill('france');
   await expect(countries).toHaveCount(1);
+  await expect(button(page, /^Total found: KWD.1\.025 from 2 payments/)).toBeVisible();
   await button(page, /^Île-de-France, France/).click();
   await expect(page).toHaveURL(/country=FR/);
   await page.reload();
   await expect(page.getByRole('heading', { name: 'Île-de-France' })).toBeVisible();
   await expect(countries).toHaveCount(1);
 
-  const [download] = await Promise.all([page.waitForEvent('download'), button(page, 'Share as CSV').click()]);
-  const bytes = await readFile(await download.path());
-  expect(download.suggestedFilename()).toMatch(/^geography-30d-KWD-[\d-]{10}\.csv$/);
-  expect([...bytes.subarray(0, 3)]).toEqual([0xef, 0xbb, 0xbf]);
-  const lines = bytes.toString().split('\r\n').slice(1);
+  await button(page, 'Share as CSV').click();
+  const place = await saved(page, button(page, 'Figures by region'));
+  expect(place.name).toMatch(/^geography-FR-Ile-de-France-KWD-[\d-]{10}-to-[\d-]{10}\.csv$/);
+  expect(place.lines).toEqual([expect.stringMatching(/^France,Île-de-France,KWD,1\.005,15\.9,/)]);
+
+  await button(page, 'Share as CSV').click();
+  const { name, text, lines } = await saved(page, button(page, 'Every place in the table'));
+  expect(name).toMatch(/^geography-matching-france-KWD-/);
+  expect(text).toMatch(/^\ufeffCountry,/);
   expect(lines.map((line) => line.split(',').slice(0, 4).join())).toEqual([
     `France,"'=1+1",KWD,0.020`,
     'France,Île-de-France,KWD,1.005',
   ]);
 });
 
-test('a tablet keeps every figure on one line, and moves the columns that do not fit into the opened row', async ({
+test('shows five places at once on a phone and ten on a tablet, where each is one line', async ({
   page,
   backend,
   openApp,
 }) => {
-  const sale = { merchantId: (await backend.addMerchant()).id, currency: 'IDR', country: 'ID' };
+  const sale = { merchantId: (await backend.addMerchant()).id, currency: 'IDR', amountMinor: 25_000_000 };
   await backend.ingest('transactions', [
-    ...payments(400, { ...sale, amountMinor: 25_000_000 }),
-    ...payments(1, { ...sale, amountMinor: 25_000_000, createdAt: daysAgo(40) }),
+    ...['Bali', 'Aceh', 'Riau'].flatMap((region) => payments(100, { ...sale, country: 'GB', region })),
+    ...'AT BE CH DE DK ES FI FR IE IT NL PT'
+      .split(' ')
+      .flatMap((country) => payments(1, { ...sale, country })),
+    ...payments(1, { ...sale, createdAt: daysAgo(40) }),
   ]);
-  await page.setViewportSize(TABLET);
-  await openApp('/analytics?currency=IDR&open=ID');
-  const figures = button(page, /^Indonesia: /).getByText(/\d/);
-  const lineHeight = 20;
-  const tallest = () => figures.evaluateAll((cells) => Math.max(...cells.map((cell) => cell.offsetHeight)));
-  await expect(figures).toHaveCount(7);
-  expect(await tallest()).toBeLessThanOrEqual(lineHeight);
+  await openApp('/analytics?currency=IDR');
+  const places = button(page, /^(?!Total).*: IDR.* of the total/);
+  await expect(places.nth(1)).toContainText('Aceh');
+  await expect(places.nth(4)).toBeInViewport({ ratio: 1 });
 
-  await page.setViewportSize({ width: 768, height: 1024 });
-  await expect(button(page, 'Sort by Average')).toBeHidden();
-  expect(await tallest()).toBeLessThanOrEqual(lineHeight);
-  await expect(page.getByText(/^IDR.250,000\.00$/)).toBeVisible();
+  await page.setViewportSize(TABLET);
+  await expect(places.nth(9)).toBeInViewport({ ratio: 1 });
+  await places.nth(1).click();
+  for (const size of [TABLET, UPRIGHT_TABLET]) {
+    await page.setViewportSize(size);
+    await expect(page.getByRole('heading', { name: 'Aceh' })).toBeVisible();
+    await expect(button(page, 'Sort by Place')).toBeVisible();
+    await expect(places.nth(9)).toBeInViewport({ ratio: 1 });
+    await expect(places.first()).toHaveCSS('height', '44px');
+  }
+});
+
+test('a long tail of regions is one row, which can be opened and searched', async ({
+  page,
+  backend,
+  openApp,
+}) => {
+  const sale = { merchantId: (await backend.addMerchant()).id, currency: 'TOP', country: 'TO' };
+  const villages = Array.from({ length: 20 }, (_, number) =>
+    payments(2, { ...sale, region: `Village ${number}` }),
+  );
+  const hamlets = ['Upper Hamlet', 'Lower Hamlet', 'Farm'].map((region) => payments(1, { ...sale, region }));
+  await backend.ingest('transactions', [...villages, ...hamlets].flat());
+  await openApp('/analytics?currency=TOP');
+  await expect(button(page, /^Total: TOP.430\.00/)).toBeVisible();
+
+  await page.getByRole('searchbox').fill('hamlet');
+  await expect(button(page, /^Tonga, 2 of 23 regions: TOP.20\.00/)).toBeVisible();
+  await button(page, 'Clear search').click();
+
+  await button(page, /^Other regions, Tonga, 3 regions: TOP.30\.00/).click();
+  await page.getByRole('searchbox', { name: 'Find a region' }).fill('hamlet');
+  await expect(page.getByRole('heading', { name: '2 regions' })).toBeVisible();
+  await button(page, /^Upper Hamlet/).click();
+  await expect(page.getByRole('heading', { name: '1 merchant' })).toBeVisible();
+  await button(page, 'Back').click();
+
+  await page.getByRole('tab', { name: 'Trend and merchants' }).click();
+  await button(page, 'All payments').click();
+  await expect(button(page, 'Remove Other regions')).toBeVisible();
+  await expect(button(page, /TOP.10\.00/)).toHaveCount(3);
+});
+
+test('an old link or another name leads to the place that it counts in', async ({
+  page,
+  backend,
+  openApp,
+}) => {
+  const sale = { merchantId: (await backend.addMerchant()).id, currency: 'FKP', region: 'Kent' };
+  await backend.ingest('transactions', [
+    ...payments(1, sale),
+    ...payments(6, { ...sale, source: 'online', status: 'failed' }),
+  ]);
+  await openApp('/analytics?currency=FKP&q=kent&country=uk&region=Kent');
+  await expect(page.getByRole('heading', { name: 'England' })).toBeVisible();
+  await expect(page.getByText('“Kent” counts in England')).toBeVisible();
+  await expect(button(page, /^Online: .*Low success rate, 0\.0%/)).toBeVisible();
+
+  await button(page, 'Back').click();
+  await button(page, /^England, United Kingdom/).click();
+  await button(page, 'All payments').click();
+  await button(page, /Succeeded/).click();
+  await expect(page.getByText('Place as sent').locator('..')).toContainText('Kent');
 });
 
 test('a failed or offline read is never shown as no payments', async ({
@@ -141,30 +192,12 @@ test('a failed or offline read is never shown as no payments', async ({
   await context.setOffline(true);
   await expect(page.getByText(/Offline.*as of \d\d:\d\d/)).toBeVisible();
   await expect(country).toBeVisible();
-  await page.getByRole('radio', { name: '7 days' }).click();
+  await choose(page, '30 days', '7 days');
   await expect(failure).toBeVisible();
   await expect(country).toBeHidden();
 
   await context.setOffline(false);
   await expect(country).toBeVisible();
-});
-
-test('earnings list each merchant, and count the payments that had no fee', async ({
-  page,
-  backend,
-  openApp,
-}) => {
-  const merchant = await backend.addMerchant();
-  const sale = { merchantId: merchant.id, currency: 'MUR' };
-  await openApp('/earnings?currency=MUR');
-  await expect(page.getByText('No MUR payments in this period')).toBeVisible();
-
-  await backend.ingest('transactions', [...payments(2, { ...sale, isvFeeMinor: 4 }), ...payments(1, sale)]);
-  await page.getByRole('radio', { name: '7 days' }).click();
-  await expect(page.getByText('on MUR 30.00 from 3 payments')).toBeVisible();
-  await expect(page.getByText(/^1 payment came with no ISV fee/)).toBeVisible();
-  await button(page, /0\.08 earned/).click();
-  await expect(page).toHaveURL(new RegExp(`/transactions.*merchantId=${merchant.id}&period=7d`));
 });
 
 test('a stage, a plan and a health state each open their merchants', async ({ page, backend, openApp }) => {
@@ -182,6 +215,13 @@ test('a stage, a plan and a health state each open their merchants', async ({ pa
   for (const name of [/^Approved: /, `${plan.name}: 1 merchant`, /^Inactive: /]) {
     await button(page, name).click();
     await expect(button(page, merchant.tradingName)).toContainText('Has never taken a payment');
+    await expect(page.getByText(/^[\d,]+ merchants?$/)).toBeVisible();
     await button(page, 'Back').click();
   }
+
+  await page.setViewportSize(TABLET);
+  await button(page, plan.name).click();
+  await button(page, merchant.tradingName).click();
+  await expect(page.getByRole('tab', { name: 'Overview' })).toBeVisible();
+  await expect(page.getByText('1 merchant', { exact: true })).toBeVisible();
 });

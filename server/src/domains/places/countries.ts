@@ -1,5 +1,6 @@
 import { COUNTRY_NAMES } from '@payments-admin/contract';
 import isoCountries from 'i18n-iso-countries';
+import { iso31661 } from 'iso-3166';
 import { z } from 'zod';
 import { isPlaceholder, spellingKey } from './spelling';
 
@@ -11,6 +12,7 @@ const namesIn = (language: string, code: string): string[] =>
 const CODE_BY_SPELLING = new Map([
   // Greece, in VAT numbers and whatever else comes from the EU.
   ['el', 'GR'],
+  ...iso31661.map(({ name, alpha2 }) => [spellingKey(name), alpha2] as const),
   ...[...COUNTRY_NAMES].flatMap(([code, commonName]) =>
     [code, commonName, cldrNames.of(code), isoCountries.alpha2ToAlpha3(code), ...namesIn('en', code)].flatMap(
       (spelling) => (spelling ? [[spellingKey(spelling), code] as const] : []),

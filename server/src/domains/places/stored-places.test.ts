@@ -79,6 +79,12 @@ describe.skipIf(!POSTGRES_URL)('the places that release 0.1.0 stored', async () 
 
   test('are read anew, with their old names kept', async () => {
     const admin = await server.signIn();
+    expect(await placesIn(admin, 'EUR')).toEqual([
+      'DE Bavaria 2',
+      'FR null 1',
+      'GB England 2',
+      'null Yorkshire 2',
+    ]);
     expect(await idsAt(admin, 'country=DE&region=Bayern')).toEqual(['bavaria', 'bayern']);
     expect(await admin.read('/transactions/kent')).toMatchObject({ region: 'England', sentRegion: 'Kent' });
     expect(await admin.read('/merchants/kept')).toMatchObject({ region: 'Bavaria', version: 1 });

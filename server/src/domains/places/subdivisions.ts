@@ -63,6 +63,9 @@ export function formerSubdivisions(country: string): (Subdivision & { successors
 
 type AddressFormat = Partial<Record<'sub_isoids' | 'sub_keys' | 'sub_names' | 'sub_lnames', string>>;
 
+// Province, city and prefecture, which are as often left off in Chinese and Japanese.
+const HAN_KIND = /[省市縣県府都]$/;
+
 /** What address forms call a country's regions, in its own languages and scripts. */
 export function postalRegions(country: string): { code?: string; names: string[] }[] {
   if (!CONTENTS[country]) return [];
@@ -78,7 +81,9 @@ export function postalRegions(country: string): { code?: string; names: string[]
       const lists = [sub_lnames, sub_names, sub_keys].map(column);
       return column(sub_keys).map((key, row) => ({
         code: codes[row] ?? key,
-        names: lists.flatMap((names) => names[row] || []),
+        names: lists
+          .flatMap((names) => names[row] || [])
+          .flatMap((name) => [name, name.replace(HAN_KIND, '')]),
       }));
     });
 }
