@@ -1,7 +1,7 @@
 import { MIN_SUCCESS_PERCENT } from '@payments-admin/contract';
 import orderBy from 'lodash/orderBy';
 import { attemptsOf, type Figures, MIN_SAMPLE } from './figures';
-import { type Country, hasRegions, type Place } from './places';
+import { type Country, hasRegions, isSamePlace, type Place } from './places';
 
 const SHOWN_OF_EACH = 2;
 const MIN_FALL_POINTS = 5;
@@ -61,7 +61,7 @@ export function whatChanged(countries: Country[]): Change[] {
 
   const falls = largest(hasSuccessFallen, (figures) => -(figures.successChange ?? 0));
   const lows = largest(isSuccessLow, ({ failedCount }) => failedCount).filter(
-    (place) => !falls.includes(place),
+    (place) => !falls.some(({ country, region = place.region }) => isSamePlace({ country, region }, place)),
   );
   const moves = largest(hasVolumeMoved, (figures) => Math.abs(volumeMoveOf(figures)));
   return [

@@ -12,6 +12,8 @@ const BYTE_ORDER_MARK = '\ufeff';
 // What a spreadsheet would run as a formula, sparing negative numbers.
 const FORMULA = /^(?!-\d+(\.\d+)?$)[=+\-@\t\r]/;
 const LONGEST_SUBJECT = 40;
+// In any script, and nothing that a file system would refuse.
+const WORDS = /[\w\u00c0-\u1fff\u3040-\ud7ff]+/g;
 
 interface CsvScope {
   currency: string;
@@ -22,10 +24,7 @@ interface CsvScope {
 /** `subject` says which places the file holds. */
 export function geographyFileName(subject: string, { currency, source, dates }: CsvScope): string {
   const { firstDay, lastDay } = daysOf(dates);
-  const words =
-    deburr(subject)
-      .slice(0, LONGEST_SUBJECT)
-      .match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
+  const words = deburr(subject).slice(0, LONGEST_SUBJECT).match(WORDS) ?? [];
   return `${['geography', ...words, ...source, currency, firstDay, 'to', lastDay].join('-')}.csv`;
 }
 

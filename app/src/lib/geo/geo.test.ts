@@ -145,7 +145,7 @@ test('the first country shows a few of its regions, until countries are unfolded
     row('GB', 'Wales', [1, 1]),
   );
   const drawn = (expanded) =>
-    tableRows(countries, expanded)
+    tableRows(countries, expanded, 4)
       .map(({ level, place }) => (level === 'more' ? '…' : (place.region ?? place.country)))
       .join(' ');
   expect([undefined, ['US'], ['GB'], []].map(drawn)).toEqual([

@@ -1,15 +1,13 @@
 import { type Country, hasRegions, type Place } from './places';
 
-const FIRST_REGIONS = 4;
-
 export type TableRow =
   | { level: 'country'; place: Country; isExpanded?: boolean }
   | { level: 'region'; place: Place }
   /** Leads to the rest of a country's regions. */
   | { level: 'more'; place: Country };
 
-/** Until any country is `expanded`, the first shows its first few regions, which leaves room for other countries. */
-export function tableRows(countries: Country[], expanded: string[] | undefined): TableRow[] {
+/** Until any country is `expanded`, the first shows a `glimpse` of its regions, which leaves room for others. */
+export function tableRows(countries: Country[], expanded: string[] | undefined, glimpse: number): TableRow[] {
   const first = countries.find(hasRegions);
   return countries.flatMap((country): TableRow[] => {
     if (!hasRegions(country)) return [{ level: 'country', place: country }];
@@ -18,7 +16,7 @@ export function tableRows(countries: Country[], expanded: string[] | undefined):
     if (!isExpanded) return [heading];
 
     const regions = country.regions.map((place): TableRow => ({ level: 'region', place }));
-    if (expanded || regions.length <= FIRST_REGIONS + 1) return [heading, ...regions];
-    return [heading, ...regions.slice(0, FIRST_REGIONS), { level: 'more', place: country }];
+    if (expanded || regions.length <= glimpse + 1) return [heading, ...regions];
+    return [heading, ...regions.slice(0, glimpse), { level: 'more', place: country }];
   });
 }

@@ -103,5 +103,8 @@ export const geography = {
     from: 'From',
     to: 'To',
     timeZone: 'Time zone',
+    revenue: 'Revenue',
+    previousFrom: 'Previous from',
+    previousTo: 'Previous to',
   },
 };

@@ -106,7 +106,7 @@ export function Geography({ table }: { table: PlaceTable }) {
         empty={<NoPlaces table={table} />}
       />
       {hasRows && (
-        <View className="border-t border-outline bg-card" style={{ paddingBottom: bottomInset }}>
+        <View className="border-t-2 border-outline bg-page" style={{ paddingBottom: bottomInset }}>
           <View className={dimming}>
             <PlaceRow
               place={shown.total}

@@ -3,9 +3,8 @@ import union from 'lodash/union';
 import xor from 'lodash/xor';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { FlatList, View } from 'react-native';
 import { Text, Touchable, usePullToRefresh } from '@/components';
-import { RecyclingList } from '@/components/RecyclingList';
 import { classes } from '@/lib/classes';
 import { type TableRow, tableRows } from '@/lib/geo/table-rows';
 import { toListParam } from '@/lib/link-params';
@@ -30,7 +29,11 @@ export function PlaceList({ table: { query, shown }, layout, header, footer, emp
   const { search, toggled, change, openPlace } = useGeographyView();
   const codes = shown.countries.map(({ country }) => country);
   // A search unfolds what it finds, and the link then lists what was folded.
-  const rows = tableRows(shown.countries, search ? difference(codes, toggled ?? []) : toggled);
+  const rows = tableRows(
+    shown.countries,
+    search ? difference(codes, toggled ?? []) : toggled,
+    layout.isDense ? 9 : 4,
+  );
   const expanded = rows.flatMap((row) =>
     row.level === 'country' && row.isExpanded ? row.place.country : [],
   );
@@ -68,11 +71,13 @@ export function PlaceList({ table: { query, shown }, layout, header, footer, emp
     );
   }
 
+  // A list that recycles its rows would leave a keyboard or screen reader in the order before a sort.
   return (
-    <RecyclingList
+    <FlatList
       data={rows}
       keyExtractor={({ level, place }) => `${level} ${place.country} ${place.region}`}
-      getItemType={({ level }) => level}
+      initialNumToRender={layout.isDense ? 24 : 12}
+      windowSize={7}
       renderItem={({ item, index }) => (
         <View
           className={classes(
@@ -87,7 +92,6 @@ export function PlaceList({ table: { query, shown }, layout, header, footer, emp
       ListHeaderComponent={header}
       ListFooterComponent={footer}
       ListEmptyComponent={empty}
-      maintainVisibleContentPosition={{ disabled: true }}
       refreshControl={usePullToRefresh(query.refetch)}
       keyboardShouldPersistTaps="handled"
     />

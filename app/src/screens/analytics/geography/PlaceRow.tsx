@@ -68,6 +68,7 @@ export function PlaceRow({ place, layout, fold, onPress }: PlaceRowProps) {
 
   return (
     <View className={isSelected ? 'bg-primary/5' : 'bg-transparent'}>
+      {isSelected && <View className="absolute bottom-0 left-0 top-0 w-1 bg-primary" />}
       <Touchable
         aria-label={rowSentence(spokenName, figures, scope.currency)}
         aria-current={isSelected || undefined}

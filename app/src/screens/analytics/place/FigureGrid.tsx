@@ -15,7 +15,7 @@ export function FigureGrid({ columns, figures, currency }: FigureGridProps) {
   const { t } = useTranslation();
   const cells = cellTexts(figures, currency);
   return (
-    <View className="flex-row flex-wrap gap-x-4 gap-y-3">
+    <View className="flex-row flex-wrap gap-x-3 gap-y-3">
       {columns.map((column) => (
         <View accessible key={column} className="grow">
           <Text variant="caption">{t(`geography.columns.${column}`)}</Text>
