@@ -72,7 +72,9 @@ test('earnings count a late refund in its own month, and total and export what a
   await expect(page.getByText(/^1 payment came with no ISV fee/)).toBeVisible();
   await button(page, /0\.08 earned/).click();
   await expect(button(page, /MUR.10\.00.*Succeeded/)).toHaveCount(3);
-  await expect(button(page, /Zinnia Flowers.*7\.00 refunded/)).toBeVisible();
+  await button(page, /Zinnia Flowers.*7\.00 refunded/).click();
+  await expect(page.getByRole('heading', { name: 'Refunds' })).toBeVisible();
+  await expect(button(page, /Zinnia Flowers.*MUR.7\.00/)).toHaveCount(2);
 
   await page.getByRole('searchbox', { name: 'Find a merchant' }).fill('zinnia');
   await expect(page.getByText(/here they exceed the volume/)).toBeVisible();

@@ -25,9 +25,11 @@ export function useSelection(): Selection {
 }
 
 /** A row's `selected` and `onPress`. It has neither in a list shown alone, to an admin who may not see the detail. */
-export function useSelectable(id: string): { selected: boolean; onPress(): void } | null {
+export function useSelectable(
+  ...[id, params]: Parameters<Selection['select']>
+): { selected: boolean; onPress(): void } | null {
   const selection = useContext(SelectionContext);
-  return selection && { selected: selection.selectedId === id, onPress: () => selection.select(id) };
+  return selection && { selected: selection.selectedId === id, onPress: () => selection.select(id, params) };
 }
 
 interface ListDetailProps {

@@ -2,6 +2,7 @@ export const earnings = {
   title: 'Earnings',
   isv: 'ISV earnings',
   isvFound: 'ISV earnings · Merchants found',
+  seeRefunds: 'See refunds',
   search: 'Find a merchant',
   noMatchHint: 'Only merchants with a {{currency}} payment or refund in this period are listed.',
   chooseHint: 'Its payments in this period appear here.',

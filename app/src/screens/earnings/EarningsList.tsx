@@ -10,6 +10,7 @@ import { reportsApi } from '@/api/reporting/reporting.api';
 import {
   Avatar,
   Banner,
+  Button,
   ChipRow,
   CurrencyControl,
   DatesControl,
@@ -31,6 +32,7 @@ import { formatCount } from '@/lib/numbers';
 import { spanText } from '@/lib/report-dates';
 import { dotted } from '@/lib/text';
 import { useSelectable } from '@/navigation/ListDetail';
+import { useLinks } from '@/navigation/useLinks';
 
 interface TotalsProps {
   page: EarningsPage;
@@ -84,7 +86,7 @@ function MerchantRow({ line, currency }: { line: MerchantEarnings; currency: str
         t('earnings.earned', { amount: money(line.isvEarningsMinor) }),
         t('reports.payments', { count: txCount, amount: formatCount(txCount) }),
       )}
-      {...useSelectable(merchantId)}
+      {...useSelectable(merchantId, { list: txCount === 0 ? 'refunds' : undefined })}
     >
       {refundedMinor > 0 && (
         <Text variant="meta" color={refundedMinor > volumeMinor ? 'danger' : 'muted'}>
@@ -102,6 +104,7 @@ interface EarningsListProps extends ReportChooser {
 
 export function EarningsList({ dates, currency, choose, search, onSearch }: EarningsListProps) {
   const { t } = useTranslation();
+  const { canOpen, open } = useLinks();
   const filters = { ...dates, currency, q: search };
   const earnings = useEarnings(filters);
   const { firstPage: page, isPlaceholderData } = earnings;
@@ -118,6 +121,14 @@ export function EarningsList({ dates, currency, choose, search, onSearch }: Earn
           value={currency}
           onChange={(chosen) => choose({ currency: chosen })}
         />
+        {canOpen('Refunds') && !search && Boolean(page?.totals?.refundedMinor) && (
+          <Button
+            compact
+            variant="text"
+            label={t('earnings.seeRefunds')}
+            onPress={() => open('Refunds', { ...dates, currency, status: 'succeeded' })}
+          />
+        )}
       </ChipRow>
     </>
   );

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useReportChoice } from '@/hooks/useReportChoice';
+import type { Target } from '@/navigation/directory';
 import { LinkedPane } from '@/navigation/LinkedPane';
 import { ListDetail } from '@/navigation/ListDetail';
 import type { ScreenProps } from '@/navigation/types';
@@ -18,13 +19,16 @@ export function EarningsScreen({ navigation, route }: ScreenProps<'Earnings'>) {
       onSearch={(text) => navigation.setParams({ q: text || undefined })}
     />
   );
+  const recordsOf = (merchantId: string): Target =>
+    route.params?.list === 'refunds'
+      ? { name: 'Refunds', params: { merchantId, ...dates, currency, status: 'succeeded' } }
+      : { name: 'Transactions', params: { merchantId, ...dates, currency } };
+
   if (!canOpen('Transactions')) return list;
   return (
     <ListDetail
       list={list}
-      detail={(merchantId) => (
-        <LinkedPane to={{ name: 'Transactions', params: { merchantId, ...dates, currency } }} />
-      )}
+      detail={(merchantId) => <LinkedPane to={recordsOf(merchantId)} />}
       placeholder={{ icon: 'cash-outline', title: t('merchants.choose'), hint: t('earnings.chooseHint') }}
     />
   );

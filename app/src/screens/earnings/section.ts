@@ -5,7 +5,7 @@ import { EarningsScreen } from './EarningsScreen';
 
 declare module '@/navigation/types' {
   interface ScreenParams {
-    Earnings: (ReportParams & { id?: string; q?: string }) | undefined;
+    Earnings: (ReportParams & { id?: string; q?: string; list?: string }) | undefined;
   }
 }
 

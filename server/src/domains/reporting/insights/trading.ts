@@ -1,4 +1,4 @@
-import { HealthReason } from '@payments-admin/contract';
+import { HealthReason, MIN_SUCCESS_PERCENT } from '@payments-admin/contract';
 import { sql } from 'kysely';
 import type { Context } from '../../../core/context';
 import { runPrepared } from '../../../core/db/prepared';
@@ -9,7 +9,6 @@ import { countByMerchant } from '../rollups/by-merchant';
 import type { Standings } from './standings';
 
 const MIN_ATTEMPTS = 20;
-const MIN_SUCCESS_PERCENT = 80;
 
 const REASON = Object.fromEntries(
   HealthReason.options.map((reason, position) => [reason, position]),
