@@ -96,7 +96,7 @@ test('shows five places at once on a phone and ten on a tablet, where each is on
     ...'AT BE CH DE DK ES FI FR IE IT NL PT'
       .split(' ')
       .flatMap((country) => payments(1, { ...sale, country })),
-    ...payments(1, { ...sale, createdAt: daysAgo(40) }),
+    ...payments(1, { ...sale, region: 'Bali', createdAt: daysAgo(40) }),
   ]);
   await openApp('/analytics?currency=IDR');
   const places = button(page, /^(?!Total).*: IDR.* of the total/);

@@ -43,7 +43,7 @@ export function AnalyticsScreen({ route }: ScreenProps<'Analytics'>) {
                 onChange={(chosen) => view.change({ tab: chosen })}
               />
               {isGeography && isSplit && (
-                <View className="max-w-80 flex-1 pb-1.5 pr-4">
+                <View className="max-w-80 flex-1 pb-1 pr-4">
                   <PlaceSearchField />
                 </View>
               )}
