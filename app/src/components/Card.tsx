@@ -2,7 +2,7 @@ import { Children, type ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { classes } from '@/lib/classes';
 import { SHADOWS } from '@/theme';
-import { SectionLabel } from './Text';
+import { SectionLabel, Text } from './Text';
 
 interface CardProps extends Omit<ViewProps, 'style'> {
   /** Drops the padding, for rows that reach the edges. */
@@ -22,6 +22,13 @@ export const Card = ({ flush, selected, className, ...props }: CardProps) => (
     )}
     {...props}
   />
+);
+
+/** Says that a section of a screen holds nothing. */
+export const EmptyCard = ({ children }: { children: string }) => (
+  <Card>
+    <Text variant="meta">{children}</Text>
+  </Card>
 );
 
 /** A card of `Fact`s, `MenuRow`s or `SwitchRow`s with a hairline between them. */

@@ -6,7 +6,7 @@ import { type NotedRecord, useAddNote, useNotes } from '@/hooks/useNotes';
 import { formatDateTime } from '@/lib/dates';
 import { dotted } from '@/lib/text';
 import { Button } from './Button';
-import { Card, Labelled, RowGroup } from './Card';
+import { EmptyCard, Labelled, RowGroup } from './Card';
 import { useSchemaForm } from './forms/form';
 import { TextField } from './forms/TextField';
 import { QueryView } from './QueryView';
@@ -71,11 +71,7 @@ export function Notes(record: NotedRecord) {
         quiet
         query={notes}
         skeleton={<BlocksSkeleton heights={[52]} />}
-        empty={
-          <Card>
-            <Text variant="meta">{t('notes.none')}</Text>
-          </Card>
-        }
+        empty={<EmptyCard>{t('notes.none')}</EmptyCard>}
       >
         {(items) => (
           <RowGroup>

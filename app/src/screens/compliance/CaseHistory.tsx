@@ -3,7 +3,6 @@ import { t } from 'i18next';
 import { History, type TimelineStep } from '@/components';
 
 function describe({ action, changes, details, reason }: AuditEntry): Partial<TimelineStep> | undefined {
-  if (action === 'case.acknowledge') return { icon: 'eye-outline', title: t('compliance.later.done') };
   if (action === 'document.view')
     return { icon: 'document-text-outline', title: t('compliance.history.viewed', { name: details?.name }) };
   if (action !== 'case.assign') return undefined;

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import {
   Banner,
   Card,
+  EmptyCard,
   Fact,
   Hero,
   Icon,
@@ -32,12 +33,6 @@ interface CaseProps {
 }
 
 type MarkedProps = CaseProps & { changes: CaseChanges };
-
-const Nothing = ({ children }: { children: string }) => (
-  <Card>
-    <Text variant="meta">{children}</Text>
-  </Card>
-);
 
 function CaseHero({ record }: CaseProps) {
   const { t } = useTranslation();
@@ -129,7 +124,7 @@ function Documents({ record: { id, status, documents }, changes }: MarkedProps) 
   return (
     <Labelled label={t(status === 'open' ? 'compliance.documents.title' : 'compliance.documents.decidedOn')}>
       {documents.length === 0 ? (
-        <Nothing>{t('compliance.documents.none')}</Nothing>
+        <EmptyCard>{t('compliance.documents.none')}</EmptyCard>
       ) : (
         <RowGroup>
           {documents.map((document) => {
@@ -162,7 +157,7 @@ export function CaseRecord({ record }: CaseProps) {
         <MerchantSummary record={record} changes={changes} />
       </Labelled>
       <Labelled label={t('compliance.otherCases')}>
-        {otherCases.length === 0 && <Nothing>{t('compliance.noOtherCases')}</Nothing>}
+        {otherCases.length === 0 && <EmptyCard>{t('compliance.noOtherCases')}</EmptyCard>}
         {otherCases.map((other) => (
           <CaseRow
             key={other.id}

@@ -1,11 +1,19 @@
-import { formatMoney } from '@payments-admin/contract';
+import { formatMoney, type Transaction } from '@payments-admin/contract';
 import { useTranslation } from 'react-i18next';
-import { BlocksSkeleton, Button, Card, Labelled, MenuRow, QueryView, RowGroup, Text } from '@/components';
+import { BlocksSkeleton, Button, EmptyCard, Labelled, MenuRow, QueryView, RowGroup } from '@/components';
 import { useLatestPayments } from '@/hooks/useSituation';
 import { formatDay, formatTime } from '@/lib/dates';
+import { declineWords } from '@/lib/declines';
 import { dotted } from '@/lib/text';
 import { useLinks } from '@/navigation/useLinks';
+import { cardLabel } from '../../payments/card-label';
 import { TransactionPill } from '../../payments/PaymentPills';
+
+function describe(payment: Transaction): string {
+  const { createdAt, status, declineCode } = payment;
+  const detail = status === 'failed' && declineCode ? declineWords(declineCode) : cardLabel(payment);
+  return `${dotted(formatDay(createdAt), formatTime(createdAt))}\n${detail}`.trim();
+}
 
 export function LatestPayments({ merchantId }: { merchantId: string }) {
   const { t } = useTranslation();
@@ -26,23 +34,19 @@ export function LatestPayments({ merchantId }: { merchantId: string }) {
         quiet
         query={useLatestPayments(merchantId)}
         skeleton={<BlocksSkeleton heights={[182]} />}
-        empty={
-          <Card>
-            <Text variant="meta">{t('profile.latest.none')}</Text>
-          </Card>
-        }
+        empty={<EmptyCard>{t('profile.latest.none')}</EmptyCard>}
       >
         {(payments) => (
           <RowGroup>
-            {payments.map(({ id, amountMinor, currency, status, createdAt }) => (
+            {payments.map((payment) => (
               <MenuRow
-                key={id}
+                key={payment.id}
                 icon="card-outline"
                 tone="neutral"
-                title={formatMoney(amountMinor, currency)}
-                hint={dotted(formatDay(createdAt), formatTime(createdAt))}
-                trailing={<TransactionPill status={status} />}
-                onPress={() => open('Transactions', { id, merchantId })}
+                title={formatMoney(payment.amountMinor, payment.currency)}
+                hint={describe(payment)}
+                trailing={<TransactionPill status={payment.status} />}
+                onPress={() => open('Transactions', { id: payment.id, merchantId })}
               />
             ))}
           </RowGroup>
