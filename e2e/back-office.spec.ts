@@ -39,7 +39,9 @@ test('a charge is itemised, and a change of interval first says whom it touches'
 
   await page.goto(`/plans/${planId}`);
   await button('Edit').click();
+  await sheet.getByRole('button', { name: /^Billing/ }).click();
   await sheet.getByRole('radio', { name: 'Yearly' }).click();
+  await expect(page.getByRole('dialog')).toHaveCount(1);
   await button('Save', sheet).click();
   await sees(`This changes how often ${tradingName} pays`);
   await submit('Save anyway');
@@ -62,7 +64,7 @@ test('a payout follows its partner, and a partner’s flags are their own', asyn
   );
 
   await openApp(`/partners/${rich}`);
-  await button('Add payout').click();
+  await button('Record payout').click();
   await expect(sheet.getByLabel('Amount')).toHaveValue('900.00');
   await pick('Partner', poor);
   await expect(sheet.getByLabel('Amount')).toHaveValue('12.00');

@@ -24,8 +24,8 @@ test('a leaver loses their access from the app, and the audit log says who took 
   await submit();
   expect((await leaver.get('/auth/me')).permissions).toEqual(['merchants', 'support', 'growth']);
 
-  await row('Disable').click();
-  await fill({ 'Reason (optional)': 'Left the firm' });
+  await row('Disable').last().click();
+  await fill({ Reason: 'Left the firm' });
   await loseNextReply(page);
   await button('Disable', sheet).click();
   await expect(sheet.getByRole('alert')).toBeVisible();

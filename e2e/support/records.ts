@@ -33,7 +33,7 @@ export function staffAt(page) {
     },
 
     async pick(label, name) {
-      await button(label).click();
+      await button(new RegExp(`^${label}($|[:,])`)).click();
       await sheet.getByRole('searchbox').fill(name);
       await expect(row(name, sheet)).toHaveCount(1);
       await row(name, sheet).click();

@@ -4,7 +4,7 @@ import { useHistory } from '@/hooks/useHistory';
 import { amountOf, authorOf, changesOf, headlineOf, wordsFor } from '@/lib/audit-words';
 import { fieldLabel } from '@/lib/changes';
 import { formatDateTime } from '@/lib/dates';
-import { dotted, humanize } from '@/lib/text';
+import { dotted } from '@/lib/text';
 import { useSignedIn } from '@/stores/session';
 import { Card } from './Card';
 import { QueryView } from './QueryView';

@@ -1,8 +1,8 @@
 export default /* sql */ `
--- Stored entries keep their id as their public one. The new are random, above them and within a JSON number.
+-- Stored entries keep their id as their public one. The new are random, in the 15 digits that a spreadsheet keeps.
 alter table audit_entries add public_id bigint;
 alter table audit_entries alter public_id
-  set default ('x1' || left(md5(gen_random_uuid()::text), 13))::bit(56)::bigint;
+  set default 700000000000000 + ('x' || left(md5(gen_random_uuid()::text), 12))::bit(48)::bigint;
 create unique index audit_entries_by_public_id on audit_entries (coalesce(public_id, id));
 
 drop index audit_entries_target_id_id_idx;
