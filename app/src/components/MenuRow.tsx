@@ -10,6 +10,7 @@ interface MenuRowProps {
   tone?: Tone;
   title: string;
   hint?: string;
+  hintLines?: number;
   trailing?: ReactNode;
   /** Without it the row is plain text, with no chevron. */
   onPress?(): void;
@@ -25,6 +26,7 @@ export function MenuRow({
   tone,
   title,
   hint,
+  hintLines,
   trailing,
   onPress,
   disabled,
@@ -37,7 +39,11 @@ export function MenuRow({
         <Text variant="strong" color={disabled ? 'muted' : 'ink'}>
           {title}
         </Text>
-        {hint ? <Text variant="meta">{hint}</Text> : null}
+        {hint ? (
+          <Text variant="meta" numberOfLines={hintLines}>
+            {hint}
+          </Text>
+        ) : null}
       </View>
       {trailing}
     </>

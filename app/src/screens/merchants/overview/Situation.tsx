@@ -37,6 +37,7 @@ export function Situation({ merchant, onTabChange }: OverviewProps) {
           <MenuRow
             key={path ?? line.title}
             {...line}
+            hintLines={2}
             onPress={path ? linkTo(path) : tab && (() => onTabChange(tab))}
           />
         ))}

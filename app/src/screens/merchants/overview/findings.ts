@@ -98,7 +98,7 @@ const ofCase = ({ id, kind, riskTier, status, newsAt }: ComplianceCase): Finding
     icon: 'shield-outline',
     tone: 'warning',
     title: t(newsAt ? 'situation.caseNews' : 'situation.openCase', { kind: t(`compliance.kind.${kind}`) }),
-    hint: t(`compliance.tier.${riskTier}`),
+    hint: newsAt ? formatDate(newsAt) : t(`compliance.tier.${riskTier}`),
     path: `/compliance/${id}`,
   };
 
