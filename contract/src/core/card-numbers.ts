@@ -1,8 +1,9 @@
 import { cardNumber } from 'card-validator/dist/card-number.js';
+import { withoutInvisibles } from './pasted-text';
 
 // Latin, Arabic, Persian and full-width. The last four bits of each are its value.
 const DIGIT = String.raw`[0-9\u0660-\u0669\u06f0-\u06f9\uff10-\uff19]`;
-const GAP = /[\s.\-\u2010-\u2015\p{Default_Ignorable_Code_Point}]{0,3}/u.source;
+const GAP = /[\s./_\-\u2010-\u2015\p{Default_Ignorable_Code_Point}]{0,3}/u.source;
 
 const GROUPS = new RegExp(`${DIGIT}+`, 'g');
 const LONG_NUMBERS = new RegExp(`${DIGIT}(?:${GAP}${DIGIT}){13,}`, 'gu');
@@ -36,24 +37,30 @@ function endsIban(before: string, groups: string[]): boolean {
 }
 
 /** How many groups, from `start` on, make a card number. An expiry date or another number may stand beside it. */
-function cardLengthAt(groups: string[], start: number): number | undefined {
-  const usual = [1, 2, 3, 4, 5].find((count) => {
+const cardLengthAt = (groups: string[], start: number): number | undefined =>
+  [1, 2, 3, 4, 5].find((count) => {
     const card = groups.slice(start, start + count);
     return USUAL_GROUPING.test(card.map(({ length }) => length).join()) && isCardNumber(card);
   });
-  return usual ?? (start === 0 && isCardNumber(groups) ? groups.length : undefined);
+
+function keepLastFour(card: string[]): string[] {
+  let toHide = card.join('').length - 4;
+  return card.map((group) => group.replace(/./g, (digit) => (toHide-- > 0 ? '•' : digit)));
 }
 
-function maskGroups(groups: string[]): string[] {
+function maskUsualCards(groups: string[]): string[] {
   const masked: string[] = [];
   while (masked.length < groups.length) {
     const count = cardLengthAt(groups, masked.length);
     const taken = groups.slice(masked.length, masked.length + (count ?? 1));
-    let toHide = count ? taken.join('').length - 4 : 0;
-    masked.push(...taken.map((group) => group.replace(/./g, (digit) => (toHide-- > 0 ? '•' : digit))));
+    masked.push(...(count ? keepLastFour(taken) : taken));
   }
   return masked;
 }
+
+/** A run of dates or amounts has one separator within each and another between them. */
+const hasOneSeparator = (number: string): boolean =>
+  new Set(number.split(GROUPS).slice(1, -1).map(withoutInvisibles)).size === 1;
 
 /** Hides all but the last four digits of each card number in the text. */
 export const maskCardNumbers = (text: string): string =>
@@ -62,6 +69,7 @@ export const maskCardNumbers = (text: string): string =>
     const before = text.slice(Math.max(0, offset - 11), offset);
     const isPhone = before.endsWith('+') && groups.join('').length <= 15;
     if (isPhone || endsIban(before, groups)) return number;
-    const masked = maskGroups(groups).reverse();
+    const isOddlyGrouped = hasOneSeparator(number) && isCardNumber(groups) && !cardLengthAt(groups, 0);
+    const masked = (isOddlyGrouped ? keepLastFour(groups) : maskUsualCards(groups)).reverse();
     return number.replace(GROUPS, () => masked.pop() ?? '');
   });
