@@ -2,6 +2,7 @@ import {
   CaseKind,
   CaseStatus,
   filesOf,
+  isBeingSent,
   OptionalReason,
   optionalText,
   Reason,
@@ -10,6 +11,8 @@ import {
   TimestampInput,
 } from '@payments-admin/contract';
 import { z } from 'zod';
+import type { Tx } from '../../core/db/tables';
+import { editsBehind, noteInStep } from '../../core/ingest/held-edits';
 import { defineResource, IngestRecord, orDefault } from '../../core/ingest/resource';
 import { mergeNewer } from '../../core/ingest/upsert';
 import { type MerchantEvent, notifyOfMerchants } from '../notifications/merchant-events';
@@ -42,6 +45,15 @@ const CaseRecord = IngestRecord.extend({
 
 const isKyc = ({ kind }: { kind: CaseKind }): boolean => kind === 'kyc';
 
+/** A decision that staff gave up sending stops differing once the platform reports the same one. */
+async function noteAgreement(tx: Tx, agreeing: IngestRecord[]): Promise<void> {
+  const told = [...(await editsBehind(tx, 'case.decided', agreeing)).values()].flat();
+  await noteInStep(
+    tx,
+    told.flatMap((command) => (isBeingSent(command) ? [] : command.id)),
+  );
+}
+
 export const caseResource = defineResource({
   name: 'compliance-cases',
   record: CaseRecord,
@@ -51,6 +63,7 @@ export const caseResource = defineResource({
     await lockMerchants(tx, [...kycMerchantIds]);
 
     const news: MerchantEvent[] = [];
+    const agreeing: IngestRecord[] = [];
     const written = await mergeNewer(
       tx,
       { table: 'complianceCases', key: ['id'] },
@@ -59,12 +72,14 @@ export const caseResource = defineResource({
         const documents = record.documents?.map(({ bytes: _, ...document }) => document);
         const row = caseAfterReport({ ...record, documents }, current);
         news.push(...newsOf(current, row));
+        if (current?.decidedHere && record.status === current.status) agreeing.push(record);
         // The case may be leaving this merchant, or KYC.
         if (current && isKyc(current)) kycMerchantIds.add(current.merchantId);
         return row;
       },
     );
     await notifyOfMerchants(context, tx, news);
+    await noteAgreement(tx, agreeing);
 
     const inUse = new Set(written.flatMap(filesOf).map(({ sha256 }) => sha256));
     await storeContents(

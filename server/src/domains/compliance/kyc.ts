@@ -89,7 +89,8 @@ export async function followKycCases(
     // The officer decided with any rejection by the platform in front of them.
     const kycRejectedAt = decision && decision.caseId === newest?.id ? null : merchant.kycRejectedAt;
     const kyc = kycOf({ ...merchant, kycRejectedAt }, newest);
-    return Object.keys(changesBetween<KycColumns>(merchant, kyc)).length > 0 ? { merchant, kyc } : [];
+    const hasChanged = Object.keys(changesBetween<KycColumns>(merchant, kyc)).length > 0;
+    return hasChanged || (kyc.kycStatus === 'rejected' && merchant.published) ? { merchant, kyc } : [];
   });
   if (updates.length === 0) return;
   const rows = updates.map(({ merchant, kyc }) => ({ id: merchant.id, ...kyc }));
@@ -110,12 +111,15 @@ export async function followKycCases(
   }
 }
 
-/** Release 0.1.0 kept no date for a status that a case set, and left some wrong. This works each out again. */
+/**
+ * Release 0.1.0 kept no date for a status that a case set, left some wrong, and left published the merchants that the
+ * platform rejected. This works each out again.
+ */
 export async function followUndatedKyc(context: Context): Promise<void> {
   const undated = context.db
     .selectFrom('merchants')
     .select('id')
-    .where(sql<boolean>`kyc_set_by_case and kyc_case_at is null`)
+    .where(sql<boolean>`kyc_set_by_case and kyc_case_at is null or kyc_status = 'rejected' and published`)
     .limit(500);
   for (let batch = await undated.execute(); batch.length > 0; batch = await undated.execute()) {
     const ids = batch.map(({ id }) => id);

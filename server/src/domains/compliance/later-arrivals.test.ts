@@ -123,3 +123,13 @@ test("the platform's decision keeps who and why, until it makes another", async 
     newsAt: at,
   });
 });
+
+test('a decision that was given up differs until the platform reports the same', async () => {
+  const record = await approved();
+  const differing = async () => (await officer.read(`/commands?targetId=${record.id}&differs=true`)).items;
+  await officer.post(`/commands/${(await differing())[0].id}/give-up`, { reason: 'Done by phone' });
+  for (const [index, status] of ['open', 'rejected', 'approved'].entries()) {
+    await ingest('compliance-cases', { ...record, status, updatedAt: minutesAgo(-index) });
+    expect(await differing()).toHaveLength(status === 'approved' ? 0 : 1);
+  }
+});

@@ -1,16 +1,16 @@
-import { readFile } from 'node:fs/promises';
 import { describe, expect, test } from 'vitest';
 import { startConsole } from '../../../test/console';
-import { createDatabase, POSTGRES_URL, query } from '../../../test/databases';
+import { POSTGRES_URL, restoreRelease } from '../../../test/databases';
 import { followUndatedKyc } from './kyc';
 
 // What release 0.1.0 left behind after each of its faults.
 const FAULTY_ROWS = /* sql */ `
   insert into merchants (id, kyc_status, reported_kyc_status, updated_at, legal_name, trading_name, email, country,
     status, published, kyc_set_by_case, step_changed_at, created_at)
-  select id, kyc, reported, '2026-07-10', id, id, 'a@example.com', 'GB', 'active', true, true, now(), now()
+  select id, kyc, reported, '2026-07-10', id, id, 'a@example.com', 'GB', 'active', true, id <> 'caseless', now(), now()
   from (values ('ignored', 'approved', 'rejected'), ('answered', 'approved', 'rejected'),
-    ('stuck', 'submitted', 'approved'), ('outranked', 'approved', 'approved')) as made (id, kyc, reported);
+    ('stuck', 'submitted', 'approved'), ('outranked', 'approved', 'approved'),
+    ('caseless', 'rejected', 'rejected')) as made (id, kyc, reported);
 
   insert into compliance_cases (id, merchant_id, status, submitted_at, decided_at, updated_at, kind, risk_tier,
     score, reasons, documents, decided_here)
@@ -22,12 +22,7 @@ const FAULTY_ROWS = /* sql */ `
     ('real', 'outranked', 'rejected', '2026-07-01', '2026-07-05')) as made (id, merchant, status, submitted, decided)`;
 
 async function upgraded() {
-  const databaseUrl = await createDatabase();
-  await query(
-    databaseUrl,
-    await readFile(new URL('../../../test/releases/0.1.0.sql', import.meta.url), 'utf8'),
-  );
-  await query(databaseUrl, FAULTY_ROWS);
+  const databaseUrl = await restoreRelease('0.1.0', FAULTY_ROWS);
   const { context, signIn } = await startConsole({ databaseUrl });
   await followUndatedKyc(context);
   return signIn();
@@ -59,6 +54,7 @@ describe.skipIf(!POSTGRES_URL)('in a database of release 0.1.0', async () => {
     ['answered', 'approved', true],
     ['stuck', 'approved', true],
     ['outranked', 'rejected', false],
+    ['caseless', 'rejected', false],
   ])('the %s merchant ends up %s', async (id, kycStatus, published) => {
     expect(await admin.read(`/merchants/${id}`)).toMatchObject({ kycStatus, published });
   });

@@ -12,7 +12,7 @@ set later = jsonb_build_array(jsonb_build_object(
 where decided_here and updated_at > decided_at and documents <> '[]';
 
 alter table merchants add kyc_case_at instant, add kyc_rejected_at instant;
-create index on merchants (id) where kyc_set_by_case and kyc_case_at is null;
+create index on merchants (id) where kyc_set_by_case and kyc_case_at is null or kyc_status = 'rejected' and published;
 
 update merchants set kyc_rejected_at = updated_at
 where reported_kyc_status = 'rejected' and not exists (
