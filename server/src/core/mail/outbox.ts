@@ -1,5 +1,6 @@
 import type { MerchantMail } from '@payments-admin/contract';
 import type { Context } from '../context';
+import { isAnyOf } from '../db/expressions';
 import type { Row, Tx } from '../db/tables';
 import { newId } from '../ids';
 import { deliverMail } from './deliver';
@@ -50,3 +51,14 @@ export const queueMail = (
     subject: oneLine(subject),
     body: [`Hello ${merchant.tradingName},`, ...paragraphs].map(oneLine).join('\n\n'),
   });
+
+/** Stops the mails that still wait for the mail server, as their merchants have just been closed. */
+export async function withdrawMails(tx: Tx, merchantIds: string[]): Promise<void> {
+  if (merchantIds.length === 0) return;
+  await tx
+    .updateTable('mails')
+    .set({ status: 'failed', problem: 'The merchant was closed before it could be sent' })
+    .where(isAnyOf('merchantId', merchantIds))
+    .where((eb) => eb.and({ status: 'queued', handedOver: false }))
+    .execute();
+}

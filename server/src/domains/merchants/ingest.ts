@@ -12,10 +12,12 @@ import {
   TimestampInput,
 } from '@payments-admin/contract';
 import { z } from 'zod';
-import type { Row } from '../../core/db/tables';
+import type { Context } from '../../core/context';
+import type { Row, Tx } from '../../core/db/tables';
 import { defineResource, IngestRecord } from '../../core/ingest/resource';
 import { mergeShared, type SharedKind } from '../../core/ingest/shared-records';
 import { upsertNewer } from '../../core/ingest/upsert';
+import { withdrawMails } from '../../core/mail/outbox';
 import { addressOf, TerritoryInput } from '../places/place';
 import { readMerchant } from './read';
 import { kycAfterReport, type Rejection, rejectionIn, reportRejections } from './reported-kyc';
@@ -82,13 +84,23 @@ const MERCHANTS: SharedKind<'merchants'> = {
   read: (tx, { id }) => readMerchant(tx, id),
 };
 
+async function followClosures(context: Context, tx: Tx, closed: Row<'merchants'>[]): Promise<void> {
+  await withdrawMails(
+    tx,
+    closed.map(({ id }) => id),
+  );
+  const subscribers = closed.flatMap(({ id, subscribed }) => (subscribed ? id : []));
+  if (subscribers.length > 0)
+    for (const hooks of context.hooks) await hooks.subscribersClosed?.(context, tx, subscribers);
+}
+
 export const merchantResource = defineResource({
   name: 'merchants',
   record: MerchantRecord,
   references: { planId: 'plans' },
   async write(tx, records, context) {
     const rejections: Rejection[] = [];
-    const closed = new Set<string>();
+    const closed: Row<'merchants'>[] = [];
     const written = await mergeShared(
       context,
       tx,
@@ -97,12 +109,11 @@ export const merchantResource = defineResource({
       (record, current) => {
         const row = toMerchantRow(record, current);
         rejections.push(...rejectionIn(record, current, row));
-        if (current?.subscribed && row.status === 'closed') closed.add(row.id);
+        if (current && row.status === 'closed') closed.push(current);
         return row;
       },
     );
-    if (closed.size > 0)
-      for (const hooks of context.hooks) await hooks.subscribersClosed?.(context, tx, [...closed]);
+    await followClosures(context, tx, closed);
     await reportRejections(context, tx, rejections);
     return written.length;
   },

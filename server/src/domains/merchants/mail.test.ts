@@ -1,7 +1,7 @@
 import { afterEach, describe, expect, test } from 'vitest';
 import { refusal, startConsole } from '../../../test/console';
 import { startMailServer } from '../../../test/mail-server';
-import { aPlan, aSubscription, uniqueId } from '../../../test/records';
+import { aMerchant, aPlan, aSubscription, NOW, uniqueId } from '../../../test/records';
 import { DAY } from '../../core/time';
 
 const mailServer = await startMailServer();
@@ -48,6 +48,20 @@ describe('a subscription email', () => {
     expect(await merchant.mails()).toMatchObject([{ status: 'sent', problem: null }]);
     expect((await admin.read(`/audit?targetId=${merchant.id}`)).items).toMatchObject([
       { action: 'subscription_email.create' },
+    ]);
+  });
+
+  test.each([
+    ['staff', (id) => admin.post(`/merchants/${id}/close`, { reason: 'Ceased trading' })],
+    ['the platform', (id) => ingest('merchants', aMerchant({ id, status: 'closed', updatedAt: NOW }))],
+  ])('that is still waiting is not sent to a merchant closed by %s', async (_, close) => {
+    const merchant = await aRecipient();
+    await merchant.sendEmail();
+    await close(merchant.id);
+    await runJobs();
+    expect(merchant.inbox()).toEqual([]);
+    expect(await merchant.mails()).toMatchObject([
+      { status: 'failed', problem: expect.stringContaining('closed') },
     ]);
   });
 

@@ -13,6 +13,7 @@ import type { Context } from '../../core/context';
 import { changesBetween, requireVersion } from '../../core/db/edits';
 import type { Row, Tx } from '../../core/db/tables';
 import { transact } from '../../core/db/transact';
+import { withdrawMails } from '../../core/mail/outbox';
 import { Refusal } from '../../core/refusal';
 import type { Actor } from '../../core/sessions/sessions';
 import { auditMerchant, saveMerchant, tellOfMerchant } from './changes';
@@ -121,6 +122,7 @@ export function changeStanding(
     }
     const changes = { status: { before: current.status, after: status } };
     await auditMerchant(context, tx, actor, { action: `merchant.${change}`, targetId: id, reason, changes });
+    if (status === 'closed') await withdrawMails(tx, [id]);
     if (status === 'closed' && current.subscribed) {
       for (const hooks of context.hooks)
         await hooks.subscriberChanged?.(context, tx, actor, { ...current, status });
