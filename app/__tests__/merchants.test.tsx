@@ -1,5 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { backend, network, openApp, uniqueId } from '../jest/app';
+import { backend, daysAgo, network, openApp, uniqueId } from '../jest/app';
 
 const type = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
 const press = async (name, role = 'button') => fireEvent.press(await screen.findByRole(role, { name }));
@@ -86,6 +86,30 @@ test('a stored number is read again when its country is corrected, unless the ad
   await press('Save');
   await waitFor(async () =>
     expect(await admin.get(`/merchants/${id}`)).toMatchObject({ country: 'DE', phone: '+493012345678' }),
+  );
+});
+
+test('clearing the plan says that it ends the subscription, and does', async () => {
+  const planId = uniqueId('plan');
+  await backend.ingest('plans', {
+    id: planId,
+    name: 'Kiosk',
+    priceMinor: 1500,
+    interval: 'month',
+    active: true,
+  });
+  const { id } = await backend.addMerchant({ planId });
+  await backend.ingest('subscriptions', { merchantId: id, planId, status: 'active', renewsAt: daysAgo(-9) });
+  const admin = await openApp(`/merchants/${id}`);
+  await press('Edit');
+  const clear = await screen.findByRole('button', { name: 'Clear Plan' });
+  expect(screen.queryByText(/This ends the/)).not.toBeOnTheScreen();
+
+  fireEvent.press(clear);
+  await screen.findByText(/This ends the Kiosk subscription \(£15.00/);
+  await press('Save');
+  await waitFor(async () =>
+    expect(await admin.get(`/merchants/${id}/subscription`)).toMatchObject({ status: 'cancelled' }),
   );
 });
 

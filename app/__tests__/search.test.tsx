@@ -1,12 +1,10 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { PagedList } from '@/components';
 import { queryClient } from '@/services/query-cache';
 import { endSession } from '@/services/session';
-import { backend, launchApp, network, openApp, uniqueId } from '../jest/app';
+import { backend, launchApp, network, openApp, storedText, uniqueId } from '../jest/app';
 
 const box = () => screen.getByLabelText('Name, email, phone or ID');
-const stored = async () => JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
 
 function type(text) {
   fireEvent(box(), 'change', { nativeEvent: { text } });
@@ -44,7 +42,7 @@ test('recents and an opened merchant outlast a restart offline, and not the sess
   await openApp(`/merchants?q=${word}`);
   fireEvent.press(await screen.findByText(tradingName));
   await screen.findByRole('heading', { name: tradingName });
-  await waitFor(async () => expect(await stored()).toContain(`${tradingName} Ltd`));
+  await waitFor(async () => expect(await storedText()).toContain(`${tradingName} Ltd`));
 
   network.isOffline = true;
   await launchApp('/merchants');
@@ -54,7 +52,7 @@ test('recents and an opened merchant outlast a restart offline, and not the sess
   await waitFor(() => expect(screen.getAllByTestId('highlight')[0]).toHaveTextContent(word));
 
   await endSession('expired');
-  expect(await stored()).not.toContain(word);
+  expect(await storedText()).not.toContain(word);
 });
 
 test('a partial match says which words it left out, offline too', async () => {

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { backend, launchApp, storeSession, uniqueId } from '../jest/app';
+import { backend, launchApp, storedText, storeSession, uniqueId } from '../jest/app';
 
 // The keys and values here are as release 0.1.0 wrote them. Never change them to suit a later one.
 
@@ -66,4 +66,16 @@ test('the unsent replies of release 0.1.0 are sent in order, and its failed repl
   await waitFor(async () => expect(await onServer()).toEqual(['Second', 'First', 'Hello']));
   expect(await screen.findByText('Given up')).toBeVisible();
   expect(screen.getByDisplayValue('Half typed')).toBeVisible();
+});
+
+test('card numbers in the replies and drafts that release 0.1.0 left on the device are masked there', async () => {
+  const { id } = await backend.addMerchant();
+  await backend.addMessage({ merchantId: id });
+  await launchWithUnsent(await backend.signIn(), `/inbox/${id}`, {
+    [`outbox|message|chat_${id}`]: `{"clientId":"chat_${id}","conversationId":"${id}","body":"Is it 4242 4242 4242 4242?","position":1,"state":"failed","attempts":5}`,
+    [`outbox|draft|${id}`]: `["${id}","Or 5555555555554444"]`,
+  });
+  await screen.findByText('Is it •••• •••• •••• 4242?');
+  await waitFor(async () => expect(await storedText()).not.toMatch(/4242 4242|55555555/));
+  expect(await storedText()).toContain('Or ••••••••••••4444');
 });

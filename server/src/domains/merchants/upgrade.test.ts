@@ -37,6 +37,7 @@ const STORED = `
   update messages set body = 'Card ${CARD}, IMEI 490154203237518';
   update leads set message = '${CARD}', email = '\u202ahello@fern.example\u202c';
   update refunds set reason = '${CARD}';
+  insert into tiers (id, name, params) values ('gold', 'Gold ${CARD}', '{"commissionBps": 100, "minReferrals": 1}');
   update compliance_cases set reasons = '["Paid with\\n${CARD}"]', decision_reason = '${CARD}';
   insert into timeline_events (transaction_id, type, at, detail)
   values ('paid', 'tried', ${THEN}, '${CARD}'), ('paid', 'tried', ${THEN}, '4000 0000 0002 4242');
@@ -77,6 +78,7 @@ describe.skipIf(!POSTGRES_URL)('what release 0.1.0 stored', async () => {
     expect(await itemsAt('/audit?targetId=visit')).toMatchObject([
       { reason: MASKED, changes: { notes: { after: MASKED } } },
     ]);
+    expect(await itemsAt('/tiers')).toMatchObject([{ name: `Gold ${MASKED}` }]);
     await expect(rowsOf(sql`delete from audit_entries`)).rejects.toThrow('append-only');
   });
 
