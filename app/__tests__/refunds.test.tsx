@@ -71,6 +71,14 @@ test('checks the amount, asks for a code, and refunds once on a double tap', asy
   await waitFor(async () => expect(await storedAttempts()).toEqual([]));
 });
 
+test('warns that a refused refund may yet go through before it is made again', async () => {
+  const { link, admin } = await openPayment();
+  await admin.post(`${link}/refunds`, { amountMinor: 2000, reason: '#refuse' }, { 'idempotency-key': link });
+  await screen.findByText('Refused');
+  await press('Refund');
+  expect(await screen.findByText(/£20.00 of this payment is already being refunded/)).toBeOnTheScreen();
+});
+
 test('an unsettled refund waits out an expiry for the same admin, and shows its outcome', async () => {
   const { link, admin } = await refundWithLostReply();
   await restartAfterExpiry();

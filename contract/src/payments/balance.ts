@@ -12,6 +12,9 @@ const total = (shares: readonly { amountMinor: number }[]): number =>
 export const disputedMinor = (disputes: readonly Pick<Dispute, Share>[]): number =>
   total(disputes.filter(({ status }) => status !== 'won'));
 
+export const pendingMinor = (refunds: readonly Pick<Refund, Share>[]): number =>
+  total(refunds.filter(({ status }) => status === 'pending'));
+
 /** Pending refunds hold their share, so that two refunds in flight cannot exceed the payment. */
 export function refundableMinor(
   payment: Pick<Transaction, Share>,

@@ -14,6 +14,8 @@ export const refunds = {
   sending: 'Refunding…',
   amount: 'Amount',
   amountHint: 'Up to {{amount}} can be refunded.',
+  alreadyPending:
+    '{{amount}} of this payment is already being refunded, and may yet go through. Refund only what is owed besides.',
   elsewhere: 'Made outside the console',
   status: { pending: 'Pending', succeeded: 'Succeeded', failed: 'Failed', refused: 'Refused' },
   id: 'Refund ID',
@@ -51,7 +53,7 @@ export const refunds = {
     },
     refused: {
       title: 'The platform refused the request',
-      hint: 'The amount stays held, and the server keeps asking. Quote the refund’s ID to the platform.',
+      hint: 'The server keeps asking, so it may yet go through: don’t refund it another way. Quote its ID to the platform.',
     },
     redone: { title: 'Refund declined, and since redone', hint: 'Another refund has taken its place.' },
     succeeded: { title: 'Refund went through', hint: 'The money is on its way back to the customer.' },
@@ -78,7 +80,8 @@ export const refunds = {
       stuck: 'Pending for over a day. The server keeps asking; check with the platform.',
       stuck_elsewhere:
         'Pending for over a day. It was made outside the console, so only the platform can report its outcome.',
-      refused: 'The platform refused the request. The amount stays held; check with the platform.',
+      refused:
+        'The platform refused the request. The amount stays held and may yet be paid; check with the platform.',
       paid_twice: 'It was declined and redone, and then the platform said that it had gone through too.',
     },
     excess: '{{refunded}} has been refunded on a payment of {{paid}}: {{excess}} too much.',

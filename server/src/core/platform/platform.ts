@@ -25,7 +25,7 @@ export const RefundAnswer = z.object({
   status: RefundStatus,
   detail: PlatformWords.nullish(),
   // An id that could never be ingested is no reason to doubt the rest of the answer.
-  refundId: RecordId.optional().catch(undefined),
+  refundId: RecordId.or(z.int().transform(String)).optional().catch(undefined),
 });
 export type RefundAnswer = z.infer<typeof RefundAnswer>;
 

@@ -9,6 +9,7 @@ import { insertAll } from '../../core/db/bulk';
 import { isAnyOf } from '../../core/db/expressions';
 import { defineResource, IngestRecord, refuseProblems } from '../../core/ingest/resource';
 import { replay, upsert } from '../../core/ingest/upsert';
+import { notifyOfDisputes } from './dispute-notices';
 import { lockPayments } from './ledger';
 import { eventTime, movesToOtherPayments, staysOnItsPayment } from './payment-records';
 import { isNewerOrSettles } from './settling';
@@ -33,7 +34,7 @@ export const disputeResource = defineResource({
   name: 'disputes',
   record: DisputeRecord,
   references: { transactionId: 'transactions' },
-  async write(tx, records) {
+  async write(tx, records, context) {
     await lockPayments(
       tx,
       records.map(({ transactionId }) => transactionId),
@@ -58,6 +59,11 @@ export const disputeResource = defineResource({
         amountMinor: dispute.amountMinor,
       }));
     if (events.length > 0) await insertAll('timelineEvents', events).execute(tx);
+    await notifyOfDisputes(
+      context,
+      tx,
+      written.map(({ id }) => id),
+    );
     return written.length;
   },
 });

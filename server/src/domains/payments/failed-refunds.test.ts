@@ -53,6 +53,13 @@ describe('a declined refund', () => {
     expect(await retry(failed)).toMatchObject(CONFLICT);
   });
 
+  test('that a colleague has dismissed cannot be retried, though the balance is the same', async () => {
+    const payment = await paid();
+    const failed = await declined(payment);
+    await dismiss(failed, { reason: 'Paid by transfer' });
+    expect(await retry(failed, { refundableMinor: 5000 })).toMatchObject(CONFLICT);
+  });
+
   test('shows the other refunds, and is retried only against the balance that they left', async () => {
     const payment = await paid(9000);
     const failed = await declined(payment);
@@ -114,6 +121,45 @@ describe('a declined refund that succeeds after all', () => {
     expect(await queued(payment)).toEqual([]);
     expect(await retry(second)).toMatchObject(CONFLICT);
   });
+});
+
+describe('a refused refund that the platform later takes', () => {
+  async function refusedUntil(statuses, meanwhile) {
+    const payment = await paid();
+    answerWith({ status: 422 });
+    await refund(payment, 2000);
+    await meanwhile?.(payment);
+    for (const status of statuses) {
+      answerWith({ body: { status } });
+      await desk.runJobs();
+    }
+    return payment;
+  }
+
+  test('is announced, since staff last heard that it was refused', async () => {
+    const payment = await refusedUntil(['succeeded']);
+    expect([await queued(payment), await notices(payment)]).toEqual([[], ['Refund went through after all']]);
+  });
+
+  test.each([[['succeeded']], [['pending', 'succeeded']]])(
+    'as %j is paid twice if it was redone',
+    async (statuses) => {
+      const payment = await refusedUntil(statuses, (payment) => elsewhere(payment, 2000));
+      expect(await queued(payment)).toMatchObject([{ trouble: 'paid_twice', adminId: admin.id }]);
+      expect(await notices(payment)).toEqual(['Refund paid twice']);
+    },
+  );
+});
+
+test('staff are told of a dispute only if it claims money that was refunded', async () => {
+  const [payment, unrefunded] = [await paid(), await paid()];
+  await desk.dispute(unrefunded, 6000, 'open');
+  await refund(payment, 2000);
+  const { id } = await desk.dispute(payment, 3000, 'open');
+  expect([await notices(payment), await notices(unrefunded)]).toEqual([[], []]);
+
+  for (const status of ['open', 'open', 'lost', 'won']) await desk.dispute(payment, 5000, status, id);
+  expect(await notices(payment)).toEqual(['Refunded payment charged back', 'Refunded payment disputed']);
 });
 
 describe('a dismissal', () => {

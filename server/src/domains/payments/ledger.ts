@@ -19,7 +19,10 @@ export async function lockPayments(tx: Tx, ids: string[]): Promise<Row<'transact
 }
 
 export interface RefundStep {
-  refund: Pick<Row<'refunds'>, 'id' | 'transactionId' | 'amountMinor' | 'status' | 'reason' | 'detail'>;
+  refund: Pick<
+    Row<'refunds'>,
+    'id' | 'transactionId' | 'amountMinor' | 'status' | 'reason' | 'detail' | 'revivedAt'
+  >;
   /** Undefined for a new refund. */
   previousStatus?: RefundStatus;
   at: string;
@@ -42,9 +45,7 @@ async function reportMoves(context: Context, tx: Tx, moved: RefundStep[]): Promi
     refundId: refund.id,
   }));
   await insertAll('timelineEvents', events).execute(tx);
-  const turns = moved.filter(({ refund, previousStatus }) =>
-    [refund.status, previousStatus].includes('failed'),
-  );
+  const turns = moved.filter(({ refund }) => refund.status === 'failed' || refund.revivedAt);
   await notifyOfRefunds(
     context,
     tx,

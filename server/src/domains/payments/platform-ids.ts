@@ -45,5 +45,6 @@ export async function adoptPlatformId(
   if ((refund.updatedAt ?? '') > (other.updatedAt ?? '')) return { ...refund, platformId };
   const state = afterReport(refund, other, clock.now());
   const revivedAt = state.revivedAt ?? other.revivedAt;
-  return { ...refund, ...state, revivedAt, updatedAt: other.updatedAt, platformId };
+  const dismissedAt = state.dismissedAt ?? (state.status === other.status ? other.dismissedAt : null);
+  return { ...refund, ...state, revivedAt, dismissedAt, updatedAt: other.updatedAt, platformId };
 }

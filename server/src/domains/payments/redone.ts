@@ -7,7 +7,7 @@ const isLater = sql`(
   or other.arrival > refunds.arrival and (other.admin_id is not null or other.created_at = refunds.created_at)
 )`;
 
-/** The refunds that pay what this one was for: the same amount, made later or come back from failure since. */
+/** The refunds that pay what this one was for: the same amount, made later or taken up again since. */
 const substitutes = sql`
   select from refunds as other
   where other.transaction_id = refunds.transaction_id and other.id <> refunds.id

@@ -45,10 +45,16 @@ async function requireRefundable(tx: Tx, payment: Row<'transactions'>, order: Re
 }
 
 async function takeOffQueue({ clock }: Context, tx: Tx, failedId: string): Promise<void> {
-  const { status, redone } = await readRefund(tx, failedId);
+  const { status, redone, dismissedAt } = await readRefund(tx, failedId);
   if (status !== 'failed')
     throw new Refusal('conflict', `Only a failed refund can be retried; this one is ${status}`);
   if (redone) throw new Refusal('conflict', 'This refund has already been redone, so it cannot be retried');
+  // It may have been paid another way, which leaves no mark on the balance.
+  if (dismissedAt)
+    throw new Refusal(
+      'conflict',
+      'This refund has been dismissed, so it cannot be retried. See the payment’s History.',
+    );
   await tx.updateTable('refunds').set({ dismissedAt: clock.now() }).where('id', '=', failedId).execute();
 }
 

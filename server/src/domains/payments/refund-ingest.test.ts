@@ -129,6 +129,26 @@ describe("the platform's own id for a refund", () => {
     },
   );
 
+  test('may be a number in the reply', async () => {
+    const payment = await paid();
+    answerWith({ body: { status: 'succeeded', refundId: 90210 } });
+    await refund(payment, 2000);
+    await report(copyOf(payment, { id: '90210' }), 'succeeded');
+    expect((await detail(payment)).refundedMinor).toBe(2000);
+  });
+
+  test('brings along the dismissal of a failure that arrived before the reply', async () => {
+    const payment = await paid();
+    const copy = copyOf(payment, { createdAt: clock.now().toISOString() });
+    platform.answer = async () => {
+      await report(copy, 'failed');
+      await admin.post(`/refunds/${copy.id}/dismiss`, { reason: 'Paid by transfer' });
+      return { body: { status: 'failed', refundId: copy.id } };
+    };
+    expect((await refund(payment, 2000)).body).toMatchObject({ status: 'failed', platformId: copy.id });
+    expect(await queued(payment)).toEqual([]);
+  });
+
   test('is ignored where it names another refund, or is no id', async () => {
     const payment = await paid(9000);
     const other = copyOf(payment, { amountMinor: 500 });

@@ -12,7 +12,7 @@ const WORDS = {
   paidTwice: ['Refund paid twice', 'had been declined and redone, and has now been paid as well'],
 } as const;
 
-/** Tells staff of refunds that have just failed, or succeeded after failing. */
+/** Tells staff of refunds that have just failed, or succeeded after being turned down. */
 export async function notifyOfRefunds(
   context: Context,
   tx: Tx,

@@ -27,15 +27,17 @@ const stateOf = ({ status, detail, refused, revivedAt, dismissedAt }: RefundStat
 /** The platform may change its mind either way, but a settled refund never returns to pending. */
 export function afterReport(refund: RefundState, word: PlatformWord, now: Date): RefundState {
   const held = stateOf(refund);
+  if (word.status === 'pending' && held.status !== 'pending') return held;
+  const wasTurnedDown = held.status === 'failed' || held.refused;
+  const revivedAt = wasTurnedDown && word.status !== 'failed' ? now.toISOString() : held.revivedAt;
   if (word.status === held.status) {
-    return { ...held, refused: false, detail: word.detail ?? (held.refused ? null : held.detail) };
+    return { ...held, refused: false, revivedAt, detail: word.detail ?? (held.refused ? null : held.detail) };
   }
-  if (word.status === 'pending') return held;
   return {
     status: word.status,
     detail: word.detail ?? null,
     refused: false,
-    revivedAt: held.status === 'failed' ? now.toISOString() : held.revivedAt,
+    revivedAt,
     // A dismissal was of the earlier trouble, not of this outcome.
     dismissedAt: null,
   };

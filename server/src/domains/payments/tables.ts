@@ -49,7 +49,7 @@ declare module '../../core/db/tables' {
       refused: Generated<boolean>;
       /** The end of the platform's last `Retry-After`. */
       askAfter: OptionalTime;
-      /** When the console last learnt that it had succeeded after failing. */
+      /** When the console last learnt that the platform had taken it up, after declining or refusing it. */
       revivedAt: OptionalTime;
       /** When a dismissal or a retry took it off the failed-refund queue. */
       dismissedAt: OptionalTime;

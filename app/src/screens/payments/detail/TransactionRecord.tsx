@@ -1,5 +1,10 @@
-import { countryName, disputedMinor, formatMoney, type TransactionDetail } from '@payments-admin/contract';
-import sumBy from 'lodash/sumBy';
+import {
+  countryName,
+  disputedMinor,
+  formatMoney,
+  pendingMinor,
+  type TransactionDetail,
+} from '@payments-admin/contract';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Banner, Fact, Hero, History, Labelled, RowGroup, Text } from '@/components';
@@ -15,9 +20,7 @@ import { PaymentTimeline } from './PaymentTimeline';
 
 function Balance({ payment }: { payment: TransactionDetail }) {
   const { t } = useTranslation();
-  const pendingMinor = sumBy(payment.refunds, ({ status, amountMinor }) =>
-    status === 'pending' ? amountMinor : 0,
-  );
+  const pending = pendingMinor(payment.refunds);
   const disputed = disputedMinor(payment.disputes);
   const figure = (label: string, minor: number) => (
     <View accessible className="gap-0.5">
@@ -33,7 +36,7 @@ function Balance({ payment }: { payment: TransactionDetail }) {
   return (
     <View className="flex-row flex-wrap gap-x-8 gap-y-2 border-t border-on-hero/20 pt-3">
       {figure(t('payments.refunded'), payment.refundedMinor)}
-      {pendingMinor > 0 && figure(t('payments.pendingRefunds'), pendingMinor)}
+      {pending > 0 && figure(t('payments.pendingRefunds'), pending)}
       {disputed > 0 && figure(t('payments.disputed'), disputed)}
       {figure(t('payments.refundable'), payment.refundableMinor)}
     </View>

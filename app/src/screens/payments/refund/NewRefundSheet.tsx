@@ -4,6 +4,7 @@ import {
   exceedsRefundableMessage,
   formatDecimal,
   formatMoney,
+  pendingMinor,
   type TransactionDetail,
   typedAmount,
 } from '@payments-admin/contract';
@@ -11,7 +12,7 @@ import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { isRefusal } from '@/api/refusal';
-import { AmountField, showRefusal, TextField, useSchemaForm } from '@/components';
+import { AmountField, Banner, showRefusal, TextField, useSchemaForm } from '@/components';
 import { haptics } from '@/lib/haptics';
 import { RefundSheet } from './RefundSheet';
 
@@ -29,9 +30,16 @@ export function NewRefundSheet({ payment, onClose }: { payment: TransactionDetai
   const { isDirty } = useFormState({ control });
   // The button repeats the amount as it was read, which shows up a slip of the decimal point.
   const typedMinor = amountRule.safeParse(useWatch({ control, name: 'amountMinor' })).data;
+  const pending = pendingMinor(payment.refunds);
 
   const body = (
     <>
+      {pending > 0 && (
+        <Banner
+          tone="warning"
+          message={t('refunds.alreadyPending', { amount: formatMoney(pending, currency) })}
+        />
+      )}
       <AmountField
         control={control}
         name="amountMinor"
