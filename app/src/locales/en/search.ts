@@ -52,7 +52,7 @@ export const search = {
     email: 'this email',
     phone: 'this phone number',
     name: 'a name like this',
-    and: ' and ',
+    and: '{{others}} and {{last}}',
     open: 'Open {{name}}',
   },
   phone: { readAs: 'Will be saved as {{number}}', keep: 'Keep {{number}}' },

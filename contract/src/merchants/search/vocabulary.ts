@@ -33,6 +33,8 @@ export class Vocabulary {
   private readonly ids = new Map<string, number>();
   private readonly twins = new Map<number, number>();
   private readonly bySpelling = new Trie();
+  /** So many words share a letter or two that gathering them from the trie would be slow. */
+  private readonly byShortStart = new Map<string, number[]>();
   /** Only the Cyrillic and Greek words. */
   private readonly byLatinKey = new Trie();
   private readonly bySound = new Trie();
@@ -53,6 +55,8 @@ export class Vocabulary {
     const id = this.words.push(word) - 1;
     this.ids.set(word, id);
     this.bySpelling.add(word, id);
+    for (const start of new Set([word.slice(0, 1), word.slice(0, 2)]))
+      if (!this.byShortStart.get(start)?.push(id)) this.byShortStart.set(start, [id]);
     this.byParts.set(id, [word]);
     if (inLatin(word) !== word) this.byLatinKey.add(latinKey(word), id);
     const [sound, twin] = [soundKey(word), twinOf(word)];
@@ -75,7 +79,7 @@ export class Vocabulary {
   }
 
   private start(typed: string): number[] {
-    return this.bySpelling.startingWith(typed);
+    return this.byShortStart.get(typed)?.slice() ?? this.bySpelling.startingWith(typed);
   }
 
   private inside(typed: string): number[] {

@@ -6,7 +6,9 @@ import { Chip, ChipRow, useLeaveSheet } from '@/components';
 export const warningAbout = (similar: SimilarMerchant[]): string | undefined =>
   similar
     .map(({ tradingName: name, shares }) => {
-      const details = shares.map((detail) => t(`search.similar.${detail}`)).join(t('search.similar.and'));
+      const others = shares.map((detail) => t(`search.similar.${detail}`));
+      const last = others.pop();
+      const details = others.length > 0 ? t('search.similar.and', { others: others.join(', '), last }) : last;
       return t('search.similar.has', { name, details });
     })
     .join('\n') || undefined;

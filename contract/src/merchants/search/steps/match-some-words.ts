@@ -87,7 +87,9 @@ function bonusFor({ index }: Inquiry, words: string[]): (row: number) => number 
   const beginnings = lead.map((_, at) => lead.slice(at).join(''));
   return (row) => {
     const typedShare = Math.min(1, wordsInTradingName.get(row) / (name.lengthOf(row) || 1));
-    const beginsAlike = beginnings.some((text) => index.joinedNames.readsOn(name, row, 0, text));
+    const hasFirstWord = wordsFound.get(row) & (1 << (lead.length - 1));
+    const beginsAlike =
+      hasFirstWord && beginnings.some((text) => index.joinedNames.readsOn(name, row, 0, text));
     return WHOLE_NAME_BONUS * typedShare + (beginsAlike ? SAME_BEGINNING_BONUS : 0);
   };
 }

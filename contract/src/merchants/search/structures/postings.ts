@@ -3,6 +3,10 @@ import { RowSet, type Visit } from './row-map';
 
 /** Reading one row's keys takes as long as passing over this many of a key's rows. */
 const READ_ROW_COST = 24;
+const MOST_KEYS_COUNTED = 1000;
+
+// A search asks for the same keys in each field and stage.
+const setsOfKeys = new WeakMap<number[], Set<number>>();
 
 /**
  * Each row's keys, and the rows that have each key. The second is sorted out of the first in one go, and rows that
@@ -41,7 +45,8 @@ export class Postings {
   /** Visits the rows that have any of the keys, some of them more than once. */
   forEachRow(keys: number[], among: RowSet | undefined, visit: Visit): void {
     if (among && among.size * READ_ROW_COST + this.keys.rowCount / 32 < this.estimate(keys)) {
-      const wanted = new Set(keys);
+      const wanted = setsOfKeys.get(keys) ?? new Set(keys);
+      setsOfKeys.set(keys, wanted);
       return among.forEach((row) => this.keys.includesAny(row, wanted) && visit(row));
     }
     this.settle();
@@ -60,6 +65,8 @@ export class Postings {
 
   /** About how many rows have the keys. */
   estimate(keys: number[]): number {
+    if (keys.length > MOST_KEYS_COUNTED)
+      return Math.ceil((keys.length * this.keyCount) / (this.highestKey + 1));
     this.settle();
     const { starts, sharesBuckets } = this.sorted;
     let count = 0;
