@@ -39,7 +39,12 @@ export function ColumnHeadings({ layout }: { layout: TableLayout }) {
   const columns: Column[] = layout.isStacked ? layout.columns : ['place', ...layout.columns];
 
   return (
-    <View className="flex-row border-y border-outline bg-card px-4">
+    <View
+      className={classes(
+        'flex-row border-y border-outline bg-card pr-4',
+        layout.isStacked ? 'flex-wrap pl-[54px]' : 'pl-4',
+      )}
+    >
       {columns.map((column) => {
         const label = t(`geography.columns.${column}`);
         const isSorted = column === sorted;

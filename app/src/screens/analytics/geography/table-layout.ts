@@ -41,5 +41,5 @@ export function useTableLayout(breakdown: Breakdown, paneWidth: number): TableLa
 
 export function cellStyle(column: Column, { isStacked, widths }: TableLayout): ViewStyle {
   if (column === 'place') return isStacked ? { width: '100%' } : { flex: 1 };
-  return { minWidth: widths[column], flexGrow: isStacked ? 1 : 0 };
+  return isStacked ? { flexBasis: widths[column], flexGrow: 1 } : { minWidth: widths[column] };
 }
