@@ -13,14 +13,13 @@ export const evaluatePayments = (context: Context): Promise<void> =>
     const now = context.clock.now();
     const watch = await tx
       .selectFrom('alertWatch')
-      .select('feed')
+      // What a crash loses is found again, and a post waits for its job's claim, which does reach the disk.
+      .select(['feed', sql`set_config('synchronous_commit', 'off', true)`.as('unsynced')])
       .where('evaluatedAt', '<=', secondsBefore(now, EVALUATION_SECONDS).toISOString())
       .forUpdate()
       .skipLocked()
       .executeTakeFirst();
     if (!watch) return;
-    // What a crash loses is found again, and a post waits for its job's claim, which does reach the disk.
-    await sql`set local synchronous_commit = off`.execute(tx);
     await followSuccess(context, tx, now);
     const feed = await followFeed(context, tx, now, watch.feed);
     await tx

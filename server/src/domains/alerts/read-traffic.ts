@@ -1,6 +1,5 @@
 import { sql } from 'kysely';
 import type { Db } from '../../core/db/tables';
-import { sizeOf } from '../reporting/rollups/block';
 import { cellKey } from '../reporting/rollups/cells';
 import type { Keys } from '../reporting/rollups/keys';
 import { readRollups, type Slice } from '../reporting/rollups/read';
@@ -89,7 +88,7 @@ class Streams {
     const positions = new Int32Array(this.keys.cells.count * ranks);
     for (const { block, sign } of parts) {
       const { merchant, cell, txCount, failedCount } = block;
-      for (let row = 0; row < sizeOf(block); row++) {
+      for (let row = 0; row < cell.length; row++) {
         const key = (cell[row] ?? 0) * ranks + (this.rankOfMerchant[merchant[row] ?? 0] ?? 0);
         const tally = tallies[
           (positions[key] ||= tallies.push({ key, attempts: 0, failed: 0 })) - 1

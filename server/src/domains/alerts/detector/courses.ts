@@ -17,7 +17,7 @@ export function rateStreams(streams: Stream[]): RatedStream[] {
   return streams.map(({ slice, recent, history, sameHours }) => {
     const allDay = rateOf(history, ofPlatform, 2);
     // A nightly run of retries is usual. The worst day is left out, so that one outage is not.
-    const otherDays = sameHours.toSorted((a, b) => b.failed - a.failed).slice(1);
+    const otherDays = recent.length > 0 ? sameHours.toSorted((a, b) => b.failed - a.failed).slice(1) : [];
     const usual = Math.min(allDay, rateOf(total(otherDays), allDay, 20));
     return { slice, recent, history, usual, recentFailures: total(recent).failed };
   });
@@ -34,13 +34,20 @@ export interface Outcome {
 export interface Course {
   slice: PaymentSlice;
   streams: RatedStream[];
+  /** Where its idle streams can be found too. */
+  among: RatedStream[];
   /** From the start of each step that had a payment up to now, shortest first. */
   stretches: Stretch[];
 }
 
 export type Stretch = Outcome & { since: number; pending: number };
 
-export function courseOf(slice: PaymentSlice, streams: RatedStream[], steps: number[]): Course {
+export function courseOf(
+  slice: PaymentSlice,
+  streams: RatedStream[],
+  steps: number[],
+  among = streams,
+): Course {
   const byStep = steps.map((since): Stretch => ({
     since,
     attempts: 0,
@@ -65,7 +72,7 @@ export function courseOf(slice: PaymentSlice, streams: RatedStream[], steps: num
     sum.pending += newer.pending;
     return sum;
   });
-  return { slice, streams, stretches };
+  return { slice, streams, among, stretches };
 }
 
 const FEWEST_FAILURES = 3;
@@ -73,7 +80,7 @@ const FEWEST_FAILURES = 3;
 /** Of every slice with enough failures to show a fall. Where two have the same streams, the broader comes first. */
 export function allCourses(streams: RatedStream[], steps: number[]): Course[] {
   const slices = new Map<string, [PaymentSlice, RatedStream[]]>();
-  for (const stream of streams) {
+  for (const stream of streams.filter(({ recent }) => recent.length > 0)) {
     for (const slice of slicesOf(stream.slice)) {
       const key = sliceKey(slice);
       if (!slices.get(key)?.[1].push(stream)) slices.set(key, [slice, [stream]]);
@@ -81,5 +88,5 @@ export function allCourses(streams: RatedStream[], steps: number[]): Course[] {
   }
   return [...slices.values()]
     .filter(([, own]) => own.reduce((sum, { recentFailures }) => sum + recentFailures, 0) >= FEWEST_FAILURES)
-    .map(([slice, own]) => courseOf(slice, own, steps));
+    .map(([slice, own]) => courseOf(slice, own, steps, streams));
 }

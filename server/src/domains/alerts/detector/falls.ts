@@ -93,8 +93,8 @@ export const isUnderWay = (fall: Fall, now: number): boolean =>
   fall.course.stretches.some((stretch) => now - stretch.since <= LATELY_MS && extraFailures(stretch) > 0) &&
   !hasRecovered(fall.course, fall.since, fall, now);
 
-export const historyOf = ({ streams }: Course): number =>
-  total(streams.map(({ history }) => history)).attempts;
+export const historyOf = ({ slice, among }: Course): number =>
+  total(among.filter((stream) => contains(slice, stream)).map(({ history }) => history)).attempts;
 
 function explains(other: Fall, fall: Fall, steps: number[]): boolean {
   const { slice, streams } = fall.course;
