@@ -37,7 +37,7 @@ type BodyOf<Called extends Endpoint> = Called extends { body: infer Body extends
 /** The path's parameters, with the fields of the query or the body. */
 export type InputOf<Called extends Endpoint> = ParamsOf<Called> & FiltersOf<Called> & BodyOf<Called>;
 
-export interface CallOptions extends Pick<AxiosRequestConfig, 'signal' | 'timeout'> {
+export interface CallOptions extends Pick<AxiosRequestConfig, 'signal' | 'timeout' | 'onDownloadProgress'> {
   /** The `Idempotency-Key`. */
   key?: string;
   retries?: number;

@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import type { Call, CallOptions, ServerFile } from '@/api/calls';
 import { isRefusal } from '@/api/refusal';
 import { useOnline } from '@/hooks/useOnline';
@@ -9,6 +9,9 @@ import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { MenuSheet } from './sheets/MenuSheet';
 import { showToast } from './Toast';
+
+// The file is held in memory until it is whole, and an unfiltered list can run to gigabytes.
+const LARGEST_MB = Platform.OS === 'web' ? 500 : 50;
 
 export interface CsvOffer {
   title: string;
@@ -27,11 +30,17 @@ export function ShareCsvButton({ offers }: { offers: CsvOffer[] }) {
 
   async function share({ make }: CsvOffer): Promise<void> {
     if (underWay.current) return;
-    const { signal } = (underWay.current = new AbortController());
+    const download = (underWay.current = new AbortController());
+    const { signal } = download;
+    const onDownloadProgress = ({ loaded }: { loaded: number }): void => {
+      if (loaded <= LARGEST_MB * 1e6 || signal.aborted) return;
+      download.abort();
+      showToast(t('kit.csv.tooLarge', { size: LARGEST_MB }), 'error');
+    };
     setState('busy');
     try {
       // Each try is a whole export, with an audit entry of its own.
-      const { name, content } = await make({ signal, retries: 0 });
+      const { name, content } = await make({ signal, retries: 0, onDownloadProgress });
       await shareCsv(name, content);
     } catch (error) {
       if (!signal.aborted) showToast(isRefusal(error) ? error.message : t('kit.csv.failed'), 'error');
