@@ -117,3 +117,15 @@ test('a refund that reaches the server after the app has said "not made" is refu
   const late = admin.post(`${link}/refunds`, { amountMinor, reason }, { 'idempotency-key': key });
   await expect(late).rejects.toThrow(/409.*cancelled/);
 });
+
+test('clearing the filters keeps the search, and the payment says why it was declined', async () => {
+  const { id: merchantId } = await backend.addMerchant();
+  const card = { cardBrand: 'mc', cardLast4: '0917' };
+  await backend.addTransaction({ merchantId, ...card, status: 'failed', declineCode: 'EXPIRED_CARD' });
+  await openApp('/transactions?q=0917&status=succeeded');
+  await press('Clear filters');
+  await screen.findByText('1 payment');
+  fireEvent.press(await screen.findByText('Mastercard •••• 0917'));
+  await screen.findByText('Why it was declined');
+  expect(screen.getAllByText('The card has expired').at(-1)).toBeVisible();
+});

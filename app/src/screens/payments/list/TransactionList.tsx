@@ -39,6 +39,7 @@ const ownFilters = ({ status, source, country, region }: PaymentFilters): OwnFil
 
 export function TransactionList(props: FilterProps<PaymentFilters>) {
   const { filters, onChange } = props;
+  const { q, ...besideSearch } = filters;
   const { open } = useLinks();
   const { selectedId, select } = useSelection();
   const transactions = useTransactions(filters);
@@ -51,9 +52,14 @@ export function TransactionList(props: FilterProps<PaymentFilters>) {
   );
   const toolbar = (
     <>
-      <PaymentSearch q={filters.q} onSearch={(q) => onChange({ q })} />
+      <PaymentSearch q={q} onSearch={(text) => onChange({ q: text })} />
       <FilterBar {...props} own={ownFilters(filters)} list={transactions} of="payments" />
     </>
+  );
+  const unfiltered = q ? (
+    <EmptyState icon="search-outline" title={t('kit.noMatches')} hint={t('payments.searchHint')} />
+  ) : (
+    <EmptyState icon="card-outline" title={t('payments.empty')} hint={t('payments.emptyHint')} />
   );
 
   return (
@@ -66,13 +72,7 @@ export function TransactionList(props: FilterProps<PaymentFilters>) {
           <TransactionRow payment={payment} selected={payment.id === selectedId} onOpen={select} />
         )}
         empty={
-          <NoMatches
-            {...props}
-            hint={t(filters.q ? 'payments.searchHint' : 'payments.noMatchesHint')}
-            unfiltered={
-              <EmptyState icon="card-outline" title={t('payments.empty')} hint={t('payments.emptyHint')} />
-            }
-          />
+          <NoMatches filters={besideSearch} onChange={onChange} hint={t('payments.noMatchesHint')} unfiltered={unfiltered} />
         }
       />
     </Screen>
