@@ -129,3 +129,12 @@ test('clearing the filters keeps the search, and the payment says why it was dec
   await screen.findByText('Why it was declined');
   expect(screen.getAllByText('The card has expired').at(-1)).toBeVisible();
 });
+
+test("an amount that a colleague's refund has made too large says so", async () => {
+  const { link, admin } = await openPayment();
+  await press('Refund');
+  await screen.findByRole('button', { name: 'Refund £50.00', disabled: false });
+  await admin.post(`${link}/refunds`, { amountMinor: 500 }, { 'idempotency-key': link });
+  await press('It’s still owed');
+  expect(await screen.findByText(/exceeds refundable 45.00/)).toBeVisible();
+});

@@ -3,6 +3,7 @@ export const refunds = {
   count_one: '{{amount}} refund',
   count_other: '{{amount}} refunds',
   countCapped: '{{amount}}+ refunds',
+  outside: 'Outside console',
   madeBy: 'Made by',
   empty: 'No refunds yet',
   emptyHint: 'To make one, find its payment in Payments.',

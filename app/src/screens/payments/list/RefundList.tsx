@@ -26,14 +26,13 @@ const ListedRefundRow = memo(function ListedRefundRow({ refund, selected, onOpen
       leading={<Avatar name={refund.merchantName} />}
       title={refund.merchantName}
       value={formatMoney(refund.amountMinor, refund.currency)}
-      meta={formatTime(refund.createdAt)}
+      inFull="meta"
+ meta={dotted(formatTime(refund.createdAt), refund.adminName ?? t('refunds.outside'))}
       badge={<RefundPill refund={refund} />}
       selected={selected}
       onPress={() => onOpen(refund.transactionId)}
     >
-      <Text variant="meta" color="neutral" numberOfLines={2}>
-        {dotted(refund.adminName ?? t('refunds.elsewhere'), refund.reason && `“${refund.reason}”`)}
-      </Text>
+      {refund.reason ? <Text variant="meta" color="neutral" numberOfLines={1}>“{refund.reason}”</Text> : null}
     </RowCard>
   );
 });
@@ -43,7 +42,7 @@ export function RefundList(props: FilterProps<ReturnType<typeof readRefundFilter
   const { t } = useTranslation();
   const { selectedId, select } = useSelection();
   const refunds = useRefunds(filters);
-  const makers = [...(useRefundMakers().data ?? []), { id: NO_ADMIN, name: t('refunds.elsewhere') }];
+  const makers = [...(useRefundMakers().data ?? []), { id: NO_ADMIN, name: t('refunds.outside') }];
 
   const own: OwnFilter[] = [
     {

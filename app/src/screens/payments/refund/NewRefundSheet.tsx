@@ -8,6 +8,7 @@ import {
   type TransactionDetail,
   typedAmount,
 } from '@payments-admin/contract';
+import { useEffect } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -26,7 +27,9 @@ export function NewRefundSheet({ payment, onClose }: { payment: TransactionDetai
     amountMinor: formatDecimal(refundableMinor, currency),
     reason: '',
   });
-  const { control } = form;
+  const { control, trigger } = form;
+  // A colleague's refund can leave the amount too large without a keystroke.
+  useEffect(() => void trigger('amountMinor'), [trigger, refundableMinor]);
   const { isDirty } = useFormState({ control });
   // The button repeats the amount as it was read, which shows up a slip of the decimal point.
   const typedMinor = amountRule.safeParse(useWatch({ control, name: 'amountMinor' })).data;
