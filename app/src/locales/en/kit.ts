@@ -72,7 +72,11 @@ export const kit = {
     last_quarter: 'Last quarter',
     this_year: 'This year',
   },
-  csv: { tooLarge: 'The file is over {{size}} MB. Narrow the list first.', share: 'Share as CSV', failed: 'Couldn’t share the file. Try again.' },
+  csv: {
+    tooLarge: 'The file is over {{size}} MB. Narrow the list first.',
+    share: 'Share as CSV',
+    failed: 'Couldn’t share the file. Try again.',
+  },
   currency: 'Currency',
   change: { up: 'Up {{amount}}', down: 'Down {{amount}}', flat: 'No change', points: '{{amount}} pts' },
   history: {

@@ -27,12 +27,16 @@ const ListedRefundRow = memo(function ListedRefundRow({ refund, selected, onOpen
       title={refund.merchantName}
       value={formatMoney(refund.amountMinor, refund.currency)}
       inFull="meta"
- meta={dotted(formatTime(refund.createdAt), refund.adminName ?? t('refunds.outside'))}
+      meta={dotted(formatTime(refund.createdAt), refund.adminName ?? t('refunds.outside'))}
       badge={<RefundPill refund={refund} />}
       selected={selected}
       onPress={() => onOpen(refund.transactionId)}
     >
-      {refund.reason ? <Text variant="meta" color="neutral" numberOfLines={1}>“{refund.reason}”</Text> : null}
+      {refund.reason ? (
+        <Text variant="meta" color="neutral" numberOfLines={1}>
+          “{refund.reason}”
+        </Text>
+      ) : null}
     </RowCard>
   );
 });

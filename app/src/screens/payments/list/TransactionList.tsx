@@ -72,7 +72,12 @@ export function TransactionList(props: FilterProps<PaymentFilters>) {
           <TransactionRow payment={payment} selected={payment.id === selectedId} onOpen={select} />
         )}
         empty={
-          <NoMatches filters={besideSearch} onChange={onChange} hint={t('payments.noMatchesHint')} unfiltered={unfiltered} />
+          <NoMatches
+            filters={besideSearch}
+            onChange={onChange}
+            hint={t('payments.noMatchesHint')}
+            unfiltered={unfiltered}
+          />
         }
       />
     </Screen>

@@ -3,7 +3,11 @@ import type { LateIndex } from '../../../core/db/late-indexes';
 // Each gives its matches newest first, and carries what a search most often adds, so that counting a thousand of
 // them reads no payment.
 export const SEARCH_INDEXES: LateIndex[] = [
-  { name: 'refunds_by_status', table: 'refunds', definition: `(status, created_at, id) where status <> 'succeeded'` },
+  {
+    name: 'refunds_by_status',
+    table: 'refunds',
+    definition: `(status, created_at, id) where status <> 'succeeded'`,
+  },
   { name: 'refunds_by_lower_id', table: 'refunds', definition: '(lower(id))' },
   { name: 'refunds_by_lower_platform_id', table: 'refunds', definition: '(lower(platform_id))' },
   {
