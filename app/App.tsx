@@ -10,7 +10,7 @@ import { SignInScreen } from '@/screens/sign-in/SignInScreen';
 import { UpdateGate } from '@/screens/update/UpdateGate';
 import { queryClient } from '@/services/query-cache';
 import { useSession } from '@/stores/session';
-import { useAppliedTheme } from '@/theme';
+import { SchemeContext, useAppliedTheme } from '@/theme';
 
 export default function App() {
   const isReady = useStartUp();
@@ -19,7 +19,7 @@ export default function App() {
   if (!isReady) return null;
 
   return (
-    <SafeAreaProvider>
+    <SchemeContext value={scheme}><SafeAreaProvider>
       <KeyboardProvider>
         <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
         <Concealed>
@@ -37,6 +37,6 @@ export default function App() {
           <ToastHost />
         </Concealed>
       </KeyboardProvider>
-    </SafeAreaProvider>
+    </SafeAreaProvider></SchemeContext>
   );
 }

@@ -9,8 +9,16 @@ module.exports = {
   content: ['./App.tsx', './src/**/*.{ts,tsx}'],
   presets: [require('nativewind/preset')],
   darkMode: 'class',
-  // Each weight is its own font file, so `font-bold` picks a family.
-  corePlugins: { fontWeight: false },
+  corePlugins: {
+    // Each weight is its own font file, so `font-bold` picks a family.
+    fontWeight: false,
+    // These set a variable wherever a colour is used. `bg-card/20` works without them.
+    backgroundOpacity: false,
+    borderOpacity: false,
+    textOpacity: false,
+  },
+  // Otherwise a browser works out fifty variables for every element.
+  experimental: { optimizeUniversalDefaults: (process.env.NATIVEWIND_OS ?? 'web') === 'web' },
   theme: {
     colors: {
       transparent: 'transparent',

@@ -1,7 +1,6 @@
 import { useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
 import { createContext, type ReactNode, useContext } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { classes } from '@/lib/classes';
 import { useDirectory } from '@/navigation/directory';
@@ -9,6 +8,7 @@ import type { ScreenName } from '@/navigation/types';
 import { switchTo } from '@/navigation/useLinks';
 import { IconButton } from './IconButton';
 import { NotificationBell } from './NotificationBell';
+import { Box } from './plain';
 import { Text } from './Text';
 
 /** Lets a pane say what Back does in it; null means that it has no Back. */
@@ -47,10 +47,10 @@ export function AppBar({ title, subtitle, actions, onBack, toolbar }: AppBarProp
   const isLanding = useRoute().name === useDirectory().landing;
 
   return (
-    <View className="border-b border-outline bg-card" style={{ paddingTop: top }}>
-      <View className={classes('min-h-[60px] flex-row items-center gap-1 pr-2', back ? 'pl-1' : 'pl-4')}>
+    <Box className="border-b border-outline bg-card" style={{ paddingTop: top }}>
+      <Box className={classes('min-h-[60px] flex-row items-center gap-1 pr-2', back ? 'pl-1' : 'pl-4')}>
         {back && <IconButton icon="arrow-back" label={t('kit.back')} onPress={back} />}
-        <View className="flex-1 py-1">
+        <Box className="flex-1 py-1">
           <Text role="heading" variant={back ? 'heading' : 'title'} numberOfLines={1}>
             {title}
           </Text>
@@ -59,11 +59,11 @@ export function AppBar({ title, subtitle, actions, onBack, toolbar }: AppBarProp
               {subtitle}
             </Text>
           ) : null}
-        </View>
+        </Box>
         {actions}
         {isLanding && !isDetailPane && <NotificationBell />}
-      </View>
+      </Box>
       {toolbar}
-    </View>
+    </Box>
   );
 }

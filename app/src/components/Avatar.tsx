@@ -1,7 +1,8 @@
 import sumBy from 'lodash/sumBy';
-import { View } from 'react-native';
+import { memo } from 'react';
 import { classes } from '@/lib/classes';
 import { type Tone, TONE_CLASSES } from '@/theme';
+import { Box } from './plain';
 import { Text } from './Text';
 
 // Red is left out: it would read as a warning.
@@ -15,10 +16,10 @@ const monogram = (name: string): string =>
     .join('')
     .toUpperCase();
 
-export function Avatar({ name, size = 44 }: { name: string; size?: number }) {
+export const Avatar = memo(function Avatar({ name, size = 44 }: { name: string; size?: number }) {
   const tone = TINTS[sumBy([...name], (letter) => letter.charCodeAt(0)) % TINTS.length] ?? 'info';
   return (
-    <View
+    <Box
       aria-hidden
       className={classes('items-center justify-center rounded-full', TONE_CLASSES[tone].wash)}
       style={{ width: size, height: size }}
@@ -26,6 +27,6 @@ export function Avatar({ name, size = 44 }: { name: string; size?: number }) {
       <Text variant={size < 40 ? 'caption' : 'label'} weight="bold" color={tone} allowFontScaling={false}>
         {monogram(name)}
       </Text>
-    </View>
+    </Box>
   );
-}
+});

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useOnline } from '@/hooks/useOnline';
 import { classes } from '@/lib/classes';
 import { Icon, type IconName } from './Icon';
+import { Box } from './plain';
 import { Spinner } from './Spinner';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -67,7 +67,7 @@ export function Button({
       onPress={() => onPress()}
       className={classes('min-h-12 justify-center rounded-2xl', className)}
     >
-      <View
+      <Box
         className={classes(
           'flex-row items-center justify-center border',
           compact ? 'min-h-9 gap-1.5 rounded-full px-3.5' : 'min-h-[50px] grow gap-2 rounded-2xl py-2',
@@ -89,7 +89,7 @@ export function Button({
           {shownLabel}
           {note && <Text variant="caption" color={color}>{`\n${note}`}</Text>}
         </Text>
-      </View>
+      </Box>
     </Touchable>
   );
 }

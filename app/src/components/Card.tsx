@@ -2,6 +2,7 @@ import { Children, type ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { classes } from '@/lib/classes';
 import { SHADOWS } from '@/theme';
+import { Box } from './plain';
 import { SectionLabel, Text } from './Text';
 
 interface CardProps extends Omit<ViewProps, 'style'> {
@@ -34,7 +35,7 @@ export const EmptyCard = ({ children }: { children: string }) => (
 /** A card of `Fact`s, `MenuRow`s or `SwitchRow`s with a hairline between them. */
 export const RowGroup = ({ children }: { children: ReactNode }) => (
   <Card flush>
-    {Children.map(children, (row) => row && <View className="-mt-px border-t border-line">{row}</View>)}
+    {Children.map(children, (row) => row && <Box className="-mt-px border-t border-line">{row}</Box>)}
   </Card>
 );
 
@@ -48,13 +49,13 @@ export const Labelled = ({
   action?: ReactNode;
   children: ReactNode;
 }) => (
-  <View className="gap-2">
-    <View
+  <Box className="gap-2">
+    <Box
       className={classes('flex-row items-center justify-between pl-1', action !== undefined && 'min-h-8')}
     >
       <SectionLabel className="shrink">{label}</SectionLabel>
-      {action && <View className="-my-3">{action}</View>}
-    </View>
+      {action && <Box className="-my-3">{action}</Box>}
+    </Box>
     {children}
-  </View>
+  </Box>
 );

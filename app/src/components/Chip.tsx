@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { classes } from '@/lib/classes';
 import { haptics } from '@/lib/haptics';
 import { formatCount } from '@/lib/numbers';
 import { Icon, type IconName } from './Icon';
+import { Box } from './plain';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -39,7 +40,7 @@ export function Chip({ label, onPress, selected, count, icon, removable, opens }
         onPress();
       }}
     >
-      <View
+      <Box
         className={classes(
           'min-h-9 flex-row items-center rounded-full border',
           // Tighter, so that four of them fit across a phone.
@@ -52,7 +53,7 @@ export function Chip({ label, onPress, selected, count, icon, removable, opens }
           {label}
         </Text>
         {count !== undefined && (
-          <View
+          <Box
             className={classes(
               'min-w-5 items-center rounded-full px-1.5 py-0.5',
               isDark ? 'bg-card/20' : 'bg-neutral-wash',
@@ -61,18 +62,18 @@ export function Chip({ label, onPress, selected, count, icon, removable, opens }
             <Text variant="micro" color={isDark ? 'card' : 'neutral'} tabular>
               {typeof count === 'number' ? formatCount(count) : count}
             </Text>
-          </View>
+          </Box>
         )}
         {removable && <Icon name="close" size={15} color={color} />}
         {opens && <Icon name="chevron-down" size={14} color={color} />}
-      </View>
+      </Box>
     </Touchable>
   );
 }
 
 /** One scrolling line with a screen's gutters or, with `wrap`, as many lines as it takes. */
 export function ChipRow({ wrap, children }: { wrap?: boolean; children: ReactNode }) {
-  if (wrap) return <View className="flex-row flex-wrap gap-x-2">{children}</View>;
+  if (wrap) return <Box className="flex-row flex-wrap gap-x-2">{children}</Box>;
   return (
     <ScrollView
       horizontal

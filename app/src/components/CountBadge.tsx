@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { Box } from './plain';
 import { Text } from './Text';
 
 const MAX_SHOWN = 99;
@@ -7,10 +7,10 @@ const MAX_SHOWN = 99;
 export function CountBadge({ count }: { count: number | undefined }) {
   if (!count) return null;
   return (
-    <View className="min-h-[18px] min-w-[18px] items-center justify-center rounded-full bg-danger px-1">
+    <Box className="min-h-[18px] min-w-[18px] items-center justify-center rounded-full bg-danger px-1">
       <Text variant="micro" color="card" maxFontSizeMultiplier={1.2} numberOfLines={1}>
         {count > MAX_SHOWN ? `${MAX_SHOWN}+` : count}
       </Text>
-    </View>
+    </Box>
   );
 }

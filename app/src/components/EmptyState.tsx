@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import type { Tone } from '@/theme';
 import { type IconName, IconTile } from './Icon';
+import { Box } from './plain';
 import { Text } from './Text';
 
 interface EmptyStateProps {
@@ -14,9 +14,9 @@ interface EmptyStateProps {
 }
 
 export const EmptyState = ({ icon, tone, title, hint, action }: EmptyStateProps) => (
-  <View className="grow items-center justify-center gap-5 px-6 py-10">
+  <Box className="grow items-center justify-center gap-5 px-6 py-10">
     <IconTile name={icon} tone={tone} size="large" />
-    <View className="max-w-80 gap-1.5">
+    <Box className="max-w-80 gap-1.5">
       <Text role="heading" variant="heading" className="text-center">
         {title}
       </Text>
@@ -25,7 +25,7 @@ export const EmptyState = ({ icon, tone, title, hint, action }: EmptyStateProps)
           {hint}
         </Text>
       ) : null}
-    </View>
+    </Box>
     {action}
-  </View>
+  </Box>
 );

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { classes } from '@/lib/classes';
 import { NO_VALUE } from '@/lib/numbers';
 import { IconButton } from './IconButton';
+import { Box } from './plain';
 import { Text } from './Text';
 import { showToast } from './Toast';
 import { Touchable } from './Touchable';
@@ -34,7 +35,7 @@ export function Fact({ label, value, onPress, copyable }: FactProps) {
         {label}
       </Text>
       {typeof shown === 'object' ? (
-        <View className="shrink">{shown}</View>
+        <Box className="shrink">{shown}</Box>
       ) : (
         <Text variant="label" color={onPress ? 'primary' : 'ink'} className="shrink text-left">
           {shown}
@@ -44,7 +45,7 @@ export function Fact({ label, value, onPress, copyable }: FactProps) {
   );
 
   return (
-    <View className="flex-row items-center">
+    <Box className="flex-row items-center">
       {onPress ? (
         <Touchable role="link" onPress={() => onPress()} className={row}>
           {content}
@@ -63,6 +64,6 @@ export function Fact({ label, value, onPress, copyable }: FactProps) {
           onPress={() => void setStringAsync(value).then(() => showToast(t('kit.copied')))}
         />
       )}
-    </View>
+    </Box>
   );
 }

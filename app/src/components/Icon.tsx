@@ -1,27 +1,36 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
-import { View } from 'react-native';
+import glyphs from '@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/Ionicons.json';
+import { memo } from 'react';
 import { classes } from '@/lib/classes';
 import { type ColorName, type Tone, TONE_CLASSES, useColors } from '@/theme';
+import { Box, PlainText } from './plain';
 
-export type IconName = keyof typeof Ionicons.glyphMap;
+export type IconName = keyof typeof glyphs;
 
 export function outlined(name: IconName): IconName {
   const twin = `${name}-outline`;
-  return twin in Ionicons.glyphMap ? (twin as IconName) : name;
+  return twin in glyphs ? (twin as IconName) : name;
 }
 
-/** Decoration: whatever holds it carries the label. */
-export function Icon({
-  name,
-  size = 20,
-  color = 'muted',
-}: {
+interface IconProps {
   name: IconName;
   size?: number;
   color?: ColorName;
-}) {
-  return <Ionicons name={name} size={size} color={useColors()[color]} aria-hidden />;
 }
+
+/**
+ * Decoration: whatever holds it carries the label. The library's own component would ask, for every icon, whether
+ * the font has loaded.
+ */
+export const Icon = ({ name, size = 20, color = 'muted' }: IconProps) => (
+  <PlainText
+    aria-hidden
+    allowFontScaling={false}
+    className="font-icons web:select-none"
+    style={{ fontSize: size, color: useColors()[color] }}
+  >
+    {String.fromCodePoint(glyphs[name])}
+  </PlainText>
+);
 
 const TILES = {
   tiny: { box: 'h-6 w-6 rounded-full', icon: 14 },
@@ -30,7 +39,7 @@ const TILES = {
   large: { box: 'h-20 w-20 rounded-3xl', icon: 34 },
 };
 
-export function IconTile({
+export const IconTile = memo(function IconTile({
   name,
   tone = 'info',
   size = 'medium',
@@ -40,8 +49,8 @@ export function IconTile({
   size?: keyof typeof TILES;
 }) {
   return (
-    <View className={classes('items-center justify-center', TILES[size].box, TONE_CLASSES[tone].wash)}>
+    <Box className={classes('items-center justify-center', TILES[size].box, TONE_CLASSES[tone].wash)}>
       <Icon name={name} size={TILES[size].icon} color={tone} />
-    </View>
+    </Box>
   );
-}
+});

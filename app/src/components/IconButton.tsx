@@ -1,8 +1,8 @@
-import { View } from 'react-native';
 import { classes } from '@/lib/classes';
 import type { ColorName } from '@/theme';
 import { CountBadge } from './CountBadge';
 import { Icon, type IconName } from './Icon';
+import { Box } from './plain';
 import { Touchable } from './Touchable';
 
 interface IconButtonProps {
@@ -33,7 +33,7 @@ export const IconButton = ({
     onPress={() => onPress()}
     className="h-12 w-12 items-center justify-center rounded-2xl"
   >
-    <View
+    <Box
       className={classes(
         'h-9 w-9 items-center justify-center rounded-full',
         filled && 'bg-neutral-wash',
@@ -41,9 +41,9 @@ export const IconButton = ({
       )}
     >
       <Icon name={icon} size={size} color={color} />
-    </View>
-    <View className="absolute right-1 top-1">
+    </Box>
+    <Box className="absolute right-1 top-1">
       <CountBadge count={badge} />
-    </View>
+    </Box>
   </Touchable>
 );

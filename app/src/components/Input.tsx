@@ -1,8 +1,9 @@
 import type { ReactNode, Ref } from 'react';
 import { useState } from 'react';
-import { TextInput, type TextInputProps, View } from 'react-native';
+import { TextInput, type TextInputProps } from 'react-native';
 import { classes } from '@/lib/classes';
 import { useColors, useScheme } from '@/theme';
+import { Box } from './plain';
 
 export function controlBox({ isFocused, isInvalid }: { isFocused?: boolean; isInvalid?: boolean }): string {
   const usual = isFocused ? 'border-primary' : 'border-outline';
@@ -28,8 +29,8 @@ export function Input({ isInvalid, grows, leading, trailing, onFocus, onBlur, ..
   const [isFocused, setFocused] = useState(false);
 
   return (
-    <View className={controlBox({ isFocused, isInvalid })}>
-      {leading && <View className="-mr-2 pl-4">{leading}</View>}
+    <Box className={controlBox({ isFocused, isInvalid })}>
+      {leading && <Box className="-mr-2 pl-4">{leading}</Box>}
       <TextInput
         aria-invalid={isInvalid}
         placeholderTextColor={colors.muted}
@@ -54,6 +55,6 @@ export function Input({ isInvalid, grows, leading, trailing, onFocus, onBlur, ..
         {...props}
       />
       {trailing}
-    </View>
+    </Box>
   );
 }

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Tone } from '@/theme';
 import { Icon, type IconName, IconTile } from './Icon';
+import { Box } from './plain';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -35,7 +36,7 @@ export function MenuRow({
   const content = (
     <>
       <IconTile name={icon} tone={disabled ? 'neutral' : tone} />
-      <View className="flex-1">
+      <Box className="flex-1">
         <Text variant="strong" color={disabled ? 'muted' : 'ink'}>
           {title}
         </Text>
@@ -44,7 +45,7 @@ export function MenuRow({
             {hint}
           </Text>
         ) : null}
-      </View>
+      </Box>
       {trailing}
     </>
   );

@@ -6,6 +6,7 @@ import type { PagedRead } from '@/hooks/usePagedList';
 import { useSteadyRows } from '@/hooks/useSteadyRows';
 import { classes } from '@/lib/classes';
 import { JumpButton } from './JumpButton';
+import { Box } from './plain';
 import { QueryView, shownData, StaleBanner, useIsStale } from './QueryView';
 import { RecyclingList } from './RecyclingList';
 import { ScrollBody, useBottomInset, usePullToRefresh } from './Screen';
@@ -69,12 +70,12 @@ export function PagedList<Item>({
       const group = groupOf?.(item);
       const startsGroup = group !== undefined && (above === undefined || groupOf?.(above) !== group);
       return (
-        <View className={classes(COLUMN, 'pb-2')}>
+        <Box className={classes(COLUMN, 'pb-2')}>
           {startsGroup && (
             <SectionLabel className={classes('pb-2 pl-1', index > 0 && 'pt-3')}>{group}</SectionLabel>
           )}
           {renderItem(item, index)}
-        </View>
+        </Box>
       );
     },
     [rows, groupOf, renderItem],
@@ -92,11 +93,11 @@ export function PagedList<Item>({
   }
 
   return (
-    <View className="flex-1">
+    <Box className="flex-1">
       {isStale && (
-        <View className="w-full max-w-[760px] self-center px-4 pt-3">
+        <Box className="w-full max-w-[760px] self-center px-4 pt-3">
           <StaleBanner query={list} />
-        </View>
+        </Box>
       )}
       <View className="flex-1" collapsable={false} {...touchProps}>
         <RecyclingList
@@ -105,7 +106,7 @@ export function PagedList<Item>({
           keyExtractor={keyOf}
           renderItem={renderRow}
           ListHeaderComponent={
-            header ? <View className={classes(COLUMN, 'gap-5 pb-4')}>{header}</View> : null
+            header ? <Box className={classes(COLUMN, 'gap-5 pb-4')}>{header}</Box> : null
           }
           ListFooterComponent={list.isLoadingMore ? <Spinner className="py-4" /> : null}
           contentContainerStyle={{ padding: 16, paddingBottom: bottomInset + END_ROOM }}
@@ -128,6 +129,6 @@ export function PagedList<Item>({
           />
         )}
       </View>
-    </View>
+    </Box>
   );
 }

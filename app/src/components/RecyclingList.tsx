@@ -1,12 +1,19 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { RecyclerViewManager } from '@shopify/flash-list/dist/recyclerview/RecyclerViewManager';
-import type { ReactElement, Ref } from 'react';
+import { type ReactElement, type Ref, useCallback } from 'react';
+import { ListCell } from './plain';
 
 // Just after its data shrinks, FlashList can still draw or measure a row that has gone, and then throws.
 // https://github.com/Shopify/flash-list/issues/2440
 RecyclerViewManager.prototype.getLayout = function (index) {
   return this.tryGetLayout(index) ?? { x: 0, y: 0, width: 0, height: 0 };
 };
+
+// By default it fills the first screen two rows at a time, and measures everything after each pair.
+const FIRST_DRAW = { initialDrawBatchSize: 32 };
+
+// Its default on a phone. In a browser it would be twice this.
+const DRAW_DISTANCE = 250;
 
 interface RecyclingListProps<Item> extends Omit<FlashListProps<Item>, 'renderItem'> {
   ref?: Ref<FlashListRef<Item>>;
@@ -15,5 +22,9 @@ interface RecyclingListProps<Item> extends Omit<FlashListProps<Item>, 'renderIte
 
 /** FlashList, safe for data that shrinks. */
 export function RecyclingList<Item>({ renderItem, ...props }: RecyclingListProps<Item>) {
-  return <FlashList {...props} renderItem={(row) => (row.item === undefined ? null : renderItem(row))} />;
+  const renderPresent = useCallback(
+    (row: { item: Item; index: number }) => (row.item === undefined ? null : renderItem(row)),
+    [renderItem],
+  );
+  return <FlashList CellRendererComponent={ListCell} overrideProps={FIRST_DRAW} drawDistance={DRAW_DISTANCE} {...props} renderItem={renderPresent} />;
 }

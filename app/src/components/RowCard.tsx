@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { classes } from '@/lib/classes';
 import { SHADOWS } from '@/theme';
+import { Box } from './plain';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -46,19 +46,20 @@ export function RowCard({
   'aria-label': spokenLabel,
 }: RowCardProps) {
   const box = classes(
-    'min-h-[60px] flex-row items-center gap-3 overflow-hidden rounded-2xl border bg-card p-3.5',
+    'min-h-[60px] flex-row items-center gap-3 rounded-2xl border bg-card p-3.5',
     selected ? 'border-primary' : 'border-line',
+    unread && 'overflow-hidden',
   );
   // With no value, the badge takes the first line and leaves the second to the metadata.
   const isBadgeOnTop = value === undefined;
   const content = (
     <>
-      {selected && <View className="absolute inset-0 bg-primary/5" />}
-      {pointed && <View className="absolute inset-0 rounded-[15px] border-2 border-primary" />}
-      {unread && <View className="absolute bottom-0 left-0 top-0 w-1 bg-primary" />}
+      {selected && <Box className="absolute inset-0 rounded-[15px] bg-primary/5" />}
+      {pointed && <Box className="absolute inset-0 rounded-[15px] border-2 border-primary" />}
+      {unread && <Box className="absolute bottom-0 left-0 top-0 w-1 bg-primary" />}
       {leading}
-      <View className="flex-1 gap-1">
-        <View className={LINE}>
+      <Box className="flex-1 gap-1">
+        <Box className={LINE}>
           <Text
             variant="strong"
             weight={unread ? 'extrabold' : 'semibold'}
@@ -74,25 +75,25 @@ export function RowCard({
               {value}
             </Text>
           )}
-        </View>
+        </Box>
         {Boolean(meta || (badge && !isBadgeOnTop)) && (
-          <View className={LINE}>
+          <Box className={LINE}>
             <Text variant="meta" numberOfLines={inFull === 'meta' ? undefined : 1} className={LINE_TEXT}>
               {meta}
             </Text>
             {!isBadgeOnTop && badge}
-          </View>
+          </Box>
         )}
         {children}
-      </View>
+      </Box>
     </>
   );
 
   if (!onPress)
     return (
-      <View className={box} style={SHADOWS.card}>
+      <Box className={box} style={SHADOWS.card}>
         {content}
-      </View>
+      </Box>
     );
   return (
     <Touchable

@@ -1,8 +1,9 @@
 import { createContext, type ReactNode, useContext, useState } from 'react';
-import { Platform, RefreshControl, ScrollView, View } from 'react-native';
+import { Platform, RefreshControl, ScrollView } from 'react-native';
 import { classes } from '@/lib/classes';
 import { useColors } from '@/theme';
 import { AppBar, type AppBarProps } from './AppBar';
+import { Box } from './plain';
 
 export const BottomInsetContext = createContext(0);
 
@@ -11,10 +12,10 @@ export const useBottomInset = (): number => useContext(BottomInsetContext);
 
 /** A screen or pane: the app bar over a body that fills the rest. */
 export const Screen = ({ children, ...appBar }: AppBarProps & { children: ReactNode }) => (
-  <View className="flex-1 bg-page">
+  <Box className="flex-1 bg-page">
     <AppBar {...appBar} />
     {children}
-  </View>
+  </Box>
 );
 
 /** Spins only for a pull, not for a refresh in the background. */
@@ -56,11 +57,11 @@ export function ScrollBody({ children, onRefresh, wide }: ScrollBodyProps) {
       refreshControl={usePullToRefresh(onRefresh)}
       contentContainerStyle={{ flexGrow: 1, paddingBottom: useBottomInset() + 8 }}
     >
-      <View
+      <Box
         className={classes('w-full grow gap-5 self-center p-4', wide ? 'max-w-[1200px]' : 'max-w-[760px]')}
       >
         {children}
-      </View>
+      </Box>
     </ScrollView>
   );
 }

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { classes } from '@/lib/classes';
 import { haptics } from '@/lib/haptics';
+import { Box } from './plain';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -33,7 +34,7 @@ export function SegmentedControl<Value extends string>({
               onChange(option.value);
             }}
           >
-            <View
+            <Box
               className={classes(
                 'grow items-center justify-center rounded-xl border px-2',
                 isChosen ? 'border-outline bg-card' : 'border-transparent bg-transparent',
@@ -47,7 +48,7 @@ export function SegmentedControl<Value extends string>({
               >
                 {option.label}
               </Text>
-            </View>
+            </Box>
           </Touchable>
         );
       })}

@@ -1,14 +1,33 @@
+import sum from 'lodash/sum';
 import times from 'lodash/times';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type DimensionValue, View, type ViewProps } from 'react-native';
 import { useColors } from '@/theme';
 import { Card } from './Card';
 import { Shimmer } from './Shimmer';
 
-function Loading(props: ViewProps) {
+// Most replies come sooner, and drawing the shapes would only delay them with a flash.
+const SHAPES_AFTER_MS = 200;
+
+function Loading({ children, ...props }: ViewProps) {
   const { t } = useTranslation();
-  return <View accessible role="progressbar" aria-label={t('kit.loading')} {...props} />;
+  const [isSlow, setSlow] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setSlow(true), SHAPES_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  return (
+    <View accessible role="progressbar" aria-label={t('kit.loading')} {...props}>
+      {isSlow && children}
+    </View>
+  );
 }
+
+const ROW_HEIGHT = 78;
+const ROW_GAP = 8;
+const BLOCK_GAP = 12;
 
 /** The shape of a list of `RowCard`s. */
 export function RowsSkeleton({ count = 7 }: { count?: number }) {
@@ -20,7 +39,7 @@ export function RowsSkeleton({ count = 7 }: { count?: number }) {
     backgroundColor,
   });
   return (
-    <Loading className="shrink gap-2 overflow-hidden">
+    <Loading className="shrink overflow-hidden" style={{ gap: ROW_GAP, height: count * (ROW_HEIGHT + ROW_GAP) - ROW_GAP }}>
       {times(count, (row) => (
         <Card key={row}>
           <Shimmer>
@@ -42,9 +61,9 @@ export function RowsSkeleton({ count = 7 }: { count?: number }) {
 export function BlocksSkeleton({ heights = [140, 200, 150] }: { heights?: number[] }) {
   const backgroundColor = useColors().outline;
   return (
-    <Loading className="opacity-60">
+    <Loading className="opacity-60" style={{ height: sum(heights) + (heights.length - 1) * BLOCK_GAP }}>
       <Shimmer>
-        <View style={{ gap: 12 }}>
+        <View style={{ gap: BLOCK_GAP }}>
           {heights.map((height, index) => (
             <View key={index} style={{ height, borderRadius: 20, backgroundColor }} />
           ))}

@@ -3,6 +3,7 @@ import { ScrollView, View } from 'react-native';
 import { classes } from '@/lib/classes';
 import { haptics } from '@/lib/haptics';
 import { formatCount } from '@/lib/numbers';
+import { Box } from './plain';
 import type { ChoiceProps } from './SegmentedControl';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -48,7 +49,7 @@ export function Tabs<Value extends string>({ label, options, value, onChange }: 
                 {option.label}
               </Text>
               {option.count !== undefined && (
-                <View
+                <Box
                   className={classes(
                     'min-w-5 items-center rounded-full px-1.5 py-0.5',
                     isChosen ? 'bg-info-wash' : 'bg-neutral-wash',
@@ -57,10 +58,10 @@ export function Tabs<Value extends string>({ label, options, value, onChange }: 
                   <Text variant="micro" color={isChosen ? 'info' : 'neutral'} tabular>
                     {formatCount(option.count)}
                   </Text>
-                </View>
+                </Box>
               )}
               {isChosen && (
-                <View className="absolute bottom-0 left-3 right-3 h-[3px] rounded-t-full bg-primary" />
+                <Box className="absolute bottom-0 left-3 right-3 h-[3px] rounded-t-full bg-primary" />
               )}
             </Touchable>
           );

@@ -1,5 +1,6 @@
 import { Text as NativeText, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
 import { classes } from '@/lib/classes';
+import { PlainText } from './plain';
 
 const WEIGHTS = {
   regular: 'font-regular',
@@ -45,6 +46,8 @@ const VARIANTS = {
 
 const TABULAR: TextStyle = { fontVariant: ['tabular-nums'] };
 
+const PLAIN_PROPS = new Set(['children', 'numberOfLines', 'allowFontScaling', 'maxFontSizeMultiplier']);
+
 export interface TextProps extends NativeTextProps {
   variant?: keyof typeof VARIANTS;
   weight?: keyof typeof WEIGHTS;
@@ -56,18 +59,18 @@ export interface TextProps extends NativeTextProps {
 /** Size, weight and colour come from props; `className` is for layout. */
 export function Text({ variant = 'body', weight, color, tabular, className, style, ...props }: TextProps) {
   const preset = VARIANTS[variant];
+  const look = classes(preset.size, WEIGHTS[weight ?? preset.weight], COLORS[color ?? preset.color], className);
+  const digits = tabular ? TABULAR : undefined;
+
+  if (!style && typeof props.children !== 'object' && Object.keys(props).every((name) => PLAIN_PROPS.has(name)))
+    return <PlainText maxFontSizeMultiplier={2} className={look} style={digits} {...props} />;
   return (
     <NativeText
       maxFontSizeMultiplier={2}
       // React Native reads `aria-live` only on a view.
       accessibilityLiveRegion={props['aria-live'] && 'polite'}
-      className={classes(
-        preset.size,
-        WEIGHTS[weight ?? preset.weight],
-        COLORS[color ?? preset.color],
-        className,
-      )}
-      style={tabular ? [TABULAR, style] : style}
+      className={look}
+      style={digits ? [digits, style] : style}
       {...props}
     />
   );

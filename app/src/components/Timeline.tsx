@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { classes } from '@/lib/classes';
 import type { Tone } from '@/theme';
 import { type IconName, IconTile } from './Icon';
+import { Box } from './plain';
 import { Text } from './Text';
 
 export interface TimelineStep {
@@ -24,12 +25,12 @@ export const Timeline = ({ steps }: { steps: TimelineStep[] }) => (
       const isLast = index === steps.length - 1;
       return (
         <View key={key} role="listitem" className="flex-row gap-3">
-          <View className="items-center">
+          <Box className="items-center">
             <IconTile name={icon} tone={tone} size="small" />
-            {!isLast && <View className="my-1 w-0.5 flex-1 rounded-full bg-outline" />}
-          </View>
-          <View className={classes('flex-1 gap-0.5', !isLast && 'pb-5')}>
-            <View className="flex-row flex-wrap gap-x-2">
+            {!isLast && <Box className="my-1 w-0.5 flex-1 rounded-full bg-outline" />}
+          </Box>
+          <Box className={classes('flex-1 gap-0.5', !isLast && 'pb-5')}>
+            <Box className="flex-row flex-wrap gap-x-2">
               <Text variant="label" className="min-w-20 flex-1">
                 {title}
               </Text>
@@ -38,10 +39,10 @@ export const Timeline = ({ steps }: { steps: TimelineStep[] }) => (
                   {value}
                 </Text>
               ) : null}
-            </View>
+            </Box>
             <Text variant="caption">{meta}</Text>
             {detail ? (
-              <View className="gap-1 pt-1">
+              <Box className="gap-1 pt-1">
                 {typeof detail === 'string' ? (
                   <Text variant="meta" color="neutral">
                     {detail}
@@ -49,9 +50,9 @@ export const Timeline = ({ steps }: { steps: TimelineStep[] }) => (
                 ) : (
                   detail
                 )}
-              </View>
+              </Box>
             ) : null}
-          </View>
+          </Box>
         </View>
       );
     })}

@@ -28,6 +28,7 @@ export * from './MerchantPills';
 export * from './Notes';
 export * from './OptionChip';
 export * from './PagedList';
+export { Box } from './plain';
 export * from './QueryView';
 export * from './ReportControls';
 export * from './RowCard';

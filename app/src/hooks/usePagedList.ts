@@ -6,6 +6,10 @@ import type { Paging } from '@/api/records/records.api';
 import { firstPagesOf, pagesKeyOf, STORED_FOR_MS } from '@/services/query-cache';
 import { useRereadOnFocus } from './useRereadOnFocus';
 
+// Whoever passes the first pages is going far, so the rest come in fewer round trips.
+const SHORT_PAGES = 2;
+const LONG_PAGE = 100;
+
 type ItemOf<Reply extends Page<unknown>> = Reply['items'][number];
 
 interface PagedListOptions<Reply extends Page<unknown>> {
@@ -57,9 +61,10 @@ export function usePagedList<Input extends Paging, Reply extends Page<unknown>>(
   const queryKey = pagesKeyOf(call, input);
   const query = useInfiniteQuery({
     queryKey,
-    queryFn: ({ pageParam, signal }) => call({ ...input, cursor: pageParam ?? undefined }, { signal }),
-    initialPageParam: null as string | null,
-    getNextPageParam: (page: Reply) => page.nextCursor,
+    queryFn: ({ pageParam, signal }) => call({ ...input, ...pageParam }, { signal }),
+    initialPageParam: null as Paging | null,
+    getNextPageParam: ({ nextCursor: cursor }: Reply, { length }) =>
+      cursor ? { cursor, ...(length >= SHORT_PAGES && { limit: LONG_PAGE }) } : null,
     enabled,
     meta: { persist: persist && trimForStorage, topics: call.endpoint.topics },
     ...(keepPrevious && { placeholderData: keepPreviousData }),

@@ -1,4 +1,5 @@
 import i18next, { type ParseKeys } from 'i18next';
+import memoize from 'lodash/memoize';
 import { initReactI18next } from 'react-i18next';
 import * as en from './en';
 
@@ -18,3 +19,9 @@ void i18next.use(initReactI18next).init({
   // React draws values as text; names must neither be escaped nor read as further placeholders.
   interpolation: { escapeValue: false, skipOnVariables: true },
 });
+
+// Each `useTranslation` asks for a `t` of its own, whose every call copies all of i18next's settings. With one
+// language they can share one, which looks up a string without values only once.
+const fixedText = memoize((key: TextKey) => i18next.t(key));
+const sharedT = (key: TextKey, values?: Record<string, unknown>) => (values ? i18next.t(key, values) : fixedText(key));
+Object.assign(i18next, { getFixedT: () => sharedT });

@@ -1,4 +1,4 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
+import icons from '@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/Ionicons.ttf';
 import bold from '../../assets/fonts/PlusJakartaSans-Bold.ttf';
 import extrabold from '../../assets/fonts/PlusJakartaSans-ExtraBold.ttf';
 import medium from '../../assets/fonts/PlusJakartaSans-Medium.ttf';
@@ -7,7 +7,7 @@ import semibold from '../../assets/fonts/PlusJakartaSans-SemiBold.ttf';
 import { FONTS } from './tokens';
 
 export const FONT_FILES = {
-  ...Ionicons.font,
+  [FONTS.icons]: icons,
   [FONTS.regular]: regular,
   [FONTS.medium]: medium,
   [FONTS.semibold]: semibold,

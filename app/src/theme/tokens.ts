@@ -12,6 +12,7 @@ export const FONTS = {
   semibold: 'PlusJakartaSans-SemiBold',
   bold: 'PlusJakartaSans-Bold',
   extrabold: 'PlusJakartaSans-ExtraBold',
+  icons: 'ionicons',
 };
 
 export const SHADOWS = {
