@@ -19,24 +19,26 @@ export default function App() {
   if (!isReady) return null;
 
   return (
-    <SchemeContext value={scheme}><SafeAreaProvider>
-      <KeyboardProvider>
-        <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
-        <Concealed>
-          <CrashBoundary>
-            <QueryClientProvider client={queryClient}>
-              {token ? (
-                <Console key={token} />
-              ) : (
-                <UpdateGate>
-                  <SignInScreen />
-                </UpdateGate>
-              )}
-            </QueryClientProvider>
-          </CrashBoundary>
-          <ToastHost />
-        </Concealed>
-      </KeyboardProvider>
-    </SafeAreaProvider></SchemeContext>
+    <SchemeContext value={scheme}>
+      <SafeAreaProvider>
+        <KeyboardProvider>
+          <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+          <Concealed>
+            <CrashBoundary>
+              <QueryClientProvider client={queryClient}>
+                {token ? (
+                  <Console key={token} />
+                ) : (
+                  <UpdateGate>
+                    <SignInScreen />
+                  </UpdateGate>
+                )}
+              </QueryClientProvider>
+            </CrashBoundary>
+            <ToastHost />
+          </Concealed>
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </SchemeContext>
   );
 }

@@ -8,7 +8,10 @@ const UNUSED = [
   [/@shopify\/flash-list\/dist\/index\.js$/, /benchmark/],
   [/@tanstack\/[\w-]+\/build\/modern\/index\.js$/, /Suspense|useQueries|queriesObserver|streamedQuery/],
   // The native headers are hidden.
-  [/@react-navigation\/elements\/lib\/module\/index\.js$/, /(Badge|Button|\/Header|HeaderBackground|Pressable)\.js$/],
+  [
+    /@react-navigation\/elements\/lib\/module\/index\.js$/,
+    /(Badge|Button|\/Header|HeaderBackground|Pressable)\.js$/,
+  ],
   [/axios\/lib\/adapters\/adapters\.js$/, /fetch/],
   [/expo-crypto\/\w+\/Crypto\.\w+$/, /aes/],
   [/react-native-svg\/lib\/module\/ReactNativeSVG\.web\.js$/, /\/xml/],

@@ -34,6 +34,22 @@ test('a phone on its side is still a phone', async ({ page, openApp }) => {
   await expect(page.getByText('Choose a merchant')).toHaveCount(0);
 });
 
+test("on its side, a phone's sheet scrolls whole to leave room for the keyboard, and keeps the typing", async ({
+  page,
+  openApp,
+}) => {
+  await openApp('/merchants');
+  await button(page, 'Add merchant').click();
+  const name = page.getByLabel('Trading name', { exact: true });
+  await name.fill('Half typed');
+  await page.setViewportSize({ width: 844, height: 390 });
+  await expect(button(page, 'Cancel')).not.toBeInViewport();
+  await button(page, 'Cancel').click();
+  await expect(button(page, 'Close')).not.toBeInViewport();
+  await expect(button(page, 'Discard')).toBeInViewport();
+  await expect(name).toHaveValue('Half typed');
+});
+
 test("Payments' Merchant chip is whole on a phone", async ({ page, openApp }) => {
   await openApp('/transactions');
   await expect(button(page, 'Merchant')).toBeInViewport({ ratio: 1 });

@@ -50,9 +50,7 @@ export const Labelled = ({
   children: ReactNode;
 }) => (
   <Box className="gap-2">
-    <Box
-      className={classes('flex-row items-center justify-between pl-1', action !== undefined && 'min-h-8')}
-    >
+    <Box className={classes('flex-row items-center justify-between pl-1', action !== undefined && 'min-h-8')}>
       <SectionLabel className="shrink">{label}</SectionLabel>
       {action && <Box className="-my-3">{action}</Box>}
     </Box>

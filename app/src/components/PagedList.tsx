@@ -105,9 +105,7 @@ export function PagedList<Item>({
           data={rows}
           keyExtractor={keyOf}
           renderItem={renderRow}
-          ListHeaderComponent={
-            header ? <Box className={classes(COLUMN, 'gap-5 pb-4')}>{header}</Box> : null
-          }
+          ListHeaderComponent={header ? <Box className={classes(COLUMN, 'gap-5 pb-4')}>{header}</Box> : null}
           ListFooterComponent={list.isLoadingMore ? <Spinner className="py-4" /> : null}
           contentContainerStyle={{ padding: 16, paddingBottom: bottomInset + END_ROOM }}
           // New rows arrive at the top, and must be seen there.

@@ -1,6 +1,7 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { RecyclerViewManager } from '@shopify/flash-list/dist/recyclerview/RecyclerViewManager';
 import { type ReactElement, type Ref, useCallback } from 'react';
+import { Platform } from 'react-native';
 import { ListCell } from './plain';
 
 // Just after its data shrinks, FlashList can still draw or measure a row that has gone, and then throws.
@@ -12,8 +13,8 @@ RecyclerViewManager.prototype.getLayout = function (index) {
 // By default it fills the first screen two rows at a time, and measures everything after each pair.
 const FIRST_DRAW = { initialDrawBatchSize: 32 };
 
-// Its default on a phone. In a browser it would be twice this.
-const DRAW_DISTANCE = 250;
+// Most of what a browser spends on recycling is the same for one row or three, so it recycles every other frame.
+const PACE = Platform.OS === 'web' && { scrollEventThrottle: 30, drawDistance: 350 };
 
 interface RecyclingListProps<Item> extends Omit<FlashListProps<Item>, 'renderItem'> {
   ref?: Ref<FlashListRef<Item>>;
@@ -26,5 +27,13 @@ export function RecyclingList<Item>({ renderItem, ...props }: RecyclingListProps
     (row: { item: Item; index: number }) => (row.item === undefined ? null : renderItem(row)),
     [renderItem],
   );
-  return <FlashList CellRendererComponent={ListCell} overrideProps={FIRST_DRAW} drawDistance={DRAW_DISTANCE} {...props} renderItem={renderPresent} />;
+  return (
+    <FlashList
+      CellRendererComponent={ListCell}
+      overrideProps={FIRST_DRAW}
+      {...PACE}
+      {...props}
+      renderItem={renderPresent}
+    />
+  );
 }

@@ -39,7 +39,10 @@ export function RowsSkeleton({ count = 7 }: { count?: number }) {
     backgroundColor,
   });
   return (
-    <Loading className="shrink overflow-hidden" style={{ gap: ROW_GAP, height: count * (ROW_HEIGHT + ROW_GAP) - ROW_GAP }}>
+    <Loading
+      className="shrink overflow-hidden"
+      style={{ gap: ROW_GAP, height: count * (ROW_HEIGHT + ROW_GAP) - ROW_GAP }}
+    >
       {times(count, (row) => (
         <Card key={row}>
           <Shimmer>

@@ -4,7 +4,13 @@ import { type Tone, TONE_CLASSES } from '@/theme';
 import { Box } from './plain';
 import { Text } from './Text';
 
-export const StatusPill = memo(function StatusPill({ label, tone = 'neutral' }: { label: string; tone?: Tone }) {
+export const StatusPill = memo(function StatusPill({
+  label,
+  tone = 'neutral',
+}: {
+  label: string;
+  tone?: Tone;
+}) {
   const { wash, border, solid } = TONE_CLASSES[tone];
   return (
     <Box className="flex-row">

@@ -59,10 +59,19 @@ export interface TextProps extends NativeTextProps {
 /** Size, weight and colour come from props; `className` is for layout. */
 export function Text({ variant = 'body', weight, color, tabular, className, style, ...props }: TextProps) {
   const preset = VARIANTS[variant];
-  const look = classes(preset.size, WEIGHTS[weight ?? preset.weight], COLORS[color ?? preset.color], className);
+  const look = classes(
+    preset.size,
+    WEIGHTS[weight ?? preset.weight],
+    COLORS[color ?? preset.color],
+    className,
+  );
   const digits = tabular ? TABULAR : undefined;
 
-  if (!style && typeof props.children !== 'object' && Object.keys(props).every((name) => PLAIN_PROPS.has(name)))
+  if (
+    !style &&
+    typeof props.children !== 'object' &&
+    Object.keys(props).every((name) => PLAIN_PROPS.has(name))
+  )
     return <PlainText maxFontSizeMultiplier={2} className={look} style={digits} {...props} />;
   return (
     <NativeText

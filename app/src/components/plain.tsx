@@ -12,7 +12,8 @@ export interface BoxProps {
 }
 
 export interface PlainTextProps
-  extends Omit<BoxProps, 'style'>,
+  extends
+    Omit<BoxProps, 'style'>,
     Pick<TextProps, 'numberOfLines' | 'allowFontScaling' | 'maxFontSizeMultiplier'> {
   style?: Pick<TextStyle, 'color' | 'fontSize' | 'fontVariant'>;
 }

@@ -6,7 +6,13 @@ export const Box = ({ className, style, ...props }: BoxProps) => (
   <div className={classes('plain-box', className)} style={style as CSSProperties} {...props} />
 );
 
-export function PlainText({ className, style, numberOfLines: lines = 0, children, ...props }: PlainTextProps) {
+export function PlainText({
+  className,
+  style,
+  numberOfLines: lines = 0,
+  children,
+  ...props
+}: PlainTextProps) {
   return (
     <span
       dir="auto"

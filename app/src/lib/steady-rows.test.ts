@@ -12,6 +12,7 @@ test.each([
   ['rows pushed to the next page stay', 'abcd', 'xyab', 1, true, 'abcd'],
   ['so do all, when each is pushed there', 'abc', 'xyz', 1, true, 'abc'],
   ['the last row of a whole list can go', 'abc', 'ab', 1, false, 'ab'],
+  ['nothing outlives a refusal to show the list', 'abc', '', 3, true, ''],
 ])('%s', (_, drawn, latest, fixed, hasMore, expected) => {
   expect(steadyRows({ drawn: [...drawn], latest: [...latest], fixed, hasMore, keyOf }).join('')).toBe(
     expected,
@@ -19,7 +20,7 @@ test.each([
 });
 
 test('whatever changes, fixed rows keep their places and no row is drawn twice', () => {
-  const lists = fc.shuffledSubarray([...'abcdefgh']);
+  const lists = fc.shuffledSubarray([...'abcdefgh'], { minLength: 1 });
   fc.assert(
     fc.property(lists, lists, fc.nat(8), (drawn, latest, fixed) => {
       const rows = steadyRows({ drawn, latest, fixed, hasMore: true, keyOf });

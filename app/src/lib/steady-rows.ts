@@ -11,7 +11,9 @@ interface Reread<Item> {
 
 /** The rows to draw after a reread. Each has its latest values, and none comes, goes or moves among the fixed ones. */
 export function steadyRows<Item>({ drawn, latest, fixed, hasMore, keyOf }: Reread<Item>): Item[] {
-  if (fixed <= 0 || drawn.every((item, place) => item === latest[place])) return latest;
+  // A list that is emptied or forbidden goes at once.
+  if (fixed <= 0 || latest.length === 0) return latest;
+  if (drawn.every((item, place) => item === latest[place])) return latest;
 
   const placesIn = (items: Item[]) => new Map(items.map((item, place) => [keyOf(item), place]));
   const [oldPlaces, newPlaces] = [placesIn(drawn), placesIn(latest)];

@@ -23,5 +23,6 @@ void i18next.use(initReactI18next).init({
 // Each `useTranslation` asks for a `t` of its own, whose every call copies all of i18next's settings. With one
 // language they can share one, which looks up a string without values only once.
 const fixedText = memoize((key: TextKey) => i18next.t(key));
-const sharedT = (key: TextKey, values?: Record<string, unknown>) => (values ? i18next.t(key, values) : fixedText(key));
+const sharedT = (key: TextKey, values?: Record<string, unknown>) =>
+  values ? i18next.t(key, values) : fixedText(key);
 Object.assign(i18next, { getFixedT: () => sharedT });

@@ -21,6 +21,9 @@ const EDGE_TO_EDGE = { statusBarTranslucent: true, navigationBarTranslucent: tru
 // On iOS the library's own event comes while the modal is still up, when another could not be presented.
 const GONE_EVENT = Platform.OS === 'ios' ? 'onDismiss' : 'onModalHide';
 
+// On a phone on its side, a pinned title and footer would take all the room that the keyboard leaves.
+const PINNED_FROM = 480;
+
 export interface SheetControl {
   isOpen: boolean;
   /** Slides the sheet away, then calls `onClose`. */
@@ -125,6 +128,29 @@ export function Sheet({ control, title, subtitle, children, footer, dirty, busy,
   };
   const shownFooter = isAsking ? <DiscardQuestion onKeep={stay} onDiscard={control.close} /> : footer;
 
+  const heading = (
+    <View className="flex-row items-start gap-2 pb-2 pl-5 pr-3 pt-1">
+      <View className="flex-1 gap-0.5 pt-2.5">
+        <Text role="heading" variant="title" numberOfLines={3}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="meta" numberOfLines={3}>
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      <IconButton filled icon="close" size={18} label={t('kit.close')} disabled={busy} onPress={dismiss} />
+    </View>
+  );
+  const footing = shownFooter && (
+    <View className="gap-3 border-t border-line px-5 py-3">
+      <LeaveContext value={leave}>{shownFooter}</LeaveContext>
+    </View>
+  );
+  const scrollsWhole = !tall && !isTablet && width > height && height < PINNED_FROM;
+  const pinsFooter = !scrollsWhole || isAsking;
+
   return (
     <Modal
       isVisible={control.isOpen}
@@ -162,32 +188,15 @@ export function Sheet({ control, title, subtitle, children, footer, dirty, busy,
             style={{ paddingBottom: isTablet ? 8 : insets.bottom }}
           >
             {!isTablet && <View className="mt-2.5 h-1 w-10 self-center rounded-full bg-outline" />}
-            <View className="flex-row items-start gap-2 pb-2 pl-5 pr-3 pt-1">
-              <View className="flex-1 gap-0.5 pt-2.5">
-                <Text role="heading" variant="title" numberOfLines={3}>
-                  {title}
-                </Text>
-                {subtitle ? (
-                  <Text variant="meta" numberOfLines={3}>
-                    {subtitle}
-                  </Text>
-                ) : null}
-              </View>
-              <IconButton
-                filled
-                icon="close"
-                size={18}
-                label={t('kit.close')}
-                disabled={busy}
-                onPress={dismiss}
-              />
-            </View>
-            {tall ? <View className="flex-1">{children}</View> : <SheetBody>{children}</SheetBody>}
-            {shownFooter && (
-              <View className="gap-3 border-t border-line px-5 py-3">
-                <LeaveContext value={leave}>{shownFooter}</LeaveContext>
-              </View>
+            {!scrollsWhole && heading}
+            {tall ? (
+              <View className="flex-1">{children}</View>
+            ) : (
+              <SheetBody above={scrollsWhole && heading} below={!pinsFooter && footing}>
+                {children}
+              </SheetBody>
             )}
+            {pinsFooter && footing}
           </View>
         </KeyboardAvoidingView>
       </Concealed>

@@ -5,8 +5,15 @@ import { Platform, ScrollView, TextInput, View } from 'react-native';
 // Room for a field's label above it and its error below.
 const MARGIN = 32;
 
+interface SheetBodyProps {
+  children: ReactNode;
+  /** These scroll with the body, outside its padding. */
+  above?: ReactNode;
+  below?: ReactNode;
+}
+
 /** Scrolls, and keeps the field being typed in clear of the keyboard, which shortens the sheet as it rises. */
-export function SheetBody({ children }: { children: ReactNode }) {
+export function SheetBody({ children, above, below }: SheetBodyProps) {
   const scroller = useRef<ScrollView>(null);
   const content = useRef<View>(null);
   const view = useRef({ offset: 0, height: 0 });
@@ -35,8 +42,10 @@ export function SheetBody({ children }: { children: ReactNode }) {
         revealField();
       }}
     >
-      <View ref={content} collapsable={false} onFocus={revealField} className="gap-4 px-5 pb-4 pt-2">
-        {children}
+      <View ref={content} collapsable={false} onFocus={revealField}>
+        {above}
+        <View className="gap-4 px-5 pb-4 pt-2">{children}</View>
+        {below}
       </View>
     </ScrollView>
   );
