@@ -1,5 +1,5 @@
 import { staffAt } from './support/records';
-import { expect, TABLET, test, uniqueId } from './support/test';
+import { daysAgo, expect, TABLET, test, uniqueId } from './support/test';
 
 test('an open queue shows a case as it arrives', async ({ page, backend, openApp }) => {
   const { id: merchantId, tradingName } = await backend.addMerchant();

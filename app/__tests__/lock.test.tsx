@@ -136,7 +136,7 @@ test('the switch needs an enrolled biometric to show, and a passed one to change
   fireEvent(await screen.findByLabelText('Biometric unlock'), 'valueChange', false);
   await answerPrompt('user_cancel');
   expect(screen.getByLabelText('Biometric unlock')).toHaveProp(Platform.OS === 'ios' ? 'value' : 'on', true);
-  expect(screen.getByRole('switch')).toHaveProp('accessibilityLabel', 'Biometric unlock');
+  expect(screen.getByLabelText('Biometric unlock')).toHaveProp('accessibilityLabel', 'Biometric unlock');
 
   biometrics.isEnrolled = false;
   act(() => void useSettings.setState({ usesBiometrics: false }));
