@@ -55,6 +55,15 @@ test('recents and an opened merchant outlast a restart offline, and not the sess
   expect(await storedText()).not.toContain(word);
 });
 
+test('a search that holds a card number is not remembered', async () => {
+  await openApp('/merchants');
+  await screen.findByLabelText('Name, email, phone or ID');
+  for (const text of ['quayside', 'card 4242 4242 4242 4242'])
+    fireEvent(box(), 'submitEditing', { nativeEvent: { text } });
+  await waitFor(async () => expect(await storedText()).toContain('quayside'));
+  expect(await storedText()).not.toContain('4242 4242');
+});
+
 test('a partial match says which words it left out, offline too', async () => {
   await backend.addMerchant({ tradingName: 'Zanzibar Imports' });
   await openApp('/merchants?q=the%20zanzibar%20qqqq');
