@@ -75,7 +75,7 @@ async function rereadAdmin(): Promise<void> {
   await keep({ ...session, user });
   if (xor(user.permissions, session.user.permissions).length === 0) return;
   queryClient.removeQueries({ type: 'inactive' });
-  await Promise.all([wipeShelf('cache'), queryClient.resetQueries()]);
+  await Promise.all([wipeShelf('cache'), forgetSharedFiles(), queryClient.resetQueries()]);
 }
 
 /** A failure is already handled: the client reports a 401 to `watchSession`, and an outage to the connection's watcher. */

@@ -1,10 +1,11 @@
 import { Permission } from '@payments-admin/contract';
 import { expect, test } from 'vitest';
 import { aDocument, later, startCasework } from '../../test/casework';
+import { neededQueryOf } from '../../test/endpoints';
 import { aMessage, aPayment } from '../../test/records';
 import { connectAs } from '../../test/sockets';
 
-const { app, platform, signIn, ingest, addMerchant, officer, opened, decide, runJobs } =
+const { app, db, platform, signIn, ingest, addMerchant, officer, opened, decide, runJobs } =
   await startCasework();
 const outsider = await signIn(Permission.options.filter((permission) => permission !== 'compliance'));
 const insider = await signIn();
@@ -19,11 +20,8 @@ await ingest('messages', aMessage({ merchantId }));
 const { paths } = await outsider.read('/openapi.json');
 const urls = Object.entries(paths).flatMap(([path, { get }]) => {
   if (!get) return [];
-  const filters = (get.parameters ?? []).filter((parameter) => parameter.in === 'query');
-  const needed = filters
-    .filter(({ required }) => required)
-    .map(({ name, schema }) => `${name}=${schema.enum?.[0] ?? 'GB'}`);
-  const naming = filters.filter(({ name }) => /^q$|Id$/.test(name));
+  const needed = neededQueryOf(get);
+  const naming = (get.parameters ?? []).filter((one) => one.in === 'query' && /^q$|Id$/.test(one.name));
   return [merchantId, CASE_ID].flatMap((id) =>
     [[], ...naming.map(({ name }) => [`${name}=${id}`])].map(
       (more) => `${path.replace(/{\w+}/g, id)}?${[...needed, ...more].join('&')}`,
@@ -33,6 +31,7 @@ const urls = Object.entries(paths).flatMap(([path, { get }]) => {
 
 async function everyReplyTo(admin) {
   const replies = {};
+  await db.deleteFrom('healthChecks').execute();
   // An export's own entry would repeat the ID that was asked for.
   for (const url of new Set(urls.filter((asked) => !(asked.includes('.csv') && asked.includes(MARK))))) {
     const { status, body, bytes } = await admin.get(url);
@@ -42,8 +41,11 @@ async function everyReplyTo(admin) {
 }
 
 const marked = (replies) => Object.keys(replies).filter((url) => replies[url].includes(MARK));
-// Reading adds to the audit log, and health is checked anew.
-const steady = (replies) => Object.entries(replies).filter(([url]) => !/^\/(audit|health)/.test(url));
+// Reading adds to the audit log, and health times its checks.
+const steady = (replies) =>
+  Object.entries(replies)
+    .filter(([url]) => !url.startsWith('/audit'))
+    .map(([url, reply]) => [url, reply.replace(/"status":"\w+"[^{}]*took \d+ ms/g, '')]);
 
 async function workMarkedCase() {
   const record = await opened({

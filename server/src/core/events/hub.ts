@@ -6,7 +6,7 @@ import type { Domain } from '../domain';
 import { repeat, type Stop } from '../repeat';
 import { type Actor, findActors } from '../sessions/sessions';
 import { type Announcement, type EventLoader, EVENTS_CHANNEL } from './announce';
-import type { PendingTopics } from './pending-topics';
+import { PendingTopics } from './pending-topics';
 import type { TopicChange } from './topic-triggers';
 
 const SESSION_CHECK_MS = 2000;
@@ -68,9 +68,11 @@ export async function openHub(context: Context, loaders: Domain['events']): Prom
       }
       recipient.actor = actor;
       const topics = recipient.topics.takeDue();
-      if (hasLostEvents || !isDeepStrictEqual(actor.permissions, before.permissions))
+      if (hasLostEvents || !isDeepStrictEqual(actor.permissions, before.permissions)) {
+        // What still waits was let in under the old permissions.
+        recipient.topics = new PendingTopics();
         send({ type: 'resync' });
-      else if (topics.length > 0) send({ type: 'changed', topics });
+      } else if (topics.length > 0) send({ type: 'changed', topics });
       for (const { audience, frame } of events) if (isAllowed(actor.permissions, audience)) send(frame);
     }
     hasLostEvents = false;

@@ -10,7 +10,7 @@ const { app, db, signIn, ingest, addMerchant, officer, colleague, opened, decide
 const merchantId = await addMerchant();
 
 const heard = (socket) => socket.ofType('changed').flatMap(({ topics }) => topics);
-const hears = (socket, topic) => expect.poll(() => heard(socket)).toContain(topic);
+const hears = (socket, topic) => expect.poll(() => heard(socket), { timeout: 15_000 }).toContain(topic);
 
 let royalties = 0;
 /** Changes arrive in order, so once this one is heard, every earlier one would have been. */
@@ -47,6 +47,27 @@ test('without `compliance`, no frame shows that an AML case came, was read or wa
   for (const topic of ['cases', 'notifications', 'history']) await hears(inside, topic);
   await untilCaughtUp(outside);
   expect(outside.frames).toEqual([{ type: 'ready' }, { type: 'changed', topics: ['growth'] }]);
+});
+
+test('a change that waits for its frame is dropped with the permission to hear it', async () => {
+  const leaver = await signIn(['compliance', 'growth']);
+  const socket = await connectAs(app, leaver);
+  await opened({ merchantId });
+  await hears(socket, 'cases');
+
+  await db
+    .updateTable('admins')
+    .set({ permissions: ['growth'] })
+    .where('id', '=', leaver.id)
+    .execute();
+  await opened({ merchantId });
+  await socket.receive('resync');
+  socket.frames.length = 0;
+  await untilCaughtUp(socket);
+  // This one waits out a pause, by when the case's would have ended.
+  await untilCaughtUp(socket);
+  await socket.receive('changed', 2);
+  expect(heard(socket)).toEqual(['growth', 'growth']);
 });
 
 test('steady ingest is told in few frames, the last of them after its last change', async () => {

@@ -1,3 +1,4 @@
+import { COMMANDS, type CommandType } from '@payments-admin/contract';
 import { ZodError } from 'zod';
 import { type Mailer, MailError } from '../../core/mail/mailer';
 import { type Platform, PlatformStatusError } from '../../core/platform/platform';
@@ -30,11 +31,19 @@ function judgeMailServer(error: unknown): Verdict {
 
 /** The same platform, noting how each call went for the payments check and the log. */
 export function watchPlatform(platform: Platform, watcher: Watcher): Platform {
-  const watch = <Answer>(type: string, id: string, subject: string, call: Promise<Answer>): Promise<Answer> =>
-    watchCall(watcher, 'platform', call, (err) => {
-      watcher.log.warn({ err, command: { type, id } }, 'command was not accepted');
-      return { id, subject, ...judgePlatform(err) };
-    });
+  function watch<Answer>(
+    type: CommandType,
+    id: string,
+    subject: string,
+    call: Promise<Answer>,
+  ): Promise<Answer> {
+    call.catch((err: unknown) =>
+      watcher.log.warn({ err, command: { type, id } }, 'command was not accepted'),
+    );
+    // Health and its alerts are read without `compliance`, and would tell that a case was decided.
+    if (COMMANDS[type].targetType === 'case') return call;
+    return watchCall(watcher, 'platform', call, (error) => ({ id, subject, ...judgePlatform(error) }));
+  }
 
   return {
     check: () => platform.check(),
