@@ -1,5 +1,6 @@
 import type { LoginReply, LoginRequest, MfaRequest, Session, StepUpReply } from '@payments-admin/contract';
 import type { Context } from '../context';
+import { transact } from '../db/transact';
 import { Refusal } from '../refusal';
 import { MINUTE, secondsAfter } from '../time';
 import { auditSignIn } from './audit';
@@ -10,21 +11,33 @@ import { hashToken, newToken } from './tokens';
 
 const CHALLENGE_SECONDS = 5 * MINUTE;
 
+const wrongCredentials = (): Refusal => new Refusal('invalid_credentials', 'Wrong email or password');
+
 const challengeExpired = (): Refusal =>
   new Refusal('invalid_code', 'This sign-in has expired. Enter your email and password again.');
 
 export async function logIn(context: Context, request: LoginRequest, address: string): Promise<LoginReply> {
   const { db, clock } = context;
   const account = await tryPassword(context, request, address);
-  if (!account) throw new Refusal('invalid_credentials', 'Wrong email or password');
-  if (!account.enabled) throw new Refusal('not_admin', 'No admin access');
+  if (!account) throw wrongCredentials();
 
   const challenge = newToken();
   const expiresAt = secondsAfter(clock.now(), CHALLENGE_SECONDS);
-  await db
-    .insertInto('challenges')
-    .values({ tokenHash: hashToken(challenge), adminId: account.id, address, expiresAt })
-    .execute();
+  await transact(db, async (tx) => {
+    // Checking a password is slow, and the account may have been disabled or given another meanwhile.
+    const { passwordHash, enabled } = await tx
+      .selectFrom('admins')
+      .select(['passwordHash', 'enabled'])
+      .where('id', '=', account.id)
+      .forShare()
+      .executeTakeFirstOrThrow();
+    if (passwordHash !== account.passwordHash) throw wrongCredentials();
+    if (!enabled) throw new Refusal('not_admin', 'No admin access');
+    await tx
+      .insertInto('challenges')
+      .values({ tokenHash: hashToken(challenge), adminId: account.id, address, expiresAt })
+      .execute();
+  });
   return { challenge };
 }
 

@@ -1,5 +1,6 @@
+import { PassThrough } from 'node:stream';
 import { URI } from 'otpauth';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 import { refusal, startConsole } from '../../../test/console';
 import { uniqueId } from '../../../test/records';
 import { liveCredentials } from '../../core/sessions/credentials';
@@ -7,7 +8,8 @@ import { addAdmin } from './operator';
 
 const secretKey = 'a secret key of at least thirty-two characters';
 const PASSWORD = 'correct horse battery';
-const { db, clock, client } = await startConsole({ credentials: liveCredentials(secretKey) });
+const credentials = liveCredentials(secretKey);
+const { db, clock, client } = await startConsole({ credentials });
 
 let addresses = 0;
 async function hire(...permissions) {
@@ -79,6 +81,32 @@ test('disabling ends every session and refuses new ones, until they are enabled'
     { action: 'admin.enable' },
     { action: 'admin.disable', reason: 'Left in July' },
   ]);
+});
+
+test.each([
+  ['disabled', 'not_admin', (agent, manager) => manager.post(`/admins/${agent.id}/disable`)],
+  [
+    'given a new password',
+    'invalid_credentials',
+    (agent) =>
+      agent.post('/auth/password', { currentPassword: PASSWORD, newPassword: 'another long password' }),
+  ],
+])('a sign-in does not outlast being %s while its password is checked', async (_change, code, change) => {
+  const [agent, manager] = [await hire('support'), await hire('admins')];
+  vi.spyOn(credentials, 'checkPassword').mockImplementationOnce(() =>
+    change(agent, manager).then(() => true),
+  );
+  expect((await agent.logIn()).body).toMatchObject({ code });
+});
+
+test('a write whose body arrives after its permission has gone is refused', async () => {
+  const [leaver, manager] = [await hire('operations'), await hire('admins')];
+  const body = new PassThrough();
+  const reply = leaver.post('/technicians', body, { 'content-type': 'application/json' });
+  await leaver.read('/auth/me');
+  await manager.patch(`/admins/${leaver.id}`, { permissions: [] });
+  body.end(JSON.stringify({ name: 'Sam', region: 'Kent' }));
+  expect(await reply).toMatchObject(refusal(403, 'no_access'));
 });
 
 test('an admin enrolled under a lost key is not enabled', async () => {
