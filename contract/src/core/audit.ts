@@ -6,7 +6,7 @@ import { RecordId, Timestamp } from './values';
 export const AuditEntry = z.object({
   /** Not in sequence, since gaps would count the entries that the reader may not see. */
   id: z.int(),
-  /** Null for the platform, and for the operator at the command line. */
+  /** Null for the platform, the console itself and the operator at the command line. */
   adminId: z.string().nullable(),
   adminName: z.string().nullable(),
   /** `<thing>.<verb>`, as in `merchant.publish`. */

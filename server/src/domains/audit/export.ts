@@ -9,7 +9,7 @@ import {
 import type { Context } from '../../core/context';
 import { matching } from '../../core/db/expressions';
 import type { Db } from '../../core/db/tables';
-import { exportCsv, inBatches } from '../../core/exports/csv';
+import { asText, exportCsv, inBatches } from '../../core/exports/csv';
 import { passing, selectEntries } from './entries';
 import { isVisibleTo } from './kinds';
 
@@ -55,7 +55,7 @@ export const exportEntries = async (
       Admin: ({ adminName }) => adminName ?? 'Operator',
       Action: ({ action }) => action,
       'Target type': ({ targetType }) => targetType,
-      'Target ID': ({ targetId }) => targetId,
+      'Target ID': ({ targetId }) => asText(targetId),
       Target: ({ targetName }) => targetName,
       Reason: ({ reason }) => reason,
       Changes: changeLines,

@@ -86,7 +86,11 @@ describe('a case', () => {
 
       expect(await listed(`assignee=${leaver.id}`)).toEqual([]);
       expect((await officer.read(`/audit?targetId=${held.id}`)).items).toContainEqual(
-        expect.objectContaining({ action: 'case.assign', reason: 'No longer a compliance officer' }),
+        expect.objectContaining({
+          action: 'case.assign',
+          adminName: 'The console',
+          reason: 'No longer a compliance officer',
+        }),
       );
     },
   );

@@ -38,8 +38,8 @@ begin
   with released as (
     update compliance_cases set assignee_id = null, version = version + 1 where assignee_id = new.id returning id
   )
-  insert into audit_entries (action, target_type, target_id, reason, changes, audience, at)
-  select 'case.assign', 'case', id, 'No longer a compliance officer',
+  insert into audit_entries (admin_name, action, target_type, target_id, reason, changes, audience, at)
+  select 'The console', 'case.assign', 'case', id, 'No longer a compliance officer',
     jsonb_build_object('assignee', jsonb_build_object('before', new.name, 'after', null)), '{compliance}', now()
   from released;
   return null;
