@@ -32,7 +32,7 @@ export const subscriberEndpoints = {
     access: ACCESS.growth,
     query: SubscriberQuery,
     reply: Subscribers,
-    topics: ['billing'],
+    topics: ['billing', 'merchants'],
   }),
 };
 

@@ -26,7 +26,7 @@ export const caseEndpoints = {
     ...DOCUMENT,
     reply: DocumentPages,
   }),
-  listOfficers: read('/compliance-officers', { access, reply: pageOf(Officer), topics: ['cases'] }),
+  listOfficers: read('/compliance-officers', { access, reply: pageOf(Officer), topics: ['cases', 'clock'] }),
   assign: write('POST', '/compliance/:id/assign', { access, body: AssignRequest, reply: CaseDetail }),
   decide: write('POST', '/compliance/:id/decision', { access, body: DecisionRequest, reply: CaseDetail }),
   acknowledgeNews: write('POST', '/compliance/:id/acknowledge', {

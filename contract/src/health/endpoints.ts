@@ -7,6 +7,6 @@ export const healthEndpoints = {
   list: read('/health', {
     access: ACCESS.dashboard,
     reply: pageOf(HealthCheck),
-    topics: ['notifications', 'clock'],
+    topics: ['alerts', 'clock'],
   }),
 };

@@ -56,7 +56,7 @@ export const refundEndpoints = {
     access: ACCESS.refund,
     query: PageQuery,
     reply: pageOf(FailedRefund),
-    topics: ['refunds', 'merchants', 'clock'],
+    topics: [...PAYMENTS.topics, 'clock'],
   }),
   retry: write('POST', '/refunds/:id/retry', { ...MAKES_REFUND, body: RetryRequest }),
   dismiss: write('POST', '/refunds/:id/dismiss', {

@@ -18,6 +18,7 @@ import { ComparedQuery, MetricSnapshot } from './metrics';
 
 const access = ACCESS.dashboard;
 const OF_PAYMENTS = { access, topics: ['payments', 'refunds', 'clock'] } as const;
+const BY_MERCHANT = { access, topics: [...OF_PAYMENTS.topics, 'merchants'] } as const;
 const OF_MERCHANTS = { access, topics: ['merchants', 'billing', 'payments', 'clock'] } as const;
 
 export const reportEndpoints = {
@@ -27,7 +28,7 @@ export const reportEndpoints = {
     reply: MetricSnapshot,
     topics: ['payments', 'refunds', 'billing', 'devices', 'clock'],
   }),
-  listEarnings: read('/earnings', { ...OF_PAYMENTS, query: EarningsQuery, reply: EarningsPage }),
+  listEarnings: read('/earnings', { ...BY_MERCHANT, query: EarningsQuery, reply: EarningsPage }),
   exportEarnings: read('/earnings.csv', { access, topics: [], query: EarningsFilters, reply: 'file' }),
   readGeography: read('/analytics/geo', { ...OF_PAYMENTS, query: GeoQuery, reply: GeoReport }),
   listOtherRegions: read('/analytics/geo/regions', {
@@ -37,7 +38,7 @@ export const reportEndpoints = {
   }),
   readPlaceTrend: read('/analytics/geo/trend', { ...OF_PAYMENTS, query: PlaceQuery, reply: PlaceTrend }),
   listPlaceMerchants: read('/analytics/geo/merchants', {
-    ...OF_PAYMENTS,
+    ...BY_MERCHANT,
     query: PlaceMerchantQuery,
     reply: PlaceMerchantPage,
   }),

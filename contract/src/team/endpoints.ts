@@ -4,7 +4,6 @@ import { ACCESS } from '../core/permissions';
 import { Admin, AdminAction, PasswordChange, PermissionsEdit } from './admins';
 
 const access = ACCESS.admins;
-// Not a topic of the admins' own: each step-up changes their row, and its timing would show an officer at work.
 const topics = ['history', 'clock'] as const;
 const action = { access, body: AdminAction, reply: Admin };
 

@@ -1,8 +1,8 @@
 // A new write needs an example in test/writes.ts.
-import * as contract from '@payments-admin/contract';
 import { sql } from 'kysely';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { refusal, startConsole } from '../../test/console';
+import { ENDPOINTS } from '../../test/endpoints';
 import { aCase, uniqueId } from '../../test/records';
 import { exampleWrites } from '../../test/writes';
 import { demoMailer } from './demo/mailer';
@@ -13,11 +13,8 @@ const admin = await signIn();
 const examples = exampleWrites(server, admin);
 beforeEach(() => db.updateTable('sessions').set({ lastMfaAt: clock.now() }).execute());
 
-const endpoints = Object.entries(contract)
-  .flatMap(([name, group]) => (name.endsWith('Endpoints') ? Object.values(group) : []))
-  .map((endpoint) => [`${endpoint.method} ${endpoint.path}`, endpoint]);
 // A key belongs to an admin, whom signing in has yet to name and signing out leaves no way to name.
-const writes = endpoints.filter(
+const writes = ENDPOINTS.filter(
   ([name, { method, access }]) => method !== 'GET' && access !== 'public' && name !== 'POST /auth/logout',
 );
 
@@ -52,7 +49,7 @@ test('the server serves the endpoints of the contract, and no others but ingest'
     .flatMap(([path, methods]) =>
       Object.keys(methods).map((method) => `${method.toUpperCase()} ${path.replace(/{(\w+)}/g, ':$1')}`),
     );
-  expect(served.sort()).toEqual(endpoints.map(([name]) => name).sort());
+  expect(served.sort()).toEqual(ENDPOINTS.map(([name]) => name).sort());
 });
 
 test.each(writes)('%s has one effect and one answer, however often it is sent', async (name, endpoint) => {

@@ -52,6 +52,7 @@ export const TABLE_TOPICS: Record<TableName, TableTopic> = {
   devices: 'devices',
 
   alerts: 'alerts',
+  healthReports: 'alerts',
 
   auditEntries: { topic: 'history', only: 'audience' },
   commands: { topic: 'commands', only: 'audience' },
@@ -68,20 +69,21 @@ export const TABLE_TOPICS: Record<TableName, TableTopic> = {
   rollupsUnbuilt: null,
   subscriptionKinds: null,
 
-  // Health follows the clock.
+  // The console's own checks follow the clock.
   healthChecks: null,
-  healthReports: null,
   failedCalls: null,
   acceptedCalls: null,
 
-  // No screen shows these.
+  // The team follows the audit log: each step-up changes these, and its timing would show an officer at work.
   admins: null,
+  sessions: null,
+  passwordAttempts: null,
+
+  // No screen shows these.
   alertWatch: null,
   challenges: null,
-  sessions: null,
   sessionReads: null,
   knownAddresses: null,
-  passwordAttempts: null,
   writeOutcomes: null,
   cancelledRefundKeys: null,
   demoProgress: null,
