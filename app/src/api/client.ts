@@ -50,7 +50,3 @@ export async function request<Reply>({ headers, params, ...config }: AxiosReques
     throw refusal;
   }
 }
-
-/** Tags a URL so that ids, which may come from a link, cannot change its path: path`/merchants/${id}`. */
-export const path = (parts: TemplateStringsArray, ...values: string[]): string =>
-  String.raw(parts, ...values.map(encodeURIComponent));

@@ -33,7 +33,7 @@ export function useSwitchFeature({ merchantId: id, key }: FeatureFlag) {
   return useWrite(write, { perTap: true });
 }
 
-export const useTeam = (id: string) =>
+export const useTeamMembers = (id: string) =>
   usePagedList(profileApi.listTeam, { id }, { persist: true, keepPrevious: false });
 
 /** Never kept on the device. */

@@ -4,8 +4,8 @@ import { type FieldValues, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { isRefusal } from '@/api/refusal';
+import { useIsSteady } from '@/hooks/useIsSteady';
 import type { Seen } from '@/hooks/useSeen';
-import { useTimeToRead } from '@/hooks/useTimeToRead';
 import { haptics } from '@/lib/haptics';
 import { Banner } from '../Banner';
 import { Button, OfflineNote } from '../Button';
@@ -75,7 +75,7 @@ export function FormSheet<Values extends FieldValues, Output>({
   });
 
   const overtaken = seen?.earlier;
-  const wasRead = [useTimeToRead(overtaken), useTimeToRead(warning)].every(Boolean);
+  const isSteady = [useIsSteady(overtaken), useIsSteady(warning)].every(Boolean);
   const followRecord = useEffectEvent(() => takeLatestDefaults(form));
   useEffect(() => {
     if (overtaken !== undefined) followRecord();
@@ -128,7 +128,7 @@ export function FormSheet<Values extends FieldValues, Output>({
           label={submitLabel ?? t(warning ? 'kit.saveAnyway' : 'kit.save')}
           busy={isSubmitting || isSaved}
           busyLabel={busyLabel ?? (submitLabel ? undefined : t('kit.saving'))}
-          disabled={(requireValid && !isValid) || !wasRead}
+          disabled={(requireValid && !isValid) || !isSteady}
           onPress={submit}
           className="flex-1"
         />

@@ -1,10 +1,10 @@
 import { type Renewal, RenewalDue } from '@payments-admin/contract';
 import { t } from 'i18next';
 import { renewalsApi } from '@/api/billing/billing.api';
-import { path } from '@/api/client';
 import { ActionBar, Avatar, Button, Fact, Hero, RowGroup, StatusPill } from '@/components';
 import { formatDate, formatDay } from '@/lib/dates';
 import { dotted } from '@/lib/text';
+import { pathOfRecord } from '@/lib/record-paths';
 import { useLinks } from '@/navigation/useLinks';
 import { labelled, MerchantFact, type RecordProps, RecordsScreen, useMoney } from '../records';
 import { ChargeBreakdown } from './ChargeBreakdown';
@@ -34,7 +34,7 @@ function RenewalFacts({ record: renewal }: RecordProps<Renewal>) {
 }
 
 function OpenSubscription({ record }: RecordProps<Renewal>) {
-  const open = useLinks().linkTo(path`/merchants/${record.merchantId}?tab=subscription`);
+  const open = useLinks().linkTo(`${pathOfRecord('merchant', record.merchantId)}?tab=subscription`);
   if (!open) return null;
   return (
     <ActionBar>

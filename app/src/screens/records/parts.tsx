@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
-import { path } from '@/api/client';
 import type { Identified, Paging, RecordReader } from '@/api/records/records.api';
 import { Button, Card, Fact, Labelled, QueryView, RowCard, RowsSkeleton, Text } from '@/components';
 import { useRecords } from '@/hooks/useRecords';
+import { pathOfRecord } from '@/lib/record-paths';
 import { useLinks } from '@/navigation/useLinks';
 import type { RecordProps, Row, Thing } from './types';
 
 export function MerchantFact({ record }: RecordProps<{ merchantId: string; merchantName: string }>) {
   const { t } = useTranslation();
-  const open = useLinks().linkTo(path`/merchants/${record.merchantId}`);
+  const open = useLinks().linkTo(pathOfRecord('merchant', record.merchantId));
   return <Fact label={t('kit.merchant')} value={record.merchantName} onPress={open} />;
 }
 
@@ -54,11 +54,7 @@ export function Related<Item extends Identified, Filters extends Paging>({
       >
         {(items) =>
           items.map((item) => (
-            <RowCard
-              key={item.id}
-              {...row(item)}
-              onPress={linkTo(source.list.endpoint.path + path`/${item.id}`)}
-            />
+            <RowCard key={item.id} {...row(item)} onPress={linkTo(pathOfRecord(thing, item.id))} />
           ))
         }
       </QueryView>

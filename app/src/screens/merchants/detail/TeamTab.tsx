@@ -2,13 +2,13 @@ import type { Merchant } from '@payments-admin/contract';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Avatar, EmptyState, QueryView, RowCard, RowsSkeleton, ShowMore, StatusPill } from '@/components';
-import { useTeam } from '@/hooks/useProfile';
+import { useTeamMembers } from '@/hooks/useProfile';
 import { writeTo } from '@/lib/contact';
 import { humanize } from '@/lib/text';
 
 export function TeamTab({ merchant }: { merchant: Merchant }) {
   const { t } = useTranslation();
-  const team = useTeam(merchant.id);
+  const team = useTeamMembers(merchant.id);
   return (
     <QueryView
       query={team}
