@@ -75,7 +75,9 @@ export function exampleWrites({ db, ingest, addMerchant, signIn }, admin) {
     'POST /auth/password': async () => ['', { currentPassword: 'any', newPassword: 'a much longer one' }],
     'PATCH /admins/:id': on(colleague, { permissions: ['growth'], version: 1 }),
     'POST /admins/:id/disable': on(colleague, { version: 1 }),
-    'POST /admins/:id/enable': on(colleague),
+    'POST /admins/:id/enable': on(
+      async () => (await admin.post(`/admins/${await colleague()}/disable`)).body.id,
+    ),
     'POST /admins/:id/unlock': on(colleague),
     'POST /admins/:id/end-sessions': on(colleague),
 

@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import { ACCESS, type Permission } from '@payments-admin/contract';
 import { writeAudit } from '../../core/audit/log';
 import type { Clock } from '../../core/context';
@@ -57,11 +58,13 @@ const saveAccess = (
     .execute();
 
 export async function setPermissions(change: AccountChange, permissions: Permission[]): Promise<void> {
+  if (isDeepStrictEqual(new Set(permissions), new Set(change.account.permissions))) return;
   await saveAccess(change, { permissions });
   await auditAccount(change, 'permissions', changesBetween(change.account, { permissions }));
 }
 
 export async function setEnabled(change: AccountChange, enabled: boolean): Promise<void> {
+  if (enabled === change.account.enabled) return;
   await saveAccess(change, { enabled });
   if (!enabled) await endSessions(change);
   await auditAccount(change, enabled ? 'enable' : 'disable');

@@ -68,6 +68,13 @@ test('new permissions apply at once, are audited, and need the version that was 
   expect(await grant(['compliance'])).toMatchObject(refusal(409, 'conflict'));
 });
 
+test('what changes nothing is not on record', async () => {
+  const [agent, manager] = [await hire('support', 'dashboard'), await hire('admins')];
+  await manager.patch(`/admins/${agent.id}`, { permissions: ['dashboard', 'support'] });
+  expect((await manager.post(`/admins/${agent.id}/enable`)).body.version).toBe(1);
+  expect((await entriesOf(manager, agent))[0].action).toBe('auth.sign_in');
+});
+
 test('disabling ends every session and refuses new ones, until they are enabled', async () => {
   const [leaver, manager] = [await hire('support'), await hire('admins')];
   const { body } = await manager.post(`/admins/${leaver.id}/disable`, { reason: 'Left in July' });
