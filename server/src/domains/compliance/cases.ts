@@ -44,11 +44,13 @@ const selectCases = (db: Db) =>
 
 /** A case's ID finds that case, and those of a merchant with the same ID. Any other text is merchant search. */
 async function isFoundBy(context: Context, officer: AdminUser, q: string): Promise<Expression<boolean>> {
-  const id = RecordId.safeParse(q).data;
-  const hasId = sql<boolean>`lower(id) = ${id?.toLowerCase()}`;
-  const isCaseId = id && (await countRows(context.db.selectFrom('complianceCases').where(hasId))) > 0;
+  // An ID that is pasted from a message brings its quotes or full stop.
+  const ids = [q, q.replace(/^\p{P}+|\p{P}+$/gu, '')].filter((text) => RecordId.safeParse(text).success);
+  const hasId = sql<boolean>`lower(id) = any(${ids.map((id) => id.toLowerCase())})`;
+  const isCaseId =
+    ids.length > 0 && (await countRows(context.db.selectFrom('complianceCases').where(hasId))) > 0;
   return isCaseId
-    ? sql`(${hasId} or merchant_id = ${id})`
+    ? sql`(${hasId} or merchant_id = any(${ids}))`
     : matchesMerchant(context, officer, 'cases.merchantId', q);
 }
 

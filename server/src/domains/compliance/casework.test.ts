@@ -122,7 +122,8 @@ test("search finds a merchant's open and decided cases, typos and all, or one ca
   for (const q of ['creperie', 'quimpre', merchantId])
     expect(await listed(`q=${q}`)).toEqual([open.id, decided.id]);
   expect(await listed('q=quimper&status=approved')).toEqual([decided.id]);
-  expect(await listed('q=%20case-q7')).toEqual([open.id]);
+  for (const q of [' case-q7', '#Case-Q7', '“Case-Q7”.'])
+    expect(await listed(`q=${encodeURIComponent(q)}`)).toEqual([open.id]);
   expect(await listed('q=zzzzzz')).toEqual([]);
   expect(await listed(`merchantId=${merchantId}`)).toEqual([open.id]);
 

@@ -70,7 +70,7 @@ async function recomputeRefunded(tx: Tx, paymentIds: string[]): Promise<void> {
     .execute();
 }
 
-/** Brings timelines, payments' totals and the rollups up to refunds that were just written. */
+/** Brings timelines and payments' totals up to refunds that were just written. */
 export async function followRefunds(context: Context, tx: Tx, steps: RefundStep[]): Promise<void> {
   const moved = steps.filter(({ refund, previousStatus }) => refund.status !== previousStatus);
   if (moved.length > 0) await reportMoves(context, tx, moved);

@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { formatOf, optionalCode, RecordId, requiredText, UNKNOWN_TYPE } from '@payments-admin/contract';
+import { formatOf, optionalCode, optionalText, RecordId, UNKNOWN_TYPE } from '@payments-admin/contract';
 import { sql } from 'kysely';
 import { z } from 'zod';
 import type { Tx } from '../../../core/db/tables';
@@ -12,18 +12,19 @@ const ContentType = optionalCode(255).transform((sent) => {
 export const DocumentRecord = z
   .object({
     id: RecordId,
-    name: requiredText(200),
+    name: optionalText(1000),
     contentType: ContentType,
-    // Encoders often wrap their lines.
+    // Encoders often wrap their lines, and browsers give a data URL.
     contentBase64: z
       .string()
-      .overwrite((text) => text.replace(/\s+/g, ''))
+      .overwrite((text) => text.replace(/^data:[^,]*;base64,|\s+/g, ''))
       .refine((text) => !/[^\w+/=-]/.test(text), 'Must be base64'),
   })
   .transform(({ contentBase64, ...document }) => {
     const bytes = Buffer.from(contentBase64, 'base64');
     return {
       ...document,
+      name: document.name ?? document.id,
       bytes,
       sizeBytes: bytes.length,
       sha256: createHash('sha256').update(bytes).digest('hex'),

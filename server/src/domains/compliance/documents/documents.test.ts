@@ -92,6 +92,18 @@ test.each([
   expect((await reread(await stored('x', sent))).documents).toMatchObject([{ contentType }]);
 });
 
+test('neither a missing name, a long one nor a data URL keeps a case out', async () => {
+  const name = `${'scan '.repeat(50)}.pdf`;
+  const documents = [
+    { id: 'nameless', contentBase64: 'data:image/png;base64,eA==' },
+    { ...aDocument('long', 'xy'), name },
+  ];
+  expect((await reread(await opened({ documents }))).documents).toMatchObject([
+    { name: 'nameless', sizeBytes: 1 },
+    { name, sizeBytes: 2 },
+  ]);
+});
+
 test('opening a document is recorded on its case once, as its bytes or its pages', async () => {
   const { id, path } = await stored(await tiffOf(1), 'image/tiff');
   const views = async () => (await officer.read(`/audit?targetId=${id}`)).items;
