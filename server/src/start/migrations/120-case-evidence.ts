@@ -1,6 +1,5 @@
 export default /* sql */ `
 alter table compliance_cases add later jsonb not null default '[]', add news_at instant;
-create index on compliance_cases (news_at) where news_at is not null;
 
 -- Release 0.1.0 put later documents among the evidence, and kept no date to tell them apart by.
 update compliance_cases

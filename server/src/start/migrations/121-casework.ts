@@ -17,6 +17,7 @@ create index on compliance_cases (kind, queue_rank, submitted_at, id);
 create index on compliance_cases (status, queue_rank, submitted_at, id);
 create index on compliance_cases (status, kind, queue_rank, submitted_at, id);
 create index on compliance_cases (assignee_id, queue_rank, submitted_at, id) where assignee_id is not null;
+create index on compliance_cases (queue_rank, submitted_at, id) where news_at is not null;
 create index on compliance_cases (lower(id));
 create index on compliance_cases (kind, risk_tier) where status = 'open';
 
