@@ -22,4 +22,7 @@ export function formatChanged(field: string, value: unknown, currency: string): 
     .join(', ');
 }
 
-export const fieldLabel = (field: string): string => humanize(field.replace(/(Minor|Bps|Ids?|At|On)$/, ''));
+export const fieldLabel = (field: string): string =>
+  /^addOn(Ids|Names)$/.test(field)
+    ? t('things.add_on.title')
+    : humanize(field.replace(/(Minor|Bps|Ids?|At|On)$/, ''));

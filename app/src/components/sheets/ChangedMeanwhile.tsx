@@ -3,6 +3,7 @@ import uniq from 'lodash/uniq';
 import { useTranslation } from 'react-i18next';
 import { useHistory } from '@/hooks/useHistory';
 import type { HistoryTarget } from '@/hooks/useSeen';
+import { authorOf } from '@/lib/audit-words';
 import { fieldLabel, formatChanged } from '@/lib/changes';
 import { useSignedIn } from '@/stores/session';
 import { Banner } from '../Banner';
@@ -32,9 +33,8 @@ export function ChangedMeanwhile({ targetType, targetId, ...records }: ChangedMe
   // Every change by staff is in History, so one that is not there is the platform's.
   const authors = changed.flatMap((field) => {
     const entry = history.data?.find(({ changes }) => changes?.[field]);
-    return entry && isEqual(entry.changes?.[field]?.after, after[field])
-      ? (entry.adminName ?? t('kit.overtaken.platform'))
-      : [];
+    if (!entry || !isEqual(entry.changes?.[field]?.after, after[field])) return [];
+    return entry.adminId ? authorOf(entry) : authorOf(entry).toLowerCase();
   });
   const who =
     uniq(authors).join(', ') ||

@@ -1,4 +1,4 @@
-import type { AdminUser, Audience } from '@payments-admin/contract';
+import type { Audience } from '@payments-admin/contract';
 import type { Context } from '../context';
 import type { Changes } from '../db/edits';
 import type { Tx } from '../db/tables';
@@ -16,18 +16,20 @@ export interface AuditNote {
   details?: Record<string, unknown>;
 }
 
-/** Takes the transaction of the change, so that neither exists without the other. */
+export const THE_PLATFORM = { name: 'The platform' };
+
+/** Takes the transaction of the change, so that neither exists without the other. A null `author` is the operator. */
 export async function writeAudit(
   { clock }: Pick<Context, 'clock'>,
   tx: Tx,
-  admin: Pick<AdminUser, 'id' | 'name'> | null,
+  author: { id?: string; name: string } | null,
   note: AuditNote,
 ): Promise<void> {
   await tx
     .insertInto('auditEntries')
     .values({
-      adminId: admin?.id,
-      adminName: admin?.name,
+      adminId: author?.id,
+      adminName: author?.name,
       action: note.action,
       targetType: note.targetType ?? note.action.replace(/\..*/, ''),
       targetId: note.targetId,

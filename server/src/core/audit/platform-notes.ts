@@ -6,6 +6,7 @@ import { insertAll } from '../db/bulk';
 import type { Changes } from '../db/edits';
 import { isAnyOf } from '../db/expressions';
 import type { Tx } from '../db/tables';
+import { THE_PLATFORM } from './log';
 
 export interface PlatformNote {
   thing: string;
@@ -46,7 +47,7 @@ export async function auditPlatform({ clock }: Context, tx: Tx, notes: PlatformN
     .map(({ thing, verb, ...note }) => ({
       ...note,
       action: `${thing}.${verb}`,
-      adminName: 'The platform',
+      adminName: THE_PLATFORM.name,
       at,
     }))
     .filter(

@@ -87,7 +87,11 @@ describe("the platform's rejection of a merchant", () => {
       await colleague.post(`/merchants/${record.merchantId}/publish`, { published: true }),
     ).toMatchObject(refusal(409, 'publish_blocked'));
     expect((await colleague.read(`/audit?targetId=${record.merchantId}`)).items).toContainEqual(
-      expect.objectContaining({ action: 'merchant.unpublish', reason: 'KYC was rejected' }),
+      expect.objectContaining({
+        action: 'merchant.unpublish',
+        adminName: 'The platform',
+        reason: 'KYC was rejected',
+      }),
     );
     expect((await officer.read('/notifications')).items).toContainEqual(
       expect.objectContaining({ targetRoute: `/compliance?q=${record.merchantId}` }),

@@ -1,5 +1,5 @@
 import { ACCESS, type AdminUser, Merchant, type MerchantDetail } from '@payments-admin/contract';
-import { type AuditNote, writeAudit } from '../../core/audit/log';
+import { type AuditNote, THE_PLATFORM, writeAudit } from '../../core/audit/log';
 import type { Context } from '../../core/context';
 import { type Changes, changesBetween, saveEdit } from '../../core/db/edits';
 import type { Row, Tx } from '../../core/db/tables';
@@ -24,7 +24,11 @@ export const auditMerchant = (
   admin: AdminUser | null,
   note: Omit<AuditNote, 'audience' | 'targetType'>,
 ): Promise<void> =>
-  writeAudit(context, tx, admin, { ...note, targetType: 'merchant', audience: ACCESS.merchants });
+  writeAudit(context, tx, admin ?? THE_PLATFORM, {
+    ...note,
+    targetType: 'merchant',
+    audience: ACCESS.merchants,
+  });
 
 const CHANGEABLE = Merchant.omit({ id: true, planName: true, createdAt: true, version: true });
 

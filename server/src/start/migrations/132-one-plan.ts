@@ -7,13 +7,13 @@ with ended as (
   where running.merchant_id = subscriptions.merchant_id and running.status <> 'cancelled' and merchants.status = 'closed'
   returning running.merchant_id, running.status
 )
-insert into audit_entries (action, target_type, target_id, reason, changes, audience, at)
-select 'subscription.cancel', 'merchant', merchant_id, 'The merchant is closed',
+insert into audit_entries (admin_name, action, target_type, target_id, reason, changes, audience, at)
+select 'The console', 'subscription.cancel', 'merchant', merchant_id, 'The merchant is closed',
   jsonb_build_object('status', jsonb_build_object('before', status, 'after', 'cancelled')), '{merchants}', now()
 from ended;
 
-insert into audit_entries (action, target_type, target_id, reason, changes, audience, at)
-select 'merchant.update', 'merchant', id, 'The subscription is to this plan',
+insert into audit_entries (admin_name, action, target_type, target_id, reason, changes, audience, at)
+select 'The console', 'merchant.update', 'merchant', id, 'The subscription is to this plan',
   jsonb_build_object('planId', jsonb_build_object('before', merchants.plan_id, 'after', running.plan_id)), '{merchants}', now()
 from merchants join subscriptions as running on running.merchant_id = id
 where running.status <> 'cancelled' and coalesce(running.plan_id <> merchants.plan_id, merchants.edited_at ? 'planId');
