@@ -1,6 +1,6 @@
 import { type FacetFilters, facetValuesOf, passesFilters, type Tally } from './facets';
 import { JoinedNames } from './joined-names';
-import { HANDLES, NAMES, type Searchable, textsOfHandles, wordsOfNames, wordsOfPlace } from './searchable';
+import { HANDLES, NAMES, namesOfPlace, type Searchable, textsOfHandles, wordsOfNames } from './searchable';
 import { withRoom } from './structures/growing';
 import { Postings } from './structures/postings';
 import { TextIndex } from './structures/text-index';
@@ -18,6 +18,7 @@ export class MerchantIndex {
   readonly places = new Postings();
   readonly placeWords = new Postings();
   private readonly placeNumbers = new Map<string, number>();
+  private readonly placeNames: string[][][] = [];
 
   /** One for each combination of filter values. The first stands for no merchant. */
   readonly tallies: Tally[] = [{ values: { status: '', plan: '', kyc: '', country: '' }, count: 0 }];
@@ -43,6 +44,11 @@ export class MerchantIndex {
   /** Does now the sorting that many changes would leave to the next search. */
   settle(): void {
     for (const part of [...Object.values(this.names), this.joinedNames, this.places]) part.settle();
+  }
+
+  placeNamesAt(row: number): string[][] {
+    const [place = 0] = this.places.keys.get(row);
+    return this.placeNames[place] ?? [];
   }
 
   tallyNumberAt(row: number): number {
@@ -84,9 +90,11 @@ export class MerchantIndex {
   }
 
   private placeNumberOf(merchant: Searchable): number {
-    return numberIn(this.placeNumbers, `${merchant.country} ${merchant.region ?? ''}`, (place) =>
-      this.placeWords.set(place, this.idsOf(wordsOfPlace(merchant))),
-    );
+    return numberIn(this.placeNumbers, `${merchant.country} ${merchant.region ?? ''}`, (place) => {
+      const names = namesOfPlace(merchant);
+      this.placeNames[place] = names;
+      this.placeWords.set(place, this.idsOf(names.flat()));
+    });
   }
 }
 

@@ -1,6 +1,6 @@
 import { readPhone } from '../../core/phones';
 import { foldText, wordsOf } from './words/folding';
-import { joinName } from './words/forms';
+import { joinName, withAndSpeltOut } from './words/forms';
 import { withDigits, withJoinedDigits, withNumberWords } from './words/numbers';
 import { withVowelsSpeltOut } from './words/respelling';
 
@@ -11,7 +11,7 @@ export interface TypedSearch {
   words: string[];
   /** As a whole name, which may look like an address. */
   joined: string;
-  /** The name with its numbers or its vowels written in other ways. */
+  /** The name with its numbers, its vowels or its 'n' written in other ways. */
   rewordings: string[][];
   /** It is or holds an ID, an address or a phone number, so nothing is guessed and no word is left out. */
   isLiteral: boolean;
@@ -60,8 +60,8 @@ const addressesIn = (text: string): string[] =>
 const idsIn = (text: string): string[] =>
   (text.replace(ADDRESS, ' ').match(ID) ?? []).filter((found) => /[a-z]/.test(found) && /[\d_]/.test(found));
 
-// "mer_ab12", "ab12cd34", "m-1042", "zoe.example" and "123456", but not "7-eleven", "b2b" or "dr.oetker".
-const LIKE_A_HANDLE = /_|\d{5}|\d[a-z]+\d|^[a-z]+-[a-z]*\d{2}\S*$|^\S{3,}\.[a-z]{2,}\S*$/;
+// "mer_ab12", "ab12cd34", "m-1042", "zoe.example", "jo@zoe" and "123456", but not "7-eleven", "b2b" or "dr.oetker".
+const LIKE_A_HANDLE = /_|\S@|\d{5}|\d[a-z]+\d|^[a-z]+-[a-z]*\d{2}\S*$|^\S{3,}\.[a-z]{2,}\S*$/;
 
 function rewordingsOf(q: string, words: string[]): string[][] {
   const all = [
@@ -69,6 +69,7 @@ function rewordingsOf(q: string, words: string[]): string[][] {
     withJoinedDigits(words),
     withNumberWords(words),
     wordsOf(withVowelsSpeltOut(q)),
+    wordsOf(withAndSpeltOut(q)),
   ];
   const distinct = new Set([words, ...all].map((wording) => wording.join(' ')));
   return [...distinct].slice(1).map((wording) => wording.split(' '));

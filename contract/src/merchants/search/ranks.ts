@@ -16,9 +16,14 @@ export type TextRule = { kind: MatchKind; texts: Texts } & (
   { field: Handle; part: Part } | { field: OwnName; part: 'whole' | 'bare' }
 );
 
-/** What a rule may also ask of the trading name. */
+/** What a rule may also ask of the trading name or the place. */
 export type Shape =
-  'noOtherWords' | 'allWordsTyped' | 'beginsWithFirstWord' | 'beginsWithAllWords' | 'oneWordDiffers';
+  | 'noOtherWords'
+  | 'allWordsTyped'
+  | 'wholePlaceTyped'
+  | 'beginsWithFirstWord'
+  | 'beginsWithAllWords'
+  | 'oneWordDiffers';
 
 /** Earned when every typed word is like a word of the field, or of a name that counts more. */
 export interface WordRule {
@@ -106,6 +111,7 @@ const RULES = {
   respeltInEitherName:      { kind: 'typo',      field: 'legalName',   words: RESPELT },
   respeltInTeam:            { kind: 'typo',      field: 'team',        words: ['whole', 'respelt'] },
 
+  wholeNameAndWholePlace:   { kind: 'word',      field: 'tradingName', words: WHOLE,   orPlace: true, shapes: ['allWordsTyped', 'wholePlaceTyped'] },
   wholeNameAndPlace:        { kind: 'word',      field: 'tradingName', words: WHOLE,   orPlace: true, shapes: ['allWordsTyped'] },
   wordsAndPlace:            { kind: 'word',      field: 'tradingName', words: WHOLE,   orPlace: true },
   startsAndPlace:           { kind: 'prefix',    field: 'tradingName', words: STARTS,  orPlace: true },

@@ -62,6 +62,7 @@ function guess(inquiry: Inquiry): void {
 }
 
 function leaveWordsOut(inquiry: Inquiry): WordsMissing | undefined {
+  if (inquiry.typed.isOnlyNumber) return undefined;
   if (inquiry.ranks.size === 0) return matchSomeWords(inquiry);
   return inquiry.bestRank > rankOf('wordsOfEitherName') ? matchBareName(inquiry) : undefined;
 }

@@ -54,5 +54,8 @@ export const textsOfHandles = (merchant: Searchable): Record<Handle, string[]> =
     : [],
 });
 
-export const wordsOfPlace = ({ country, region }: Searchable): string[] =>
-  wordsOf(`${region ?? ''} ${countryName(country)} ${OTHER_COUNTRY_NAMES[country] ?? ''}`);
+/** The region and the country, each as its words. */
+export const namesOfPlace = ({ country, region }: Searchable): string[][] =>
+  [region, countryName(country), OTHER_COUNTRY_NAMES[country]]
+    .map((name) => wordsOf(name ?? ''))
+    .filter((words) => words.length > 0);

@@ -7,7 +7,7 @@ import { LIKENESSES, likenessesUpTo } from '../vocabulary';
 import { isFiller } from '../words/forms';
 import { type Evidence, type Inquiry, workingMaps } from './inquiry';
 
-const MOST_RULES = 29;
+const MOST_RULES = 30;
 /** Set by a place or a filler. Where every word sets it, no name was typed. */
 const NAMES_NOBODY = 1 << MOST_RULES;
 
@@ -67,6 +67,8 @@ function shapeChecks(inquiry: Inquiry, words: string[]): Record<Shape, (row: num
   return {
     noOtherWords: (row) => name.lengthOf(row) === words.length,
     allWordsTyped: (row) => name.lengthOf(row) <= words.length && countUntyped(row) === 0,
+    wholePlaceTyped: (row) =>
+      inquiry.index.placeNamesAt(row).some((place) => place.every((word) => words.includes(word))),
     oneWordDiffers: (row) => countUntyped(row) <= 1,
     beginsWithFirstWord: (row) => joinedNames.readsOn(name, row, 0, first),
     beginsWithAllWords: (row) => joinedNames.readsOn(name, row, 0, joined),

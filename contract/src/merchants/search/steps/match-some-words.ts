@@ -1,7 +1,7 @@
 import { RANKS } from '../ranks';
 import { type Likeness, LIKENESSES } from '../vocabulary';
 import { isUnspaced, lengthOf } from '../words/folding';
-import { isFiller } from '../words/forms';
+import { isFiller, lettersOfFillers } from '../words/forms';
 import { type Evidence, type Inquiry, type WordsMissing, workingMaps } from './inquiry';
 
 /** A word has a bit of an integer. */
@@ -42,7 +42,8 @@ interface Clue {
 
 function cluesFor(inquiry: Inquiry, word: string, wordBit: number): Clue[] {
   const { vocabulary, size } = inquiry.index;
-  const isTelling = !isFiller(word) && /[\p{L}\p{N}]/u.test(word);
+  const isTelling =
+    !isFiller(word) && !lettersOfFillers(inquiry.typed.words).includes(word) && /[\p{L}\p{N}]/u.test(word);
   const found = isTelling
     ? inquiry.evidenceFor(word, LIKENESSES, (id) => !isFiller(vocabulary.wordOf(id)))
     : inquiry.evidenceFor(word, ['whole']);

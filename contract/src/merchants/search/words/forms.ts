@@ -32,6 +32,9 @@ export const otherFormsOf = (word: string): string[] =>
 
 export const shortFormOf = (word: string): string => OTHER_FORMS_OF.get(word)?.[0] ?? word;
 
+/** "rock and roll" for "rock'n'roll". It takes text that is not yet folded. */
+export const withAndSpeltOut = (text: string): string => text.replace(/['‘’]n(?:['’]|(?=\s))/gi, ' and ');
+
 /** A whole name as one word, the same however it is spaced, and with Ltd or Limited. */
 export const joinName = (words: string[]): string =>
   words.map((word) => COMPANY_FORMS_OF.get(word)?.[0] ?? word).join('');
@@ -45,6 +48,13 @@ const FILLERS = new Set([
 
 /** Words like "the" and "ltd", which say nothing of which merchant is meant. */
 export const isFiller = (word: string): boolean => FILLERS.has(word);
+
+/** The words that only spell out a filler, as the "s" and "a" of "Acme S.A." do. */
+export const lettersOfFillers = (words: string[]): string[] =>
+  (words.join(' ').match(/\b(?:[a-z]{1,2} )+[a-z]{1,2}\b/g) ?? [])
+    .map((run) => run.split(' '))
+    .filter((letters) => isFiller(letters.join('')))
+    .flat();
 
 /** "harbour bakery" for "the harbour bakery ltd". */
 export function trimFillers(words: string[]): string[] {

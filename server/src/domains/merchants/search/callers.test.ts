@@ -14,11 +14,12 @@ const NAMES = ['North Shore Cycles', 'Patisserie Lune', '4 Seasons', 'Seven Star
   'Salt & Stone', 'ПЕКАРНЯ', 'Хлебный Дом', 'Φούρνος Βενέτης', 'Kwik Kleen', 'Nite Fone', 'Øl og Brød', 'Blåbær Gården',
   'Moeller Oel', 'Zanzibar Imports', 'Corner Coffee Shop', 'Village Coffee Shop', 'Station Coffee Shop', 'Garden Coffee Shop',
   'Market Coffee Shop', 'Castle Coffee Shop', 'Bridge Coffee Shop', 'Tower Coffee Shop', 'Abbey Coffee Shop', 'Mill Coffee Shop',
-  'The Trading Post', 'Mount Royal', 'Mounty Royale', 'Mount Loyal', 'Mt Royal', 'Era', 'Physiotherapy'];
+  'The Trading Post', 'Mount Royal', 'Mounty Royale', 'Mount Loyal', 'Mt Royal', 'Era', 'Physiotherapy', 'B&Q', 'Point S'];
 const BAKERIES = [
   { id: 'hb_1', region: 'Scotland' },
   { id: 'hb_2', country: 'IE' },
   { id: 'hb_3', region: 'Wales', status: 'suspended' },
+  { id: 'hb_5', region: 'Northern Ireland' },
 ].map((fields) => ({ tradingName: 'Harbour Bakery', ...fields }));
 await ingest(
   'merchants',
@@ -59,7 +60,7 @@ describe.each([
     ['doctor fixit', 'Dr Fixit'],
     ['rock and roll diner', "Rock'n'Roll Diner"],
     ['fish and chips', "Fish 'n' Chips"],
-    ["salt 'n' stone", 'Salt & Stone'],
+    ...["salt 'n' stone", 'salt’n’stone', "salt'n stone"].map((q) => [q, 'Salt & Stone']),
     ...['pekarnya', 'pekarnia', 'pekarnja', 'pekar'].map((q) => [q, 'ПЕКАРНЯ']),
     ...['khlebnyy dom', 'hlebny dom'].map((q) => [q, 'Хлебный Дом']),
     ['fournos venetis', 'Φούρνος Βενέτης'],
@@ -78,6 +79,7 @@ describe.each([
     ['The harbour bakery', 'Harbour Bakery', ['The']],
     ['north shore trading', 'North Shore Cycles', ['trading']],
     ['the harbor bakrey, Café', 'Harbour Bakery', ['the', 'Café']],
+    ['b&q store', 'B&Q', ['store']],
     ['zanzibar coffee shop', 'Zanzibar Imports', ['coffee', 'shop']],
   ])('%j finds %s without %j', async (q, name, missing) => {
     expect((await names(q))[0]).toBe(name);
@@ -86,7 +88,9 @@ describe.each([
 
   test.each([
     ['harbour bakery scotland', 'hb_1'],
-    ['ireland harbour', 'hb_2'],
+    ['scotland harbour', 'hb_1'],
+    ['harbour bakery ireland', 'hb_2'],
+    ['harbour bakery northern ireland', 'hb_5'],
     ['harbor bakrey scotland', 'hb_1'],
     ['the harbour bakery in scotland', 'hb_1'],
   ])('%j puts the one in that place first', async (q, id) => {
@@ -96,6 +100,10 @@ describe.each([
   test.each([
     'the qqqq zzzz ltd',
     'qqqq limted',
+    'qqqq S.A.',
+    'qqqq b.v.',
+    '+44 21',
+    'harbour@qqqq',
     'scotland',
     'united kingdom',
     'scotland ltd',
@@ -123,7 +131,7 @@ test('a filter that hides the match brings no partial ones in its place', async 
 });
 
 test('another list’s search leaves out only fillers', async () => {
-  expect(await matchingMerchantIds(context, { permissions: [] }, 'the harbour bakery')).toHaveLength(3);
+  expect(await matchingMerchantIds(context, { permissions: [] }, 'the harbour bakery')).toHaveLength(4);
   expect(await matchingMerchantIds(context, { permissions: [] }, 'harbour bakery shop')).toEqual([]);
 });
 
