@@ -54,11 +54,13 @@ export const readEntries = (db: Db, rows: number[]): Promise<Entry[]> =>
 export const selectMerchantIds = (db: Db, rows: number[]) =>
   db.selectFrom('searchEntries').select('merchantId').where(isAnyOf('seq', rows));
 
-interface Changes {
-  rows: number[];
-  /** To ask with next time. */
+/** How far the database had come when it was last asked. */
+export interface Bookmark {
   snapshot: string;
+  lastRow: number;
 }
+
+type Changes = Bookmark & { rows: number[] };
 
 /**
  * The entries that were written by transactions which `snapshot` did not see, or without one all of them. A counter or
@@ -67,14 +69,15 @@ interface Changes {
 export async function changesSince(db: Db, snapshot: string | undefined): Promise<Changes> {
   const [changes] = await runPrepared(
     db,
-    sql<Changes>`select pg_current_snapshot()::text as snapshot, to_json(search_changes(${snapshot ?? null})) as rows`,
+    sql<Changes>`select pg_current_snapshot()::text as snapshot, to_json(search_changes(${snapshot ?? null})) as rows,
+      to_json(last_value) as "lastRow" from search_entries_seq_seq`,
   );
   if (!changes) throw new Error('The database gave no snapshot');
   return changes;
 }
 
 /** Whether the database has gone back in time, as after a restore or a failover that lost its last commits. */
-export function isEarlier(snapshot: string, than: string): boolean {
-  const nextTransactionOf = (taken: string): number => Number(taken.split(':')[1]);
-  return nextTransactionOf(snapshot) < nextTransactionOf(than);
+export function isEarlier(bookmark: Bookmark, than: Bookmark): boolean {
+  const nextTransactionOf = ({ snapshot }: Bookmark): number => Number(snapshot.split(':')[1]);
+  return nextTransactionOf(bookmark) < nextTransactionOf(than) || bookmark.lastRow < than.lastRow;
 }

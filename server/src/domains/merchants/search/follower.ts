@@ -1,7 +1,14 @@
 import { type IndexingProgress, MerchantIndex } from '@payments-admin/contract';
 import type { Context } from '../../../core/context';
 import type { Db } from '../../../core/db/tables';
-import { changesSince, isEarlier, type MerchantDocument, readDocument, readEntries } from './entries';
+import {
+  type Bookmark,
+  changesSince,
+  isEarlier,
+  type MerchantDocument,
+  readDocument,
+  readEntries,
+} from './entries';
 
 /** Other requests wait while a batch is indexed. */
 const BATCH_SIZE = 1000;
@@ -18,7 +25,7 @@ export class Follower<Index extends Indexing> {
   index: Index;
   /** A request waits for this many entries to be read, which takes a few seconds. */
   mostAwaited = 30_000;
-  private snapshot: string | undefined;
+  private bookmark: Bookmark | undefined;
   /** The rows that are known to have changed, of which `done` have been read again. */
   private backlog: number[] = [];
   private done = 0;
@@ -67,7 +74,7 @@ export class Follower<Index extends Indexing> {
   }
 
   private forget(): void {
-    [this.index, this.snapshot, this.backlog, this.done] = [this.emptyIndex(), undefined, [], 0];
+    [this.index, this.bookmark, this.backlog, this.done] = [this.emptyIndex(), undefined, [], 0];
   }
 
   private inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
@@ -77,12 +84,12 @@ export class Follower<Index extends Indexing> {
   }
 
   private async askWhatChanged(): Promise<void> {
-    const { rows, snapshot } = await changesSince(this.db, this.snapshot);
-    if (this.snapshot && isEarlier(snapshot, this.snapshot)) {
+    const { rows, ...bookmark } = await changesSince(this.db, this.bookmark?.snapshot);
+    if (this.bookmark && isEarlier(bookmark, this.bookmark)) {
       this.forget();
       return this.askWhatChanged();
     }
-    this.snapshot = snapshot;
+    this.bookmark = bookmark;
     if (rows.length > 0) this.backlog = this.backlog.concat(rows.sort((a, b) => a - b));
   }
 

@@ -59,6 +59,28 @@ test('check finds writes that went around the triggers, and rebuild mends them u
   expect((await search({ q: 'sloe' })).total).toBe(1);
 });
 
+test('counts no merchant twice while lost entries are rebuilt, nor one that went with the newest entry', async () => {
+  await addMerchant({ id: 'kept', tradingName: 'Rowan' });
+  await addMerchant({ id: 'newest', tradingName: 'Rowan' });
+  const countRowans = async () => (await search({ q: 'rowan' })).total;
+  expect(await countRowans()).toBe(2);
+
+  await run(
+    `delete from merchants where id = 'newest'; delete from search_entries where merchant_id = 'newest'`,
+  );
+  await searchUpkeep.rebuild(db, () => {});
+  expect(await countRowans()).toBe(1);
+
+  await run('truncate search_entries');
+  const meanwhile = [];
+  await searchUpkeep.rebuild(db, () => meanwhile.push(countRowans()));
+  expect(await Promise.all(meanwhile)).toEqual([1]);
+
+  await run('truncate search_entries restart identity');
+  await searchUpkeep.rebuild(db, () => {});
+  expect(await countRowans()).toBe(1);
+});
+
 test('answers from the database, and says so, until its index is loaded', async () => {
   const id = await addMerchant({
     tradingName: "Noël's Straße",

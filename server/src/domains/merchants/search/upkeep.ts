@@ -48,19 +48,20 @@ async function check(db: Db, onProgress: OnProgress): Promise<string[]> {
   return differences;
 }
 
-/** A merchant whose entry was lost gets a new row, and a running instance would still hold its old one. */
+/** A merchant whose entry was lost gets a new row, so running instances must first let go of its old one. */
 const emptyLostRows = (db: Db): Promise<void> =>
   transact(db, async (tx) => {
     // A row that another transaction has yet to commit would look lost.
     await sql`lock table search_entries in share row exclusive mode`.execute(tx);
     await sql`
       insert into search_entries (seq)
-      select lost from generate_series(1, (select max(seq) from search_entries)) lost
+      select lost from generate_series(1, (select last_value from search_entries_seq_seq where is_called)) lost
       where not exists (select from search_entries where seq = lost)`.execute(tx);
   });
 
 /** Running instances read the entries that this corrects, as they do any other change. */
 async function rebuild(db: Db, onProgress: OnProgress): Promise<void> {
+  await emptyLostRows(db);
   await inBatches(db, onProgress, (ids) =>
     transact(db, async (tx) => {
       await sql`
@@ -71,7 +72,6 @@ async function rebuild(db: Db, onProgress: OnProgress): Promise<void> {
       await sql`select refresh_search_entries(${ids})`.execute(tx);
     }),
   );
-  await emptyLostRows(db);
 }
 
 export const searchUpkeep: DerivedData = { check, rebuild };
