@@ -49,7 +49,7 @@ export async function requireBookable(
     if (!visit.technicianId || scheduled.startOf('day').toJSDate() <= clock.now()) return;
     throw new Refusal(
       'conflict',
-      'This visit is booked for a later day. If it has taken place, edit its date first.',
+      'This visit is booked for a later day. To finish it early, first move it to later today.',
     );
   }
   if (isNew('scheduledAt') && scheduled.toJSDate() < secondsBefore(clock.now(), GRACE_SECONDS))
