@@ -13,7 +13,7 @@ jest.mock(
 jest.mock('@react-native-community/datetimepicker', () => ({
   __esModule: true,
   default: 'DateTimePicker',
-  DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
+  DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn(async () => true) },
 }));
 jest.mock('react-native/Libraries/Modal/Modal', () => require('./modal'));
 jest.mock('react-native-webview', () => require('./web-view'));

@@ -1,4 +1,5 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import noop from 'lodash/noop';
 import moment from 'moment';
 import { useEffect, useState } from 'react';
 import { Platform } from 'react-native';
@@ -43,7 +44,8 @@ export function DateInput({ label, value, onChange, min, max, clearable, isInval
   };
 
   useEffect(() => {
-    if (Platform.OS === 'android') return () => void DateTimePickerAndroid.dismiss('date');
+    // It fails where the Activity has gone, and the dialog with it.
+    if (Platform.OS === 'android') return () => void DateTimePickerAndroid.dismiss('date').catch(noop);
   }, []);
 
   return (
