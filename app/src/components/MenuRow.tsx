@@ -7,7 +7,7 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 interface MenuRowProps {
-  icon: IconName;
+  icon?: IconName;
   tone?: Tone;
   title: string;
   hint?: string;
@@ -35,7 +35,7 @@ export function MenuRow({
 }: MenuRowProps) {
   const content = (
     <>
-      <IconTile name={icon} tone={disabled ? 'neutral' : tone} />
+      {icon && <IconTile name={icon} tone={disabled ? 'neutral' : tone} />}
       <Box className="flex-1">
         <Text variant="strong" color={disabled ? 'muted' : 'ink'}>
           {title}

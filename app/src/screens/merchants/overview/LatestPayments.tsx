@@ -41,8 +41,6 @@ export function LatestPayments({ merchantId }: { merchantId: string }) {
             {payments.map((payment) => (
               <MenuRow
                 key={payment.id}
-                icon="card-outline"
-                tone="neutral"
                 title={formatMoney(payment.amountMinor, payment.currency)}
                 hint={describe(payment)}
                 trailing={<TransactionPill status={payment.status} />}
