@@ -23,11 +23,15 @@ const STARTS = CARD_BRANDS.map(({ name, spelling }) => ({
 export const readCardBrand = (sent: string): CardBrand | undefined =>
   STARTS.find(({ start }) => start.test(sent))?.name;
 
-// Eight digits or more that are neither the end of a code nor the start of an amount.
-const LONG_NUMBERS = /(?:^|[^\w-])\d(?:[\s-]{0,3}\d){7,}(?!\w|[.,]\d)/g;
+const LONG_NUMBERS = [
+  // Eight digits or more that are neither the end of a code nor the start of an amount.
+  /(?:^|[^\w-])\d(?:[\s-]{0,3}\d){7,}(?!\w|[.,]\d)/g,
+  // Twelve in a card's groups, whatever stands beside them.
+  /\d{4}(?:[\s./_-]{0,3}\d{4}){2,}/g,
+];
 
 /** True of a card number that is half typed or mistyped, which no check digit can yet tell from an order number. */
 export const mayHoldCardNumber = (text: string): boolean =>
-  (withoutInvisibles(text).normalize('NFKC').match(LONG_NUMBERS) ?? []).some(
+  LONG_NUMBERS.flatMap((pattern) => withoutInvisibles(text).normalize('NFKC').match(pattern) ?? []).some(
     (number) => cardNumber(number.replace(/\D/g, '').slice(0, 8)).isPotentiallyValid,
   );

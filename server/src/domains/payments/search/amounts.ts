@@ -13,14 +13,16 @@ const NAMES = {
   '¥': ['yen'],
 };
 
+export const CURRENCY_NAMES = Object.values(NAMES).flat();
+
+/** Its code, its signs (`$` and `us$`) and their names. */
 function unitsOf(currency: string): string[] {
-  const format = new Intl.NumberFormat('en', {
-    style: 'currency',
-    currency,
-    currencyDisplay: 'narrowSymbol',
+  const signs = (['narrowSymbol', 'symbol'] as const).flatMap((currencyDisplay) => {
+    const one = new Intl.NumberFormat('en-GB', { style: 'currency', currency, currencyDisplay }).format(1);
+    return /^[a-z]{0,2}\p{Sc}(?=\d)/u.exec(one.toLowerCase()) ?? [];
   });
-  const sign = /^\p{Sc}(?=\d)/u.exec(format.format(1))?.[0];
-  return [currency.toLowerCase(), ...(sign ? [sign, ...(NAMES[sign as keyof typeof NAMES] ?? [])] : [])];
+  const names = signs.flatMap((sign) => NAMES[sign as keyof typeof NAMES] ?? []);
+  return [...new Set([currency.toLowerCase(), ...signs, ...names])];
 }
 
 /** The currencies that each code, sign or name may stand for. A caller's `$` is any dollar. */

@@ -29,11 +29,13 @@ function hasAmount({ minor, currencies }: SoughtAmount, isRough?: boolean): Cond
   return sql`amount_minor between ${minor - margin} and ${minor + margin} and currency = any(${currencies})`;
 }
 
-function fits({ brand, last4, amount, isRough, referenceKey }: Description): Condition {
+function fits({ brand, last4, amount, isRough, referenceKey, unlessReferenceKey }: Description): Condition {
   const parts = [
     matching({ cardLast4: last4, referenceKey }),
     brand && mayBeBrand(brand),
     amount && hasAmount(amount, isRough),
+    unlessReferenceKey &&
+      sql`not exists (select from transactions where reference_key = ${unlessReferenceKey})`,
   ];
   return sql`(${sql.join(parts.filter(Boolean), sql` and `)})`;
 }

@@ -19,6 +19,7 @@ const PAYMENTS = {
   yen: { id: 'pay_jpy', amountMinor: 2500, currency: 'JPY' },
   moreYen: { id: 'pay_jpy2', amountMinor: 4250, currency: 'JPY', reference: '100%_off' },
   large: { id: '7001234', amountMinor: 250_000, reference: '5150' },
+  small: { id: 'pay_small', amountMinor: 50, cardBrand: 'jcb', cardLast4: '1042' },
   round: { id: '4111111111111111', amountMinor: 4200, currency: 'CAD' },
 };
 await ingest(
@@ -74,6 +75,11 @@ describe('by card', () => {
     '400000******4242': 'call old master',
     '4242 4242 4242 4242': 'call old master',
     'paid on 7 July with the card ending in 4242': 'call old master',
+    'card no. 4242': 'call old master',
+    'last4 4242': 'call old master',
+    'the last four are 4242': 'call old master',
+    'Apple Pay 4242': 'call old master',
+    '٤٢٤٢': 'call old master',
     'visa 4242': 'call old',
     '4242, Master Card': 'master old',
     'American Express *0042': 'zeros',
@@ -94,6 +100,14 @@ describe('by amount', () =>
     2500: 'yen large',
     '2.500,00': 'large',
     $42: 'round',
+    CA$42: 'round',
+    US$42: '',
+    '.50': 'small',
+    '£.50': 'small',
+    '50p': 'small',
+    '£40ish': 'call zeros',
+    'card 2500 yen': 'yen',
+    'order £42.50': 'call zeros',
     'about 40 pounds': 'call zeros',
     '£40': '',
   }));
@@ -106,6 +120,9 @@ describe('by reference', () =>
     'REÇU 7/éTÉ': 'zeros',
     5150: 'large',
     'receipt no. 5150': 'large',
+    'order# 5150': 'large',
+    'Order ID: 5150': 'large',
+    'ref:ord-1042': 'call euros',
     '100%_OFF': 'moreYen',
     'ORD-104': '',
   }));
@@ -118,8 +135,21 @@ describe('by several at once', () =>
     '4242 for 12': 'master',
     'ord-1042 €42.50': 'euros',
     'about £40, last Tuesday, card ending 4242': 'call',
+    '4242,42.50': 'call',
+    '42.50/4242': 'call',
+    'Mrs Smith 42.50 4242': 'call',
+    'ord 1042 £42.50': 'call',
+    '2 coffees, total £42.50, paid £42.50 by Visa ****4242': 'call',
     '4242 42.51': '',
   }));
+
+describe('whenever it is said to have been', () => {
+  const times =
+    'yesterday|last Tuesday|on the 7th|7 July|7th of July 2026|Jul 7, 2026|in 2026|07/07/2026|7.7.26|2026-07-07|' +
+    'at 3pm|3.30 pm|14:30|exp 12/27';
+  const phrasings = (time) => [`4242 42.50 ${time}`, `about 40 pounds ${time} card ending 4242`];
+  finds(Object.fromEntries(times.split('|').flatMap((time) => phrasings(time).map((q) => [q, 'call']))));
+});
 
 test.each(['%', '_', '%4242', '42%', 'txn_%', '\\', "'", '*', '#', '£', '\0', 'visa', '1 2 3 4 5'])(
   '%j finds nothing',
