@@ -12,6 +12,8 @@ const namesIn = (language: string, code: string): string[] =>
 const CODE_BY_SPELLING = new Map([
   // Greece, in VAT numbers and whatever else comes from the EU.
   ['el', 'GR'],
+  // Without its title it would be read as China.
+  ['republicofchina', 'TW'],
   ...iso31661.map(({ name, alpha2 }) => [spellingKey(name), alpha2] as const),
   ...[...COUNTRY_NAMES].flatMap(([code, commonName]) =>
     [code, commonName, cldrNames.of(code), isoCountries.alpha2ToAlpha3(code), ...namesIn('en', code)].flatMap(
@@ -31,13 +33,19 @@ function indexTranslations(): Map<string, string | undefined> {
 }
 let translations: Map<string, string | undefined> | undefined;
 
+const TITLE = /^\s*(?:the )?(?:republic|kingdom) of |, (?:the|(?:republic|kingdom) of)\s*$/i;
+
 /** The alpha-2 code of a country given by any of its ISO 3166 codes, or its name in any major language. */
 export function readCountry(text: string): string | undefined {
   if (COUNTRY_NAMES.has(text)) return text;
   if (isPlaceholder(text)) return undefined;
   if (/^\s*\d{3}\s*$/.test(text)) return isoCountries.numericToAlpha2(text.trim());
   const key = spellingKey(text);
-  return CODE_BY_SPELLING.get(key) ?? (translations ??= indexTranslations()).get(key);
+  return (
+    CODE_BY_SPELLING.get(key) ??
+    CODE_BY_SPELLING.get(spellingKey(text.replace(TITLE, ''))) ??
+    (translations ??= indexTranslations()).get(key)
+  );
 }
 
 export const COUNTRY_RULE = 'Use an ISO 3166 country code or its English name';

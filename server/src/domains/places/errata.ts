@@ -1,7 +1,7 @@
 // Where the published lists are wrong or silent, by CLDR's codes.
 
-/** Iran and Morocco dealt their numbers out anew, and CLDR still has the old name beside each. */
-export const hasStaleEnglishName = (id: string): boolean => /^(ir|ma)\d\d$/.test(id);
+/** Iran and Morocco dealt their numbers out anew, and CLDR still has the old name beside each. It swaps the two Chiayis. */
+export const hasWrongEnglishName = (id: string): boolean => /^((ir|ma)\d\d|twcy[iq])$/.test(id);
 
 /** Withdrawn codes that CLDR gives no successor, under the region that they lie in today. */
 export const WITHDRAWN_CODES: Record<string, string> = {
@@ -37,6 +37,14 @@ export const MISSING_NAMES: Record<string, string> = {
   dk82: 'Midtjylland',
   esct: 'Cataluña',
   espv: 'Euskadi',
+  gblnd: 'Greater London',
+  lavt: 'Vientiane Prefecture',
+  mxcmx: 'DF',
+  pelma: 'Lima Province',
+  rual: 'Altai Republic',
   ua30: 'Kiev',
   ua32: 'Kiev oblast',
 };
+
+/** `provinces` has these in the wrong nation, or in one though they lie in none. */
+export const MISPLACED_COUNTIES = ['Armagh', 'Borders', 'Carmarthenshire', 'Channel Islands', 'Isle of Man'];

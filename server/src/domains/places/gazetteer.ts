@@ -1,5 +1,6 @@
+import { customaryRegions, postalCounties, postalRegions } from './form-lists';
 import { NameIndex } from './name-index';
-import { currentSubdivisions, formerSubdivisions, postalRegions, type Subdivision } from './subdivisions';
+import { currentSubdivisions, formerSubdivisions, type Subdivision } from './subdivisions';
 
 type Area = Subdivision & { top: string };
 
@@ -76,6 +77,25 @@ function compile(country: string): Gazetteer {
   names.add(
     meant.flatMap((area, row) => (area && postal[row]?.names.map((name) => [name, area] as const)) ?? []),
   );
+
+  for (const { name, region = '' } of postalCounties(country)) {
+    const nation = names.find(region);
+    if (!nation || names.find(name)) continue;
+    const area = { code: name, english: name, top: nation.top };
+    areas.push(area);
+    names.add([[name, area]]);
+  }
+
+  // These lists have slips, so a row counts only where all that is already known of it means one place.
+  const customary = customaryRegions(country).flatMap((region) => {
+    const known = region.names.flatMap((name) => names.find(name) ?? withCode(name) ?? []);
+    const area = known[0] && widest([...known, withCode(region.code) ?? known[0]]);
+    return area ? { ...region, area } : [];
+  });
+  for (const { code = '', area } of customary) {
+    if (/^[A-Z]{2,3}$/.test(code) && !withCode(code)) byCode.set(code, area);
+  }
+  names.add(customary.flatMap((region) => region.names.map((name) => [name, region.area] as const)));
 
   // One letter needs its hyphen: ESP is Spain, and ES-P is Palencia.
   const fullCode = new RegExp(`^${country}(?![a-z]$)\\p{P}?([a-z\\d]{1,3})$`, 'iu');

@@ -5,6 +5,7 @@ const KINDS = [
   ...['province', 'provincia', 'region', 'regione', 'state', 'estado', 'prefecture', 'governorate'],
   ...['department', 'canton', 'kanton', 'emirate', 'oblast', 'krai', 'kray', 'voivodeship', 'republic'],
   ...['autonomous', 'community', 'comunidad', 'autonoma', 'regiao', 'sheng', 'ken', 'lan'],
+  ...['departamento', 'okrug', 'fu', 'to'],
 ];
 /** These name a lesser place in some countries (Washington County is not Washington), and regions in others. */
 const LESSER_KINDS = [['county', 'co'], ['district'], ['municipality'], ['parish']];
@@ -13,7 +14,7 @@ const LINKS = new Set(['of', 'the', 'de', 'del', 'di', 'do', 'dos', 'da']);
 /** Finds a country's places by name. A name that could mean two of them finds neither. */
 export class NameIndex<Place> {
   private readonly exact = new Map<string, Place[]>();
-  private readonly bare = new Map<string, { place: Place; hasKind: boolean }[]>();
+  private readonly bare = new Map<string, { place: Place; kind?: string }[]>();
   private readonly kinds: Set<string>;
 
   /** `choose` gives the place that several namesakes amount to, if they do. */
@@ -35,9 +36,9 @@ export class NameIndex<Place> {
     for (const [name, place] of names) {
       const key = spellingKey(name ?? '');
       if (!name || !key || taken.has(key)) continue;
-      const { stem, hasKind } = this.withoutKind(name);
+      const { stem, kind } = this.withoutKind(name);
       this.exact.set(key, [...(this.exact.get(key) ?? []), place]);
-      if (stem) this.bare.set(stem, [...(this.bare.get(stem) ?? []), { place, hasKind }]);
+      if (stem) this.bare.set(stem, [...(this.bare.get(stem) ?? []), { place, kind }]);
     }
   }
 
@@ -45,24 +46,26 @@ export class NameIndex<Place> {
     const exact = this.exact.get(spellingKey(name));
     if (exact) return this.choose(exact);
 
-    const { stem, hasKind } = this.withoutKind(name);
+    const { stem, kind } = this.withoutKind(name);
     let namesakes = this.bare.get(stem);
     if (!namesakes) return undefined;
-    if (hasKind && namesakes.some((namesake) => namesake.hasKind)) {
-      namesakes = namesakes.filter((namesake) => namesake.hasKind);
-    } else if (hasKind) {
+    if (kind && namesakes.some((namesake) => namesake.kind)) {
+      const alike = namesakes.filter((namesake) => namesake.kind === kind);
+      namesakes = alike.length > 0 ? alike : namesakes.filter((namesake) => namesake.kind);
+    } else if (kind) {
       // "Kyiv Oblast" is not the city of Kyiv, where there is a "Kyivska oblast".
       const around = [...this.bare].flatMap(([other, places]) => (other.startsWith(stem) ? places : []));
-      namesakes = [...namesakes, ...around.filter((namesake) => namesake.hasKind)];
+      namesakes = [...namesakes, ...around.filter((namesake) => namesake.kind)];
     }
     return this.choose(namesakes.map(({ place }) => place));
   }
 
-  private withoutKind(name: string): { stem: string; hasKind: boolean } {
+  private withoutKind(name: string): { stem: string; kind?: string } {
     const words = wordsOf(name);
     return {
       stem: words.filter((word) => !this.kinds.has(word) && !LINKS.has(word)).join(''),
-      hasKind: words.some((word) => this.kinds.has(word)),
+      // Its start, which languages share: province, provincia.
+      kind: words.findLast((word) => this.kinds.has(word))?.slice(0, 'pro'.length),
     };
   }
 }
