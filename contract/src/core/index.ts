@@ -2,6 +2,7 @@ export * from './actions';
 export * from './audit';
 export * from './card-numbers';
 export * from './countries';
+export * from './csv';
 export * from './endpoint';
 export * from './endpoints';
 export * from './lists';

@@ -1,4 +1,10 @@
-import { type ComparedDates, formatDecimal, type TransactionSource } from '@payments-admin/contract';
+import {
+  BYTE_ORDER_MARK,
+  type ComparedDates,
+  formatDecimal,
+  SPREADSHEET_FORMULA,
+  type TransactionSource,
+} from '@payments-admin/contract';
 import { t } from 'i18next';
 import deburr from 'lodash/deburr';
 import Papa from 'papaparse';
@@ -7,10 +13,6 @@ import type { Figures } from './figures';
 import type { Country } from './places';
 import { sourcesText } from './wording';
 
-// Without it Excel reads the file in the system's legacy encoding.
-const BYTE_ORDER_MARK = '\ufeff';
-// What a spreadsheet would run as a formula, sparing negative numbers.
-const FORMULA = /^(?!-\d+(\.\d+)?$)[=+\-@\t\r]/;
 const LONGEST_SUBJECT = 40;
 // In any script, and nothing that a file system would refuse.
 const WORDS = /[\w\u00c0-\u1fff\u3040-\ud7ff]+/g;
@@ -63,6 +65,6 @@ export function geographyCsv(countries: Country[], { currency, source, dates }: 
   const lines = countries.flatMap((country) =>
     country.regions.map(({ name, figures }) => cellsOf(country.name, name, figures)),
   );
-  const options = { columns: Object.keys(headings), header: false, escapeFormulae: FORMULA };
+  const options = { columns: Object.keys(headings), header: false, escapeFormulae: SPREADSHEET_FORMULA };
   return BYTE_ORDER_MARK + Papa.unparse<object>([headings, ...lines], options);
 }

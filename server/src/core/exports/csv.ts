@@ -1,5 +1,10 @@
 import { Readable } from 'node:stream';
-import type { AdminUser, Audience } from '@payments-admin/contract';
+import {
+  type AdminUser,
+  type Audience,
+  BYTE_ORDER_MARK,
+  SPREADSHEET_FORMULA,
+} from '@payments-admin/contract';
 import { type Compilable, CompiledQuery, sql } from 'kysely';
 import Papa from 'papaparse';
 import { writeAudit } from '../audit/log';
@@ -16,12 +21,7 @@ export const ROWS_PER_BATCH = 1000;
 const MOST_UNDER_WAY = 4 * LIMITS.export.connections;
 let underWay = 0;
 
-// Without it Excel reads the file in the system's legacy encoding.
-const BYTE_ORDER_MARK = '\ufeff';
-// What a spreadsheet would run as a formula, sparing negative numbers.
-const FORMULA = /^(?!-\d+(\.\d+)?$)([\t\r\n]|\s*[=+\-@＝＋－＠])/;
-
-// What it would read as a number or a date, and so change: leading zeros, a long run of digits, 1E5, 12-03.
+// What a spreadsheet would read as a number or a date, and so change: leading zeros, a long run of digits, 1E5, 12-03.
 const MISREAD = /^(0\d+|\d{12,}|\d+e[+-]?\d+|\d+([-/.,:]\d+){1,2})$/i;
 
 /** Keeps an ID or a reference as it is in a spreadsheet, with the mark that a formula gets. */
@@ -60,7 +60,7 @@ export async function* inBatches<Row>(snapshot: Tx, query: Compilable<Row>): Asy
 }
 
 const linesOf = (rows: CsvValue[][]): string =>
-  rows.length > 0 ? `${Papa.unparse(rows, { escapeFormulae: FORMULA })}\r\n` : '';
+  rows.length > 0 ? `${Papa.unparse(rows, { escapeFormulae: SPREADSHEET_FORMULA })}\r\n` : '';
 
 async function startExport<Row>(
   context: Context,

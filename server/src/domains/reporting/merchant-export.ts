@@ -1,6 +1,6 @@
 import { ACCESS, type AdminUser, formatDecimal, type PlaceMerchant } from '@payments-admin/contract';
 import type { Context } from '../../core/context';
-import { exportCsv } from '../../core/exports/csv';
+import { asText, exportCsv } from '../../core/exports/csv';
 import { type MerchantScope, wholeRanking } from './merchant-ranking';
 import { daysOf } from './periods';
 
@@ -21,7 +21,7 @@ export function exportMerchants(
     filters: { ...asked.filters, currency, firstDay, lastDay },
     read: (snapshot) => wholeRanking(snapshot, scope),
     columns: {
-      'Merchant ID': (row) => row.merchantId,
+      'Merchant ID': (row) => asText(row.merchantId),
       Merchant: (row) => row.merchantName,
       Currency: () => currency,
       Volume: (row) => money(row.volumeMinor),
