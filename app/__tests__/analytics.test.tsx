@@ -49,3 +49,8 @@ test('a period and currency outlast a restart, but not the session', async () =>
   await screen.findByText('Revenue · Today');
   expect(screen.queryByRole('button', { name: 'XPF' })).not.toBeOnTheScreen();
 });
+
+test('a link with too long a range is refused in words', async () => {
+  await openApp('/earnings?firstDay=2020-01-01&lastDay=2026-01-01');
+  expect(await screen.findByText(/^Last day: A range can be at most 1096 days/)).toBeVisible();
+});

@@ -1,6 +1,7 @@
 import { REFUSAL_STATUS, RefusalBody, type RefusalCode } from '@payments-admin/contract';
 import type { AxiosError } from 'axios';
 import { t } from 'i18next';
+import { humanize } from '@/lib/text';
 
 /** `unreachable` means that no answer came, so a write may or may not have happened. */
 type Code = RefusalCode | 'unreachable';
@@ -21,9 +22,14 @@ export const isRefusal = (error: unknown, ...codes: Code[]): error is Refusal =>
 
 export const messageOf = (error: unknown): string => (isRefusal(error) ? error.message : t('kit.unexpected'));
 
+/** The server starts a message with the field as programs know it: `lastDay` becomes "Last day". */
+const withFieldInWords = (message: string): string => message.replace(/^[a-z]\w*(?=: )/, humanize);
+
 /** A fault of the server's comes with the ID under which its log has the cause. */
 const wordsOf = ({ code, message, requestId }: RefusalBody): string =>
-  REFUSAL_STATUS[code] >= 500 && requestId ? t('kit.withRequestId', { message, requestId }) : message;
+  REFUSAL_STATUS[code] >= 500 && requestId
+    ? t('kit.withRequestId', { message, requestId })
+    : withFieldInWords(message);
 
 export function toRefusal({ response }: AxiosError): Refusal {
   const { data: body } = RefusalBody.safeParse(response?.data);
