@@ -18,6 +18,9 @@ test.each([
   // Santiago skips midnight, and Havana has it twice.
   ['today', 'America/Santiago', '2026-09-06T15:00', '2026-09-06T04:00', '2026-09-05T04:00', '2026-09-05T16:00'],
   ['today', 'America/Havana', '2026-11-01T17:00', '2026-11-01T04:00', '2026-10-31T04:00', '2026-10-31T16:00'],
+  // Nuuk skips the hour before midnight.
+  ['7d', 'America/Nuuk', '2028-04-01T00:30', '2028-03-25T02:00', '2028-03-18T02:00', '2028-03-25T01:30'],
+  ['today', 'America/Nuuk', '2028-03-27T00:30', '2028-03-26T01:00', '2028-03-25T02:00', '2028-03-26T01:00'],
 ])('%s in %s at %s', (period, zone, now, ...expected) => {
   const { from, to, previous } = periodWindow(period, new Date(`${now}Z`), zone);
   expect([to, from, previous.from, previous.to].map(minute)).toEqual([now, ...expected]);

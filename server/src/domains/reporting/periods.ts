@@ -26,7 +26,7 @@ export interface PeriodWindow extends Compared {
 }
 
 /** Where the clocks go back to midnight, a day starts at the first of its two midnights. */
-const startOf = (time: DateTime, unit: 'day' | 'month' | 'year'): DateTime =>
+const startOf = (time: DateTime, unit: 'day' | 'month'): DateTime =>
   DateTime.min(...time.startOf(unit).getPossibleOffsets()) ?? time;
 
 /** A date of the calendar, held in UTC so that no clock change disturbs its arithmetic. */
@@ -82,17 +82,17 @@ export function periodWindow(
 ): PeriodWindow {
   const shape = SHAPES[period];
   const end = DateTime.fromJSDate(now, { zone: zoneNamed(zone) });
+  const today = DateTime.utc(end.year, end.month, end.day);
   if ('last' in shape) {
-    const last = DateTime.utc(end.year, end.month, end.day).startOf(shape.last).minus({ days: 1 });
+    const last = today.startOf(shape.last).minus({ days: 1 });
     return { ...rangeOf(last.startOf(shape.last), last, zone, compare), zone, now };
   }
   const shift = compare === 'year' ? A_YEAR : shape.shift;
-  const start = startOf(end.minus(shape.reach), shape.unit);
-  const previous = {
-    from: startOf(start.minus(shift), shape.unit).toJSDate(),
-    to: end.minus(shift).toJSDate(),
-  };
-  return { from: start.toJSDate(), to: now, previous, zone, now };
+  const first = today.minus(shape.reach).startOf(shape.unit);
+  const earlier = wholeDays(first.minus(shift), today.minus(shift), zone);
+  // Where the clocks skipped that day's last hour, the same time would fall on the next.
+  const previous = { ...earlier, to: new Date(Math.min(end.minus(shift).toMillis(), earlier.to.getTime())) };
+  return { from: localStart(first, zone), to: now, previous, zone, now };
 }
 
 export function reportWindow(
