@@ -1,6 +1,7 @@
 import { ACCESS, type AdminUser, formatDecimal, type PlaceMerchant } from '@payments-admin/contract';
 import type { Context } from '../../core/context';
 import { asText, exportCsv } from '../../core/exports/csv';
+import { placeReadings } from '../places/filter';
 import { type MerchantScope, wholeRanking } from './merchant-ranking';
 import { daysOf } from './periods';
 
@@ -12,11 +13,22 @@ export function exportMerchants(
   scope: MerchantScope,
 ): Promise<Response> {
   const { currency, country, region, source = [] } = scope.filter;
+  // A file of all England is not named Kent.
+  const [place] = placeReadings({ country: country?.split(','), region });
   const { firstDay, lastDay } = daysOf(scope.window);
   const money = (minor: number): string => formatDecimal(minor, currency);
   return exportCsv<PlaceMerchant>(context, admin, {
     list: asked.list,
-    scope: [scope.merchantIds && 'searched', country, region, ...source, currency, firstDay, 'to', lastDay],
+    scope: [
+      scope.merchantIds && 'searched',
+      country,
+      place?.region ?? region,
+      ...source,
+      currency,
+      firstDay,
+      'to',
+      lastDay,
+    ],
     audience: ACCESS.dashboard,
     filters: { ...asked.filters, currency, firstDay, lastDay },
     read: (snapshot) => wholeRanking(snapshot, scope),

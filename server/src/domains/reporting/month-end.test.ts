@@ -137,3 +137,8 @@ test.each([
     );
   }
 });
+
+test("a place's file is named for the place that it holds", async () => {
+  const { name } = await csvAt(`/analytics/geo/merchants.csv?${MAY}&country=GB&region=Cardiff`);
+  expect(name).toContain('place-merchants-GB-Wales-GBP-2026-05-01');
+});
