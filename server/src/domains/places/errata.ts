@@ -37,7 +37,6 @@ export const MISSING_NAMES: Record<string, string> = {
   dk82: 'Midtjylland',
   esct: 'Cataluña',
   espv: 'Euskadi',
-  gblnd: 'Greater London',
   lavt: 'Vientiane Prefecture',
   mxcmx: 'DF',
   pelma: 'Lima Province',
@@ -48,3 +47,6 @@ export const MISSING_NAMES: Record<string, string> = {
 
 /** `provinces` has these in the wrong nation, or in one though they lie in none. */
 export const MISPLACED_COUNTIES = ['Armagh', 'Borders', 'Carmarthenshire', 'Channel Islands', 'Isle of Man'];
+
+/** It has this one only as London. */
+export const GREATER_LONDON = { name: 'Greater London', region: 'England' };

@@ -1,5 +1,5 @@
 import { createRequire } from 'node:module';
-import { MISPLACED_COUNTIES } from './errata';
+import { GREATER_LONDON, MISPLACED_COUNTIES } from './errata';
 import { currentSubdivisions } from './subdivisions';
 
 const load = createRequire(import.meta.url);
@@ -63,4 +63,6 @@ export const customaryRegions = (country: string): FormRegion[] => [
 
 /** Britain's counties as its addresses have them. ISO lists councils instead, and so has no Merseyside. */
 export const postalCounties = (country: string): { name: string; region?: string }[] =>
-  country === 'GB' ? provincesOf(country).filter(({ name }) => !MISPLACED_COUNTIES.includes(name)) : [];
+  country === 'GB'
+    ? [GREATER_LONDON, ...provincesOf(country).filter(({ name }) => !MISPLACED_COUNTIES.includes(name))]
+    : [];
