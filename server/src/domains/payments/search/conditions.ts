@@ -11,6 +11,7 @@ import type { Db } from '../../../core/db/tables';
 import type { SoughtAmount } from './amounts';
 import { describedBy, type Description, referenceKey } from './clues';
 import { paymentsNamedIn, startingWith } from './ids';
+import { asOneReference } from './phrases';
 
 type Condition = Expression<boolean>;
 
@@ -49,10 +50,11 @@ export async function searchConditions(db: Db, typed = ''): Promise<Condition[]>
   const named = await paymentsNamedIn(db, text);
   const byId = named.length > 0 ? [isAnyOf('transactions.id', named)] : startingWith(text);
   const masked = maskCardNumbers(text);
-  const whole = { referenceKey: referenceKey(masked) };
+  const keys = new Set([masked, asOneReference(masked)].map(referenceKey));
+  const byReference = [...keys].map((key) => fits({ referenceKey: key }));
   // Whatever else a message says, such as how much to refund, it is about the payment that it names.
-  if (named.length > 0 && text.includes(' ') && /\p{L}/u.test(text)) return [...byId, fits(whole)];
+  if (named.length > 0 && text.includes(' ') && /\p{L}/u.test(text)) return [...byId, ...byReference];
 
-  const others = describedBy(masked).filter((description) => description.referenceKey !== whole.referenceKey);
-  return [...byId, ...[whole, ...others].map(fits)];
+  const others = describedBy(masked).filter(({ referenceKey: key }) => !key || !keys.has(key));
+  return [...byId, ...byReference, ...others.map(fits)];
 }

@@ -8,8 +8,10 @@ const BRAND = String.raw`(?<!\S)(?:${CARD_BRANDS.map(({ spelling }) => spelling)
 const LAST_FOUR = String.raw`(\d{4})(?![\w-]|[.,]\d| (?:${CURRENCY_NAMES.join('|')})\b)`;
 // As a receipt prints it, perhaps after the card's first digits.
 const MASK = String.raw`(?<![\w.,])(?:\d{4}[ -]?\d{0,4}(?=[*•●x]{2}))?(?:[*•●·x]|\.\.)[*•●·x.\s-]{0,30}`;
-const LEAD_IN = String.raw`(?: (?:no|number|id|ref|reference|digits|is|are|was|in|with)\b\.?){0,2}`;
+const LEAD_IN = String.raw`(?: (?:no|number|digits|is|are|was|in|with)\b\.?){0,2}`;
 const CARD_WORDS = String.raw`(?:${BRAND}|\b(?:card|ending|ends|last ?(?:four|4)))${LEAD_IN}[\s:.#-]*`;
+// "The order number was 1042" names one, and "the order was 42.50" does not.
+const REFERENCE_WORDS = String.raw`\b(?:order|receipt|invoice|ref|reference)(?:\.? (?:no|number|id))?\.?(?:(?<!order|receipt|invoice) (?:is|was))?[ :#]+`;
 
 const DAY = String.raw`[0-3]?\d(?:st|nd|rd|th)?`;
 const MONTH =
@@ -30,16 +32,17 @@ const TIMES = [
 
 const NAMED_BRAND = new RegExp(BRAND, 'u');
 const MARKED_CARD = new RegExp(`(?:${MASK}|${CARD_WORDS})${LAST_FOUR}`, 'gu');
-const MARKED_REFERENCE = new RegExp(
-  String.raw`\b(?:order|receipt|invoice|ref|reference)\.?${LEAD_IN}[ :#]+(?=[^\s\p{Sc}]*\d)`,
-  'gu',
-);
+const MARKED_REFERENCE = new RegExp(String.raw`${REFERENCE_WORDS}(?=[^\s\p{Sc}]*\d)`, 'gu');
+const OPENING_REFERENCE_WORDS = new RegExp(`^${REFERENCE_WORDS}`);
 const TIME = new RegExp(String.raw`(?<![^\s(])(?:${TIMES.join('|')})(?![\w/-]|[.,:]\d)`, 'g');
 const BETWEEN_CARD_AND_AMOUNT =
   /(?<=(?<![\w-])\d{4})[,;/+](?=\p{Sc}|\d+[.,]\d\d\b)|(?<=\d[.,]\d\d)[,;/+](?=\d{4}\b)/gu;
 const SPACED_THOUSANDS = /(?<![\w.,-])\d{1,3}(?:[ '’]\d{3})+(?![\w-])/g;
 const ROUGHLY = /~|\b(?:about|around|roughly|approx|approximately)\b|(?<=\d)[ -]?ish\b/g;
 const TOKEN = /[\p{L}\p{N}\p{Sc}•#%_](?:\S*[\p{L}\p{N}\p{Sc}%_])?/gu;
+
+/** The text as one reference, which may have spaces or no digit: "ref ab cd" gives "ab cd". */
+export const asOneReference = (text: string): string => text.replace(OPENING_REFERENCE_WORDS, '');
 
 export interface Phrase {
   brand?: CardBrand;

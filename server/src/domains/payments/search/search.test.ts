@@ -19,7 +19,7 @@ const PAYMENTS = {
   yen: { id: 'pay_jpy', amountMinor: 2500, currency: 'JPY' },
   moreYen: { id: 'pay_jpy2', amountMinor: 4250, currency: 'JPY', reference: '100%_off' },
   large: { id: '7001234', amountMinor: 250_000, reference: '5150' },
-  small: { id: 'pay_small', amountMinor: 50, cardBrand: 'jcb', cardLast4: '1042' },
+  small: { id: 'pay_small', amountMinor: 50, cardBrand: 'jcb', cardLast4: '1042', reference: 'QXKZ' },
   round: { id: '4111111111111111', amountMinor: 4200, currency: 'CAD' },
 };
 await ingest(
@@ -107,6 +107,7 @@ describe('by amount', () =>
     '50p': 'small',
     '£40ish': 'call zeros',
     'card 2500 yen': 'yen',
+    'the order was 42.50 pounds': 'call zeros',
     'order £42.50': 'call zeros',
     'about 40 pounds': 'call zeros',
     '£40': '',
@@ -122,6 +123,8 @@ describe('by reference', () =>
     'receipt no. 5150': 'large',
     'order# 5150': 'large',
     'Order ID: 5150': 'large',
+    'the order number was 5150': 'large',
+    'ref qxkz': 'small',
     'ref:ord-1042': 'call euros',
     '100%_OFF': 'moreYen',
     'ORD-104': '',
