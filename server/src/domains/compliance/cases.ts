@@ -8,12 +8,12 @@ import {
 } from '@payments-admin/contract';
 import { type Expression, sql } from 'kysely';
 import type { Context } from '../../core/context';
-import { countRows, matching } from '../../core/db/expressions';
+import { countRows, isAnyOf, matching } from '../../core/db/expressions';
 import { fetchPage } from '../../core/db/paging';
 import type { Db } from '../../core/db/tables';
 import { notFound } from '../../core/refusal';
 import { selectMerchants } from '../merchants/read';
-import { matchesMerchant } from '../merchants/search/matching-merchants';
+import { matchingMerchantIds } from '../merchants/search/matching-merchants';
 
 const OTHER_CASES_SHOWN = 50;
 
@@ -51,7 +51,7 @@ async function isFoundBy(context: Context, officer: AdminUser, q: string): Promi
     ids.length > 0 && (await countRows(context.db.selectFrom('complianceCases').where(hasId))) > 0;
   return isCaseId
     ? sql`(${hasId} or merchant_id = any(${ids}))`
-    : matchesMerchant(context, officer, 'cases.merchantId', q);
+    : isAnyOf('merchantId', await matchingMerchantIds(context, officer, q));
 }
 
 /** Open cases by tier, score and age, then decided ones, newest first. */

@@ -1,6 +1,6 @@
 // For other lists' search boxes. They cannot say which words were left out, so only fillers ever are.
 import { type AdminUser, isFiller, readSearch, type TypedSearch } from '@payments-admin/contract';
-import { type RawBuilder, sql } from 'kysely';
+import { sql } from 'kysely';
 import type { Context } from '../../../core/context';
 import { selectMerchantIds } from './entries';
 import { findMatches, scopeOf } from './search';
@@ -18,18 +18,12 @@ async function matchingRows(context: Context, admin: Searcher, q: string): Promi
   return rowsFor(readSearch(typed.words.filter((word) => !isFiller(word)).join(' ')));
 }
 
-/** A condition that holds where `column` is the ID of a merchant that `q` finds. */
-export async function matchesMerchant(
-  context: Context,
-  admin: Searcher,
-  column: string,
-  q: string,
-): Promise<RawBuilder<boolean>> {
-  return sql`${sql.ref(column)} in ${selectMerchantIds(context.db, await matchingRows(context, admin, q))}`;
-}
-
-/** In no order. */
+/** In no order. Pass them to a query as values: joined to `search_entries`, a sorted list probes it for every row. */
 export async function matchingMerchantIds(context: Context, admin: Searcher, q: string): Promise<string[]> {
-  const entries = await selectMerchantIds(context.db, await matchingRows(context, admin, q)).execute();
-  return entries.flatMap(({ merchantId }) => merchantId ?? []);
+  const { ids } = await selectMerchantIds(context.db, await matchingRows(context, admin, q))
+    .clearSelect()
+    .select(sql<string[] | null>`json_agg(merchant_id)`.as('ids'))
+    .where('merchantId', 'is not', null)
+    .executeTakeFirstOrThrow();
+  return ids ?? [];
 }
