@@ -1,8 +1,8 @@
 import { describe, expect, test } from 'vitest';
-import { refusal, startConsole } from '../../../test/console';
-import { daysAgo, minutesAgo, NOW, uniqueId } from '../../../test/records';
+import { startConsole } from '../../../test/console';
+import { minutesAgo, NOW, uniqueId } from '../../../test/records';
 
-const { signIn, ingest, tryIngest, db, clock } = await startConsole();
+const { signIn, ingest, tryIngest, db } = await startConsole();
 const admin = await signIn(['growth']);
 
 describe('leads', () => {

@@ -1,7 +1,7 @@
 import { ACCESS } from '@payments-admin/contract';
 import type { Context } from '../../core/context';
 import { isAnyOf } from '../../core/db/expressions';
-import type { Row, Tx } from '../../core/db/tables';
+import type { Tx } from '../../core/db/tables';
 import { type NotableEvent, notify, recentEvents } from './notify';
 
 export type MerchantEvent = Omit<NotableEvent, 'body'> & { merchantId: string; detail: string };

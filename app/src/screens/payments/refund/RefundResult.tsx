@@ -1,12 +1,11 @@
 import { formatMoney } from '@payments-admin/contract';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, ActivityIndicator, Platform, View } from 'react-native';
-import { Banner, Card, Fact, Figure, IconTile, Text } from '@/components';
+import { AccessibilityInfo, Platform, View } from 'react-native';
+import { Banner, Card, Fact, Figure, IconTile, Spinner, Text } from '@/components';
 import type { RefundAttempt, RefundOutcome } from '@/hooks/useUnsettledRefunds';
 import { formatDateTime } from '@/lib/dates';
 import { haptics } from '@/lib/haptics';
-import { useColors } from '@/theme';
 import { RefundIds } from '../RefundRows';
 import { OUTCOME_LOOKS, type OutcomeName } from './outcomes';
 
@@ -18,7 +17,6 @@ interface RefundResultProps {
 
 export function RefundResult({ name, attempt, refund }: RefundResultProps) {
   const { t } = useTranslation();
-  const colors = useColors();
   const { icon, tone } = OUTCOME_LOOKS[name];
   const title = t(`refunds.outcome.${name}.title`);
 
@@ -33,11 +31,7 @@ export function RefundResult({ name, attempt, refund }: RefundResultProps) {
     <>
       <View role="status" aria-live="polite" className="items-center gap-1.5 py-2">
         <View className="mb-2 h-20 justify-center">
-          {icon ? (
-            <IconTile name={icon} tone={tone} size="large" />
-          ) : (
-            <ActivityIndicator aria-hidden size="large" color={colors.primary} />
-          )}
+          {icon ? <IconTile name={icon} tone={tone} size="large" /> : <Spinner silent size="large" />}
         </View>
         <Figure className="text-center">{formatMoney(attempt.amountMinor, attempt.currency)}</Figure>
         <Text role="heading" variant="heading" className="text-center">

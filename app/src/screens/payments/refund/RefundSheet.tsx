@@ -75,7 +75,8 @@ export function RefundSheet({
   const { stage, attempt, outcome } = flow;
   const balance = useBalanceSeen(transactionId, (unsettled ?? drafting)?.refundableMinor);
   const changed = stage === 'drafting' || outcome === null ? balance.changed : undefined;
-  const step = changed ? 'changed' : stage === 'sent' ? nameOutcome(outcome) : stage;
+  const reached = stage === 'sent' ? nameOutcome(outcome) : stage;
+  const step = changed ? 'changed' : reached;
   const isSteady = useIsSteady(step);
   const amount = attempt && formatMoney(attempt.amountMinor, attempt.currency);
   const sheet = useSheet(() => {
