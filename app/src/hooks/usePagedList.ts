@@ -32,7 +32,7 @@ export interface ReadState<Data> {
 
 /** `data` is the items of every page loaded so far. */
 export interface PagedRead<Item, Reply = unknown> extends ReadState<Item[]> {
-  /** Differs for each list and each choice of filters. */
+  /** Its name in the cache, which differs for each list and each choice of filters. */
   key: string;
   /** For what only the first page carries, such as totals. */
   firstPage: Reply | undefined;

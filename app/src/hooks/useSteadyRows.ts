@@ -1,6 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 import type { ViewProps } from 'react-native';
 import { steadyRows } from '@/lib/steady-rows';
+import { rereadFromTop } from '@/services/rereads';
 import type { PagedRead } from './usePagedList';
 
 // A change must show within five seconds, even under a finger that never lifts.
@@ -42,10 +43,15 @@ export function useSteadyRows<Item>(
   const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
   useEffect(() => () => clearTimeout(timer.current), []);
 
+  function restBelow(count: number): void {
+    setHold({ above: count, isTouched: false });
+    if (count === 0) rereadFromTop(key);
+  }
+
   function holdFor(ms: number): void {
     if (!isTouched) setHold({ above, isTouched: true });
     clearTimeout(timer.current);
-    timer.current = setTimeout(() => setHold({ above: countAbove(), isTouched: false }), ms);
+    timer.current = setTimeout(() => restBelow(countAbove()), ms);
   }
   const onPress = (): void => holdFor(WHILE_PRESSED_MS);
   const onMove = (): void => holdFor(AFTER_MOVING_MS);
@@ -64,6 +70,6 @@ export function useSteadyRows<Item>(
       onPointerUp: onMove,
     },
     onScroll: onMove,
-    release: () => setHold({ above: 0, isTouched: false }),
+    release: () => restBelow(0),
   };
 }

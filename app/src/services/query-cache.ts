@@ -1,6 +1,6 @@
 import type { Topic } from '@payments-admin/contract';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { type InfiniteData, onlineManager, QueryClient, type QueryKey } from '@tanstack/react-query';
+import { type InfiniteData, onlineManager, type Query, QueryClient, type QueryKey } from '@tanstack/react-query';
 import type { PersistedClient, PersistQueryClientOptions } from '@tanstack/react-query-persist-client';
 import type { Call } from '@/api/calls';
 import type { DeviceSession } from '@/stores/session';
@@ -47,11 +47,19 @@ export const firstPagesOf = <Reply>({ pages, pageParams }: InfiniteData<Reply>):
   pageParams: pageParams.slice(0, KEPT_PAGES),
 });
 
+export const countPages = ({ state }: Query): number =>
+  (state.data as Partial<InfiniteData<unknown>> | undefined)?.pages?.length ?? 0;
+
+/** Says whether it did. Offline it does not, since they could not be read again. */
+export function forgetFarPages(query: Query): boolean {
+  if (countPages(query) <= KEPT_PAGES || !onlineManager.isOnline()) return false;
+  query.setState({ data: firstPagesOf(query.state.data as InfiniteData<unknown>) });
+  return true;
+}
+
 // A list opens at its top. Left whole, it would show old rows until every page once scrolled to had been reread.
 queryClient.getQueryCache().subscribe(({ type, query }) => {
-  if (type !== 'observerAdded' || query.getObserversCount() > 1 || !onlineManager.isOnline()) return;
-  const { data } = query.state;
-  if (data?.pages?.length > KEPT_PAGES) query.setState({ data: firstPagesOf(data) });
+  if (type === 'observerAdded' && query.getObserversCount() === 1) forgetFarPages(query);
 });
 
 /** Keeps the newest queries that fit, each cut down by its own `persist` function if it has one. */
