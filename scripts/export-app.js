@@ -5,7 +5,7 @@ import { join } from 'node:path';
 import { ROOT, webScriptKilobytes, whenChanged } from './files.js';
 
 const APP = join(ROOT, 'app');
-const MAX_SCRIPT_KB = 900;
+const MAX_SCRIPT_KB = 720;
 
 function expoExport(flags) {
   execSync(`npx expo export ${flags}`, {
