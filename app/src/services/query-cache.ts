@@ -1,11 +1,21 @@
 import type { Topic } from '@payments-admin/contract';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { type InfiniteData, onlineManager, type Query, QueryClient, type QueryKey } from '@tanstack/react-query';
-import type { PersistedClient, PersistQueryClientOptions } from '@tanstack/react-query-persist-client';
+import {
+  type InfiniteData,
+  onlineManager,
+  type Query,
+  QueryClient,
+  type QueryKey,
+} from '@tanstack/react-query';
+import type {
+  PersistedClient,
+  Persister,
+  PersistQueryClientOptions,
+} from '@tanstack/react-query-persist-client';
 import type { Call } from '@/api/calls';
 import type { DeviceSession } from '@/stores/session';
 import { version } from '../../package.json';
-import { adminStorage } from './admin-storage';
+import { type AdminStorage, adminStorage } from './admin-storage';
 
 declare module '@tanstack/react-query' {
   interface Register {
@@ -82,12 +92,25 @@ export function serializeCache({ timestamp, buster, clientState }: PersistedClie
   return `{"timestamp":${timestamp},"buster":${JSON.stringify(buster)},"clientState":{"mutations":[],"queries":[${queries.join()}]}}`;
 }
 
+/** It is called at every step of every read, and writes only when a reply that is kept has come or gone. */
+export function persisterOn(storage: AdminStorage): Persister {
+  const persister = createAsyncStoragePersister({ storage, key: 'queries', serialize: serializeCache });
+  let written: string | undefined;
+  return {
+    ...persister,
+    async persistClient(client) {
+      const replies = client.clientState.queries
+        .map(({ queryHash, state }) => `${queryHash} ${state.dataUpdatedAt} ${state.dataUpdateCount}`)
+        .join();
+      if (replies === written) return;
+      written = replies;
+      await persister.persistClient(client);
+    },
+  };
+}
+
 export const persistenceFor = (session: DeviceSession): Omit<PersistQueryClientOptions, 'queryClient'> => ({
-  persister: createAsyncStoragePersister({
-    storage: adminStorage('cache', session),
-    key: 'queries',
-    serialize: serializeCache,
-  }),
+  persister: persisterOn(adminStorage('cache', session)),
   buster: `${version} ${session.user.permissions.join()}`,
   maxAge: STORED_FOR_MS,
   hydrateOptions: { defaultOptions: { queries: { gcTime: STORED_FOR_MS } } },
