@@ -6,7 +6,8 @@ import { useSession } from '@/stores/session';
 import { serverAddress } from '@/stores/settings';
 import { type Refusal, toRefusal } from './refusal';
 
-const http = axios.create({ timeout: 15_000 });
+// The API uses no cookie, and a browser is slow to look for one before each call.
+const http = axios.create({ timeout: 15_000, withXSRFToken: false });
 
 axiosRetry(http, {
   retries: 0,

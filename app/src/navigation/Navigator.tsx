@@ -17,12 +17,12 @@ const SCREEN_NAMES = Object.keys(registry) as ScreenName[];
 
 export function Navigator() {
   const { t } = useTranslation();
-  const { paths, landing } = useDirectory();
+  const { linkConfig, landing } = useDirectory();
   const colors = useColors();
   const base = useScheme() === 'dark' ? DarkTheme : DefaultTheme;
   const linking = useMemo(
-    () => ({ prefixes: ['payments-admin://'], config: { screens: paths }, ...incomingLinks }),
-    [paths],
+    () => ({ prefixes: ['payments-admin://'], config: linkConfig, ...incomingLinks }),
+    [linkConfig],
   );
 
   return (

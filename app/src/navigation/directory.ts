@@ -25,7 +25,8 @@ type AnyScreen = ComponentType<{ navigation: object; route: object }>;
 
 /** The registry as one admin sees it. */
 export interface Directory {
-  paths: Record<ScreenName, string>;
+  /** React Navigation compiles the paths once for each such object. */
+  linkConfig: { screens: Record<ScreenName, string> };
   groups: { group: MenuEntry['group']; destinations: Destination[] }[];
   tabs: Destination[];
   rail: Destination[];
@@ -39,7 +40,7 @@ export interface Directory {
 }
 
 export function buildDirectory(registry: Registry, permissions: readonly Permission[]): Directory {
-  const paths = mapValues(registry, (screen) => screen.path);
+  const linkConfig = { screens: mapValues(registry, (screen) => screen.path) };
   const canOpen = (name: ScreenName): boolean => {
     const { audience } = registry[name];
     return !audience || isAllowed(permissions, audience);
@@ -57,10 +58,9 @@ export function buildDirectory(registry: Registry, permissions: readonly Permiss
   const rankedTabs = ranked.filter((entry) => entry.tabRank !== undefined).slice(0, TAB_COUNT);
   // Someone with only Growth or Operations still gets their first section as a tab.
   const tabs = rankedTabs.length > 0 ? rankedTabs : listed.slice(0, 1);
-  const config = { screens: paths };
 
   return {
-    paths,
+    linkConfig,
     groups,
     tabs,
     rail: union(
@@ -72,7 +72,7 @@ export function buildDirectory(registry: Registry, permissions: readonly Permiss
     canOpen,
     componentOf: (name) => registry[name].getComponent() as AnyScreen,
     resolve(path) {
-      const target = getStateFromPath(path, config)?.routes[0] as Target | undefined;
+      const target = getStateFromPath(path, linkConfig)?.routes[0] as Target | undefined;
       return target?.name === 'NotFound' ? undefined : target;
     },
     destinationOf: (name) => registry[name].parent ?? name,
