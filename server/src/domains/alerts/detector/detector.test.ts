@@ -24,9 +24,9 @@ const WALES_ONLINE = { ...WALES, source: 'online' };
  * Evaluates once a minute for an hour, and gives every incident. Each stream has 20 payments a minute, of which one
  * fails, unless a fault `[slice, from, to, tally]` says otherwise. `past` changes a stream's history.
  */
-function anHourOf(faults, past = () => ({})) {
+function incidentsOf(faults, past = () => ({}), firstLook = 1) {
   let known = [];
-  for (let now = 1; now <= 60; now++) {
+  for (let now = firstLook; now <= 60; now++) {
     const minutes = Array.from({ length: now }, (_, age) => now - age);
     const streams = STREAMS.map((own) => ({
       slice: own,
@@ -44,12 +44,15 @@ function anHourOf(faults, past = () => ({})) {
     const { followed, raised } = reviewSuccess({ now: steps[0], steps, streams }, known);
     known = [...known.filter(({ resolvedAt }) => resolvedAt), ...followed, ...raised];
   }
-  return known.map(({ slice, raisedAt, resolvedAt }) => [
+  return known;
+}
+
+const anHourOf = (faults, past) =>
+  incidentsOf(faults, past).map(({ slice, raisedAt, resolvedAt }) => [
     slice,
     raisedAt / MINUTE_MS,
     resolvedAt && resolvedAt / MINUTE_MS,
   ]);
-}
 
 describe('success', () => {
   test('any slice’s outage is one incident, under its name, that ends by itself', () => {
@@ -89,6 +92,17 @@ describe('success', () => {
       [WALES, 40, null],
       [slice(), 55, null],
     ]);
+  });
+
+  test('an earlier outage that came as history neither hides a new one nor is counted into it', () => {
+    const earlier = [WALES, 1, 25];
+    expect(incidentsOf([earlier], undefined, 30)).toEqual([]);
+    for (const minute of [32, 58]) {
+      const at = minute * MINUTE_MS;
+      expect(incidentsOf([earlier, [WALES, minute, 61]], undefined, 30)).toMatchObject([
+        { slice: WALES, since: at, raisedAt: at, resolvedAt: null },
+      ]);
+    }
   });
 
   const inWales =

@@ -18,6 +18,8 @@ const TO_RAISE = 10;
 /** However good its history, a slice is allowed this share of failures. */
 const ALWAYS_FAILING = 0.03;
 const LATELY_MS = 30 * MINUTE_MS;
+/** Usual success for this long ends an incident. */
+export const CALM_MS = 5 * MINUTE_MS;
 
 /** The stretch that shows most surely that a slice's success has fallen. */
 export interface Fall extends Stretch {
@@ -61,14 +63,35 @@ function isSevere({ attempts, succeeded, expected, pending }: Stretch): boolean 
   );
 }
 
+const between = (newer: Outcome, older: Outcome): Outcome => ({
+  attempts: older.attempts - newer.attempts,
+  succeeded: older.succeeded - newer.succeeded,
+  expected: older.expected - newer.expected,
+});
+
+/** Leaves out what came before the latest calm spell, so that an earlier fall neither hides a new one nor adds to it. */
+function sinceLastCalm(stretches: Stretch[]): Stretch[] {
+  let end: Stretch | undefined;
+  for (const [index, start] of stretches.entries()) {
+    end ??= start;
+    const spell = between(end, start);
+    const evidence = evidenceFor(usualRate(spell), usualRate(spell) / 2, spell);
+    const isCalm = evidence >= CLEAR_EVIDENCE && shareOfUsual(spell) > NOTICEABLE;
+    if (isCalm && end.since - start.since >= CALM_MS) return stretches.slice(0, index + 1);
+    if (evidence <= 0) end = start;
+  }
+  return stretches;
+}
+
 export function fallOf(course: Course): Fall | undefined {
+  const stretches = sinceLastCalm(course.stretches);
   let surest: Stretch | undefined;
   let most = CLEAR_EVIDENCE;
-  for (const stretch of course.stretches) {
+  for (const stretch of stretches) {
     const evidence = shareOfUsual(stretch) <= NOTICEABLE ? evidenceBelow(usualRate(stretch), stretch) : 0;
     if (evidence > most) [surest, most] = [stretch, evidence];
   }
-  return surest && { ...surest, course, evidence: most, isSevere: course.stretches.some(isSevere) };
+  return surest && { ...surest, course, evidence: most, isSevere: stretches.some(isSevere) };
 }
 
 /** Whether the payments after `since` show that a fall has ended, or no longer show the fall at all. */

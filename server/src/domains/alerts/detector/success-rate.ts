@@ -1,11 +1,10 @@
 import type { PaymentSlice } from '@payments-admin/contract';
 import { afterCheck, type Standing, TROUBLED } from './calm';
 import { allCourses, type Course, courseOf, type Outcome, type RatedStream, rateStreams } from './courses';
-import { explanationOf, type Fall, fallOf, hasRecovered, historyOf, isUnderWay } from './falls';
+import { CALM_MS, explanationOf, type Fall, fallOf, hasRecovered, historyOf, isUnderWay } from './falls';
 import { contains } from './slices';
 import { MINUTE_MS, type Stream, type Traffic } from './traffic';
 
-const CALM_MS = 5 * MINUTE_MS;
 /** A fall that began later than this after an alert was raised is another incident. */
 const SPREADING_MS = 10 * MINUTE_MS;
 
