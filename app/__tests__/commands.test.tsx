@@ -93,3 +93,19 @@ test('closing says that it ends the subscription, and then nothing is offered fo
   await sees('Reinstate');
   expect(screen.queryAllByText(/^Send /)).toHaveLength(0);
 });
+
+test('a payment link’s sheet gives the refusal, and then learns that the link was made', async () => {
+  const { id } = await backend.addMerchant();
+  const admin = await openApp(`/merchants/${id}`);
+  const link = await admin.post(`/merchants/${id}/payment-links`, {
+    amountMinor: 1250,
+    description: 'Reader #refuse',
+  });
+  await press('Payments setup', 'tab');
+  await press(/Reader #refuse/);
+  await sees(/refused to make the link/);
+
+  await admin.post(`/commands/${link.id}/retry`, undefined, { 'x-test-minutes-ago': '-11' });
+  await sees(new RegExp(`^http.*${link.id}`));
+  await sees(/the demo keeps its mail/);
+});

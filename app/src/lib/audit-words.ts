@@ -57,6 +57,7 @@ const ACTIONS = {
   'command.give_up': { icon: 'cloud-offline-outline', tone: 'danger' },
   'export.create': { icon: 'share-outline', tone: 'info' },
   'mail.resend': MAIL,
+  'payment_link.create': NEW,
   'subscription_email.create': MAIL,
 } satisfies Record<string, Look>;
 

@@ -56,6 +56,7 @@ export const audit = {
     command: { give_up: 'Gave up: the platform differs' },
     export: { create: 'Exported as CSV' },
     mail: { resend: 'Asked to send an email again' },
+    payment_link: { create: 'Payment link requested' },
     subscription_email: { create: 'Subscription email written' },
   },
 };
