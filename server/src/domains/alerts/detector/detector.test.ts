@@ -105,6 +105,16 @@ describe('success', () => {
     }
   });
 
+  test('nor does one failure bring it back, after only a few successes', () => {
+    const night = [
+      [WALES, 1, 10, { failed: 20 }],
+      ...[20, 30].map((minute) => [WALES, minute, minute + 1, { attempts: 1, failed: 0 }]),
+      [{ ...WALES_ONLINE, merchantId: 'mer_large' }, 50, 51, { attempts: 1, failed: 1 }],
+      [slice(), 0, 61, { attempts: 0, failed: 0 }],
+    ];
+    expect(incidentsOf(night, undefined, 45)).toEqual([]);
+  });
+
   const inWales =
     (past) =>
     ({ region }) =>

@@ -45,6 +45,7 @@ const fallsIn = (streams: RatedStream[], steps: number[]): Fall[] =>
 /** The failures of an incident that is over are no evidence of another. */
 function withoutEnded({ streams, steps }: Traffic, incidents: Incident[]): Stream[] {
   return streams.map((stream) => {
+    if (stream.recent.length === 0) return stream;
     const ends = incidents.map(({ slice, resolvedAt }) => (contains(slice, stream) && resolvedAt) || 0);
     const end = Math.max(0, ...ends);
     return end
