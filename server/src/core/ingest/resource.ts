@@ -5,7 +5,7 @@ import type { Context } from '../context';
 import type { Db, TableWith, Tx } from '../db/tables';
 import { transact } from '../db/transact';
 import { invalidFields } from '../refusal';
-import { MINUTE, secondsAfter } from '../time';
+import { latestCredible } from '../time';
 import { timesAfter } from './outline';
 
 export const IngestRecord = z.object({ updatedAt: TimestampInput });
@@ -74,7 +74,7 @@ export async function problemsIn(
   { record: schema, references = {} }: Pick<Resource, 'record' | 'references'>,
   records: (IngestRecord | undefined)[],
 ): Promise<RecordProblem[]> {
-  const horizon = secondsAfter(clock.now(), 5 * MINUTE).toISOString();
+  const horizon = latestCredible(clock.now());
   let problems = records.flatMap((record, index) =>
     timesAfter(horizon, schema, record).map((field): RecordProblem => [
       index,

@@ -48,6 +48,18 @@ test('busy hours without a payment are, until one arrives', async () => {
   expect(await alertsAt('16T12:32')).toMatchObject([{ ...silent, status: 'resolved' }]);
 });
 
+test('payments that release 0.1.0 stored with a future date hide no silence, and are no outage', async () => {
+  const misdated = Array.from({ length: 40 }, () => aPayment({ merchantId, status: 'failed' }));
+  await ingest('transactions', misdated);
+  await sql`update transactions set created_at = '2062-07-16Z' where status = 'failed'`.execute(db);
+
+  for (const time of ['16T12:33', '16T12:34'])
+    expect(await alertsAt(time)).toMatchObject([{ status: 'resolved' }]);
+  const since = '2026-07-16T12:31:00.000Z';
+  expect((await alertsAt('17T13:00'))[0]).toMatchObject({ kind: 'feed_silent', status: 'open', since });
+  expect(await admin.read('/metrics')).toMatchObject({ lastPaymentAt: since });
+});
+
 test('without ALERT_URL nothing is queued', async () => {
   expect((await sql`select from pgboss.job`.execute(db)).rows).toEqual([]);
 });

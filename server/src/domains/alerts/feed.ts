@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { DateTime } from 'luxon';
 import type { Context } from '../../core/context';
 import type { Tx } from '../../core/db/tables';
-import { DAY } from '../../core/time';
+import { DAY, latestCredible } from '../../core/time';
 import { countAttempts, PLACES_EVER } from '../reporting/place-activity';
 import { readRollups, type Slice } from '../reporting/rollups/read';
 import { zoneNamed } from '../reporting/zones';
@@ -53,6 +53,7 @@ export async function followFeed(
         .where('resolvedAt', 'is', null)
         .as('openId'),
     ])
+    .where('createdAt', '<=', latestCredible(now))
     .executeTakeFirstOrThrow();
   if (!first || !last) return null;
   const [ever] = await readRollups(tx, now, [PLACES_EVER]);

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import type { Db } from '../../core/db/tables';
+import { latestCredible } from '../../core/time';
 import { cellKey } from '../reporting/rollups/cells';
 import type { Keys } from '../reporting/rollups/keys';
 import { readRollups, type Slice } from '../reporting/rollups/read';
@@ -31,12 +32,20 @@ interface Latest {
 }
 
 /** The merchants to keep apart, and the minutes that are finer than any rollup. A payment dated ahead counts as now. */
-async function readLatest(db: Db, steps: number[], minutes: number, watched: string[]): Promise<Latest> {
+async function readLatest(
+  db: Db,
+  now: Date,
+  steps: number[],
+  minutes: number,
+  watched: string[],
+): Promise<Latest> {
   const [newest, turn, oldest] = [steps[0], steps[minutes - 1], steps.at(-1)].map((ms) => new Date(ms ?? 0));
+  const horizon = latestCredible(now);
   const { rows } = await sql<Latest>`
     with suspects as (
       select ${watched}::text[] || array(
-        select merchant_id::text from transactions where status = 'failed' and created_at >= ${oldest}
+        select merchant_id::text from transactions
+        where status = 'failed' and created_at between ${oldest} and ${horizon}
         group by 1 having count(*) >= ${SUSPECT_FAILURES}
         order by count(*) filter (where created_at >= ${turn}) desc limit ${MOST_SUSPECTS}
       ) as ids
@@ -45,7 +54,8 @@ async function readLatest(db: Db, steps: number[], minutes: number, watched: str
         case when merchant_id in (select unnest(ids) from suspects) then merchant_id end as merchant_id,
         ${cellKey} as cell, count(*) as made,
         count(*) filter (where status = 'failed') as failed, count(*) filter (where status = 'pending') as pending
-      from transactions where created_at >= ${turn} group by 1, 2, source, currency, country, region
+      from transactions where created_at between ${turn} and ${horizon}
+      group by 1, 2, source, currency, country, region
     )
     select ids as suspects,
       (select json_agg(json_build_array(age, merchant_id, cell, made - pending, failed, pending)) from minutes) as minutes
@@ -106,7 +116,7 @@ class Streams {
 export async function readTraffic(db: Db, now: Date, watched: string[]): Promise<Traffic> {
   const { minutes, hours, history, sameHours } = spansUpTo(now.getTime());
   const steps = [...minutes, ...hours].map(({ from }) => from);
-  const latest = await readLatest(db, steps, minutes.length, watched);
+  const latest = await readLatest(db, now, steps, minutes.length, watched);
   const suspects = [...new Set(latest.suspects)];
 
   const ask = (span: Span) =>

@@ -8,6 +8,7 @@ import {
 import { monthlyRecurringMinor } from '../billing/charges';
 import type { Context } from '../../core/context';
 import { countRows } from '../../core/db/expressions';
+import { latestCredible } from '../../core/time';
 import { isOnline } from '../operations/devices/online';
 import { reportWindow } from './periods';
 import { compareActivity, currenciesInUse, NO_ACTIVITY, PLACES_EVER, placesInBoth } from './place-activity';
@@ -46,6 +47,7 @@ export async function readMetrics(context: Context, query: ComparedQuery): Promi
     db
       .selectFrom('transactions')
       .select('createdAt')
+      .where('createdAt', '<=', latestCredible(now))
       .orderBy('createdAt', 'desc')
       .limit(1)
       .executeTakeFirst(),
