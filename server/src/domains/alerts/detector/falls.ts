@@ -69,19 +69,17 @@ const between = (newer: Outcome, older: Outcome): Outcome => ({
   expected: older.expected - newer.expected,
 });
 
-const evidenceOfCalm = (spell: Outcome, fallenRate = 1): number =>
-  evidenceFor(usualRate(spell), Math.min(fallenRate, usualRate(spell) / 2), spell);
-
 /** Leaves out the stretches that reach across a calm spell, so that an earlier fall neither hides a new one nor adds to it. */
 function sinceLastCalm(stretches: Stretch[]): Stretch[] {
   let end: Stretch | undefined;
   let calmest: Outcome | undefined;
   let most = 0;
   for (const [index, stretch] of stretches.entries()) {
-    if (calmest && evidenceOfCalm(calmest, stretch.succeeded / stretch.attempts) >= CLEAR_EVIDENCE)
+    const rate = stretch.succeeded / stretch.attempts;
+    if (calmest && evidenceFor(usualRate(calmest), rate, calmest) >= CLEAR_EVIDENCE)
       return stretches.slice(0, index);
     const spell = between((end ??= stretch), stretch);
-    const evidence = evidenceOfCalm(spell);
+    const evidence = evidenceFor(usualRate(spell), usualRate(spell) / 2, spell);
     if (evidence <= 0) end = stretch;
     else if (evidence > most && shareOfUsual(spell) > NOTICEABLE && end.since - stretch.since >= CALM_MS)
       [calmest, most] = [spell, evidence];
