@@ -1,5 +1,5 @@
 import { Postings } from './structures/postings';
-import type { RowSet, Visit } from './structures/row-map';
+import { type Among, EVERY_ROW, RowSet, type Visit } from './structures/row-map';
 import type { Vocabulary } from './vocabulary';
 import { joinName, trimFillers } from './words/forms';
 
@@ -16,8 +16,13 @@ function hash(text: string): number {
 /** A seam is a word with the first letter of the next. Text that runs on from one word to another starts with one. */
 const seamKey = (seam: string): number => hash(seam) ^ 1;
 
+/** A shorter seam is also kept at this length, so that "salon" need not be tried on every S.A. */
+const TELLING_SEAM = 4;
+
 const seamKeysOf = (text: string): number[] =>
-  Array.from({ length: text.length - 1 }, (_, at) => seamKey(text.slice(0, at + 2)));
+  Array.from({ length: text.length - 1 }, (_, at) => text.slice(0, at + 2))
+    .filter((seam) => seam.length >= TELLING_SEAM || text.length < TELLING_SEAM)
+    .map(seamKey);
 
 /** As one text: whole, then as it is spelt, then without its "The" and "Ltd". */
 const joinedForms = (words: string[]): string[] => [
@@ -29,6 +34,8 @@ const joinedForms = (words: string[]): string[] => [
 /** Finds names whatever their spaces. It keeps only hashes, and checks what they find against the names' words. */
 export class JoinedNames {
   private readonly hashes = new Postings();
+  /** The first bits of every hash so far, which rule out most of the thousand ways to misspell a name. */
+  private readonly seen = new RowSet();
   private readonly vocabulary: Vocabulary;
   private readonly names: Record<OwnName, Postings>;
 
@@ -41,8 +48,13 @@ export class JoinedNames {
     const keys = new Set<number>();
     for (const words of [names.tradingName, names.legalName]) {
       for (const form of joinedForms(words)) if (form) keys.add(hash(form));
-      for (let at = 1; at < words.length; at++) keys.add(seamKey(`${words[at - 1]}${words[at]?.[0]}`));
+      words.slice(0, -1).forEach(({ length }, at) => {
+        const text = words.slice(at, at + TELLING_SEAM).join('');
+        for (const end of [length + 1, Math.max(length + 1, TELLING_SEAM)])
+          keys.add(seamKey(text.slice(0, end)));
+      });
     }
+    for (const key of keys) this.seen.add(key >>> 6);
     this.hashes.set(row, [...keys]);
   }
 
@@ -55,23 +67,23 @@ export class JoinedNames {
     name: OwnName,
     part: 'whole' | 'bare',
     texts: string[],
+    among: Among,
     isWanted: (row: number) => boolean,
     visit: Visit,
   ): void {
     const { keys } = this.names[name];
     // A chain's thousands of branches have one name, which is spelt out only once.
-    let last: { ids: number[]; joined: string[] } = { ids: [], joined: [] };
-    for (const text of texts) {
-      this.hashes.forEachRow([hash(text)], undefined, (row) => {
-        if (!isWanted(row)) return;
-        if (!keys.equals(row, last.ids)) {
-          const ids = keys.get(row);
-          const words = ids.map((id) => this.vocabulary.wordOf(id));
-          last = { ids, joined: part === 'bare' ? joinedForms(words) : [joinName(words)] };
-        }
-        if (last.joined.includes(text)) visit(row);
-      });
-    }
+    let last = { ids: [] as number[], fits: false };
+    this.forEachHolder(texts.map(hash), among, (row) => {
+      if (!isWanted(row)) return;
+      if (!keys.equals(row, last.ids)) {
+        const ids = keys.get(row);
+        const words = ids.map((id) => this.vocabulary.wordOf(id));
+        const forms = part === 'bare' ? joinedForms(words) : [joinName(words)];
+        last = { ids, fits: forms.some((form) => texts.includes(form)) };
+      }
+      if (last.fits) visit(row);
+    });
   }
 
   isTradingName(text: string): boolean {
@@ -80,6 +92,7 @@ export class JoinedNames {
       'tradingName',
       'bare',
       [text],
+      EVERY_ROW,
       () => !isFound,
       () => (isFound = true),
     );
@@ -87,13 +100,18 @@ export class JoinedNames {
   }
 
   /** Visits the rows where the text starts at a word of the name and runs on into the next. */
-  forEachRunOn(name: OwnName, text: string, among: RowSet | undefined, visit: Visit): void {
+  forEachRunOn(name: OwnName, text: string, among: Among, visit: Visit): void {
     const { keys } = this.names[name];
-    this.hashes.forEachRow(seamKeysOf(text), among, (row) => {
+    this.forEachHolder(seamKeysOf(text), among, (row) => {
       for (let from = 0; from < keys.lengthOf(row) - 1; from++) {
         if (this.readsOn(keys, row, from, text)) return visit(row);
       }
     });
+  }
+
+  private forEachHolder(keys: number[], among: Among, visit: Visit): void {
+    const possible = keys.filter((key) => this.seen.has(key >>> 6));
+    this.hashes.forEachRow(possible, among, visit);
   }
 
   /** Whether the name's words, from that one on, begin with the text. */

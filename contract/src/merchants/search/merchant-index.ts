@@ -12,7 +12,11 @@ export class MerchantIndex {
   /** Keyed by the vocabulary's ids. */
   readonly names = { tradingName: new Postings(), legalName: new Postings(), team: new Postings() };
   readonly joinedNames = new JoinedNames(this.vocabulary, this.names);
-  readonly handles = { id: new TextIndex(96), contact: new TextIndex(384), phone: new TextIndex(64) };
+  readonly handles = {
+    id: new TextIndex({ bitsPerRow: 64, gramBytes: 4 }),
+    contact: new TextIndex({ bitsPerRow: 320, gramBytes: 4 }),
+    phone: new TextIndex({ bitsPerRow: 56, gramBytes: 4 }),
+  };
 
   /** Keyed by place number. Those are in turn the rows of `placeWords`. */
   readonly places = new Postings();
@@ -25,6 +29,8 @@ export class MerchantIndex {
   private readonly tallyNumbers = new Map<string, number>();
   private tallyByRow: Int32Array = new Int32Array(0);
   size = 0;
+  /** One more than the highest row. */
+  rowCount = 0;
 
   /** Adds or replaces a row, or without a merchant empties it. */
   set(row: number, merchant: Searchable | null): void {
@@ -36,7 +42,8 @@ export class MerchantIndex {
     this.places.set(row, merchant ? [this.placeNumberOf(merchant)] : []);
 
     this.count(row, -1);
-    this.tallyByRow = withRoom(this.tallyByRow, row + 1);
+    this.rowCount = Math.max(this.rowCount, row + 1);
+    this.tallyByRow = withRoom(this.tallyByRow, this.rowCount);
     this.tallyByRow[row] = merchant ? this.tallyNumberOf(merchant) : 0;
     this.count(row, 1);
   }
@@ -58,8 +65,7 @@ export class MerchantIndex {
   rowsPassing(filters: FacetFilters): number[] {
     const passes = this.tallies.map(({ values, count }) => count > 0 && passesFilters(values, filters));
     const rows = [];
-    for (let row = 0; row < this.tallyByRow.length; row++)
-      if (passes[this.tallyNumberAt(row)]) rows.push(row);
+    for (let row = 0; row < this.rowCount; row++) if (passes[this.tallyNumberAt(row)]) rows.push(row);
     return rows;
   }
 

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { pageOf } from '../../core/lists';
 import { Merchant, MerchantOption } from '../merchants';
 
-/** `total` goes no higher. The facets do. */
+/** A search need count no further. */
 export const SEARCH_COUNT_CAP = 1000;
 
 export const MatchKind = z.enum(['exact', 'word', 'prefix', 'substring', 'typo', 'partial']);
@@ -46,7 +46,7 @@ export const MerchantCounts = z.object({
   facets: MerchantFacets,
   /** The matches that clearing the filters would add. */
   hiddenByFilters: z.int(),
-  /** `facets` and `hiddenByFilters` mean "at least". Only so while `indexing`. */
+  /** `facets` and `hiddenByFilters` mean "at least". So it is when the text alone has more matches than the cap, and while `indexing`. */
   facetsCapped: z.boolean(),
 });
 export type MerchantCounts = z.infer<typeof MerchantCounts>;

@@ -1,3 +1,4 @@
+import { EVERY_ROW } from './structures/row-map';
 import { TextIndex } from './structures/text-index';
 import { Trie } from './structures/trie';
 import { isFragment, lengthOf } from './words/folding';
@@ -30,7 +31,6 @@ const GUESS_FROM = 5;
 /** Numbers the words of names, and finds those that a typed word is like. */
 export class Vocabulary {
   private readonly words = [''];
-  private readonly ids = new Map<string, number>();
   private readonly twins = new Map<number, number>();
   private readonly bySpelling = new Trie();
   /** So many words share a letter or two that gathering them from the trie would be slow. */
@@ -38,10 +38,10 @@ export class Vocabulary {
   /** Only the Cyrillic and Greek words. */
   private readonly byLatinKey = new Trie();
   private readonly bySound = new Trie();
-  private readonly byParts = new TextIndex(64);
+  private readonly byParts = new TextIndex({ bitsPerRow: 96, gramBytes: 3 });
 
   get size(): number {
-    return this.ids.size;
+    return this.words.length - 1;
   }
 
   wordOf(id: number): string {
@@ -50,10 +50,9 @@ export class Vocabulary {
 
   /** The word's id. They count from 1. */
   add(word: string): number {
-    const known = this.ids.get(word);
+    const [known] = this.whole(word);
     if (known) return known;
     const id = this.words.push(word) - 1;
-    this.ids.set(word, id);
     this.bySpelling.add(word, id);
     for (const start of new Set([word.slice(0, 1), word.slice(0, 2)]))
       if (!this.byShortStart.get(start)?.push(id)) this.byShortStart.set(start, [id]);
@@ -84,12 +83,8 @@ export class Vocabulary {
 
   private inside(typed: string): number[] {
     const ids: number[] = [];
-    if (isFragment(typed))
-      this.byParts.finderOf(typed)(
-        'inside',
-        () => true,
-        (id) => ids.push(id),
-      );
+    const add = (id: number): number => ids.push(id);
+    if (isFragment(typed)) this.byParts.forEachRow(typed, 'inside', EVERY_ROW, () => true, add);
     return ids.filter((id) => !this.wordOf(id).startsWith(typed));
   }
 

@@ -1,9 +1,10 @@
+import { type FacetFilters, passesFilters } from '../facets';
 import { OWN_NAMES } from '../joined-names';
 import type { MerchantIndex } from '../merchant-index';
 import type { TypedSearch } from '../query';
+import { SEARCH_COUNT_CAP } from '../results';
 import { type Handle, type Name, NAMES } from '../searchable';
-import { RowMap, type RowSet, type Visit } from '../structures/row-map';
-import type { TextFinder } from '../structures/text-index';
+import { type Among, EVERY_ROW, RowMap, type Visit } from '../structures/row-map';
 import type { Likeness } from '../vocabulary';
 import { isUnspaced } from '../words/folding';
 
@@ -16,7 +17,7 @@ export interface Evidence {
   likeness: Likeness;
   /** About how many they are. */
   estimate(): number;
-  forEachRow(among: RowSet | undefined, visit: Visit): void;
+  forEachRow(among: Among, visit: Visit): void;
 }
 
 /** The typed words that a merchant was found without. */
@@ -26,12 +27,6 @@ const NO_RANK = 1 << 29;
 const MOST_LOOSE_WORDS = 8;
 const LOOSE_PLACE_FROM = 4;
 
-function remembered<Value>(memory: Map<string, Value>, key: string, make: () => Value): Value {
-  const value = memory.get(key) ?? make();
-  memory.set(key, value);
-  return value;
-}
-
 // A search runs without a pause, so all can share their working memory.
 const sharedRanks = new RowMap();
 export const workingMaps = [new RowMap(), new RowMap(), new RowMap()] as const;
@@ -40,28 +35,47 @@ export const workingMaps = [new RowMap(), new RowMap(), new RowMap()] as const;
 export class Inquiry {
   readonly ranks = sharedRanks.clear();
   bestRank = NO_RANK;
+  /** Older merchants are not looked at for now. */
+  lowestRow = EVERY_ROW;
   readonly index: MerchantIndex;
   readonly typed: TypedSearch;
   private readonly scope: SearchScope;
+  private readonly filters: FacetFilters;
+  private readonly passesByTally: (boolean | undefined)[];
   private readonly lookedUp = new Map<string, number[]>();
-  private readonly finders = new Map<string, TextFinder>();
 
-  constructor(index: MerchantIndex, typed: TypedSearch, scope: SearchScope) {
+  constructor(index: MerchantIndex, typed: TypedSearch, scope: SearchScope, filters: FacetFilters = {}) {
     this.index = index;
     this.typed = typed;
     this.scope = scope;
+    this.filters = filters;
+    this.passesByTally = index.tallies.map(() => undefined);
   }
 
   mayRead(field: Name | Handle): boolean {
     return this.scope === 'everything' || field === 'id' || field === 'tradingName' || field === 'legalName';
   }
 
-  wouldImprove(row: number, rank: number): boolean {
-    return !this.ranks.has(row) || rank < this.ranks.get(row);
+  passesFilters(row: number): boolean {
+    const tally = this.index.tallyNumberAt(row);
+    const values = this.index.tallies[tally]?.values;
+    return (this.passesByTally[tally] ??= values !== undefined && passesFilters(values, this.filters));
+  }
+
+  /** Matches may have been passed over from here on. */
+  get isPastCap(): boolean {
+    return this.ranks.size > SEARCH_COUNT_CAP;
+  }
+
+  /** Past the cap, a match that the filters hide matters only as the best of all, which decides what else is tried. */
+  isWanted(row: number, rank: number): boolean {
+    if (this.ranks.has(row)) return rank < this.ranks.get(row);
+    return !this.isPastCap || rank < this.bestRank || this.passesFilters(row);
   }
 
   award(row: number, rank: number): void {
-    this.ranks.keepLowest(row, rank);
+    if (!this.isWanted(row, rank)) return;
+    this.ranks.set(row, rank);
     if (rank < this.bestRank) this.bestRank = rank;
   }
 
@@ -69,13 +83,10 @@ export class Inquiry {
   alike(word: string, likeness: Likeness): number[] {
     const isCostly = likeness === 'slip' || likeness === 'guess';
     if (isCostly && this.typed.words.length > MOST_LOOSE_WORDS) return [];
-    return remembered(this.lookedUp, `${likeness} ${word}`, () =>
-      this.index.vocabulary.alike(word, likeness),
-    );
-  }
-
-  finderOf(handle: Handle, text: string): TextFinder {
-    return remembered(this.finders, `${handle} ${text}`, () => this.index.handles[handle].finderOf(text));
+    const key = `${likeness} ${word}`;
+    const ids = this.lookedUp.get(key) ?? this.index.vocabulary.alike(word, likeness);
+    this.lookedUp.set(key, ids);
+    return ids;
   }
 
   /** Everywhere that a typed word is found. `counts` may rule out some of the known words. */
@@ -119,7 +130,7 @@ export class Inquiry {
     if (!isClose || this.typed.words.length < 2) return [];
     const { places, placeWords } = this.index;
     const found: number[] = [];
-    placeWords.forEachRow(ids, undefined, (place) => found.push(place));
+    placeWords.forEachRow(ids, EVERY_ROW, (place) => found.push(place));
     const forEachRow: Evidence['forEachRow'] = (among, visit) => places.forEachRow(found, among, visit);
     return [{ field: 'place', likeness, estimate: () => places.estimate(found), forEachRow }];
   }

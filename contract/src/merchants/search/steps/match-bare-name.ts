@@ -1,4 +1,5 @@
 import { RANKS } from '../ranks';
+import { EVERY_ROW } from '../structures/row-map';
 import { trimFillers } from '../words/forms';
 import type { Inquiry, WordsMissing } from './inquiry';
 
@@ -9,7 +10,7 @@ export function matchBareName(inquiry: Inquiry): WordsMissing {
   const fillers = [...new Set(typed.words)].filter((word) => !bare.includes(word));
   const isWanted = (row: number): boolean => !ranks.has(row);
   if (fillers.length > 0)
-    index.joinedNames.forEachNamed('tradingName', 'whole', [bare.join('')], isWanted, (row) =>
+    index.joinedNames.forEachNamed('tradingName', 'whole', [bare.join('')], EVERY_ROW, isWanted, (row) =>
       inquiry.award(row, RANKS.length),
     );
   return (row) => (ranks.get(row) === RANKS.length ? fillers : []);

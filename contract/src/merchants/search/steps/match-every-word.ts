@@ -1,6 +1,6 @@
 // Each rule of a stage is one bit. A word's evidence sets the bits of the rules that it meets, and a merchant keeps the
 // bits that every word has set. So one pass over the evidence tries all the rules.
-import type { Shape, Stage, WordRule } from '../ranks';
+import { RANKS, type Shape, type Stage, type WordRule } from '../ranks';
 import { NAMES } from '../searchable';
 import type { RowMap } from '../structures/row-map';
 import { LIKENESSES, likenessesUpTo } from '../vocabulary';
@@ -24,13 +24,16 @@ function meets({ field, likeness }: Evidence, rule: WordRule): boolean {
 
 function evidenceFor(inquiry: Inquiry, word: string, rules: WordRule[]): Evidence[] {
   // One letter alone is the start of a name, even where it is also a word, as in "Plan B".
-  if (inquiry.typed.words.length === 1 && /^\p{L}$/u.test(word)) {
-    return inquiry
-      .evidenceFor(word, likenessesUpTo('inside'))
-      .map((found) => (found.likeness === 'whole' ? { ...found, likeness: 'start' } : found));
-  }
-  const likenesses = LIKENESSES.filter((likeness) => rules.some((rule) => rule.words.includes(likeness)));
-  return inquiry.evidenceFor(word, likenesses).filter((found) => rules.some((rule) => meets(found, rule)));
+  const isLetter = inquiry.typed.words.length === 1 && /^\p{L}$/u.test(word);
+  const likenesses = isLetter
+    ? likenessesUpTo('inside')
+    : LIKENESSES.filter((likeness) => rules.some((rule) => rule.words.includes(likeness)));
+  return inquiry
+    .evidenceFor(word, likenesses)
+    .map((found): Evidence =>
+      isLetter && found.likeness === 'whole' ? { ...found, likeness: 'start' } : found,
+    )
+    .filter((found) => rules.some((rule) => meets(found, rule)));
 }
 
 /** The merchants that have every word, each with the rules that all the words meet. */
@@ -50,7 +53,9 @@ function rulesMet(inquiry: Inquiry, words: string[], rules: WordRule[]): RowMap 
     for (const found of evidence) {
       const namesNobody = found.field === 'place' || isFiller(word);
       const bits = bitsWhere(rules, (rule) => meets(found, rule)) | (namesNobody ? NAMES_NOBODY : 0);
-      found.forEachRow(before, (row) => met.addBits(row, before ? before.get(row) & bits : bits));
+      found.forEachRow(before ?? inquiry.lowestRow, (row) =>
+        met.addBits(row, before ? before.get(row) & bits : bits),
+      );
     }
     if (met.size === 0) return undefined;
     soFar = met;
@@ -77,14 +82,14 @@ function shapeChecks(inquiry: Inquiry, words: string[]): Record<Shape, (row: num
 
 /** Awards the ranks that take what was typed as words, all of which a merchant must have. */
 export function matchEveryWord(inquiry: Inquiry, words: string[], stage: Stage): void {
-  const rules = stage.flatMap(({ rule, rank }) => ('words' in rule ? { ...rule, rank } : []));
+  const rules = stage.map(({ rule }) => rule).filter((rule) => 'words' in rule);
   if (rules.length > MOST_RULES) throw new Error('A stage has more word rules than an integer has bits');
   const met = rulesMet(inquiry, words, rules);
   if (!met) return;
 
   const checks = shapeChecks(inquiry, words);
   const placeRules = bitsWhere(rules, ({ orPlace }) => orPlace);
-  const ranks = rules.map(({ rank }) => rank);
+  const ranks = rules.map((rule) => RANKS.indexOf(rule));
   const shapesByRule = rules.map(({ shapes = [] }) =>
     shapes.map((shape) => ({
       fits: checks[shape],
@@ -101,8 +106,10 @@ export function matchEveryWord(inquiry: Inquiry, words: string[], stage: Stage):
     let open = bits & NAMES_NOBODY ? bits & ~(NAMES_NOBODY | placeRules) : bits;
     while (open !== 0) {
       const best = lowestBitOf(open);
+      const rank = ranks[best] ?? 0;
+      if (!inquiry.isWanted(row, rank)) return;
       const lost = ruledOut(row, best);
-      if (lost === 0) return inquiry.award(row, ranks[best] ?? 0);
+      if (lost === 0) return inquiry.award(row, rank);
       open &= ~lost;
     }
   });

@@ -1,4 +1,5 @@
 import { RANKS } from '../ranks';
+import { EVERY_ROW } from '../structures/row-map';
 import { type Likeness, LIKENESSES } from '../vocabulary';
 import { isUnspaced, lengthOf } from '../words/folding';
 import { isFiller, lettersOfFillers } from '../words/forms';
@@ -70,11 +71,11 @@ const [points, wordsFound, wordsInTradingName] = workingMaps;
 function addUp(clues: Clue[]): void {
   for (const map of [points, wordsFound, wordsInTradingName]) map.clear();
   for (const { evidence, isEnough } of clues)
-    if (isEnough) evidence.forEachRow(undefined, (row) => points.set(row, 0));
+    if (isEnough) evidence.forEachRow(EVERY_ROW, (row) => points.set(row, 0));
   for (const clue of clues.sort((a, b) => b.points - a.points)) {
     clue.evidence.forEachRow(points, (row) => {
       if (wordsFound.get(row) & clue.wordBit) return;
-      wordsFound.set(row, wordsFound.get(row) | clue.wordBit);
+      wordsFound.addBits(row, clue.wordBit);
       points.set(row, points.get(row) + clue.points);
       if (clue.evidence.field === 'tradingName') wordsInTradingName.set(row, wordsInTradingName.get(row) + 1);
     });

@@ -1,4 +1,4 @@
-import { countsFrom, type FacetFilters, passesFilters } from '../facets';
+import { countsFrom, type FacetFilters } from '../facets';
 import { RANKS } from '../ranks';
 import type { MerchantCounts } from '../results';
 import type { Inquiry } from './inquiry';
@@ -21,12 +21,13 @@ interface RankedPage {
   counts: MerchantCounts;
 }
 
-/** Counts all the matches, and picks the next ones that pass the filters. */
+/** Counts the matches so far, and picks the next ones that pass the filters. */
 export function takePage(
-  { index, ranks }: Inquiry,
+  inquiry: Inquiry,
   { filters = {}, after, limit = Infinity }: PageWanted,
 ): RankedPage {
-  const tallies = index.tallies.map(({ values }) => ({ values, count: 0, passes: false }));
+  const { index, ranks } = inquiry;
+  const tallies = index.tallies.map(({ values }) => ({ values, count: 0 }));
 
   const afterRow = after?.row ?? 0;
   let afterRank = after?.rank ?? -1;
@@ -42,8 +43,8 @@ export function takePage(
   };
   ranks.forEachEntry((row, rank) => {
     const tally = tallies[index.tallyNumberAt(row)];
-    if (tally && tally.count++ === 0) tally.passes = passesFilters(tally.values, filters);
-    if (rank >= rankToBeat || !tally?.passes) return;
+    if (tally) tally.count++;
+    if (rank >= rankToBeat || !inquiry.passesFilters(row)) return;
     const isLater = rank > afterRank || (rank === afterRank && row < afterRow);
     if (isLater && best.push({ rank, row }) > 2 * limit) keepBest();
   });
@@ -51,6 +52,6 @@ export function takePage(
   return {
     positions: best.slice(0, limit),
     hasMore: best.length > limit,
-    counts: countsFrom(tallies, filters),
+    counts: { ...countsFrom(tallies, filters), facetsCapped: inquiry.isPastCap },
   };
 }

@@ -1,7 +1,7 @@
 /** The array itself if it has room for `length` numbers, or else a longer copy. */
-export function withRoom(array: Int32Array, length: number): Int32Array {
+export function withRoom<Numbers extends Int32Array | Uint16Array>(array: Numbers, length: number): Numbers {
   if (length <= array.length) return array;
-  const longer = new Int32Array(Math.ceil(length * 1.125) + 64);
+  const longer = new (array.constructor as new (length: number) => Numbers)(Math.ceil(length * 1.125) + 64);
   longer.set(array);
   return longer;
 }

@@ -5,8 +5,8 @@ const PAGE_ROWS = 256;
 /** A list of numbers for each row, packed end to end in pages. As arrays, a million would take five times the memory. */
 export class PackedLists<Values extends Int32Array | Uint8Array> {
   private readonly pages: Values[] = [];
-  /** Where each row's list ends in its page. */
-  private ends: Int32Array = new Int32Array(0);
+  /** Where each row's list ends in its page: in 16 bits, until a page is too long for them. */
+  private ends: Uint16Array | Int32Array = new Uint16Array(0);
   private readonly allocate: (length: number) => Values;
   private readonly nothing: Values;
   /** Where a page lies while it is written. */
@@ -66,9 +66,10 @@ export class PackedLists<Values extends Int32Array | Uint8Array> {
   set(row: number, values: ArrayLike<number>): void {
     const pageNumber = Math.floor(row / PAGE_ROWS);
     const nextPageRow = (pageNumber + 1) * PAGE_ROWS;
-    const ends = (this.ends = withRoom(this.ends, nextPageRow));
     const growth = values.length - this.lengthOf(row);
     const used = this.usedOf(pageNumber);
+    if (used + growth > 0xffff && this.ends instanceof Uint16Array) this.ends = new Int32Array(this.ends);
+    const ends = (this.ends = withRoom(this.ends, nextPageRow));
 
     const page = this.open(pageNumber, used + Math.max(growth, 0));
     page.copyWithin(this.endOf(row) + growth, this.endOf(row), used);

@@ -1,8 +1,8 @@
 import { PackedLists } from './packed-lists';
-import { RowSet, type Visit } from './row-map';
+import { type Among, RowSet, type Visit } from './row-map';
 
-/** Reading one row's keys takes as long as passing over this many of a key's rows. */
-const READ_ROW_COST = 24;
+/** Looking up a row or a key takes as long as passing over this many of a key's rows. */
+const LOOK_UP_COST = 24;
 const MOST_KEYS_COUNTED = 1000;
 
 // A search asks for the same keys in each field and stage.
@@ -17,7 +17,7 @@ export class Postings {
   private highestKey = 0;
   private keyCount = 0;
 
-  /** The rows of bucket `b` are `rows[starts[b]]` up to `rows[starts[b + 1]]`. */
+  /** The rows of bucket `b` are `rows[starts[b]]` up to `rows[starts[b + 1]]`, highest first. */
   private sorted = { starts: new Int32Array(2), rows: new Int32Array(0), sharesBuckets: false };
   private readonly edited = new RowSet();
   /** Undefined once so many are edited that they must be sorted in. */
@@ -43,24 +43,32 @@ export class Postings {
   }
 
   /** Visits the rows that have any of the keys, some of them more than once. */
-  forEachRow(keys: number[], among: RowSet | undefined, visit: Visit): void {
-    if (among && among.size * READ_ROW_COST + this.keys.rowCount / 32 < this.estimate(keys)) {
+  forEachRow(keys: number[], among: Among, visit: Visit): void {
+    const [only, lowest] = typeof among === 'number' ? [undefined, among] : [among, among.lowest];
+    if (only && this.isQuickerByRow(keys, only)) {
       const wanted = setsOfKeys.get(keys) ?? new Set(keys);
       setsOfKeys.set(keys, wanted);
-      return among.forEach((row) => this.keys.includesAny(row, wanted) && visit(row));
+      return only.forEach((row) => this.keys.includesAny(row, wanted) && visit(row));
     }
     this.settle();
     const { starts, rows, sharesBuckets } = this.sorted;
     for (const key of keys) {
       const editedRows = this.editedByKey?.get(key);
-      if (editedRows) for (const row of editedRows) if (!among || among.has(row)) visit(row);
+      if (editedRows) for (const row of editedRows) if (only ? only.has(row) : row >= lowest) visit(row);
       const bucket = sharesBuckets ? key % (starts.length - 1) : key;
       for (let at = starts[bucket] ?? 0, end = starts[bucket + 1] ?? 0; at < end; at++) {
         const row = rows[at] ?? 0;
-        if ((among && !among.has(row)) || this.edited.has(row)) continue;
+        if (row < lowest) break;
+        if ((only && !only.has(row)) || this.edited.has(row)) continue;
         if (!sharesBuckets || this.keys.includes(row, key)) visit(row);
       }
     }
+  }
+
+  private isQuickerByRow(keys: number[], { size, lowest }: RowSet): boolean {
+    const span = this.keys.rowCount - lowest;
+    const costByKey = keys.length * LOOK_UP_COST + (this.estimate(keys) * span) / this.keys.rowCount;
+    return size * LOOK_UP_COST + span / 128 < costByKey;
   }
 
   /** About how many rows have the keys. */

@@ -2,6 +2,12 @@ import { withRoom } from './growing';
 
 export type Visit = (row: number) => void;
 
+/** Where to look: in a set of rows, or in all from this one up. */
+export type Among = RowSet | number;
+export const EVERY_ROW = 0;
+
+const NO_ROW = 1 << 29;
+
 const highestBitOf = (bits: number): number => 31 - Math.clz32(bits);
 
 export function visitBits(bits: number, firstRow: number, visit: Visit): void {
@@ -12,6 +18,7 @@ export function visitBits(bits: number, firstRow: number, visit: Visit): void {
 export class RowSet {
   protected bits: Int32Array = new Int32Array(0);
   size = 0;
+  lowest = NO_ROW;
 
   has(row: number): boolean {
     return row >> 5 < this.bits.length && ((this.bits[row >> 5] ?? 0) & (1 << row)) !== 0;
@@ -24,17 +31,21 @@ export class RowSet {
     if (before & (1 << row)) return false;
     this.bits[row >> 5] = before | (1 << row);
     this.size++;
+    if (row < this.lowest) this.lowest = row;
     return true;
   }
 
   clear(): this {
-    if (this.size > 0) this.bits.fill(0);
-    this.size = 0;
+    this.bits.fill(0, this.lowest >> 5);
+    [this.size, this.lowest] = [0, NO_ROW];
     return this;
   }
 
+  /** From the highest row down. */
   forEach(visit: Visit): void {
-    for (let at = 0; at < this.bits.length; at++) visitBits(this.bits[at] ?? 0, at * 32, visit);
+    const { bits } = this;
+    for (let at = bits.length - 1, last = this.lowest >> 5; at >= last; at--)
+      if (bits[at] !== 0) visitBits(bits[at] ?? 0, at * 32, visit);
   }
 }
 
@@ -57,18 +68,8 @@ export class RowMap extends RowSet {
     this.values[row] = held | bits;
   }
 
-  keepLowest(row: number, value: number): void {
-    if (this.open(row) || value < (this.values[row] ?? 0)) this.values[row] = value;
-  }
-
-  /** From the highest row down. */
   forEachEntry(visit: (row: number, value: number) => void): void {
-    for (let at = this.bits.length - 1; at >= 0; at--) {
-      for (let bits = this.bits[at] ?? 0; bits !== 0; bits ^= 1 << highestBitOf(bits)) {
-        const row = at * 32 + highestBitOf(bits);
-        visit(row, this.values[row] ?? 0);
-      }
-    }
+    this.forEach((row) => visit(row, this.values[row] ?? 0));
   }
 
   rowOfHighest(): number {

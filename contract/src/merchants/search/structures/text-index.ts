@@ -1,128 +1,138 @@
 import { PackedLists } from './packed-lists';
-import { type Visit, visitBits } from './row-map';
+import { RowSet, type Visit, visitBits } from './row-map';
 
 export type Part = 'whole' | 'start' | 'end' | 'inside';
 
-/** Visits the wanted rows where the text that is sought is that part of a text. */
-export type TextFinder = (part: Part, isWanted: (row: number) => boolean, visit: Visit) => void;
-
-const PAGE_ROWS = 4096;
-const SLICE_LENGTH = PAGE_ROWS / 32;
+const BLOCK_ROWS = 8;
+const SLICE_LENGTH = 128;
+const PAGE_ROWS = SLICE_LENGTH * 32 * BLOCK_ROWS;
 const HASHES = [0x9e3779b1, 0x85ebca6b, 0xc2b2ae35];
-const MOST_SLICES_READ = 18;
 const SPACE = 0x20;
 const AT_SIGN = 0x40;
 
 const encoder = new TextEncoder();
 
-/** Sets a bit for each row of the page that is in all the slices, and says whether there are any. */
-function findPossible(possible: Int32Array, page: Int32Array, slices: number[]): boolean {
-  possible.fill(-1);
-  // Three at a time, so that they are fetched from memory together.
-  for (let at = 0; at < slices.length; at += 3) {
-    const [a = 0, b = a, c = a] = slices.slice(at, at + 3);
-    let left = 0;
-    for (let column = 0; column < SLICE_LENGTH; column++) {
-      const inAllThree = (page[a + column] ?? 0) & (page[b + column] ?? 0) & (page[c + column] ?? 0);
-      left |= possible[column] = (possible[column] ?? 0) & inAllThree;
-    }
-    if (left === 0) return false;
-  }
-  return true;
+const shortHashOf = (gram: number): number => Math.imul(gram, 0x9e3779b1) >>> 10;
+
+/** Horspool's table: how far the needle can move on, by the byte that is under its end. */
+function skipsFor(needle: Uint8Array): Int32Array {
+  const skips = new Int32Array(256).fill(needle.length);
+  if (needle[0] === SPACE) skips[AT_SIGN] = needle.length - 1;
+  needle.subarray(0, -1).forEach((byte, at) => (skips[byte] = needle.length - 1 - at));
+  return skips;
 }
 
 /**
- * A few texts for each row, found by any part of three bytes or more. A text also starts anew after an "@".
+ * A few texts for each row, found by any part. A text also starts anew after an "@".
  *
- * Each row has a Bloom filter of its texts' trigrams. The filters are stored by bit, in slices, so that one AND rules
- * out 32 rows. The texts of the rows that are left are then read.
+ * Each block of rows has a Bloom filter of its texts' grams, which are their runs of a few bytes. The filters are
+ * stored by bit, in slices, so that one AND rules out 32 blocks. The texts of the blocks that are left are then read.
  */
 export class TextIndex {
   private readonly texts = new PackedLists((length) => new Uint8Array(length));
   private readonly pages = new Map<number, Int32Array>();
+  private readonly gramBytes: number;
   private readonly filterBits: number;
-  /** Rules out a letter or two as a whole text, which the filters cannot. */
-  private shortest = Infinity;
-  /** How often each bit of the filters has been set. */
-  private readonly timesSet: Int32Array;
+  /** Hashes of all the grams that it has held. Most words have one that no ID has, and so need no filter read. */
+  private readonly seen = new RowSet();
 
-  /** Five bits for each trigram that a row usually has rule out most rows. */
-  constructor(filterBits: number) {
-    this.filterBits = filterBits;
-    this.timesSet = new Int32Array(filterBits);
+  /** Five bits for each gram that a row adds to its block rule out most blocks. A part shorter than a gram rules out none. */
+  constructor({ bitsPerRow, gramBytes }: { bitsPerRow: number; gramBytes: 3 | 4 }) {
+    this.gramBytes = gramBytes;
+    this.filterBits = bitsPerRow * BLOCK_ROWS;
   }
 
   /** The texts may have no spaces. */
   set(row: number, texts: string[]): void {
     const bytes = encoder.encode(texts.length > 0 ? ` ${texts.join(' ')} ` : '');
     if (this.texts.equals(row, bytes)) return;
-    for (const text of texts)
-      this.shortest = Math.min(this.shortest, text.length - text.lastIndexOf('@') - 1);
+    const former = this.texts.get(row);
+    this.texts.set(row, bytes);
+    if (former.length === 0) return this.mark(row, bytes, true);
+    // The block's other rows may have needed some of the same bits.
+    this.mark(row, former, false);
+    const first = row - (row % BLOCK_ROWS);
+    for (let other = first; other < first + BLOCK_ROWS; other++) this.mark(row, this.texts.get(other), true);
+  }
 
+  /** Visits the wanted rows, none below `lowest`, where the text is that part of one of their own. */
+  forEachRow(
+    text: string,
+    part: Part,
+    lowest: number,
+    isWanted: (row: number) => boolean,
+    visit: Visit,
+  ): void {
+    const before = part === 'whole' || part === 'start' ? ' ' : '';
+    const after = part === 'whole' || part === 'end' ? ' ' : '';
+    const needle = encoder.encode(before + text + after);
+    const grams = [...new Set(this.gramsOf(needle))];
+    if (!grams.every((gram) => this.seen.has(shortHashOf(gram)))) return;
+
+    const skips = skipsFor(needle);
+    const readBlock: Visit = (block) => {
+      for (let row = Math.max(block * BLOCK_ROWS, lowest); row < (block + 1) * BLOCK_ROWS; row++)
+        if (isWanted(row) && this.contains(row, needle, skips)) visit(row);
+    };
+    for (const [firstRow, page] of this.pages) {
+      if (firstRow + PAGE_ROWS <= lowest) continue;
+      const slices = this.slicesOf(grams, firstRow);
+      const columns = Math.min(SLICE_LENGTH, (this.texts.rowCount - firstRow) / (32 * BLOCK_ROWS));
+      for (let column = 0; column < columns; column++) {
+        let blocks = -1;
+        for (let at = 0; blocks !== 0 && at < slices.length; at++)
+          blocks &= page[(slices[at] ?? 0) + column] ?? 0;
+        if (blocks !== 0) visitBits(blocks, firstRow / BLOCK_ROWS + column * 32, readBlock);
+      }
+    }
+  }
+
+  private mark(row: number, bytes: ArrayLike<number>, isSet: boolean): void {
     const firstRow = row - (row % PAGE_ROWS);
     const page = this.pages.get(firstRow) ?? new Int32Array(this.filterBits * SLICE_LENGTH);
-    const column = (row - firstRow) >> 5;
-    if (this.texts.lengthOf(row) > 0) {
-      for (let at = column; at < page.length; at += SLICE_LENGTH) page[at] = (page[at] ?? 0) & ~(1 << row);
-    }
-    for (const bit of this.bitsOf(bytes)) {
-      const at = bit * SLICE_LENGTH + column;
-      page[at] = (page[at] ?? 0) | (1 << row);
-      this.timesSet[bit] = (this.timesSet[bit] ?? 0) + 1;
+    const block = Math.floor((row - firstRow) / BLOCK_ROWS);
+    const grams = this.gramsOf(bytes);
+    for (const gram of grams) this.seen.add(shortHashOf(gram));
+    for (const slice of this.slicesOf(grams, firstRow)) {
+      const at = slice + (block >> 5);
+      page[at] = isSet ? (page[at] ?? 0) | (1 << block) : (page[at] ?? 0) & ~(1 << block);
     }
     this.pages.set(firstRow, page);
-    this.texts.set(row, bytes);
   }
 
-  /** Most pages are ruled out here, once for all the parts. */
-  finderOf(text: string): TextFinder {
-    const possible = new Int32Array(SLICE_LENGTH);
-    const innerSlices = this.emptiestSlicesOf(encoder.encode(text));
-    const pages = [...this.pages].filter(([, page]) => findPossible(possible, page, innerSlices));
-
-    return (part, isWanted, visit) => {
-      if (part === 'whole' && text.length < this.shortest) return;
-      const before = part === 'whole' || part === 'start' ? ' ' : '';
-      const after = part === 'whole' || part === 'end' ? ' ' : '';
-      const needle = encoder.encode(before + text + after);
-      const slices = this.emptiestSlicesOf(needle);
-      const check: Visit = (row) => isWanted(row) && this.contains(row, needle) && visit(row);
-      for (const [firstRow, page] of pages) {
-        if (!findPossible(possible, page, slices)) continue;
-        for (let column = 0; column < SLICE_LENGTH; column++)
-          visitBits(possible[column] ?? 0, firstRow + column * 32, check);
+  /** Where the grams' slices begin in a page. Each page hashes anew, so that no gram has full slices in them all. */
+  private slicesOf(grams: number[], firstRow: number): number[] {
+    const slices = [];
+    for (const gram of grams) {
+      for (const hash of HASHES) {
+        const hashed = Math.imul(gram ^ (gram >>> 15), Math.imul(hash, (2 * firstRow) / PAGE_ROWS + 1));
+        slices.push((((hashed >>> 16) * this.filterBits) >>> 16) * SLICE_LENGTH);
       }
-    };
-  }
-
-  /** Where in a page those slices begin that rule out most rows for these bytes. */
-  private emptiestSlicesOf(bytes: Uint8Array): number[] {
-    return [...new Set(this.bitsOf(bytes))]
-      .sort((a, b) => (this.timesSet[a] ?? 0) - (this.timesSet[b] ?? 0))
-      .slice(0, MOST_SLICES_READ)
-      .map((bit) => bit * SLICE_LENGTH);
-  }
-
-  /** The bits that these bytes' trigrams set in a filter. */
-  private bitsOf(bytes: Uint8Array): number[] {
-    const bits = [];
-    for (let at = 0, trigram = 0; at < bytes.length; at++) {
-      trigram = ((trigram << 8) | (bytes[at] === AT_SIGN ? SPACE : (bytes[at] ?? 0))) & 0xffffff;
-      if (at < 2) continue;
-      for (const hash of HASHES) bits.push(((Math.imul(trigram, hash) >>> 16) * this.filterBits) >>> 16);
     }
-    return bits;
+    return slices;
   }
 
-  private contains(row: number, needle: Uint8Array): boolean {
+  /** A text's first grams are shorter. */
+  private gramsOf(bytes: ArrayLike<number>): number[] {
+    const grams = [];
+    for (let at = 0, gram = 0, hasStarted = false; at < bytes.length; at++) {
+      const byte = bytes[at] === AT_SIGN ? SPACE : (bytes[at] ?? 0);
+      gram = ((gram << 8) | byte) & (-1 >>> (32 - 8 * this.gramBytes));
+      if (hasStarted || at >= this.gramBytes - 1) grams.push(gram);
+      if (byte === SPACE) gram = 0;
+      hasStarted ||= byte === SPACE;
+    }
+    return grams;
+  }
+
+  private contains(row: number, needle: Uint8Array, skips: Int32Array): boolean {
     const page = this.texts.pageOf(row);
-    const first = needle[0];
-    const orFirst = first === SPACE ? AT_SIGN : first;
-    for (let at = this.texts.startOf(row), last = this.texts.endOf(row) - needle.length; at <= last; at++) {
-      if (page[at] !== first && page[at] !== orFirst) continue;
-      let same = 1;
-      while (same < needle.length && page[at + same] === needle[same]) same++;
-      if (same === needle.length) return true;
+    const last = needle.length - 1;
+    const end = this.texts.endOf(row) - last;
+    for (let at = this.texts.startOf(row); at < end; at += skips[page[at + last] ?? 0] || 1) {
+      let differs = last;
+      while (differs >= 0 && page[at + differs] === needle[differs]) differs--;
+      if (differs < 0 || (differs === 0 && needle[0] === SPACE && page[at] === AT_SIGN)) return true;
     }
     return false;
   }

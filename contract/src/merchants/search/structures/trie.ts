@@ -1,9 +1,9 @@
 import { withRoom } from './growing';
 
-// A node is five numbers in a row. Node 0 is the root, and so also stands for "none".
+// A node is five numbers in a row. Node 0 is the root, and so also stands for "none". Siblings lie side by side.
 const LETTER = 0;
 const FIRST_CHILD = 1;
-const NEXT_SIBLING = 2;
+const END_OF_CHILDREN = 2;
 const LAST_ID = 3;
 /** A bit for each child's letter, which spares most walks along the siblings. */
 const CHILD_LETTERS = 4;
@@ -33,7 +33,9 @@ export class Trie {
   }
 
   exactly(key: string): number[] {
-    return this.idsAt(this.nodesNear(key, 0));
+    let node = 0;
+    for (const letter of pathOf(key)) if (!(node = this.child(node, letter))) return [];
+    return this.idsAt([node]);
   }
 
   /** The keys that have `minLength` letters or more and are within so many slips of this one. */
@@ -45,8 +47,8 @@ export class Trie {
     const nodes = this.nodesNear(start, slips);
     // The list grows as it is walked, until it has all their descendants.
     for (const node of nodes) {
-      for (let child = this.read(node, FIRST_CHILD); child; child = this.read(child, NEXT_SIBLING))
-        nodes.push(child);
+      const end = this.read(node, END_OF_CHILDREN);
+      for (let child = this.read(node, FIRST_CHILD); child < end; child += NODE_SIZE) nodes.push(child);
     }
     return this.idsAt(slips > 0 ? [...new Set(nodes)] : nodes);
   }
@@ -65,7 +67,8 @@ export class Trie {
 
       // The typed letter is one too many, or else another is missing before it, meant by it, or swapped with it.
       if (!isOver) walk(node, depth, at + 1, slips - 1);
-      for (let other = this.read(node, FIRST_CHILD); other; other = this.read(other, NEXT_SIBLING)) {
+      const end = this.read(node, END_OF_CHILDREN);
+      for (let other = this.read(node, FIRST_CHILD); other < end; other += NODE_SIZE) {
         if (other === right) continue;
         walk(other, depth + 1, at, slips - 1);
         if (!isOver) walk(other, depth + 1, at + 1, slips - 1);
@@ -93,17 +96,24 @@ export class Trie {
 
   private child(node: number, letter = 0): number {
     if (!(this.read(node, CHILD_LETTERS) & (1 << letter))) return 0;
-    let child = this.read(node, FIRST_CHILD);
-    while (child && this.read(child, LETTER) !== letter) child = this.read(child, NEXT_SIBLING);
-    return child;
+    const end = this.read(node, END_OF_CHILDREN);
+    for (let child = this.read(node, FIRST_CHILD); child < end; child += NODE_SIZE)
+      if (this.read(child, LETTER) === letter) return child;
+    return 0;
   }
 
   private addChild(node: number, letter: number): number {
-    const child = this.used;
-    this.nodes = withRoom(this.nodes, (this.used += NODE_SIZE));
+    const [first, end] = [this.read(node, FIRST_CHILD), this.read(node, END_OF_CHILDREN)];
+    const count = (end - first) / NODE_SIZE;
+    // Children have room up to a power of two, and then move to twice as much.
+    if ((count & (count - 1)) === 0) {
+      const moved = (this.nodes[node + FIRST_CHILD] = this.used);
+      this.used += Math.max(2 * count, 1) * NODE_SIZE;
+      this.nodes = withRoom(this.nodes, this.used).copyWithin(moved, first, end);
+    }
+    const child = this.read(node, FIRST_CHILD) + count * NODE_SIZE;
     this.nodes[child + LETTER] = letter;
-    this.nodes[child + NEXT_SIBLING] = this.read(node, FIRST_CHILD);
-    this.nodes[node + FIRST_CHILD] = child;
+    this.nodes[node + END_OF_CHILDREN] = child + NODE_SIZE;
     this.nodes[node + CHILD_LETTERS] = this.read(node, CHILD_LETTERS) | (1 << letter);
     return child;
   }
