@@ -46,9 +46,11 @@ export async function openHub(context: Context, loaders: Domain['events']): Prom
   let hasLostEvents = false;
   let turn = Promise.resolve();
 
-  async function deliverWaiting(): Promise<void> {
+  /** Reaches every socket, or only those given when there is nothing for the rest. */
+  async function deliverWaiting(due?: Subscriber[]): Promise<void> {
     const announcements = waiting.splice(0);
-    const recipients = [...subscribers];
+    const recipients = due && announcements.length === 0 && !hasLostEvents ? due : [...subscribers];
+    const mustResync = hasLostEvents;
     if (recipients.length === 0) return;
 
     const events = await loadEvents(context.db, loaders, announcements);
@@ -68,24 +70,27 @@ export async function openHub(context: Context, loaders: Domain['events']): Prom
       }
       recipient.actor = actor;
       const topics = recipient.topics.takeDue();
-      if (hasLostEvents || !isDeepStrictEqual(actor.permissions, before.permissions)) {
+      if (mustResync || !isDeepStrictEqual(actor.permissions, before.permissions)) {
         // What still waits was let in under the old permissions.
         recipient.topics = new PendingTopics();
         send({ type: 'resync' });
       } else if (topics.length > 0) send({ type: 'changed', topics });
       for (const { audience, frame } of events) if (isAllowed(actor.permissions, audience)) send(frame);
     }
-    hasLostEvents = false;
+    if (mustResync) hasLostEvents = false;
   }
 
-  const takeTurn = (): Promise<void> =>
-    (turn = turn.then(deliverWaiting).catch((err: unknown) => {
-      if (!hasLostEvents) context.log.warn({ err }, 'events could not be delivered');
-      hasLostEvents = true;
-    }));
+  const takeTurn = (due?: Subscriber[]): Promise<void> =>
+    (turn = turn
+      .then(() => deliverWaiting(due))
+      .catch((err: unknown) => {
+        if (!hasLostEvents) context.log.warn({ err }, 'events could not be delivered');
+        hasLostEvents = true;
+      }));
 
   async function tellDueTopics(): Promise<void> {
-    if (!hasLostEvents && [...subscribers].some(({ topics }) => topics.due().length > 0)) await takeTurn();
+    const due = [...subscribers].filter(({ topics }) => topics.due().length > 0);
+    if (!hasLostEvents && due.length > 0) await takeTurn(due);
   }
 
   const stops = [
@@ -98,7 +103,7 @@ export async function openHub(context: Context, loaders: Domain['events']): Prom
       },
       onResume: () => void (hasLostEvents = true),
     }),
-    repeat('socket sessions', SESSION_CHECK_MS, context.log, takeTurn),
+    repeat('socket sessions', SESSION_CHECK_MS, context.log, () => takeTurn()),
     repeat('changed topics', TOPIC_CHECK_MS, context.log, tellDueTopics),
   ];
 

@@ -5,7 +5,9 @@ import type { Db } from '../../core/db/tables';
 
 /** What `chargeFor` needs. The query must have `subscriptions`, `plans` and, left-joined, `coupons`. */
 export const pricing = sql<Pricing>`jsonb_build_object(
-  'pricesMinor', plans.price_minor || array(select price_minor from add_ons where id = any(subscriptions.add_on_ids)),
+  'pricesMinor', plans.price_minor || array(
+    select (select price_minor from add_ons where id = held) from unnest(subscriptions.add_on_ids) held group by held
+  ),
   'percentOff', coupons.percent_off,
   'amountOffMinor', coupons.amount_off_minor
 )`.as('pricing');
