@@ -16,7 +16,7 @@ import {
   readRanking,
 } from './merchant-ranking';
 import { currenciesInUse } from './place-activity';
-import { addExactly } from './rollups/sums';
+import { totalOf } from './rollups/sums';
 
 async function earningsScope(
   context: Context,
@@ -27,20 +27,13 @@ async function earningsScope(
   return { ...merchantScope(context, query), withMoneyOnly: true, merchantIds };
 }
 
-function totalsOf({ merchants: { sums }, rows }: Ranking): EarningsFigures {
-  function total(column: Float64Array): number {
-    let sum = 0;
-    for (const row of rows) sum = addExactly(sum, column[row] ?? 0);
-    return sum;
-  }
-  return {
-    volumeMinor: total(sums.volumeMinor),
-    txCount: total(sums.txCount),
-    refundedMinor: total(sums.refundedMinor),
-    isvEarningsMinor: total(sums.isvEarningsMinor),
-    noFeeCount: total(sums.noFeeCount),
-  };
-}
+const totalsOf = ({ merchants: { sums }, rows }: Ranking): EarningsFigures => ({
+  volumeMinor: totalOf(sums.volumeMinor, rows),
+  txCount: totalOf(sums.txCount, rows),
+  refundedMinor: totalOf(sums.refundedMinor, rows),
+  isvEarningsMinor: totalOf(sums.isvEarningsMinor, rows),
+  noFeeCount: totalOf(sums.noFeeCount, rows),
+});
 
 export async function listEarnings(
   context: Context,

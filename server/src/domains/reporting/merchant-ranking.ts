@@ -61,8 +61,8 @@ export async function readRanking(db: Db, scope: MerchantScope): Promise<Ranking
   ]);
   const merchants = sumByMerchant(slice, cellTest(filter, ever));
   const { volumeMinor, refundedMinor, failedCount } = merchants.sums;
-  const isListed = (row: number) =>
-    volumeMinor[row] || refundedMinor[row] || (!withMoneyOnly && failedCount[row]);
+  const isListed = (row: number): boolean =>
+    volumeMinor[row] !== 0 || refundedMinor[row] !== 0 || (!withMoneyOnly && failedCount[row] !== 0);
   const [first, second] = sort === 'volume' ? [volumeMinor, failedCount] : [failedCount, volumeMinor];
   return {
     scope,

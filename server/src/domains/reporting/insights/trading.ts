@@ -5,7 +5,7 @@ import { runPrepared } from '../../../core/db/prepared';
 import { isUnpaid } from '../../billing/subscriptions/failed-memberships';
 import { periodWindow } from '../periods';
 import { readRollups } from '../rollups/read';
-import { countByMerchant } from '../rollups/by-merchant';
+import { runningCount } from '../rollups/by-merchant';
 import type { Standings } from './standings';
 
 const MIN_ATTEMPTS = 20;
@@ -28,6 +28,10 @@ export interface Trading {
   reasonsIn(standings: Standings): Uint8Array;
 }
 
+const countCapturedEver = runningCount('txCount');
+const countCaptured = runningCount('txCount');
+const countFailed = runningCount('failedCount');
+
 export async function readTrading({ db, clock, settings }: Context): Promise<Trading> {
   const window = periodWindow('30d', clock.now(), settings.timeZone);
   const [unpaid, [ever, recent]] = await Promise.all([
@@ -42,9 +46,9 @@ export async function readTrading({ db, clock, settings }: Context): Promise<Tra
     ]),
   ]);
   const { merchants } = ever.keys;
-  const capturedEver = countByMerchant(ever, 'txCount');
-  const captured = countByMerchant(recent, 'txCount');
-  const failed = countByMerchant(recent, 'failedCount');
+  const capturedEver = countCapturedEver(ever);
+  const captured = countCaptured(recent);
+  const failed = countFailed(recent);
 
   return {
     countsOf: (id) => ({

@@ -1,4 +1,4 @@
-import { type Column, type Figure, FIGURES } from './block';
+import { type Block, type Column, type Figure, FIGURES } from './block';
 import type { Cell } from './cells';
 import type { Part, Slice } from './read';
 import { addUp, NOWHERE, type Routed, type Sums } from './sums';
@@ -32,7 +32,7 @@ function routeByMerchant({ block, sign }: Part, wantedCells: Uint8Array, met: Me
 /** Columns with a row for each merchant. A row may be all zeros, as row 0 always is. */
 export interface MerchantSums {
   sums: Sums<Figure>;
-  rowsWhere(holds: (row: number) => unknown): number[];
+  rowsWhere(holds: (row: number) => boolean): number[];
   idAt(row: number): string;
   rowOf(id: string): number;
 }
@@ -68,9 +68,31 @@ function addCounts(counts: Int32Array, merchant: Column, column: Column, sign: n
   }
 }
 
-/** Counts payments in a slice of `merchants` over all its cells, by the merchant's number. */
-export function countByMerchant({ parts, keys }: Slice, figure: 'txCount' | 'failedCount'): Int32Array {
+type Count = 'txCount' | 'failedCount';
+
+/** Counts payments in a slice of `merchants` over all its cells, by the merchant's number, on top of any `start`. */
+export function countByMerchant({ parts, keys }: Slice, figure: Count, start?: Int32Array): Int32Array {
   const counts = new Int32Array(keys.merchants.count);
+  if (start) counts.set(start.subarray(0, counts.length));
   for (const { block, sign } of parts) addCounts(counts, block.merchant, block[figure], sign);
   return counts;
+}
+
+/** The parts that turn the sum of one list into that of another. */
+function changesBetween(before: Part[], after: Part[]): Part[] {
+  const signs = new Map<Block, number>();
+  for (const { block, sign } of before) signs.set(block, (signs.get(block) ?? 0) - sign);
+  for (const { block, sign } of after) signs.set(block, (signs.get(block) ?? 0) + sign);
+  return [...signs].flatMap(([block, sign]) => (sign === 0 ? [] : { block, sign }));
+}
+
+/** `countByMerchant` for a window that is asked for again and again. It reads only the blocks that came or went. */
+export function runningCount(figure: Count): (slice: Slice) => Int32Array {
+  let counted: Part[] = [];
+  let counts: Int32Array | undefined;
+  return ({ parts, keys }) => {
+    counts = countByMerchant({ parts: changesBetween(counted, parts), keys }, figure, counts);
+    counted = parts;
+    return counts;
+  };
 }

@@ -40,6 +40,12 @@ export function addUp<Wanted extends Figure>(
   return sums;
 }
 
+export function totalOf(sums: Float64Array, rows: number[]): number {
+  let total = 0;
+  for (let index = 0; index < rows.length; index++) total = addExactly(total, sums[rows[index] ?? NOWHERE] ?? 0);
+  return total;
+}
+
 export function figuresAt<Wanted extends Figure>(sums: Sums<Wanted>, row: number): Pick<Figures, Wanted> {
   const figures = {} as Pick<Figures, Wanted>;
   for (const figure in sums) figures[figure] = sums[figure][row] ?? 0;
