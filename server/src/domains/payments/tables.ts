@@ -38,6 +38,9 @@ declare module '../../core/db/tables' {
       /** Rises with each refund that the console makes or hears of. */
       arrival: Generated<number>;
       transactionId: string;
+      /** A trigger copies these two from the payment. */
+      paymentMerchantId: Generated<string>;
+      paymentCurrency: Generated<string>;
       amountMinor: number;
       reason: string | null;
       status: RefundStatus;

@@ -59,6 +59,11 @@ describe.skipIf(!POSTGRES_URL)('the refunds of release 0.1.0', async () => {
     });
   });
 
+  test("are listed under their payment's merchant and currency", async () => {
+    const { items } = await desk.admin.read('/refunds?merchantId=kept&currency=GBP&limit=100');
+    expect(items.filter(({ id }) => id.includes('.'))).toHaveLength(15);
+  });
+
   test('keep their keys, so a device that never heard of one finds it', async () => {
     const { admin, db } = desk;
     await db.updateTable('sessions').set({ adminId: 'adm_stored' }).where('adminId', '=', admin.id).execute();

@@ -26,6 +26,7 @@ import alerts from './141-alerts';
 import searchEntries from './150-search-entries';
 import places from './160-places';
 import rollupBlocks from './170-rollup-blocks';
+import refundFilters from './171-refund-filters';
 
 /** Run in the order of their names, in SQL that PostgreSQL 15 has. A released one is never changed. */
 export const MIGRATIONS: Record<string, string | ((tx: Tx) => Promise<void>)> = {
@@ -56,4 +57,5 @@ export const MIGRATIONS: Record<string, string | ((tx: Tx) => Promise<void>)> = 
   '150-search-entries': searchEntries,
   '160-places': places,
   '170-rollup-blocks': rollupBlocks,
+  '171-refund-filters': refundFilters,
 };

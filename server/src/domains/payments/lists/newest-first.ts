@@ -1,7 +1,6 @@
 import type { CountedPage, LedgerFilters, PageQuery } from '@payments-admin/contract';
 import { type Expression, type SelectQueryBuilder, sql } from 'kysely';
 import type { Context } from '../../../core/context';
-import { matching } from '../../../core/db/expressions';
 import { beyondCursor, fetchPage, type ListOrder } from '../../../core/db/paging';
 import { isWithin } from '../../reporting/date-filters';
 
@@ -17,15 +16,14 @@ export const newestFirst = (table: Ledger, list: string = table): ListOrder => (
   by: { [`${table}.createdAt`]: 'timestamptz', [`${table}.id`]: 'text' },
 });
 
-/** Dates and amounts are those of `table`. The merchant and the currency are always the payment's. */
-export function passes(context: Context, table: Ledger, filters: LedgerFilters): Expression<boolean> {
-  const { merchantId, currency, minAmountMinor, maxAmountMinor } = filters;
+/** The filters by date and by amount. */
+export function inRanges(context: Context, table: Ledger, filters: LedgerFilters): Expression<boolean> {
+  const { minAmountMinor, maxAmountMinor } = filters;
   const bounds = (column: string, operator: string, values: unknown[]) =>
     values.flatMap((value) =>
       value === undefined ? [] : sql`${sql.ref(`${table}.${column}`)} ${sql.raw(operator)} ${value}`,
     );
   const conditions = [
-    matching({ 'transactions.merchantId': merchantId, 'transactions.currency': currency }),
     isWithin(context, `${table}.createdAt`, filters),
     ...bounds('amountMinor', '>=', [minAmountMinor]),
     ...bounds('amountMinor', '<=', [maxAmountMinor]),
@@ -36,8 +34,6 @@ export function passes(context: Context, table: Ledger, filters: LedgerFilters):
 /** The rows of `table` that pass `filter` and meet any of the `alternatives`. */
 export interface Matches {
   table: Ledger;
-  /** Any other table that the conditions read. */
-  join?: Expression<unknown>;
   filter: Expression<boolean>;
   alternatives?: Expression<boolean>[];
 }
@@ -48,7 +44,7 @@ export interface Matches {
  */
 export async function fetchCountedPage<From, Alias extends keyof From, Item>(
   rows: SelectQueryBuilder<From, Alias, Item>,
-  { table, join = sql``, filter, alternatives = [sql`true`] }: Matches,
+  { table, filter, alternatives = [sql`true`] }: Matches,
   { cursor, limit }: PageQuery,
 ): Promise<CountedPage<Item>> {
   const order = newestFirst(table);
@@ -56,7 +52,7 @@ export async function fetchCountedPage<From, Alias extends keyof From, Item>(
   const remaining = sql`${filter} and ${beyondCursor(order, cursor)}`;
   const newestOfEach = alternatives.map(
     (alternative) => sql`(
-      select ${createdAt}, ${id} from ${sql.table(table)} ${join} where ${alternative} and ${remaining}
+      select ${createdAt}, ${id} from ${sql.table(table)} where ${alternative} and ${remaining}
       order by 1 desc, 2 desc limit ${sql.lit((cursor === undefined ? MOST_COUNTED : limit) + 1)}
     )`,
   );

@@ -16,11 +16,12 @@ import { inReportedPlace } from '../../reporting/other-regions';
 import { searchConditions } from '../search/conditions';
 import { selectTransactions } from '../transactions';
 import { fileScope, maskedCard, wallClockIn } from './csv-columns';
-import { fetchCountedPage, passes } from './newest-first';
+import { fetchCountedPage, inRanges } from './newest-first';
 
 async function matchesOf(context: Context, filters: TransactionFilters) {
-  const filter = sql<boolean>`${passes(context, 'transactions', filters)}
-    and ${matching({ 'transactions.status': filters.status, source: filters.source })}
+  const { status, source, merchantId, currency } = filters;
+  const filter = sql<boolean>`${inRanges(context, 'transactions', filters)}
+    and ${matching({ 'transactions.status': status, 'transactions.currency': currency, merchantId, source })}
     and ${await inReportedPlace(context, filters, 'transactions')}`;
   return {
     table: 'transactions',

@@ -19,22 +19,20 @@ import type { Db } from '../../../core/db/tables';
 import { asText, exportCsv, inBatches } from '../../../core/exports/csv';
 import { selectListedRefunds } from '../refund-read';
 import { fileScope, maskedCard, wallClockIn } from './csv-columns';
-import { fetchCountedPage, passes } from './newest-first';
+import { fetchCountedPage, inRanges } from './newest-first';
 
 function refundFilter(context: Context, filters: RefundFilters): Expression<boolean> {
-  const { status, adminId } = filters;
+  const { status, adminId, merchantId, currency } = filters;
   const orElsewhere = adminId?.includes(NO_ADMIN) ? sql`or refunds.admin_id is null` : sql``;
-  return sql`${passes(context, 'refunds', filters)} and ${matching({ 'refunds.status': status })}
+  return sql`${inRanges(context, 'refunds', filters)}
+    and ${matching({ 'refunds.status': status, paymentMerchantId: merchantId, paymentCurrency: currency })}
     and (${matching({ 'refunds.adminId': adminId })} ${orElsewhere})`;
 }
-
-// PostgreSQL drops a left join that no filter reads.
-const WITH_PAYMENT = sql`left join transactions on transactions.id = refunds.transaction_id`;
 
 export const listRefunds = (context: Context, query: RefundQuery): Promise<CountedPage<ListedRefund>> =>
   fetchCountedPage(
     selectListedRefunds(context.db),
-    { table: 'refunds', join: WITH_PAYMENT, filter: refundFilter(context, query) },
+    { table: 'refunds', filter: refundFilter(context, query) },
     query,
   );
 

@@ -8,6 +8,12 @@ export const SEARCH_INDEXES: LateIndex[] = [
     table: 'refunds',
     definition: `(status, created_at, id) where status <> 'succeeded'`,
   },
+  { name: 'refunds_by_merchant', table: 'refunds', definition: '(payment_merchant_id, created_at, id)' },
+  {
+    name: 'refunds_by_currency',
+    table: 'refunds',
+    definition: '(payment_currency, created_at, id) include (amount_minor)',
+  },
   { name: 'refunds_by_lower_id', table: 'refunds', definition: '(lower(id))' },
   { name: 'refunds_by_lower_platform_id', table: 'refunds', definition: '(lower(platform_id))' },
   {
@@ -31,4 +37,7 @@ export const SEARCH_INDEXES: LateIndex[] = [
     table: 'transactions',
     definition: '(amount_minor, created_at, id) include (currency, merchant_id)',
   },
+  // These two are for a value that few payments have. Leaving out the date makes them a tenth of the size.
+  { name: 'transactions_by_currency', table: 'transactions', definition: '(currency)' },
+  { name: 'transactions_by_source', table: 'transactions', definition: '(source)' },
 ];
