@@ -16,7 +16,7 @@ import {
   readRanking,
 } from './merchant-ranking';
 import { currenciesInUse } from './place-activity';
-import { totalOf } from './rollups/sums';
+import { addExactly, totalOf } from './rollups/sums';
 
 async function earningsScope(
   context: Context,
@@ -27,13 +27,19 @@ async function earningsScope(
   return { ...merchantScope(context, query), withMoneyOnly: true, merchantIds };
 }
 
-const totalsOf = ({ merchants: { sums }, rows }: Ranking): EarningsFigures => ({
-  volumeMinor: totalOf(sums.volumeMinor, rows),
-  txCount: totalOf(sums.txCount, rows),
-  refundedMinor: totalOf(sums.refundedMinor, rows),
-  isvEarningsMinor: totalOf(sums.isvEarningsMinor, rows),
-  noFeeCount: totalOf(sums.noFeeCount, rows),
-});
+function totalsOf({ scope, merchants, rows, slice }: Ranking): EarningsFigures {
+  // Without a search every row of every block counts, whoever's it is.
+  const parts = scope.merchantIds ? [{ block: merchants.inFull(rows), sign: 1 }] : slice.parts;
+  const total = (figure: keyof EarningsFigures): number =>
+    parts.map(({ block, sign }) => sign * totalOf(block[figure])).reduce(addExactly, 0);
+  return {
+    volumeMinor: total('volumeMinor'),
+    txCount: total('txCount'),
+    refundedMinor: total('refundedMinor'),
+    isvEarningsMinor: total('isvEarningsMinor'),
+    noFeeCount: total('noFeeCount'),
+  };
+}
 
 export async function listEarnings(
   context: Context,

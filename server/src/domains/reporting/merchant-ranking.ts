@@ -50,6 +50,8 @@ export interface Ranking {
   /** The rows of `merchants` that are listed, in no order. */
   rows: number[];
   order: Order<number>;
+  /** What `merchants` was summed from: all of the currency's cells. */
+  slice: Slice;
   ever: Slice;
 }
 
@@ -69,21 +71,23 @@ export async function readRanking(db: Db, scope: MerchantScope): Promise<Ranking
     merchants,
     rows: merchantIds?.map(merchants.rowOf).filter(isListed) ?? merchants.rowsWhere(isListed),
     order: [(row) => first[row] ?? 0, (row) => second[row] ?? 0, merchants.idAt],
+    slice,
     ever,
   };
 }
 
-async function named(db: Db, { idAt, sums }: MerchantSums, rows: number[]): Promise<PlaceMerchant[]> {
-  const wanted = db
-    .selectFrom('merchants')
-    .select(['id', 'tradingName'])
-    .where(isAnyOf('id', rows.map(idAt)));
+type Unnamed = Omit<PlaceMerchant, 'merchantName'>;
+
+function withFigures({ idAt, inFull }: MerchantSums, rows: number[]): Unnamed[] {
+  const sums = inFull(rows);
+  return rows.map((row, index) => ({ merchantId: idAt(row), ...figuresAt(sums, index + 1) }));
+}
+
+async function named(db: Db, merchants: Unnamed[]): Promise<PlaceMerchant[]> {
+  const ids = merchants.map(({ merchantId }) => merchantId);
+  const wanted = db.selectFrom('merchants').select(['id', 'tradingName']).where(isAnyOf('id', ids));
   const names = new Map((await runPrepared(db, wanted)).map(({ id, tradingName }) => [id, tradingName]));
-  return rows.map((row) => ({
-    merchantId: idAt(row),
-    merchantName: names.get(idAt(row)) ?? '',
-    ...figuresAt(sums, row),
-  }));
+  return merchants.map((merchant) => ({ ...merchant, merchantName: names.get(merchant.merchantId) ?? '' }));
 }
 
 export async function pageOfRanking(
@@ -94,7 +98,7 @@ export async function pageOfRanking(
 ): Promise<Page<PlaceMerchant> & ReportDates & { currency: string; total?: number }> {
   const { items, nextCursor } = rankedPage(`${list} by ${scope.sort}`, rows, order, page);
   return {
-    items: await named(db, merchants, items),
+    items: await named(db, withFigures(merchants, items)),
     nextCursor,
     total: page.cursor === undefined ? rows.length : undefined,
     currency: scope.filter.currency,
@@ -104,8 +108,8 @@ export async function pageOfRanking(
 
 export async function* wholeRanking(db: Db, scope: MerchantScope): AsyncGenerator<PlaceMerchant[]> {
   const { merchants, rows, order } = await readRanking(db, scope);
-  const inOrder = ranked(rows, order);
+  const inOrder = withFigures(merchants, ranked(rows, order));
   for (let start = 0; start < inOrder.length; start += ROWS_PER_BATCH) {
-    yield await named(db, merchants, inOrder.slice(start, start + ROWS_PER_BATCH));
+    yield await named(db, inOrder.slice(start, start + ROWS_PER_BATCH));
   }
 }

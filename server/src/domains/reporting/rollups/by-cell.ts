@@ -1,20 +1,7 @@
 import type { Figure } from './block';
 import type { Cell } from './cells';
-import type { Part, Slice } from './read';
-import { addUp, NOWHERE, type Routed, type Sums } from './sums';
-
-function routeByCell({ block, sign }: Part, targetOfCell: Int32Array): Routed {
-  const { cell } = block;
-  const [rows, targets] = [new Int32Array(cell.length), new Int32Array(cell.length)];
-  let count = 0;
-  for (let row = 0; row < cell.length; row++) {
-    const target = targetOfCell[cell[row] ?? 0] ?? NOWHERE;
-    if (target === NOWHERE) continue;
-    rows[count] = row;
-    targets[count++] = target;
-  }
-  return { block, sign, rows: rows.subarray(0, count), targets };
-}
+import type { Slice } from './read';
+import { addUp, routeBy, type Sums } from './sums';
 
 interface CellGroup {
   key: string;
@@ -44,6 +31,6 @@ export function sumByCell<Wanted extends Figure>(
     targetOfCell[number] = target;
   }
 
-  const routed = slices.map(({ parts }) => parts.map((part) => routeByCell(part, targetOfCell)));
+  const routed = slices.map(({ parts }) => parts.map((part) => routeBy(part, part.block.cell, targetOfCell)));
   return { groups, sums: routed.map((parts) => addUp(parts, groups.length, figures)) };
 }

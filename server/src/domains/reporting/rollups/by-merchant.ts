@@ -1,7 +1,7 @@
 import { type Block, type Column, type Figure, FIGURES } from './block';
 import type { Cell } from './cells';
 import type { Part, Slice } from './read';
-import { addUp, NOWHERE, type Routed, type Sums } from './sums';
+import { addUp, NOWHERE, reroute, type Routed, type Sums } from './sums';
 
 /** The merchants that have been met so far, each of which has a row of the sums. */
 interface Met {
@@ -26,12 +26,16 @@ function routeByMerchant({ block, sign }: Part, wantedCells: Uint8Array, met: Me
     rows[count] = row;
     targets[count++] = target;
   }
-  return { block, sign, rows: rows.subarray(0, count), targets };
+  return { block, sign, rows: rows.subarray(0, count), targets: targets.subarray(0, count) };
 }
+
+const RANKED_BY = ['volumeMinor', 'refundedMinor', 'failedCount'] as const;
 
 /** Columns with a row for each merchant. A row may be all zeros, as row 0 always is. */
 export interface MerchantSums {
-  sums: Sums<Figure>;
+  sums: Sums<(typeof RANKED_BY)[number]>;
+  /** Every figure, for just these rows. They are numbered anew, from 1. */
+  inFull(rows: number[]): Sums<Figure>;
   rowsWhere(holds: (row: number) => boolean): number[];
   idAt(row: number): string;
   rowOf(id: string): number;
@@ -48,7 +52,13 @@ export function sumByMerchant(
   const routed = parts.map((part) => routeByMerchant(part, wanted, met));
 
   return {
-    sums: addUp(routed, met.count, FIGURES),
+    sums: addUp(routed, met.count, RANKED_BY),
+    inFull(rows) {
+      const newRows = new Int32Array(met.count + 1);
+      rows.forEach((row, index) => (newRows[row] = index + 1));
+      const narrowed = routed.map((part) => reroute(part, newRows));
+      return addUp(narrowed, rows.length, FIGURES);
+    },
     rowsWhere(holds) {
       const rows = [];
       for (let row = 1; row <= met.count; row++) if (holds(row)) rows.push(row);

@@ -12,6 +12,25 @@ export interface Routed extends Part {
   targets: Int32Array;
 }
 
+/** `keys` has a value for each row, which `targetOfKey` turns into its sum's number. */
+export function routeBy({ block, sign }: Part, keys: Column, targetOfKey: Int32Array): Routed {
+  const [rows, targets] = [new Int32Array(keys.length), new Int32Array(keys.length)];
+  let count = 0;
+  for (let row = 0; row < keys.length; row++) {
+    const target = targetOfKey[keys[row] ?? 0] ?? NOWHERE;
+    if (target === NOWHERE) continue;
+    rows[count] = row;
+    targets[count++] = target;
+  }
+  return { block, sign, rows: rows.subarray(0, count), targets: targets.subarray(0, count) };
+}
+
+/** Sends routed rows on to other sums, or nowhere. */
+export function reroute(part: Routed, newTargets: Int32Array): Routed {
+  const kept = routeBy(part, part.targets, newTargets);
+  return { ...kept, rows: kept.rows.map((index) => part.rows[index] ?? 0) };
+}
+
 export function addExactly(total: number, more: number): number {
   if (Math.abs(total + more) > Number.MAX_SAFE_INTEGER || Math.abs(more) > Number.MAX_SAFE_INTEGER)
     throw new RangeError('A total is too large to give exactly');
@@ -40,9 +59,12 @@ export function addUp<Wanted extends Figure>(
   return sums;
 }
 
-export function totalOf(sums: Float64Array, rows: number[]): number {
-  let total = 0;
-  for (let index = 0; index < rows.length; index++) total = addExactly(total, sums[rows[index] ?? NOWHERE] ?? 0);
+const totals = new WeakMap<Column, number>();
+
+/** A column never changes, so it is added up once. */
+export function totalOf(column: Column): number {
+  const total = totals.get(column) ?? new Float64Array(column).reduce(addExactly, 0);
+  totals.set(column, total);
   return total;
 }
 
