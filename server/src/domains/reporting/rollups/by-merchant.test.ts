@@ -16,7 +16,9 @@ const slices = fc.array(block, { minLength: 1 }).chain((blocks) => {
 test('a running count gives what counting afresh does, and leaves its earlier answers alone', () => {
   fc.assert(
     fc.property(slices, (inTurn) => {
-      expect(inTurn.map(runningCount('txCount'))).toEqual(inTurn.map((slice) => countByMerchant(slice, 'txCount')));
+      expect(inTurn.map(runningCount('txCount'))).toEqual(
+        inTurn.map((slice) => countByMerchant(slice, 'txCount')),
+      );
     }),
     { seed: 1 },
   );
