@@ -18,6 +18,7 @@ test.each([
   ['bluefern', 'The [Blue Fern]'],
   ['blu fe', '[Blu]e [Fe]rn'],
   ['ernhil', 'F[ernhil]l'],
+  ['the bakery', 'Nether [Bakery]'],
   ['b', 'Abbey [B]ooks'],
   ['ラーメン', '東京[ラーメン]'],
   ['harbor bakrey', '[Harbour] [Bakery]'],

@@ -1,7 +1,7 @@
 import { digitsOf, type TypedSearch } from './query';
 import { Vocabulary } from './vocabulary';
 import { foldText, isFragment, spellOut, WORD } from './words/folding';
-import { twinOf } from './words/forms';
+import { isFiller, twinOf } from './words/forms';
 
 /** Offsets as `slice` takes them. */
 export interface TextRange {
@@ -30,7 +30,7 @@ function sourceOf({ sources }: Traced, start: number, length: number): TextRange
   return first && last ? [{ start: first.start, end: last.end }] : [];
 }
 
-function findWord(folded: string, typed: string): TextRange[] {
+function findWord(folded: string, typed: string, isAlone: boolean): TextRange[] {
   const words = [...folded.matchAll(WORD)].map(({ 0: word, index: start }) => ({
     word: spellOut(word),
     range: { start, end: start + word.length },
@@ -46,7 +46,7 @@ function findWord(folded: string, typed: string): TextRange[] {
   );
   if (start >= 0) return sourceOf(joined, start, typed.length);
 
-  const inside = isFragment(typed) ? folded.indexOf(typed) : -1;
+  const inside = isFragment(typed) && (isAlone || !isFiller(typed)) ? folded.indexOf(typed) : -1;
   if (inside >= 0) return [{ start: inside, end: inside + typed.length }];
 
   const vocabulary = new Vocabulary();
@@ -74,7 +74,7 @@ function findTyped(
   if (found) return [{ start: folded.indexOf(found), end: folded.indexOf(found) + found.length }];
   const number = findNumber(folded, numbers);
   if (number.length > 0) return number;
-  return [...new Set([words, ...rewordings].flat())].flatMap((word) => findWord(folded, word));
+  return [...new Set([words, ...rewordings].flat())].flatMap((word) => findWord(folded, word, words.length === 1));
 }
 
 /** The parts of a name, ID, address or phone number that a search matched, in order and apart. */
