@@ -1,6 +1,5 @@
 import type { ServerInfo } from '@payments-admin/contract';
 import type { FastifyBaseLogger } from 'fastify';
-import type { Credentials } from './sessions/credentials';
 import type { Connection } from './db/connection';
 import type { Db } from './db/tables';
 import type { Hooks } from './hooks';
@@ -8,6 +7,7 @@ import type { JobQueue } from './jobs/queue';
 import type { Mailer } from './mail/mailer';
 import type { Platform } from './platform/platform';
 import type { Receiver } from './platform/receiver';
+import type { Credentials } from './sessions/credentials';
 
 export interface Clock {
   now(): Date;

@@ -3,11 +3,11 @@ import type { Context } from '../core/context';
 import type { Connection } from '../core/db/connection';
 import { buildLateIndexes } from '../core/db/late-indexes';
 import { endStalledSessions } from '../core/db/stalled';
-import { watchMailer, watchPlatform } from '../domains/health/watched';
 import { buildApp } from '../core/http/app';
-import { DOMAINS, LATE_INDEXES } from './domains';
 import { openJobQueue } from '../core/jobs/queue';
 import { repeat, type Stop } from '../core/repeat';
+import { watchMailer, watchPlatform } from '../domains/health/watched';
+import { DOMAINS, LATE_INDEXES } from './domains';
 
 /** The parts that differ between demo, live and tests. */
 export type Surroundings = Omit<Context, 'db' | 'poolFor' | 'listen' | 'jobs' | 'hooks'>;

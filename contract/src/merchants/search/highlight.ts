@@ -74,7 +74,9 @@ function findTyped(
   if (found) return [{ start: folded.indexOf(found), end: folded.indexOf(found) + found.length }];
   const number = findNumber(folded, numbers);
   if (number.length > 0) return number;
-  return [...new Set([words, ...rewordings].flat())].flatMap((word) => findWord(folded, word, words.length === 1));
+  return [...new Set([words, ...rewordings].flat())].flatMap((word) =>
+    findWord(folded, word, words.length === 1),
+  );
 }
 
 /** The parts of a name, ID, address or phone number that a search matched, in order and apart. */

@@ -1,10 +1,10 @@
 import { timingSafeEqual } from 'node:crypto';
 import { isAllowed } from '@payments-admin/contract';
 import type { FastifyRequest } from 'fastify';
-import { findActor } from '../sessions/sessions';
-import { hashToken } from '../sessions/tokens';
 import type { Context } from '../context';
 import { Refusal } from '../refusal';
+import { findActor } from '../sessions/sessions';
+import { hashToken } from '../sessions/tokens';
 import type { Api } from './routing';
 
 const bearerToken = (request: FastifyRequest): string =>

@@ -5,12 +5,12 @@ import {
   type DecisionRequest,
 } from '@payments-admin/contract';
 import type { z } from 'zod';
-import { type Actor, requireStepUp } from '../../core/sessions/sessions';
 import type { Context } from '../../core/context';
 import { requireVersion } from '../../core/db/edits';
 import { transact } from '../../core/db/transact';
 import { tellPlatform } from '../../core/platform/commands';
 import { Refusal } from '../../core/refusal';
+import { type Actor, requireStepUp } from '../../core/sessions/sessions';
 import { readCase } from './cases';
 import { auditCase, lockCase, type LockedCase, requireOpen } from './changes';
 import { followKycCases, lockMerchants } from './kyc';

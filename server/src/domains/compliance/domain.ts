@@ -1,9 +1,9 @@
 import type { Domain } from '../../core/domain';
 import { countCasesWithNews, countHighRiskAml, countOtherOpenCases } from './counts';
+import { serveDocumentViewer } from './documents/viewer';
 import { caseResource } from './ingest';
 import { followUndatedKyc } from './kyc';
 import { complianceRoutes } from './routes';
-import { serveDocumentViewer } from './documents/viewer';
 
 export const compliance: Domain = {
   routes: complianceRoutes,

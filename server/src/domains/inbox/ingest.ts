@@ -2,9 +2,9 @@ import { MessageBody, RecordId, TimestampInput } from '@payments-admin/contract'
 import { sql } from 'kysely';
 import { insertAll } from '../../core/db/bulk';
 import { isAnyOf } from '../../core/db/expressions';
+import { announce } from '../../core/events/announce';
 import { defineResource, IngestRecord, type RecordProblem, refuseProblems } from '../../core/ingest/resource';
 import { isNewer, latestByKey } from '../../core/ingest/upsert';
-import { announce } from '../../core/events/announce';
 import { followMessages, lockConversations } from './conversations';
 
 // Any one of them makes the app read the inbox again, so a backfill need not announce each.

@@ -1,8 +1,8 @@
 import type { Audience } from '@payments-admin/contract';
 import type { Context } from '../../core/context';
 import type { Tx } from '../../core/db/tables';
-import { newId } from '../../core/ids';
 import { announce } from '../../core/events/announce';
+import { newId } from '../../core/ids';
 import { DAY, secondsBefore } from '../../core/time';
 
 export interface NotableEvent {

@@ -1,8 +1,8 @@
 import type { Domain } from '../../core/domain';
 import { disputeResource } from './dispute-ingest';
+import { countFailedRefunds } from './failed-refunds';
 import { refundResource } from './refund-ingest';
 import { chaseRefund } from './refund-outcomes';
-import { countFailedRefunds } from './failed-refunds';
 import { refundRoutes, transactionRoutes } from './routes';
 import { SEARCH_INDEXES } from './search/indexes';
 import { transactionResource } from './transaction-ingest';

@@ -8,12 +8,12 @@ import {
   type RetryRequest,
 } from '@payments-admin/contract';
 import { writeAudit } from '../../core/audit/log';
-import { type Actor, requireStepUp } from '../../core/sessions/sessions';
 import type { Context } from '../../core/context';
 import type { Row, Tx } from '../../core/db/tables';
 import { transact } from '../../core/db/transact';
 import { newId } from '../../core/ids';
 import { notFound, Refusal } from '../../core/refusal';
+import { type Actor, requireStepUp } from '../../core/sessions/sessions';
 import { readBalance } from './balance';
 import { followRefunds, lockPayments } from './ledger';
 import { findMadeUnder, refuseCancelledKey } from './refund-keys';

@@ -1,9 +1,9 @@
 import type { Page, PaymentRefundsQuery, Refund } from '@payments-admin/contract';
-import type { Actor } from '../../core/sessions/sessions';
 import { matching } from '../../core/db/expressions';
 import { fetchPage } from '../../core/db/paging';
 import type { Db, Row } from '../../core/db/tables';
 import { notFound } from '../../core/refusal';
+import type { Actor } from '../../core/sessions/sessions';
 import { newestFirst } from './lists/newest-first';
 import { isRedone } from './redone';
 

@@ -1,8 +1,8 @@
 import type { Domain } from '../../core/domain';
 import { insightRoutes } from './insights/routes';
-import { geographyRoutes, reportRoutes } from './routes';
 import { foldChanges } from './rollups/fold';
 import { checkRollups, rebuildRollups } from './rollups/repair';
+import { geographyRoutes, reportRoutes } from './routes';
 import { warmUp } from './warm-up';
 
 export const reporting: Domain = {

@@ -23,8 +23,8 @@ import {
   placesInBoth,
 } from './place-activity';
 import { type Order, rankedPage } from './ranking';
-import { readRollups, type Slice } from './rollups/read';
 import { sumByCell } from './rollups/by-cell';
+import { readRollups, type Slice } from './rollups/read';
 import { addExactly } from './rollups/sums';
 
 /** A row for each place and currency, none of them folded. */

@@ -15,8 +15,8 @@ import { type CellFilter, cellTest } from './cell-filter';
 import { type PeriodWindow, reportDates, reportWindow } from './periods';
 import { PLACES_EVER } from './place-activity';
 import { type Order, ranked, rankedPage } from './ranking';
-import { readRollups, type Slice } from './rollups/read';
 import { type MerchantSums, sumByMerchant } from './rollups/by-merchant';
+import { readRollups, type Slice } from './rollups/read';
 import { figuresAt } from './rollups/sums';
 
 /** Which merchants a list holds, and in what order. */

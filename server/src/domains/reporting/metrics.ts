@@ -5,15 +5,15 @@ import {
   type ComparedQuery,
   successRate,
 } from '@payments-admin/contract';
-import { monthlyRecurringMinor } from '../billing/charges';
 import type { Context } from '../../core/context';
 import { countRows } from '../../core/db/expressions';
 import { latestCredible } from '../../core/time';
+import { monthlyRecurringMinor } from '../billing/charges';
 import { isOnline } from '../operations/devices/online';
 import { reportWindow } from './periods';
 import { compareActivity, currenciesInUse, NO_ACTIVITY, PLACES_EVER, placesInBoth } from './place-activity';
-import { readRollups } from './rollups/read';
 import { countByMerchant } from './rollups/by-merchant';
+import { readRollups } from './rollups/read';
 
 const tilesOf = ({
   volumeMinor,

@@ -1,9 +1,9 @@
 import type { Activity, ComparedActivity } from '@payments-admin/contract';
 import type { Settings } from '../../core/context';
 import type { PeriodWindow } from './periods';
+import { sumByCell } from './rollups/by-cell';
 import type { Cell } from './rollups/cells';
 import type { Slice } from './rollups/read';
-import { sumByCell } from './rollups/by-cell';
 import type { Sums } from './rollups/sums';
 
 export const ACTIVITY = ['volumeMinor', 'txCount', 'failedCount', 'refundedMinor'] as const;

@@ -4,6 +4,8 @@ import { Email, NewPassword, Permission, requiredText } from '@payments-admin/co
 import { Command } from 'commander';
 import QRCode from 'qrcode';
 import { z } from 'zod';
+import { databaseClock } from '../../core/db/clock';
+import { SetupError } from '../../core/refusal';
 import {
   addAdmin,
   disableAdmin,
@@ -14,8 +16,6 @@ import {
   replacePermissions,
   resetAdmin,
 } from '../../domains/team/operator';
-import { databaseClock } from '../../core/db/clock';
-import { SetupError } from '../../core/refusal';
 import { parsedWith } from './arguments';
 import { AdminEnvironment, readEnvironment } from './environment';
 import { openLiveDatabase } from './live';

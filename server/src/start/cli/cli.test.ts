@@ -5,7 +5,6 @@ import { join } from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
 import { createDatabase, POSTGRES_URL } from '../../../test/databases';
 import { freePort } from '../../../test/postgres-cluster';
-import { aMerchant } from '../../../test/records';
 import {
   enrolAdmin,
   httpClient,
@@ -15,6 +14,7 @@ import {
   signInToDemo,
   startCli,
 } from '../../../test/program';
+import { aMerchant } from '../../../test/records';
 
 const SLOW = { timeout: 240_000 };
 

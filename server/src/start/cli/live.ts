@@ -1,13 +1,13 @@
-import { requireRightKey } from '../../domains/team/secret-key';
-import { liveCredentials } from '../../core/sessions/credentials';
 import type { FastifyBaseLogger } from 'fastify';
 import { databaseClock } from '../../core/db/clock';
 import type { Connection } from '../../core/db/connection';
 import { connectPostgres } from '../../core/db/postgres';
-import { prepareDatabase } from '../prepare';
 import { createLog } from '../../core/log';
 import { smtpMailer } from '../../core/mail/smtp';
 import { signedHttpPlatform } from '../../core/platform/signed-http';
+import { liveCredentials } from '../../core/sessions/credentials';
+import { requireRightKey } from '../../domains/team/secret-key';
+import { prepareDatabase } from '../prepare';
 import { assembleServer } from '../server';
 import { LiveEnvironment, pagerFrom, readEnvironment, settingsFrom } from './environment';
 import { type Address, listenUntilStopped } from './listen';

@@ -1,15 +1,15 @@
 import { formatMoney, type MerchantMail, type Subscription } from '@payments-admin/contract';
-import type { Actor } from '../../../core/sessions/sessions';
 import type { Context } from '../../../core/context';
 import type { Row } from '../../../core/db/tables';
 import { transact } from '../../../core/db/transact';
 import { NO_MAIL_SERVER } from '../../../core/mail/mailer';
 import { type Letter, queueMail } from '../../../core/mail/outbox';
+import { Refusal } from '../../../core/refusal';
+import type { Actor } from '../../../core/sessions/sessions';
 import { auditMerchant } from '../../merchants/changes';
 import { requireActivePlan } from '../../merchants/plan';
 import { readMerchant } from '../../merchants/read';
 import { requireNotClosed } from '../../merchants/standing';
-import { Refusal } from '../../../core/refusal';
 import { findSubscription } from './read';
 
 type Terms = Pick<Subscription, 'planName' | 'chargeMinor' | 'interval'>;

@@ -1,12 +1,12 @@
 import type { FeatureFlag } from '@payments-admin/contract';
-import type { Actor } from '../../../core/sessions/sessions';
 import type { Context } from '../../../core/context';
 import { saveEdit } from '../../../core/db/edits';
 import type { Db } from '../../../core/db/tables';
 import { transact } from '../../../core/db/transact';
-import { auditMerchant } from '../changes';
 import { tellPlatform } from '../../../core/platform/commands';
 import { notFound } from '../../../core/refusal';
+import type { Actor } from '../../../core/sessions/sessions';
+import { auditMerchant } from '../changes';
 
 export const selectFeatures = (db: Db, merchantId: string) =>
   db

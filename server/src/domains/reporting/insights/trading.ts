@@ -4,8 +4,8 @@ import type { Context } from '../../../core/context';
 import { runPrepared } from '../../../core/db/prepared';
 import { isUnpaid } from '../../billing/subscriptions/failed-memberships';
 import { periodWindow } from '../periods';
-import { readRollups } from '../rollups/read';
 import { runningCount } from '../rollups/by-merchant';
+import { readRollups } from '../rollups/read';
 import type { Standings } from './standings';
 
 const MIN_ATTEMPTS = 20;
