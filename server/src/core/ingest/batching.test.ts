@@ -59,7 +59,7 @@ test.each([
           batch.map((fields) => ({ ...base, ...fields, id })),
         );
       const row = await db.selectFrom(table).selectAll().where('id', '=', id).executeTakeFirstOrThrow();
-      return { ...row, id: null, version: null, arrival: null };
+      return { ...row, id: null, version: null, evidenceVersion: null, arrival: null };
     }
 
     await fc.assert(
