@@ -1,5 +1,5 @@
 import { Postings } from './structures/postings';
-import { type Among, EVERY_ROW, RowSet, type Visit } from './structures/row-map';
+import { type Among, RowSet, type Seeker, type Visit } from './structures/row-map';
 import type { Vocabulary } from './vocabulary';
 import { joinName, trimFillers } from './words/forms';
 
@@ -63,18 +63,12 @@ export class JoinedNames {
   }
 
   /** Visits the rows whose whole name is one of the texts. A `bare` name may lack its "The" and "Ltd". */
-  forEachNamed(
-    name: OwnName,
-    part: 'whole' | 'bare',
-    texts: string[],
-    among: Among,
-    isWanted: (row: number) => boolean,
-    visit: Visit,
-  ): void {
+  forEachNamed(name: OwnName, part: 'whole' | 'bare', texts: string[], seeker: Seeker): void {
+    const { lowest = 0, isWanted = () => true, visit } = seeker;
     const { keys } = this.names[name];
     // A chain's thousands of branches have one name, which is spelt out only once.
     let last = { ids: [] as number[], fits: false };
-    this.forEachHolder(texts.map(hash), among, (row) => {
+    this.forEachHolder(texts.map(hash), lowest, (row) => {
       if (!isWanted(row)) return;
       if (!keys.equals(row, last.ids)) {
         const ids = keys.get(row);
@@ -88,14 +82,8 @@ export class JoinedNames {
 
   isTradingName(text: string): boolean {
     let isFound = false;
-    this.forEachNamed(
-      'tradingName',
-      'bare',
-      [text],
-      EVERY_ROW,
-      () => !isFound,
-      () => (isFound = true),
-    );
+    const visit = (): boolean => (isFound = true);
+    this.forEachNamed('tradingName', 'bare', [text], { isWanted: () => !isFound, visit });
     return isFound;
   }
 

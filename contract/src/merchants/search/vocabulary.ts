@@ -1,4 +1,3 @@
-import { EVERY_ROW } from './structures/row-map';
 import { TextIndex } from './structures/text-index';
 import { Trie } from './structures/trie';
 import { isFragment, lengthOf } from './words/folding';
@@ -83,8 +82,7 @@ export class Vocabulary {
 
   private inside(typed: string): number[] {
     const ids: number[] = [];
-    const add = (id: number): number => ids.push(id);
-    if (isFragment(typed)) this.byParts.forEachRow(typed, 'inside', EVERY_ROW, () => true, add);
+    if (isFragment(typed)) this.byParts.forEachRow(typed, 'inside', { visit: (id) => ids.push(id) });
     return ids.filter((id) => !this.wordOf(id).startsWith(typed));
   }
 

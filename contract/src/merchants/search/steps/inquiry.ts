@@ -4,7 +4,7 @@ import type { MerchantIndex } from '../merchant-index';
 import type { TypedSearch } from '../query';
 import { SEARCH_COUNT_CAP } from '../results';
 import { type Handle, type Name, NAMES } from '../searchable';
-import { type Among, EVERY_ROW, RowMap, type Visit } from '../structures/row-map';
+import { type Among, EVERY_ROW, RowMap, type Seeker, type Visit } from '../structures/row-map';
 import type { Likeness } from '../vocabulary';
 import { isUnspaced } from '../words/folding';
 
@@ -77,6 +77,11 @@ export class Inquiry {
     if (!this.isWanted(row, rank)) return;
     this.ranks.set(row, rank);
     if (rank < this.bestRank) this.bestRank = rank;
+  }
+
+  awarding(rank: number): Seeker {
+    const isWanted = (row: number): boolean => this.isWanted(row, rank);
+    return { lowest: this.lowestRow, isWanted, visit: (row) => this.award(row, rank) };
   }
 
   /** The ids of the known words that have this likeness to a typed one. */

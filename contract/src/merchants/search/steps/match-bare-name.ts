@@ -1,5 +1,4 @@
 import { RANKS } from '../ranks';
-import { EVERY_ROW } from '../structures/row-map';
 import { trimFillers } from '../words/forms';
 import type { Inquiry, WordsMissing } from './inquiry';
 
@@ -8,10 +7,7 @@ export function matchBareName(inquiry: Inquiry): WordsMissing {
   const { index, typed, ranks } = inquiry;
   const bare = trimFillers(typed.words);
   const fillers = [...new Set(typed.words)].filter((word) => !bare.includes(word));
-  const isWanted = (row: number): boolean => !ranks.has(row);
   if (fillers.length > 0)
-    index.joinedNames.forEachNamed('tradingName', 'whole', [bare.join('')], EVERY_ROW, isWanted, (row) =>
-      inquiry.award(row, RANKS.length),
-    );
+    index.joinedNames.forEachNamed('tradingName', 'whole', [bare.join('')], inquiry.awarding(RANKS.length));
   return (row) => (ranks.get(row) === RANKS.length ? fillers : []);
 }

@@ -3,19 +3,17 @@ import type { Inquiry } from './inquiry';
 
 /** Awards the ranks that take what was typed as one text: an ID, a contact, a phone number or a whole name. */
 export function matchTexts(inquiry: Inquiry, stage: Stage): void {
-  const { index, typed, lowestRow } = inquiry;
+  const { index, typed } = inquiry;
   for (const { rule, rank } of stage) {
     if (!('texts' in rule) || !inquiry.mayRead(rule.field)) continue;
-    const isWanted = (row: number): boolean => inquiry.isWanted(row, rank);
-    const award = (row: number): void => inquiry.award(row, rank);
+    const [texts, seeker] = [rule.texts(typed), inquiry.awarding(rank)];
     switch (rule.field) {
       case 'tradingName':
       case 'legalName':
-        index.joinedNames.forEachNamed(rule.field, rule.part, rule.texts(typed), lowestRow, isWanted, award);
+        index.joinedNames.forEachNamed(rule.field, rule.part, texts, seeker);
         break;
       default:
-        for (const text of rule.texts(typed))
-          index.handles[rule.field].forEachRow(text, rule.part, lowestRow, isWanted, award);
+        for (const text of texts) index.handles[rule.field].forEachRow(text, rule.part, seeker);
     }
   }
 }

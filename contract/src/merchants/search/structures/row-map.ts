@@ -6,6 +6,13 @@ export type Visit = (row: number) => void;
 export type Among = RowSet | number;
 export const EVERY_ROW = 0;
 
+/** Visits the rows that a look-up finds. Those below `lowest`, or not wanted, are not even read. */
+export interface Seeker {
+  lowest?: number;
+  isWanted?: (row: number) => boolean;
+  visit: Visit;
+}
+
 const NO_ROW = 1 << 29;
 
 const highestBitOf = (bits: number): number => 31 - Math.clz32(bits);

@@ -8,13 +8,7 @@ const PATTERNS = { whole: '(^|@)%$', start: '(^|@)%', end: '%$', inside: '%' };
 
 function rowsWith(index, text, part, lowest) {
   const found = [];
-  index.forEachRow(
-    text,
-    part,
-    lowest,
-    () => true,
-    (row) => found.push(row),
-  );
+  index.forEachRow(text, part, { lowest, visit: (row) => found.push(row) });
   return found;
 }
 

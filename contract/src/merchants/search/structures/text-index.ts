@@ -1,5 +1,5 @@
 import { PackedLists } from './packed-lists';
-import { RowSet, type Visit, visitBits } from './row-map';
+import { RowSet, type Seeker, type Visit, visitBits } from './row-map';
 
 export type Part = 'whole' | 'start' | 'end' | 'inside';
 
@@ -55,14 +55,8 @@ export class TextIndex {
     for (let other = first; other < first + BLOCK_ROWS; other++) this.mark(row, this.texts.get(other), true);
   }
 
-  /** Visits the wanted rows, none below `lowest`, where the text is that part of one of their own. */
-  forEachRow(
-    text: string,
-    part: Part,
-    lowest: number,
-    isWanted: (row: number) => boolean,
-    visit: Visit,
-  ): void {
+  /** Finds the rows where the text is that part of one of their own. */
+  forEachRow(text: string, part: Part, { lowest = 0, isWanted = () => true, visit }: Seeker): void {
     const before = part === 'whole' || part === 'start' ? ' ' : '';
     const after = part === 'whole' || part === 'end' ? ' ' : '';
     const needle = encoder.encode(before + text + after);
