@@ -8,5 +8,7 @@ export * from './results';
 export * from './search';
 export type { Searchable } from './searchable';
 export type { SearchScope } from './steps/inquiry';
+export { withRoom } from './structures/growing';
+export { PackedLists } from './structures/packed-lists';
 export { foldText, wordsOf } from './words/folding';
 export { isFiller, trimFillers } from './words/forms';

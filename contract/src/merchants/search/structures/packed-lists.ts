@@ -3,7 +3,7 @@ import { withRoom } from './growing';
 const PAGE_ROWS = 256;
 
 /** A list of numbers for each row, packed end to end in pages. As arrays, a million would take five times the memory. */
-export class PackedLists<Values extends Int32Array | Uint8Array> {
+export class PackedLists<Values extends Int32Array | Uint16Array | Uint8Array> {
   private readonly pages: Values[] = [];
   /** Where each row's list ends in its page: in 16 bits, until a page is too long for them. */
   private ends: Uint16Array | Int32Array = new Uint16Array(0);

@@ -31,7 +31,7 @@ test('after any edits, it finds the rows that a regular expression does', () => 
 
 test('rows are found on every page', () => {
   const index = new TextIndex({ bitsPerRow: 64, gramBytes: 4 });
-  const rows = [5, 32_767, 32_768, 100_000];
+  const rows = [5, 28_671, 28_672, 100_000];
   for (const row of rows) index.set(row, ['jo@zoe.example']);
   expect(rowsWith(index, 'zoe.ex', 'start', 6)).toEqual(rows.slice(1));
 });
@@ -39,6 +39,6 @@ test('rows are found on every page', () => {
 test('a very long text leaves its neighbours whole', () => {
   const index = new TextIndex({ bitsPerRow: 64, gramBytes: 4 });
   for (const row of [0, 2]) index.set(row, ['fern']);
-  index.set(1, ['x'.repeat(70_000), 'fern']);
+  index.set(1, ['я'.repeat(35_000), 'fern']);
   expect(rowsWith(index, 'fern', 'whole', 0)).toEqual([0, 1, 2]);
 });

@@ -1,10 +1,11 @@
-import { PackedLists } from './packed-lists';
+import { PackedTexts } from './packed-texts';
 import { RowSet, type Seeker, type Visit, visitBits } from './row-map';
 
 export type Part = 'whole' | 'start' | 'end' | 'inside';
 
 const BLOCK_ROWS = 8;
-const SLICE_LENGTH = 128;
+/** Not a power of two, or a block's bits would all compete for the same lines of the processor's cache. */
+const SLICE_LENGTH = 112;
 const PAGE_ROWS = SLICE_LENGTH * 32 * BLOCK_ROWS;
 const HASHES = [0x9e3779b1, 0x85ebca6b, 0xc2b2ae35];
 const SPACE = 0x20;
@@ -22,6 +23,16 @@ function skipsFor(needle: Uint8Array): Int32Array {
   return skips;
 }
 
+function contains(bytes: Uint8Array, needle: Uint8Array, skips: Int32Array): boolean {
+  const last = needle.length - 1;
+  for (let at = 0; at + last < bytes.length; at += skips[bytes[at + last] ?? 0] || 1) {
+    let differs = last;
+    while (differs >= 0 && bytes[at + differs] === needle[differs]) differs--;
+    if (differs < 0 || (differs === 0 && needle[0] === SPACE && bytes[at] === AT_SIGN)) return true;
+  }
+  return false;
+}
+
 /**
  * A few texts for each row, found by any part. A text also starts anew after an "@".
  *
@@ -29,7 +40,7 @@ function skipsFor(needle: Uint8Array): Int32Array {
  * stored by bit, in slices, so that one AND rules out 32 blocks. The texts of the blocks that are left are then read.
  */
 export class TextIndex {
-  private readonly texts = new PackedLists((length) => new Uint8Array(length));
+  private readonly texts = new PackedTexts();
   private readonly pages = new Map<number, Int32Array>();
   private readonly gramBytes: number;
   private readonly filterBits: number;
@@ -45,8 +56,8 @@ export class TextIndex {
   /** The texts may have no spaces. */
   set(row: number, texts: string[]): void {
     const bytes = encoder.encode(texts.length > 0 ? ` ${texts.join(' ')} ` : '');
-    if (this.texts.equals(row, bytes)) return;
     const former = this.texts.get(row);
+    if (former.length === bytes.length && former.every((byte, at) => byte === bytes[at])) return;
     this.texts.set(row, bytes);
     if (former.length === 0) return this.mark(row, bytes, true);
     // The block's other rows may have needed some of the same bits.
@@ -66,12 +77,12 @@ export class TextIndex {
     const skips = skipsFor(needle);
     const readBlock: Visit = (block) => {
       for (let row = Math.max(block * BLOCK_ROWS, lowest); row < (block + 1) * BLOCK_ROWS; row++)
-        if (isWanted(row) && this.contains(row, needle, skips)) visit(row);
+        if (isWanted(row) && contains(this.texts.get(row), needle, skips)) visit(row);
     };
     for (const [firstRow, page] of this.pages) {
       if (firstRow + PAGE_ROWS <= lowest) continue;
       const slices = this.slicesOf(grams, firstRow);
-      const columns = Math.min(SLICE_LENGTH, (this.texts.rowCount - firstRow) / (32 * BLOCK_ROWS));
+      const columns = Math.min(SLICE_LENGTH, (this.texts.lists.rowCount - firstRow) / (32 * BLOCK_ROWS));
       for (let column = 0; column < columns; column++) {
         let blocks = -1;
         for (let at = 0; blocks !== 0 && at < slices.length; at++)
@@ -81,7 +92,7 @@ export class TextIndex {
     }
   }
 
-  private mark(row: number, bytes: ArrayLike<number>, isSet: boolean): void {
+  private mark(row: number, bytes: Uint8Array, isSet: boolean): void {
     const firstRow = row - (row % PAGE_ROWS);
     const page = this.pages.get(firstRow) ?? new Int32Array(this.filterBits * SLICE_LENGTH);
     const block = Math.floor((row - firstRow) / BLOCK_ROWS);
@@ -107,7 +118,7 @@ export class TextIndex {
   }
 
   /** A text's first grams are shorter. */
-  private gramsOf(bytes: ArrayLike<number>): number[] {
+  private gramsOf(bytes: Uint8Array): number[] {
     const grams = [];
     for (let at = 0, gram = 0, hasStarted = false; at < bytes.length; at++) {
       const byte = bytes[at] === AT_SIGN ? SPACE : (bytes[at] ?? 0);
@@ -117,17 +128,5 @@ export class TextIndex {
       hasStarted ||= byte === SPACE;
     }
     return grams;
-  }
-
-  private contains(row: number, needle: Uint8Array, skips: Int32Array): boolean {
-    const page = this.texts.pageOf(row);
-    const last = needle.length - 1;
-    const end = this.texts.endOf(row) - last;
-    for (let at = this.texts.startOf(row); at < end; at += skips[page[at + last] ?? 0] || 1) {
-      let differs = last;
-      while (differs >= 0 && page[at + differs] === needle[differs]) differs--;
-      if (differs < 0 || (differs === 0 && needle[0] === SPACE && page[at] === AT_SIGN)) return true;
-    }
-    return false;
   }
 }

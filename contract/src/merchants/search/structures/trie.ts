@@ -1,13 +1,11 @@
 import { withRoom } from './growing';
 
-// A node is five numbers in a row. Node 0 is the root, and so also stands for "none". Siblings lie side by side.
+// A node is four numbers in a row. Node 0 is the root, and so also stands for "none". Siblings lie side by side.
 const LETTER = 0;
 const FIRST_CHILD = 1;
 const END_OF_CHILDREN = 2;
 const LAST_ID = 3;
-/** A bit for each child's letter, which spares most walks along the siblings. */
-const CHILD_LETTERS = 4;
-const NODE_SIZE = 5;
+const NODE_SIZE = 4;
 
 const FIRST_EAST_ASIAN = 0x3000;
 
@@ -95,7 +93,6 @@ export class Trie {
   }
 
   private child(node: number, letter = 0): number {
-    if (!(this.read(node, CHILD_LETTERS) & (1 << letter))) return 0;
     const end = this.read(node, END_OF_CHILDREN);
     for (let child = this.read(node, FIRST_CHILD); child < end; child += NODE_SIZE)
       if (this.read(child, LETTER) === letter) return child;
@@ -114,7 +111,6 @@ export class Trie {
     const child = this.read(node, FIRST_CHILD) + count * NODE_SIZE;
     this.nodes[child + LETTER] = letter;
     this.nodes[node + END_OF_CHILDREN] = child + NODE_SIZE;
-    this.nodes[node + CHILD_LETTERS] = this.read(node, CHILD_LETTERS) | (1 << letter);
     return child;
   }
 }

@@ -78,7 +78,7 @@ export async function listSegment(
       (!plan || (own.isMember && (own.planId ?? NO_PLAN) === plan)),
   );
   const members = seatsOf(wanted, classAt);
-  const idAt = (seat: number): string => standings.idAt[seat] ?? '';
+  const idAt = (seat: number): string => standings.idAt.at(seat);
   const newestFirst: Order<number> = [(seat) => standings.createdAt[seat] ?? 0, () => 0, idAt];
   const { items: seats, nextCursor } = rankedPage('segment', members, newestFirst, page);
 

@@ -1,6 +1,8 @@
+import { withRoom } from '@payments-admin/contract';
 import type { Context } from '../../../core/context';
 import type { MerchantDocument } from '../../merchants/search/entries';
 import { following } from '../../merchants/search/follower';
+import { IdList } from './id-list';
 
 export type Standing = Pick<MerchantDocument, 'status' | 'kycStatus' | 'planId'>;
 
@@ -9,26 +11,23 @@ export class Standings {
   /** The first is for a seat that has no merchant. */
   readonly distinct: (Standing | null)[] = [null];
   /** Positions in `distinct`. */
-  readonly standingAt: number[] = [];
-  readonly idAt: string[] = [];
-  readonly createdAt: number[] = [];
+  standingAt: Int32Array = new Int32Array(0);
+  createdAt: Float64Array = new Float64Array(0);
+  readonly idAt = new IdList();
 
   private readonly positions = new Map<string, number>();
-  private readonly seats = new Map<string, number>();
-  private readonly seatOfEntry: number[] = [];
+  /** One more than each entry's seat, so that zero is none. */
+  private seatAfterEntry: Int32Array = new Int32Array(0);
 
-  readonly seatOf = (id: string): number => {
-    const held = this.seats.get(id);
-    if (held !== undefined) return held;
-    this.seats.set(id, this.idAt.length);
-    this.standingAt.push(0);
-    this.createdAt.push(0);
-    return this.idAt.push(id) - 1;
-  };
+  readonly seatOf = (id: string): number => this.idAt.positionOf(id);
 
   set(entry: number, merchant: MerchantDocument | null): void {
-    const seat = merchant ? (this.seatOfEntry[entry] = this.seatOf(merchant.id)) : this.seatOfEntry[entry];
-    if (seat === undefined) return;
+    const seat = merchant ? this.seatOf(merchant.id) : (this.seatAfterEntry[entry] ?? 0) - 1;
+    if (seat < 0) return;
+    this.seatAfterEntry = withRoom(this.seatAfterEntry, entry + 1);
+    this.standingAt = withRoom(this.standingAt, seat + 1);
+    this.createdAt = withRoom(this.createdAt, seat + 1);
+    this.seatAfterEntry[entry] = seat + 1;
     this.standingAt[seat] = merchant ? this.positionOf(merchant) : 0;
     this.createdAt[seat] = merchant?.createdAt ?? 0;
   }
