@@ -10,6 +10,7 @@ import {
   openApp,
   openLink,
   storeSession,
+  uniqueId,
 } from '../jest/app';
 
 const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
@@ -120,9 +121,9 @@ test('a refund that reaches the server after the app has said "not made" is refu
 
 test('clearing the filters keeps the search, and the payment says why it was declined', async () => {
   const { id: merchantId } = await backend.addMerchant();
-  const card = { cardBrand: 'mc', cardLast4: '0917' };
+  const card = { cardBrand: 'mc', cardLast4: '0917', reference: uniqueId('order') };
   await backend.addTransaction({ merchantId, ...card, status: 'failed', declineCode: 'EXPIRED_CARD' });
-  await openApp('/transactions?q=0917&status=succeeded');
+  await openApp(`/transactions?q=${card.reference}&status=succeeded`);
   await press('Clear filters');
   await screen.findByText('1 payment');
   fireEvent.press(await screen.findByText('Mastercard •••• 0917'));
