@@ -4,7 +4,6 @@ import { RowSet, type Seeker, type Visit, visitBits } from './row-map';
 export type Part = 'whole' | 'start' | 'end' | 'inside';
 
 const BLOCK_ROWS = 8;
-/** Not a power of two, or a block's bits would all compete for the same lines of the processor's cache. */
 const SLICE_LENGTH = 112;
 const PAGE_ROWS = SLICE_LENGTH * 32 * BLOCK_ROWS;
 const HASHES = [0x9e3779b1, 0x85ebca6b, 0xc2b2ae35];
