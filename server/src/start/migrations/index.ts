@@ -27,6 +27,7 @@ import searchEntries from './150-search-entries';
 import places from './160-places';
 import rollupBlocks from './170-rollup-blocks';
 import refundFilters from './171-refund-filters';
+import unpaidSubscriptions from './172-unpaid-subscriptions';
 
 /** Run in the order of their names, in SQL that PostgreSQL 15 has. A released one is never changed. */
 export const MIGRATIONS: Record<string, string | ((tx: Tx) => Promise<void>)> = {
@@ -58,4 +59,5 @@ export const MIGRATIONS: Record<string, string | ((tx: Tx) => Promise<void>)> = 
   '160-places': places,
   '170-rollup-blocks': rollupBlocks,
   '171-refund-filters': refundFilters,
+  '172-unpaid-subscriptions': unpaidSubscriptions,
 };

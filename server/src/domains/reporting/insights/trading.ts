@@ -62,7 +62,12 @@ export async function readTrading({ db, clock, settings }: Context): Promise<Tra
         reasons[seats[number] ?? 0] = reasonOf(capturedEver[number], captured[number], failed[number]);
       for (const { status, ids } of unpaid) {
         const reason = REASON[`subscription_${status}`];
-        for (const id of ids) if (captured[merchants.find(id)]) reasons[seatOf(id)] = reason;
+        for (const id of ids) {
+          const seat = seatOf(id);
+          const isInactive =
+            reasons[seat] === REASON.never_paid || reasons[seat] === REASON.no_recent_payment;
+          if (!isInactive) reasons[seat] = reason;
+        }
       }
       return reasons;
     },
