@@ -23,7 +23,7 @@ export { ACCOUNTS, daysAgo, DEMO_CODE, uniqueId } from '../../e2e/support/backen
 export { biometrics, dropSockets, keychain, network, openLink, setAppState, setWindow };
 
 /** One server, empty at first, serves every test under both presets. */
-export const backend = backendAt(process.env.TEST_SERVER_URL);
+export const backend = backendAt(process.env[`TEST_SERVER_URL_${process.env.JEST_WORKER_ID}`]);
 
 // The cache's timers run for up to a day, and would hold Jest open as long.
 timeoutManager.setTimeoutProvider({

@@ -21,7 +21,9 @@ async function compileStyles() {
   await writeFile(join(__dirname, 'styles.generated.json'), JSON.stringify(styles));
 }
 
-module.exports = async () => {
-  [globalThis.server] = await Promise.all([startServer(), compileStyles()]);
-  process.env.TEST_SERVER_URL = globalThis.server.url;
+// A server for each worker, so that no test changes what another is looking at.
+module.exports = async ({ maxWorkers }) => {
+  const starting = Array.from({ length: maxWorkers }, () => startServer());
+  [, ...globalThis.servers] = await Promise.all([compileStyles(), ...starting]);
+  globalThis.servers.forEach(({ url }, index) => (process.env[`TEST_SERVER_URL_${index + 1}`] = url));
 };

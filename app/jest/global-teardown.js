@@ -1,1 +1,1 @@
-module.exports = () => globalThis.server.stop();
+module.exports = () => Promise.all(globalThis.servers.map((server) => server.stop()));
